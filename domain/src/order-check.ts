@@ -1,0 +1,88 @@
+import Big from 'big.js';
+import { sum, type Decimal } from './decimal';
+import { netUnitPrice } from './order-totals';
+import { resolvePrice, vatRateOf, type ItemTerms, type Price, type PricedItem, type Sale } from './pricing';
+import { checkQty, orderableQty } from './quantities';
+import type { Item } from './records/catalog';
+import type { Customer } from './records/customers';
+import type { Hold, OrderLine } from './records/orders';
+
+export type CheckedTerms = ItemTerms<PricedItem & Pick<Item, 'active'>>;
+export type CheckedLine = Omit<OrderLine, 'name' | 'unit' | 'note'>;
+
+/** The typed price and the discount count together, unrounded. An item priced on request has no floor but zero. */
+export function isBelowFloor(line: Pick<OrderLine, 'unitPrice' | 'discount'>, price: Price | null): boolean {
+  const net = netUnitPrice(line);
+  return net.lte(0) || net.lt(price?.floor ?? 0);
+}
+
+function followsPrice(line: CheckedLine, price: Price | null, { role }: Sale): boolean {
+  const mayOverride = role !== 'customer';
+  if (mayOverride && line.priceOverridden) return true;
+  if (!price) return false;
+  return mayOverride && line.discountOverridden
+    ? Big(line.unitPrice).eq(price.unitPrice)
+    : netUnitPrice(line).eq(price.net);
+}
+
+/** What a person would have to approve about one line. */
+export function checkLine(line: CheckedLine, terms: CheckedTerms | undefined, sale: Sale): Hold[] {
+  const { itemCode } = line;
+  if (!terms?.item.active) return [{ code: 'item-withdrawn', itemCode }];
+  if (line.kind === 'free') return [];
+
+  const holds: Hold[] = [];
+  const price = resolvePrice(terms, sale, line.qty);
+  if (!followsPrice(line, price, sale)) holds.push({ code: 'price-changed', itemCode, allowed: price?.net });
+  else if (isBelowFloor(line, price)) holds.push({ code: 'below-floor', itemCode, allowed: price?.floor });
+
+  const vatRate = vatRateOf(terms.item, sale);
+  if (!Big(vatRate).eq(line.vatRate)) holds.push({ code: 'vat-rate-changed', itemCode, allowed: vatRate });
+  if (checkQty(terms.item, line.qty)) {
+    holds.push({ code: 'quantity-not-orderable', itemCode, allowed: orderableQty(terms.item, line.qty) });
+  }
+  return holds;
+}
+
+/**
+ * Free goods count as a discount on their own item: what is paid for it must cover the floor of every unit
+ * handed over. `lines` are all of the order's lines for that item.
+ */
+export function freeGoodsFit(lines: readonly CheckedLine[], terms: ItemTerms, sale: Sale): boolean {
+  if (sale.role === 'customer') return false;
+  const sold = lines.filter((line) => line.kind === 'sale');
+  const [largestSale] = sold.map((line) => line.qty).sort((a, b) => Big(b).cmp(a));
+  const floorOf = (line: CheckedLine) => {
+    const pricedAt = line.kind === 'free' ? (largestSale ?? line.qty) : line.qty;
+    return Big(resolvePrice(terms, sale, pricedAt)?.floor ?? 0).times(line.qty);
+  };
+  return sum(sold.map((line) => netUnitPrice(line).times(line.qty))).gte(sum(lines.map(floorOf)));
+}
+
+/** The check of an order's lines, run by the device before Submit and again by the server on its own data. */
+export function checkLines(
+  lines: readonly CheckedLine[],
+  termsByItem: ReadonlyMap<string, CheckedTerms>,
+  sale: Sale,
+): Hold[] {
+  const holds = lines.flatMap((line) => checkLine(line, termsByItem.get(line.itemCode), sale));
+  const givenAway = new Set(lines.filter((line) => line.kind === 'free').map((line) => line.itemCode));
+  for (const itemCode of givenAway) {
+    const terms = termsByItem.get(itemCode);
+    const itemLines = lines.filter((line) => line.itemCode === itemCode);
+    if (terms && !freeGoodsFit(itemLines, terms, sale)) holds.push({ code: 'free-goods-over-limit', itemCode });
+  }
+  return holds;
+}
+
+/** `used` is the balance plus every live order not yet invoiced, with VAT, the one being checked included. */
+export function checkCredit(
+  { blocked, creditLimit }: Pick<Customer, 'blocked' | 'creditLimit'>,
+  used: Decimal,
+): Hold[] {
+  const holds: Hold[] = blocked ? [{ code: 'customer-blocked' }] : [];
+  if (creditLimit !== null && Big(creditLimit).gt(0) && Big(used).gt(creditLimit)) {
+    holds.push({ code: 'over-credit-limit', allowed: creditLimit });
+  }
+  return holds;
+}

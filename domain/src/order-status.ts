@@ -1,0 +1,13 @@
+export type OrderStatus = 'draft' | 'queued' | 'sent' | 'accepted' | 'rejected' | 'cancelled';
+
+const moves: Record<OrderStatus, readonly OrderStatus[]> = {
+  draft: ['queued'],
+  queued: ['sent', 'rejected', 'cancelled'],
+  sent: ['accepted', 'rejected', 'cancelled'],
+  // An ERP may still cancel an order that it has confirmed.
+  accepted: ['rejected'],
+  rejected: [],
+  cancelled: [],
+};
+
+export const canMove = (from: OrderStatus, to: OrderStatus): boolean => moves[from].includes(to);
