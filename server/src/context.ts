@@ -1,0 +1,11 @@
+import type { Logger } from 'pino';
+import type { Database } from './db/connect';
+
+/** What the server works with. An entry point builds it, so that tests and `npm run dev` can hand in their own parts. */
+export interface Context {
+  db: Database;
+  /** Holds one folder per company code. */
+  dataDir: string;
+  log: Logger;
+  now: () => Date;
+}

@@ -1,0 +1,41 @@
+import { fileURLToPath } from 'node:url';
+import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+/** The pool, one connection or a transaction. */
+export type Db = PgDatabase<NodePgQueryResultHKT>;
+export type Database = NodePgDatabase & { $client: pg.Pool };
+export type Connection = NodePgDatabase & { $client: pg.PoolClient };
+
+const casing = 'snake_case';
+const migrationsFolder = fileURLToPath(new URL('../../migrations', import.meta.url));
+
+/** Runs `work` on one connection while no other server does work of that name. COPY can use the connection's `$client`. */
+export async function withLock<T>(
+  db: Database,
+  name: string,
+  work: (connection: Connection) => Promise<T>,
+): Promise<T> {
+  const client = await db.$client.connect();
+  try {
+    await client.query('select pg_advisory_lock(hashtextextended($1, 0))', [name]);
+    return await work(drizzle(client, { casing }));
+  } finally {
+    // Closing the connection frees the lock and any temporary table, whatever state the work left it in.
+    client.release(true);
+  }
+}
+
+/** Connects and migrates. Close it with `db.$client.end()`. */
+export async function openDatabase(connectionString: string, log: Logger): Promise<Database> {
+  const pool = new pg.Pool({ connectionString, max: 16, options: '-c jit=off' });
+  // A lost connection also fails the query that was using it; unheard, its event would end the process.
+  const noteLoss = (err: Error) => log.warn({ reason: err.message }, 'Lost a database connection');
+  pool.on('error', noteLoss).on('connect', (client) => client.on('error', noteLoss));
+  const db = drizzle(pool, { casing });
+  await withLock(db, 'migrate', (connection) => migrate(connection, { migrationsFolder }));
+  return db;
+}

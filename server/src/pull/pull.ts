@@ -1,0 +1,80 @@
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import { pullLine } from '@aco/domain/protocol/pull';
+import { LRUCache } from 'lru-cache';
+import type { Caller } from '../auth/caller';
+import type { Context } from '../context';
+import type { Db } from '../db/connect';
+import { changesBetween } from './changes';
+import { readCursor, writeCursor, type Cursor, type Place } from './cursor';
+import { fillPage, partsOf, windowStart } from './fill-page';
+import { planFirstDownload, progressAt, type FirstDownload } from './first-download';
+import { outlookOf, type Outlook } from './outlook';
+import type { Snapshot } from './snapshot';
+
+export interface Page {
+  gzipped: Buffer;
+  cursor: string;
+  progress: number;
+}
+
+interface Packed {
+  gzipped: Buffer;
+  next: Place | null;
+}
+
+const SHARED_FOR_MS = 10 * 60_000;
+const SHARED_BYTES = 64 * 1024 * 1024;
+
+const pack = (text: string) => promisify(gzip)(text, { level: 3 });
+
+/** Makes the function that answers a pull with its next page. */
+export function createPull(context: Pick<Context, 'db' | 'now'>) {
+  const firstDownloads = new LRUCache<string, FirstDownload>({ max: 1_000, ttl: SHARED_FOR_MS });
+  const sharedPages = new LRUCache<string, Packed>({
+    ttl: SHARED_FOR_MS,
+    maxSize: SHARED_BYTES,
+    sizeCalculation: (page) => page.gzipped.length,
+  });
+
+  async function firstDownloadPage(db: Db, { viewer, epoch, snapshot, end }: Outlook, { unfinished }: Cursor) {
+    const planKey = JSON.stringify([epoch, viewer.companyId, end.lastImportAt]);
+    const plan = firstDownloads.get(planKey) ?? (await planFirstDownload(db, viewer.companyId, snapshot));
+    firstDownloads.set(planKey, plan, { noUpdateTTL: true });
+
+    const { until, place } = unfinished ?? { until: { ...plan.until, at: snapshot.at }, place: windowStart };
+    const pageKey = JSON.stringify([epoch, viewer.companyId, viewer.role, until.xmax, until.xip, place]);
+    let page = sharedPages.get(pageKey);
+    if (!page) {
+      const { text, next } = await fillPage({ db, viewer, changes: null, until }, place);
+      page = { gzipped: await pack(text + pullLine('more')), next };
+      if (partsOf(viewer.role, true)[place.part]?.shared) sharedPages.set(pageKey, page);
+    }
+    return { ...page, until, progress: page.next ? progressAt(plan, viewer.role, page.next) : 1 };
+  }
+
+  async function changesPage(db: Db, { viewer, snapshot, end }: Outlook, since: Snapshot, { unfinished }: Cursor) {
+    const { until, place } = unfinished ?? { until: snapshot, place: windowStart };
+    const changes = await changesBetween(db, viewer, since, until);
+    const { text, next } = await fillPage({ db, viewer, changes, until }, place);
+    // A row that changes again between two pages leaves their window. So only a window that opens and ends
+    // within one transaction proves that the device has everything.
+    const lastLine = unfinished || next ? pullLine('more') : pullLine('done', '', JSON.stringify(end));
+    return { gzipped: await pack(text + lastLine), next, until, progress: 1 };
+  }
+
+  return (caller: Caller, cursorText: string | null): Promise<Page> =>
+    context.db.transaction(
+      async (db) => {
+        const outlook = await outlookOf(db, caller, context.now());
+        const cursor = readCursor(cursorText, outlook, outlook.snapshot);
+        const { since } = cursor;
+        const { gzipped, next, until, progress } = since
+          ? await changesPage(db, outlook, since, cursor)
+          : await firstDownloadPage(db, outlook, cursor);
+        const following = next ? { since, unfinished: { until, place: next } } : { since: until };
+        return { gzipped, progress, cursor: writeCursor(following, outlook) };
+      },
+      { isolationLevel: 'repeatable read', accessMode: 'read only' },
+    );
+}
