@@ -1,0 +1,99 @@
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import pLimit from 'p-limit';
+import type { SqlConnection, SqlValue, Unsubscribe } from '../device';
+
+export type Db = SqliteRemoteDatabase;
+
+/** Has the database to itself while it runs, so it must wait neither for the network nor for the store. */
+export type Query<T> = (db: Db) => PromiseLike<T>;
+
+export interface Store {
+  read<T>(query: Query<T>): Promise<T>;
+  /** One transaction: all of the change is kept, or none if it throws. */
+  write<T>(change: Query<T>): Promise<T>;
+  /** Runs the query now, and again after each commit to a table that it read. */
+  watch<T>(query: Query<T>, onResult: (result: T) => void, onError: (error: unknown) => void): Unsubscribe;
+  close(): Promise<void>;
+}
+
+interface Watcher {
+  /** Every word of the SQL that it last ran, which includes the names of its tables. */
+  words: Set<string>;
+  rerun(): void;
+}
+
+const writtenTable = /\b(?:into|update|delete\s+from)\s+["`]?(?!set\b)(\w+)/gi;
+
+export function createStore(connection: SqlConnection): Store {
+  const inTurn = pLimit(1);
+  const watchers = new Set<Watcher>();
+  let onStatement: ((sql: string) => void) | undefined;
+
+  const db = drizzle(
+    async (sql, params: SqlValue[], method) => {
+      onStatement?.(sql);
+      const rows = await connection.execute(sql, params);
+      // For `get`, drizzle wants the one row in place of the list, and undefined for none.
+      return { rows: (method === 'get' ? rows[0] : rows) as unknown[] };
+    },
+    undefined,
+    { casing: 'snake_case' },
+  );
+
+  const turn = <T>(run: () => PromiseLike<T>, listener?: (sql: string) => void) =>
+    inTurn(async () => {
+      onStatement = listener;
+      return await run();
+    });
+
+  async function transact<T>(change: Query<T>): Promise<T> {
+    await connection.execute('begin immediate', []);
+    try {
+      const result = await change(db);
+      await connection.execute('commit', []);
+      return result;
+    } catch (error) {
+      // After some errors, a full disk among them, SQLite has rolled back already and refuses to do so again.
+      await connection.execute('rollback', []).catch(() => undefined);
+      throw error;
+    }
+  }
+
+  return {
+    read: (query) => turn(() => query(db)),
+
+    async write(change) {
+      const written = new Set<string>();
+      const result = await turn(
+        () => transact(change),
+        (sql) => [...sql.matchAll(writtenTable)].forEach(([, table = '']) => written.add(table)),
+      );
+      for (const watcher of watchers) if ([...written].some((table) => watcher.words.has(table))) watcher.rerun();
+      return result;
+    },
+
+    watch(query, onResult, onError) {
+      const run = async () => {
+        if (!watchers.has(watcher)) return;
+        const result = await query(db);
+        if (watchers.has(watcher)) onResult(result);
+      };
+      const watcher: Watcher = {
+        words: new Set(),
+        rerun() {
+          // With no words it matches no commit, so it waits in line only once.
+          watcher.words.clear();
+          turn(run, (sql) => sql.match(/\w+/g)?.forEach((word) => watcher.words.add(word))).catch(onError);
+        },
+      };
+      watchers.add(watcher);
+      watcher.rerun();
+      return () => void watchers.delete(watcher);
+    },
+
+    close() {
+      watchers.clear();
+      return turn(() => connection.close());
+    },
+  };
+}

@@ -1,0 +1,63 @@
+import { dayIn, type Day } from '@aco/domain/days';
+import type { Profile } from '@aco/domain/protocol/auth';
+import { openStore } from '../db/open-store';
+import type { Store } from '../db/store';
+import type { Device } from '../device';
+import { createLiveStatus, isReadOnly, readSavedStatus, type LiveStatus } from '../sync/status';
+import { createSync } from '../sync/sync';
+import { createApi, type Api } from './api';
+import { storageName, type SavedSession } from './saved-session';
+
+/** One signed-in user on one device: what every part of the core works on. */
+export interface Account {
+  device: Device;
+  store: Store;
+  api: Api;
+  status: LiveStatus;
+  serverUrl: string;
+  userId: string;
+  email: string;
+  /** The folder in `device.files` for what this account downloads. Signing out removes it. */
+  folder: string;
+  /** Throws until the first download is complete. */
+  profile: () => Profile;
+  /** The server's time as the device reckons it, so that a wrong clock does not pick the wrong day's prices. */
+  now: () => Date;
+  /** In the company's time zone. */
+  today: () => Day;
+  /** While true, nothing may be entered or changed. */
+  isReadOnly: () => boolean;
+  sync: () => Promise<void>;
+}
+
+export async function openAccount(device: Device, session: SavedSession): Promise<Account> {
+  const folder = storageName(session);
+  const store = await openStore(await device.openDatabase(folder));
+  const api = createApi(device, session);
+  const status = createLiveStatus(await store.read(readSavedStatus));
+  store.watch(readSavedStatus, status.update, (error) => device.reportFault(error));
+
+  const now = () => new Date(device.now().getTime() + status.get().clockOffset);
+  function profile() {
+    const known = status.get().profile;
+    if (!known) throw new Error('The first download is not complete');
+    return known;
+  }
+
+  const { serverUrl, userId, email } = session;
+  return {
+    device,
+    store,
+    api,
+    status,
+    serverUrl,
+    userId,
+    email,
+    folder,
+    profile,
+    now,
+    today: () => dayIn(profile().company.timeZone, now()),
+    isReadOnly: () => isReadOnly(status.get(), device.now()),
+    sync: createSync(device, store, api, status),
+  };
+}

@@ -1,0 +1,73 @@
+import { isDecimalKind } from '@aco/domain/decimal';
+import { customerFieldOf, recordNames, records, recordType, type RecordName } from '@aco/domain/records/all';
+import { snakeCase } from '@aco/domain/records/fields';
+import { sql } from 'drizzle-orm';
+import type { Db } from '../db/store';
+import { derived } from './derived';
+import { pullSteps } from './tables';
+
+// SQLite parses the rows itself: a phone runs JavaScript without a JIT, and each value would have to cross to native code.
+const rowsOf = (seq: number) => `json_each((select line from pull_steps where seq = ${seq}), '$[2]')`;
+
+const quoted = (name: string) => `"${snakeCase(name)}"`;
+
+function valuesOf(record: RecordName, fieldNames: readonly string[]): string {
+  const { fields } = recordType(record);
+  const values = fieldNames.map((name, position) =>
+    // A decimal arrives at its full scale, so without its point it is the scaled integer.
+    isDecimalKind(fields[name]?.kind ?? '')
+      ? `cast(replace(value ->> ${position}, '.', '') as integer)`
+      : `value ->> ${position}`,
+  );
+  return values.join();
+}
+
+function put(record: RecordName, seq: number): string {
+  const { fields, key } = recordType(record);
+  const names = Object.keys(fields);
+  const updates = names
+    .filter((name) => !key.includes(name))
+    .map((name) => `${quoted(name)} = excluded.${quoted(name)}`);
+  return `insert into ${quoted(record)} (${names.map(quoted).join()})
+    select ${valuesOf(record, names)} from ${rowsOf(seq)} where true
+    on conflict do ${updates.length > 0 ? `update set ${updates.join()}` : 'nothing'}`;
+}
+
+function remove(record: RecordName, seq: number): string {
+  const { key } = recordType(record);
+  return `delete from ${quoted(record)} where (${key.map(quoted).join()}) in (select ${valuesOf(record, key)} from ${rowsOf(seq)})`;
+}
+
+const forget = (seq: number) =>
+  recordNames.flatMap((record) => {
+    const field = customerFieldOf(record);
+    return field
+      ? `delete from ${quoted(record)} where ${quoted(field)} in (select value ->> 0 from ${rowsOf(seq)})`
+      : [];
+  });
+
+const isRecord = (name: string): name is RecordName => name in records;
+
+function statementsOf({ seq, step, record }: { seq: number; step: string; record: string }): string[] {
+  if (step === 'reset') return recordNames.map((name) => `delete from ${quoted(name)}`);
+  if (step === 'forget') return forget(seq);
+  // A newer server may send records that this app has no table for.
+  if (!isRecord(record)) return [];
+  return [step === 'put' ? put(record, seq) : remove(record, seq)];
+}
+
+/** Carries out every staged step. Run in one transaction, it takes the mirror from one state of the server to another. */
+export async function applyStaged(db: Db): Promise<void> {
+  const { seq, step, record } = pullSteps;
+  const steps = await db.select({ seq, step, record }).from(pullSteps).orderBy(seq);
+  if (steps.length === 0) return;
+
+  for (const statement of steps.flatMap(statementsOf)) await db.run(sql.raw(statement));
+  const changes = {
+    everything: steps.some((each) => each.step === 'reset'),
+    forgotCustomers: steps.some((each) => each.step === 'forget'),
+    records: new Set(steps.map((each) => each.record)),
+  };
+  for (const refresh of derived) await refresh(db, changes);
+  await db.delete(pullSteps);
+}

@@ -1,0 +1,4 @@
+import type { Refresh } from './changes';
+
+/** Everything that is worked out from the mirror so that screens stay fast, in the order in which it is refreshed. */
+export const derived: Refresh[] = [];

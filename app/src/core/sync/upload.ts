@@ -1,0 +1,60 @@
+import { headers, type Endpoint } from '@aco/domain/protocol/endpoint';
+import { uploads } from '@aco/domain/protocol/uploads';
+import { and, eq } from 'drizzle-orm';
+import type { Db, Store } from '../db/store';
+import type { Api } from '../session/api';
+import { jsonRequest, type Answer, type Trouble } from '../session/http';
+import { outbox } from './tables';
+
+type Row = typeof outbox.$inferSelect;
+
+/** Notes the attempt before it is made, since from here on only the server knows whether it has the entry. */
+async function begin(db: Db, seq: number, epoch: string): Promise<Row | undefined> {
+  const stillQueued = and(eq(outbox.seq, seq), eq(outbox.state, 'queued'));
+  const [entry] = await db.select().from(outbox).where(stillQueued);
+  if (entry?.firstTriedIn === null) await db.update(outbox).set({ firstTriedIn: epoch }).where(stillQueued);
+  return entry;
+}
+
+function post(api: Api, { kind, payload, firstTriedIn }: Row) {
+  const endpoint: Endpoint = uploads[kind];
+  const repeated = firstTriedIn === null ? undefined : { [headers.firstTriedIn]: firstTriedIn };
+  return api.request({ ...jsonRequest(endpoint, payload), headers: repeated }) as Promise<Answer<{ id: string }>>;
+}
+
+/** Only our server's answer, naming the entry, is final. */
+function outcomeOf(entry: Row, answer: Answer<{ id: string }>): Partial<Row> {
+  if (answer.ok && answer.value.id === entry.id) return { state: 'delivered', reply: answer.value, failures: 0 };
+  if ('refusal' in answer && answer.refusal.id === entry.id) return { state: 'refused', refusal: answer.refusal };
+  return { failures: entry.failures + 1 };
+}
+
+/**
+ * Tries each queued entry once, oldest first. One that fails holds back only those that depend on it.
+ * Returns what stopped the run, if it is something that would stop every entry and is the fault of none.
+ */
+export async function uploadOutbox(store: Store, api: Api, epoch: string): Promise<Trouble | null> {
+  const queued = await store.read((db) =>
+    db
+      .select({ seq: outbox.seq, id: outbox.id, dependsOn: outbox.dependsOn })
+      .from(outbox)
+      .where(eq(outbox.state, 'queued'))
+      .orderBy(outbox.seq),
+  );
+  const heldBack = new Set<string>();
+
+  for (const { seq, id, dependsOn } of queued) {
+    if (heldBack.has(dependsOn)) heldBack.add(id);
+    const entry = heldBack.has(id) ? undefined : await store.write((db) => begin(db, seq, epoch));
+    if (!entry) continue;
+
+    const answer = await post(api, entry);
+    const why = answer.ok ? null : answer.why;
+    if (why === 'offline' || why === 'signed-out' || why === 'update-needed') return why;
+
+    const outcome = outcomeOf(entry, answer);
+    await store.write((db) => db.update(outbox).set(outcome).where(eq(outbox.seq, seq)));
+    if (!outcome.state) heldBack.add(id);
+  }
+  return null;
+}

@@ -1,0 +1,56 @@
+import type { Day } from '@aco/domain/days';
+import { createContext, use, type ComponentType } from 'react';
+import type { Device } from '../core/device';
+
+export interface SharedFile {
+  /** As the person will see it, with its extension. */
+  name: string;
+  mimeType: string;
+  bytes: Uint8Array;
+}
+
+export interface ScannerProps {
+  /** Called for every frame in which the camera sees a code. */
+  onCode: (code: string) => void;
+  onUnavailable: (why: 'denied' | 'no-camera') => void;
+}
+
+export interface DayInputProps {
+  label: string;
+  /** '' for none. */
+  value: Day;
+  onChange: (day: Day) => void;
+  min?: Day;
+}
+
+/** All that differs between a phone and a browser. An entry point builds it from adapters and hands it to `start`. */
+export interface Platform {
+  device: Device;
+  /** Fixed in a browser; null on a phone, where it is typed at sign-in. */
+  serverUrl: string | null;
+  /** The device's languages as BCP 47 tags, the preferred one first. */
+  locales(): string[];
+  /** Opens the share sheet, or downloads the file in a browser that has none. */
+  share(file: SharedFile): Promise<void>;
+  /** Asks for permission if need be. Null if it is denied or there is no fix. */
+  locate(): Promise<{ lat: number; lng: number } | null>;
+  biometrics: {
+    isAvailable(): Promise<boolean>;
+    /** Falls back on the device's passcode. */
+    unlock(prompt: string): Promise<boolean>;
+  };
+  /** A short vibration, where the device has one. */
+  signal(outcome: 'success' | 'error'): void;
+  /** The camera's picture, filling its parent and reading barcodes. */
+  Scanner: ComponentType<ScannerProps>;
+  /** A labelled field that opens the platform's own date picker. */
+  DayInput: ComponentType<DayInputProps>;
+}
+
+export const PlatformContext = createContext<Platform | null>(null);
+
+export function usePlatform(): Platform {
+  const platform = use(PlatformContext);
+  if (!platform) throw new Error('No platform was handed in');
+  return platform;
+}
