@@ -1,3 +1,11 @@
+CREATE TABLE `customer_search` (
+	`code` text PRIMARY KEY NOT NULL,
+	`sort_name` text NOT NULL,
+	`search_text` text NOT NULL,
+	`normalized_vat_number` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `customer_search_name` ON `customer_search` (`sort_name`,`code`,`search_text`);--> statement-breakpoint
 CREATE TABLE `agents` (
 	`code` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -142,7 +150,8 @@ CREATE TABLE `new_customers` (
 	`created_by` text NOT NULL,
 	`status` text NOT NULL,
 	`erp_code` text NOT NULL,
-	`reason` text NOT NULL
+	`reason` text NOT NULL,
+	`replaces_id` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `orders` (

@@ -207,6 +207,7 @@ CREATE TABLE "new_customers" (
 	"status" text COLLATE "C" NOT NULL,
 	"erp_code" text COLLATE "C" NOT NULL,
 	"reason" text COLLATE "C" NOT NULL,
+	"replaces_id" text COLLATE "C" NOT NULL,
 	"content_hash" text NOT NULL,
 	"export_state" text DEFAULT 'waiting' NOT NULL,
 	"exported_at" timestamp with time zone,
