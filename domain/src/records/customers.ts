@@ -61,8 +61,11 @@ export const newCustomer = {
   ...position,
   agentCode: f.code,
   createdBy: f.id,
-  status: f.oneOf(['pending', 'synced', 'rejected']),
+  /** A cancelled customer was deleted or corrected: its id stays taken, and no list shows it. */
+  status: f.oneOf(['pending', 'synced', 'rejected', 'cancelled']),
   erpCode: f.code,
   reason: f.note,
+  /** The id of the submission that this one corrects. */
+  replacesId: f.code,
 };
 export type NewCustomer = f.RowOf<typeof newCustomer>;
