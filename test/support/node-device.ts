@@ -1,77 +1,49 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync, mkdirSync, readFileSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
-import { dirname, join } from 'node:path';
-import Sqlite from 'better-sqlite3';
-import type { Device, Files, SqlConnection } from '../../app/src/core/device';
+import { EventEmitter } from 'node:events';
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import type { Device } from '../../app/src/core/device';
+import { createNodeFiles } from './node-files';
+import { openSqlite } from './node-sqlite';
 
-export function openSqlite(path: string): SqlConnection {
-  const database = new Sqlite(path);
-  database.pragma('journal_mode = wal');
-  return {
-    async execute(sql, params) {
-      const statement = database.prepare(sql);
-      // better-sqlite3 would bind every number as a float; the phone and the browser bind whole ones as integers.
-      const values = params.map((value) => (Number.isInteger(value) ? BigInt(value as number) : value));
-      if (statement.reader) return statement.raw().all(values) as never;
-      statement.run(values);
-      return [];
-    },
-    close: async () => void database.close(),
-  };
-}
+/** Intercepts each request of a device. `forward` sends it to the server. */
+export type RequestInterceptor = (
+  path: string,
+  forward: () => Promise<Response>,
+  init?: RequestInit,
+) => Promise<Response>;
 
-function filesIn(root: string): Files {
-  const at = (path: string) => join(root, path);
-  return {
-    async write(path, bytes) {
-      mkdirSync(dirname(at(path)), { recursive: true });
-      writeFileSync(at(path), bytes);
-    },
-    read: async (path) => (existsSync(at(path)) ? new Uint8Array(readFileSync(at(path))) : null),
-    uri: async (path) => (existsSync(at(path)) ? `file://${at(path)}` : null),
-    list: async (folder) =>
-      (existsSync(at(folder)) ? readdirSync(at(folder), { withFileTypes: true }) : [])
-        .filter((entry) => entry.isFile())
-        .map(({ name }) => ({ name, size: statSync(join(at(folder), name)).size })),
-    remove: async (path) => rmSync(at(path), { recursive: true, force: true }),
-  };
-}
-
-/** Stands between the device and the server. `send` makes the real request. */
-export type Interference = (path: string, send: () => Promise<Response>, init?: RequestInit) => Promise<Response>;
-
-/** A device whose storage is a folder, with the controls that a test needs over its network and clock. */
-export function nodeDevice(folder: string) {
-  mkdirSync(folder, { recursive: true });
+/** Creates a `Device` that stores everything in `directory`, with controls for its network, clock and storage. */
+export function createNodeDevice(directory: string) {
+  mkdirSync(directory, { recursive: true });
   const secrets = new Map<string, string>();
-  const networkListeners = new Set<(online: boolean) => void>();
-  const foregroundListeners = new Set<() => void>();
-  const listenIn =
-    <Listener>(listeners: Set<Listener>) =>
-    (listener: Listener) => {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    };
-  let online = true;
+  const events = new EventEmitter();
+  let isOnline = true;
+
+  function subscribe(event: string, listener) {
+    events.on(event, listener);
+    return () => void events.off(event, listener);
+  }
 
   const controls = {
-    folder,
-    clockErrorMs: 0,
-    faults: [] as unknown[],
-    interference: null as Interference | null,
-    /** Called before each SQL statement; it may throw. */
+    directory,
+    clockSkewMs: 0,
+    /** The errors that the core passed to `reportFault`. */
+    reportedErrors: [] as unknown[],
+    interceptor: null as RequestInterceptor | null,
+    /** Runs before each SQL statement, and may throw to inject a storage failure. */
     beforeSql: null as ((sql: string) => void) | null,
     setOnline(value: boolean) {
-      online = value;
-      networkListeners.forEach((listener) => listener(value));
+      isOnline = value;
+      events.emit('network', value);
     },
-    bringToForeground: () => foregroundListeners.forEach((listener) => listener()),
+    bringToForeground: () => void events.emit('foreground'),
   };
 
   const device: Device = {
     name: 'Test device',
     async openDatabase(name) {
-      const connection = openSqlite(join(folder, `${name}.db`));
+      const connection = openSqlite(join(directory, `${name}.db`));
       return {
         close: connection.close,
         async execute(sql, params) {
@@ -80,7 +52,7 @@ export function nodeDevice(folder: string) {
         },
       };
     },
-    files: filesIn(join(folder, 'files')),
+    files: createNodeFiles(join(directory, 'files')),
     secrets: {
       get: async (key) => secrets.get(key) ?? null,
       set: async (key, value) => void secrets.set(key, value),
@@ -88,16 +60,16 @@ export function nodeDevice(folder: string) {
     },
     network: {
       async fetch(url, init) {
-        if (!online) throw new TypeError('Network request failed');
-        const send = () => fetch(url, init);
-        return controls.interference ? controls.interference(new URL(url).pathname, send, init) : send();
+        if (!isOnline) throw new TypeError('Network request failed');
+        const forward = () => fetch(url, init);
+        return controls.interceptor ? controls.interceptor(new URL(url).pathname, forward, init) : forward();
       },
-      isOnline: async () => online,
-      onChange: listenIn(networkListeners),
+      isOnline: async () => isOnline,
+      onChange: (listener) => subscribe('network', listener),
     },
-    onForeground: listenIn(foregroundListeners),
-    reportFault: (error) => void controls.faults.push(error),
-    now: () => new Date(Date.now() + controls.clockErrorMs),
+    onForeground: (listener) => subscribe('foreground', listener),
+    reportFault: (error) => void controls.reportedErrors.push(error),
+    now: () => new Date(Date.now() + controls.clockSkewMs),
     newId: randomUUID,
   };
   return { device, controls };
