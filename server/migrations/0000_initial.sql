@@ -1,3 +1,50 @@
+CREATE TABLE "office_sessions" (
+	"secret_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "password_tokens" (
+	"secret_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"secret_hash" text NOT NULL,
+	"signing_key" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"generation" integer DEFAULT 0 NOT NULL,
+	"device_name" text NOT NULL,
+	"order_series" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"last_sync_at" timestamp with time zone,
+	"pending_count" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "sessions_secretHash_unique" UNIQUE("secret_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_failures" (
+	"key" text NOT NULL,
+	"failed_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" integer NOT NULL,
+	"email" text NOT NULL,
+	"name" text NOT NULL,
+	"role" text NOT NULL,
+	"agent_code" text NOT NULL,
+	"customer_code" text NOT NULL,
+	"language" text NOT NULL,
+	"password_hash" text,
+	"disabled" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
 CREATE TABLE "companies" (
 	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "companies_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"code" text COLLATE "C" NOT NULL,
@@ -16,6 +63,7 @@ CREATE TABLE "companies" (
 	"default_vat_rate" numeric(7, 4) NOT NULL,
 	"max_discount_pct" numeric(7, 4) NOT NULL,
 	"assignable_price_lists" jsonb NOT NULL,
+	"export_format" text DEFAULT 'json' NOT NULL,
 	"last_import_at" timestamp with time zone,
 	CONSTRAINT "companies_code_unique" UNIQUE("code")
 );
@@ -393,6 +441,19 @@ CREATE TABLE "tombstones" (
 	CONSTRAINT "tombstones_company_id_record_xid_seq_pk" PRIMARY KEY("company_id","record","xid","seq")
 );
 --> statement-breakpoint
+CREATE TABLE "counters" (
+	"company_id" integer NOT NULL,
+	"name" text NOT NULL,
+	"last_number" integer NOT NULL,
+	CONSTRAINT "counters_company_id_name_pk" PRIMARY KEY("company_id","name")
+);
+--> statement-breakpoint
+ALTER TABLE "office_sessions" ADD CONSTRAINT "office_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "password_tokens" ADD CONSTRAINT "password_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sign_in_failures_key" ON "sign_in_failures" USING btree ("key","failed_at");--> statement-breakpoint
 CREATE INDEX "agents_pull" ON "agents" USING btree ("company_id","xid","code");--> statement-breakpoint
 CREATE INDEX "attachments_pull" ON "attachments" USING btree ("company_id","xid","item_code","name");--> statement-breakpoint
 CREATE INDEX "commissions_pull" ON "commissions" USING btree ("company_id","xid","agent_code","doc_date","doc_no","rate");--> statement-breakpoint
