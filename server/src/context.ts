@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import type { Database } from './db/connect';
+import type { Mailer } from './mail/mailer';
 
 /** What the server works with. An entry point builds it, so that tests and `npm run dev` can hand in their own parts. */
 export interface Context {
@@ -8,4 +9,8 @@ export interface Context {
   dataDir: string;
   log: Logger;
   now: () => Date;
+  /** The origin that users open, without a trailing slash. Links in mail start with it. */
+  publicUrl: string;
+  /** Null when no SMTP server is configured. */
+  mailer: Mailer | null;
 }

@@ -60,3 +60,16 @@ export const takeBackOrder = {
   body: z.object({ id: f.id.schema }),
   reply: z.object({ id: z.string(), takenBack: z.boolean() }),
 } satisfies Endpoint;
+
+/** Repeating a decision is safe. Refused with `order-not-held` if another decision or a take-back came first. */
+export const decideOrder = {
+  path: '/orders/decide',
+  summary: 'Approve or reject a held order',
+  body: z.object({
+    id: f.id.schema,
+    decision: z.enum(['approve', 'reject']),
+    /** Shown to whoever placed a rejected order. */
+    reason: f.note.schema.default(''),
+  }),
+  reply: z.object({ id: z.string(), status: order.status.schema }),
+} satisfies Endpoint;

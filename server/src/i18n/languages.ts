@@ -1,0 +1,5 @@
+export const languages = ['en', 'it'] as const;
+export type Language = (typeof languages)[number];
+
+/** Declares texts in every language. A key that the Italian lacks is a type error. */
+export const defineTexts = <Texts>(texts: { en: Texts; it: NoInfer<Texts> }): Record<Language, Texts> => texts;
