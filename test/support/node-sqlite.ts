@@ -7,10 +7,9 @@ export function openSqlite(path: string): SqlConnection {
   return {
     async execute(sql, params) {
       const statement = database.prepare(sql);
-      // better-sqlite3 would bind every number as a float; the phone and the browser bind whole ones as integers.
-      const values = params.map((value) => (Number.isInteger(value) ? BigInt(value as number) : value));
-      if (statement.reader) return statement.raw().all(values) as never;
-      statement.run(values);
+      // Like expo-sqlite on iOS, this binds every number as a REAL. Android and the browser bind whole ones as INTEGER.
+      if (statement.reader) return statement.raw().all(params) as never;
+      statement.run(params);
       return [];
     },
     close: async () => void database.close(),
