@@ -1,0 +1,22 @@
+const sumDigits = (digits: string, weighOddIndex: (digit: number) => number) =>
+  [...digits].map(Number).reduce((total, digit, index) => total + (index % 2 ? weighOddIndex(digit) : digit), 0);
+
+const appendCheckDigit = (digits: string, checksum: number) => `${digits}${(10 - (checksum % 10)) % 10}`;
+
+/** An EAN-13 in GS1's range for internal use (prefixes 20 to 29), so it is no real product's. */
+export function createBarcode(prefix: '20' | '21', serial: number): string {
+  const digits = prefix + String(serial).padStart(10, '0');
+  return appendCheckDigit(
+    digits,
+    sumDigits(digits, (digit) => digit * 3),
+  );
+}
+
+/** An Italian VAT number with a valid checksum, from a serial range that the Bologna office (037) has not reached. */
+export function createVatNumber(serial: number): string {
+  const digits = `${9_000_000 + serial}037`;
+  return `IT${appendCheckDigit(
+    digits,
+    sumDigits(digits, (digit) => (digit > 4 ? digit * 2 - 9 : digit * 2)),
+  )}`;
+}
