@@ -271,6 +271,43 @@ CREATE TABLE `warehouses` (
 	`name` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `draft_lines` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`draft_id` text NOT NULL,
+	`total` integer NOT NULL,
+	`item_code` text NOT NULL,
+	`name` text NOT NULL,
+	`unit` text NOT NULL,
+	`vat_rate` integer NOT NULL,
+	`kind` text NOT NULL,
+	`qty` integer NOT NULL,
+	`unit_price` integer NOT NULL,
+	`discount` text NOT NULL,
+	`price_overridden` integer NOT NULL,
+	`discount_overridden` integer NOT NULL,
+	`note` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `draft_lines_draft` ON `draft_lines` (`draft_id`);--> statement-breakpoint
+CREATE INDEX `draft_lines_item` ON `draft_lines` (`draft_id`,`item_code`);--> statement-breakpoint
+CREATE INDEX `draft_lines_totals` ON `draft_lines` (`draft_id`,`vat_rate`,`total`);--> statement-breakpoint
+CREATE TABLE `drafts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`customer_code` text NOT NULL,
+	`new_customer_id` text NOT NULL,
+	`customer_name` text NOT NULL,
+	`revision` integer NOT NULL,
+	`date` text NOT NULL,
+	`pending_take_back_id` text DEFAULT '' NOT NULL,
+	`ship_to_code` text NOT NULL,
+	`delivery_date` text NOT NULL,
+	`reference` text NOT NULL,
+	`notes` text NOT NULL,
+	`exception_reason` text NOT NULL,
+	`signature` text NOT NULL,
+	`changes` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `facts` (
 	`name` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL
