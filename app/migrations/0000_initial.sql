@@ -1,8 +1,12 @@
+CREATE TABLE `customer_forms` (
+	`replaces_id` text PRIMARY KEY NOT NULL,
+	`details` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `customer_search` (
 	`code` text PRIMARY KEY NOT NULL,
 	`sort_name` text NOT NULL,
-	`search_text` text NOT NULL,
-	`normalized_vat_number` text NOT NULL
+	`search_text` text NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `customer_search_name` ON `customer_search` (`sort_name`,`code`,`search_text`);--> statement-breakpoint
