@@ -28,7 +28,11 @@ module.exports = {
       { path: '^app/src/(widgets|hooks)/' },
       { path: '^app/src/(features|shell)/' },
     ),
-    forbid('ui-knows-no-business', { path: '^app/src/ui/' }, { path: '^(app|domain)/src/', pathNot: '^app/src/ui/' }),
+    forbid(
+      'ui-knows-no-business',
+      { path: '^app/src/ui/' },
+      { path: '^(app|domain)/src/', pathNot: ['^app/src/ui/', '^domain/src/palette'] },
+    ),
   ],
   options: {
     doNotFollow: { path: 'node_modules' },

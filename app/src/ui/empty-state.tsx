@@ -1,0 +1,53 @@
+import { ActivityIndicator, View } from 'react-native';
+import type { Action } from './banner';
+import { Button } from './button';
+import { Icon } from './icon';
+import type { IconName } from './icons';
+import { useKitLabels } from './kit-labels';
+import { Text } from './text';
+import { createStyles, space, useColors } from './theme';
+
+export interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  action?: Action;
+}
+
+export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      <View style={styles.icon}>
+        <Icon name={icon} color="muted" size={28} />
+      </View>
+      <Text variant="heading" align="center" style={styles.text}>
+        {title}
+      </Text>
+      {!!message && (
+        <Text variant="small" color="muted" align="center" style={styles.text}>
+          {message}
+        </Text>
+      )}
+      {action && <Button variant="soft" style={styles.action} {...action} />}
+    </View>
+  );
+}
+
+export function LoadingState() {
+  const styles = useStyles();
+  const colors = useColors();
+  const translate = useKitLabels();
+  return (
+    <View style={styles.container}>
+      <ActivityIndicator aria-label={translate('loading')} color={colors.muted} />
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.xxl },
+  icon: { padding: space.lg, marginBottom: space.sm, borderRadius: 30, backgroundColor: colors.sunken },
+  text: { maxWidth: 360 },
+  action: { marginTop: space.md },
+}));

@@ -1,0 +1,144 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, IconButton } from './button';
+import { useKitLabels } from './kit-labels';
+import { Text } from './text';
+import { createStyles, radius, space, useBreakpoint } from './theme';
+
+export interface SheetProps {
+  title: string;
+  /** Called by the close button, the backdrop, Escape and Android's Back. */
+  onClose: () => void;
+  /** Buttons that stay visible above the keyboard. */
+  footer?: ReactNode;
+  /** False when `children` has its own list, which is then not padded. */
+  scroll?: boolean;
+  /** A fixed height, which a searchable or virtualized list needs. */
+  fullHeight?: boolean;
+  children: ReactNode;
+}
+
+/** A bottom sheet on a phone and a centred dialog on a tablet. It is open while it is mounted. */
+export function Sheet({ title, onClose, footer, scroll = true, fullHeight, children }: SheetProps) {
+  const styles = useStyles();
+  const translate = useKitLabels();
+  const insets = useSafeAreaInsets();
+  const isCompact = useBreakpoint() === 'compact';
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View
+        aria-hidden
+        style={styles.backdrop}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={() => onClose()}
+      />
+      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+        <View
+          style={[
+            styles.overlay,
+            isCompact ? styles.alignBottom : styles.alignCenter,
+            { paddingTop: insets.top + space.xl },
+          ]}
+        >
+          <View
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.panel,
+              isCompact ? [styles.sheet, { paddingBottom: insets.bottom }] : styles.dialog,
+              fullHeight && styles.fullHeight,
+            ]}
+          >
+            <View style={styles.header}>
+              <Text variant="heading" role="heading" aria-level={2} numberOfLines={3} style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="x" label={translate('close')} onPress={onClose} />
+            </View>
+            {scroll ? (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+            {!!footer && <View style={styles.footer}>{footer}</View>}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+export interface ConfirmSheetProps extends Pick<SheetProps, 'title' | 'onClose'> {
+  message: string;
+  confirmLabel: string;
+  onConfirm: () => void;
+  destructive?: boolean;
+  loading?: boolean;
+}
+
+/** For actions that cannot be undone. Others run at once and offer Undo in a toast. */
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  destructive,
+  loading,
+  onConfirm,
+  onClose,
+}: ConfirmSheetProps) {
+  const translate = useKitLabels();
+  const buttons = (
+    <>
+      <Button variant={destructive ? 'danger' : 'primary'} label={confirmLabel} loading={loading} onPress={onConfirm} />
+      <Button variant="plain" label={translate('cancel')} onPress={onClose} />
+    </>
+  );
+  return (
+    <Sheet title={title} onClose={onClose} footer={buttons}>
+      <Text>{message}</Text>
+    </Sheet>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  backdrop: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, backgroundColor: 'rgba(8, 10, 13, 0.55)' },
+  overlay: { flex: 1, pointerEvents: 'box-none' },
+  alignBottom: { justifyContent: 'flex-end' },
+  alignCenter: { justifyContent: 'center', alignItems: 'center', paddingBottom: space.xl },
+  panel: { flexShrink: 1, overflow: 'hidden', backgroundColor: colors.surface },
+  sheet: { borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
+  dialog: {
+    width: 480,
+    maxHeight: 720,
+    borderRadius: radius.lg,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.rule,
+  },
+  fullHeight: { flexGrow: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    paddingVertical: space.sm,
+  },
+  title: { flex: 1 },
+  content: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.rule,
+  },
+}));

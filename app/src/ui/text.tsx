@@ -1,0 +1,31 @@
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { fontFamilies, typography, useColors, type ColorName } from './theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+  strong?: boolean;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function Text({ variant = 'body', color = 'ink', strong, align, style, ...props }: TextProps) {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[styles[variant], strong && styles.strong, { color: colors[color], textAlign: align }, style]}
+      {...props}
+    />
+  );
+}
+
+/** A formatted number: tabular, right-aligned and never truncated. */
+export function Figure({ style, ...props }: Omit<TextProps, 'numberOfLines'>) {
+  return <Text align="right" style={[styles.figure, style]} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  ...typography,
+  strong: { fontFamily: fontFamilies.strong },
+  figure: { fontVariant: ['tabular-nums'], flexShrink: 0 },
+});
