@@ -1,3 +1,33 @@
+CREATE TABLE `catalog_entries` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`code` text NOT NULL,
+	`name_key` text NOT NULL,
+	`code_key` text NOT NULL,
+	`category` text NOT NULL,
+	`barcode_key` text,
+	`pack_barcode_key` text
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `catalog_entries_code` ON `catalog_entries` (`code`);--> statement-breakpoint
+CREATE INDEX `catalog_entries_name_key` ON `catalog_entries` (`name_key`,`code`);--> statement-breakpoint
+CREATE INDEX `catalog_entries_code_key` ON `catalog_entries` (`code_key`);--> statement-breakpoint
+CREATE INDEX `catalog_entries_category` ON `catalog_entries` (`category`);--> statement-breakpoint
+CREATE INDEX `catalog_entries_barcode_key` ON `catalog_entries` (`barcode_key`) WHERE barcode_key is not null;--> statement-breakpoint
+CREATE INDEX `catalog_entries_pack_barcode_key` ON `catalog_entries` (`pack_barcode_key`) WHERE pack_barcode_key is not null;--> statement-breakpoint
+CREATE TABLE `catalog_price_scope` (
+	`customer_code` text,
+	`price_list` text,
+	`discount_class` text,
+	`day` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `catalog_prices` (
+	`entry_id` integer PRIMARY KEY NOT NULL,
+	`net` integer,
+	`is_promotion` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `catalog_prices_net` ON `catalog_prices` (`net`);--> statement-breakpoint
 CREATE TABLE `customer_forms` (
 	`replaces_id` text PRIMARY KEY NOT NULL,
 	`details` text NOT NULL
