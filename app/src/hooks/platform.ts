@@ -23,11 +23,16 @@ export interface DayInputProps {
   min?: Day;
 }
 
-/** All that differs between a phone and a browser. An entry point builds it from adapters and hands it to `start`. */
+/** All that differs between a phone and a browser. An entry point builds it from adapters and hands it to `startApp`. */
 export interface Platform {
   device: Device;
   /** Fixed in a browser; null on a phone, where it is typed at sign-in. */
   serverUrl: string | null;
+  /**
+   * Resolves once this instance has exclusive access to the databases. While another browser tab has it, calls
+   * `onBlocked` and waits for that tab to close.
+   */
+  acquireStorage(onBlocked: () => void): Promise<void>;
   /** The device's languages as BCP 47 tags, the preferred one first. */
   locales(): string[];
   /** Opens the share sheet, or downloads the file in a browser that has none. */

@@ -1,0 +1,18 @@
+import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import type { Platform } from '../../hooks/platform';
+
+const FIX_TIMEOUT_MS = 10_000;
+
+export const getPosition: Platform['locate'] = async () => {
+  const { granted } = await requestForegroundPermissionsAsync();
+  if (!granted) return null;
+
+  // getCurrentPositionAsync has no timeout, and rejects when location services are off.
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
+    getCurrentPositionAsync({ accuracy: Accuracy.High })
+      .then(({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }))
+      .catch(() => resolve(null))
+      .finally(() => clearTimeout(timer));
+  });
+};
