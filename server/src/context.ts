@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import type { VatRegistry } from './customers/vat-registry';
 import type { Database } from './db/connect';
 import type { Mailer } from './mail/mailer';
 
@@ -13,4 +14,5 @@ export interface Context {
   publicUrl: string;
   /** Null when no SMTP server is configured. */
   mailer: Mailer | null;
+  vatRegistry: VatRegistry;
 }

@@ -10,6 +10,7 @@ import { openDatabase } from '@aco/server/db/connect';
 import { exportToDirectory } from '@aco/server/erp/export/export-to-directory';
 import { importBatch } from '@aco/server/erp/import/import-batch';
 import { pino } from 'pino';
+import { fakeVatRegistry } from '../../dev/fake-vat-registry';
 import { dropDatabase, ensureDatabase } from '../../dev/local-postgres';
 import { writeFeedFiles, type Feeds } from './feed-files';
 import { sampleFeeds } from './sample-feeds';
@@ -44,6 +45,7 @@ export async function startTestEnvironment({ feeds = sampleFeeds, ...options }: 
     dataDir: createDirectory(),
     log,
     now: () => new Date(),
+    vatRegistry: fakeVatRegistry,
     ...options.context,
   };
   const server = await createServer(context, { appDirectory: options.appDirectory });

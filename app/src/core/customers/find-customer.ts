@@ -1,9 +1,10 @@
-import type { Customer, NewCustomerDetails } from '@aco/domain/records/customers';
-import { eq } from 'drizzle-orm';
+import type { Customer } from '@aco/domain/records/customers';
+import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../db/store';
 import { customers, newCustomers } from '../db/tables';
 import { entriesOf } from '../sync/outbox';
 import { outbox } from '../sync/tables';
+import { findUncodedCustomer } from './uncoded-customers';
 
 /** How drafts, tours and routes name a customer: by ERP code, or by id if it had no code when it was chosen. */
 export type CustomerRef = string;
@@ -27,21 +28,24 @@ const withoutErpTerms = {
   blocked: false,
 };
 
-const pendingBuyer = (id: string, details: NewCustomerDetails): Buyer => ({
-  ...withoutErpTerms,
-  ...details,
-  ref: id,
-  newCustomerId: id,
-});
+async function findCorrectionId(db: Db, id: string): Promise<string | undefined> {
+  const [row] = await db.select().from(newCustomers).where(eq(newCustomers.replacesId, id));
+  const [entry] = await entriesOf(db, 'newCustomer', sql`${outbox.payload} ->> 'replacesId' = ${id}`);
+  return row?.id ?? entry?.id;
+}
 
-/** Follows a new customer's id to its ERP code once it has one. */
+/** Follows a new customer's id to its latest correction, and to its ERP code once it has one. */
 export async function findCustomer(db: Db, ref: CustomerRef): Promise<Buyer | null> {
+  if (!ref) return null;
   const [coded] = await db.select().from(customers).where(eq(customers.code, ref));
   if (coded) return { ...coded, ref, newCustomerId: '' };
 
-  const [received] = await db.select().from(newCustomers).where(eq(newCustomers.id, ref));
-  if (received) return received.erpCode ? findCustomer(db, received.erpCode) : pendingBuyer(ref, received);
+  const [submission] = await db.select().from(newCustomers).where(eq(newCustomers.id, ref));
+  if (submission?.erpCode) return findCustomer(db, submission.erpCode);
 
-  const [entry] = await entriesOf(db, 'newCustomer', eq(outbox.id, ref));
-  return entry ? pendingBuyer(ref, entry.payload) : null;
+  const uncoded = await findUncodedCustomer(db, ref);
+  if (uncoded) return { ...withoutErpTerms, ...uncoded, ref, newCustomerId: ref };
+
+  const correctionId = await findCorrectionId(db, ref);
+  return correctionId ? findCustomer(db, correctionId) : null;
 }

@@ -1,4 +1,5 @@
+import { refreshCustomerSearch } from '../customers/search-index';
 import type { Refresh } from './changes';
 
 /** Everything that is worked out from the mirror so that screens stay fast, in the order in which it is refreshed. */
-export const derived: Refresh[] = [];
+export const derived: Refresh[] = [refreshCustomerSearch];

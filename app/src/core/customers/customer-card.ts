@@ -1,0 +1,63 @@
+import { yearEarlier, yearOf, type Day } from '@aco/domain/days';
+import type { Decimal } from '@aco/domain/decimal';
+import type { Contact, ShipTo } from '@aco/domain/records/customers';
+import { and, between, eq, sql } from 'drizzle-orm';
+import type { Db } from '../db/store';
+import { agents, contacts, pins, priceLists, salesLines, shipTos } from '../db/tables';
+import { findCustomer, type Buyer, type CustomerRef } from './find-customer';
+import { findUncodedCustomer, type UncodedCustomer } from './uncoded-customers';
+
+export interface Turnover {
+  yearToDate: Decimal;
+  lastYearToDate: Decimal;
+  lastYearTotal: Decimal;
+}
+
+export interface CustomerCard {
+  customer: Buyer;
+  /** Set while the customer is pending or rejected. */
+  submission: UncodedCustomer | null;
+  priceListName: string;
+  agentName: string;
+  contacts: Contact[];
+  shipTos: ShipTo[];
+  exactPosition: { lat: number; lng: number } | null;
+}
+
+export async function readTurnover(db: Db, customerCode: string, today: Day): Promise<Turnover> {
+  const { amount, date } = salesLines;
+  const sumBetween = (from: Day, to: Day) =>
+    sql`coalesce(sum(${amount}) filter (where ${between(date, from, to)}), 0)`.mapWith(amount);
+  const year = yearOf(today);
+  const [turnover] = await db
+    .select({
+      yearToDate: sumBetween(`${year}-01-01`, today),
+      lastYearToDate: sumBetween(`${year - 1}-01-01`, yearEarlier(today)),
+      lastYearTotal: sumBetween(`${year - 1}-01-01`, `${year - 1}-12-31`),
+    })
+    .from(salesLines)
+    .where(eq(salesLines.customerCode, customerCode));
+  if (!turnover) throw new Error('The turnover aggregate returned no row');
+  return turnover;
+}
+
+export async function readCustomerCard(db: Db, ref: CustomerRef): Promise<CustomerCard | null> {
+  const customer = await findCustomer(db, ref);
+  if (!customer) return null;
+
+  const [priceList] = await db.select().from(priceLists).where(eq(priceLists.code, customer.priceList));
+  const [agent] = await db.select().from(agents).where(eq(agents.code, customer.agentCode));
+  const [exactPosition = null] = await db
+    .select({ lat: pins.lat, lng: pins.lng })
+    .from(pins)
+    .where(and(eq(pins.customerCode, customer.ref), eq(pins.precision, 'exact')));
+  return {
+    customer,
+    submission: customer.newCustomerId ? await findUncodedCustomer(db, customer.newCustomerId) : null,
+    priceListName: priceList?.name || customer.priceList,
+    agentName: agent?.name || customer.agentCode,
+    contacts: await db.select().from(contacts).where(eq(contacts.customerCode, customer.ref)).orderBy(contacts.name),
+    shipTos: await db.select().from(shipTos).where(eq(shipTos.customerCode, customer.ref)).orderBy(shipTos.code),
+    exactPosition,
+  };
+}

@@ -1,0 +1,29 @@
+import type { Profile } from '@aco/domain/protocol/auth';
+import { canAssignPriceList } from '@aco/domain/assignable-price-lists';
+import type { NewCustomerDetails } from '@aco/domain/records/customers';
+import { eq } from 'drizzle-orm';
+import type { Db } from '../db/store';
+import { priceLists } from '../db/tables';
+import { customerForms } from './tables';
+
+export async function readCustomerForm(db: Db, replacesId = ''): Promise<NewCustomerDetails | null> {
+  const [form] = await db.select().from(customerForms).where(eq(customerForms.replacesId, replacesId));
+  return form?.details ?? null;
+}
+
+/** Called at every change, so that typed text survives Back, a reload and a restart. */
+export async function writeCustomerForm(db: Db, details: NewCustomerDetails, replacesId = ''): Promise<void> {
+  await db
+    .insert(customerForms)
+    .values({ replacesId, details })
+    .onConflictDoUpdate({ target: customerForms.replacesId, set: { details } });
+}
+
+export async function discardCustomerForm(db: Db, replacesId = ''): Promise<void> {
+  await db.delete(customerForms).where(eq(customerForms.replacesId, replacesId));
+}
+
+export async function listAssignablePriceLists(db: Db, profile: Profile): Promise<{ code: string; name: string }[]> {
+  const lists = await db.select().from(priceLists).orderBy(priceLists.name, priceLists.code);
+  return lists.filter(({ code }) => canAssignPriceList(profile.user.role, profile.company, code));
+}

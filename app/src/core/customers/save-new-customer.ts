@@ -1,0 +1,41 @@
+import { newCustomerInput } from '@aco/domain/protocol/customers';
+import type { NewCustomerDetails } from '@aco/domain/records/customers';
+import { and, eq } from 'drizzle-orm';
+import type { Account } from '../session/account';
+import { enqueue } from '../sync/outbox';
+import { outbox } from '../sync/tables';
+import { discardCustomerForm } from './customer-form';
+import { findVatDuplicate, type VatDuplicate } from './find-vat-duplicate';
+
+export type SaveCustomerResult =
+  | { ok: true; id: string }
+  | { ok: false; error: 'read-only' }
+  | { ok: false; error: 'duplicate-vat'; duplicate: VatDuplicate };
+
+/**
+ * Queues a new customer. With `replacesId` it is a correction: a new submission that takes over that customer's
+ * drafts and orders. Throws if `details` fail `newCustomerInput`, which the form has already checked.
+ */
+export async function saveNewCustomer(
+  account: Account,
+  details: NewCustomerDetails,
+  replacesId?: string,
+): Promise<SaveCustomerResult> {
+  if (account.isReadOnly()) return { ok: false, error: 'read-only' };
+  const payload = { ...newCustomerInput.parse(details), id: account.device.newId(), replacesId };
+  const companyCountry = account.profile().company.country;
+
+  return account.store.write(async (db): Promise<SaveCustomerResult> => {
+    const duplicate = await findVatDuplicate(db, {
+      vatNumber: payload.vatNumber,
+      companyCountry,
+      ignoredId: replacesId,
+    });
+    if (duplicate) return { ok: false, error: 'duplicate-vat', duplicate };
+
+    if (replacesId) await db.delete(outbox).where(and(eq(outbox.id, replacesId), eq(outbox.state, 'refused')));
+    await enqueue(db, { kind: 'newCustomer', payload, at: account.now(), dependsOn: replacesId });
+    await discardCustomerForm(db, replacesId);
+    return { ok: true, id: payload.id };
+  });
+}
