@@ -219,6 +219,8 @@ CREATE TABLE `orders` (
 --> statement-breakpoint
 CREATE INDEX `orders_date` ON `orders` (`date`,`received_at`);--> statement-breakpoint
 CREATE INDEX `orders_customer` ON `orders` (`customer_code`,`date`);--> statement-breakpoint
+CREATE INDEX `orders_new_customer` ON `orders` (`new_customer_id`);--> statement-breakpoint
+CREATE INDEX `orders_status` ON `orders` (`status`,`date`,`received_at`);--> statement-breakpoint
 CREATE TABLE `pins` (
 	`customer_code` text PRIMARY KEY NOT NULL,
 	`lat` real NOT NULL,
