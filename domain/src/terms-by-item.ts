@@ -1,6 +1,6 @@
 import type { ItemTerms, PricedItem } from './pricing';
 
-function byItemCode<Row extends { itemCode: string }>(rows: readonly Row[]): (itemCode: string) => Row[] {
+export function groupByItemCode<Row extends { itemCode: string }>(rows: readonly Row[]): (itemCode: string) => Row[] {
   const groups = new Map<string, Row[]>();
   for (const row of rows) {
     const group = groups.get(row.itemCode);
@@ -15,9 +15,9 @@ export function termsByItem<I extends PricedItem>(
   items: readonly I[],
   rows: Omit<ItemTerms, 'item'>,
 ): Map<string, ItemTerms<I>> {
-  const reservedFor = byItemCode(rows.reserved);
-  const tiersFor = byItemCode(rows.tiers);
-  const discountsFor = byItemCode(rows.discounts);
+  const reservedFor = groupByItemCode(rows.reserved);
+  const tiersFor = groupByItemCode(rows.tiers);
+  const discountsFor = groupByItemCode(rows.discounts);
   return new Map(
     items.map((item) => {
       const discounts = [...discountsFor(item.code), ...discountsFor('')];

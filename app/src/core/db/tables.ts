@@ -42,4 +42,6 @@ export const orders = sqliteTable('orders', mirrored('orders'), (table) => [
   ...keyOf('orders')(table),
   index('orders_date').on(table.date, table.receivedAt),
   index('orders_customer').on(table.customerCode, table.date),
+  index('orders_new_customer').on(table.newCustomerId),
+  index('orders_status').on(table.status, table.date, table.receivedAt),
 ]);

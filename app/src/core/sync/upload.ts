@@ -2,6 +2,7 @@ import { headers, type Endpoint } from '@aco/domain/protocol/endpoint';
 import { uploads } from '@aco/domain/protocol/uploads';
 import { and, eq } from 'drizzle-orm';
 import type { Db, Store } from '../db/store';
+import { settleTakeBack } from '../orders/settle-take-back';
 import type { Api } from '../session/api';
 import { jsonRequest, type Answer, type Trouble } from '../session/http';
 import { outbox } from './tables';
@@ -53,7 +54,10 @@ export async function uploadOutbox(store: Store, api: Api, epoch: string): Promi
     if (why === 'offline' || why === 'signed-out' || why === 'update-needed') return why;
 
     const outcome = outcomeOf(entry, answer);
-    await store.write((db) => db.update(outbox).set(outcome).where(eq(outbox.seq, seq)));
+    await store.write(async (db) => {
+      await db.update(outbox).set(outcome).where(eq(outbox.seq, seq));
+      if (entry.kind === 'takeBack') await settleTakeBack(db, seq);
+    });
     if (!outcome.state) heldBack.add(id);
   }
   return null;

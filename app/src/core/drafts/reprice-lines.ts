@@ -1,0 +1,59 @@
+import type { Decimal } from '@aco/domain/decimal';
+import { netUnitPrice } from '@aco/domain/order-totals';
+import { vatRateOf, type ItemTerms, type Sale } from '@aco/domain/pricing';
+import { orderableQty } from '@aco/domain/quantities';
+import type { Item } from '@aco/domain/records/catalog';
+import type { OrderLine } from '@aco/domain/records/orders';
+import Big from 'big.js';
+import { getPacking, priceLine } from './price-line';
+
+export type LineChange = Pick<OrderLine, 'itemCode' | 'name'> &
+  ({ kind: 'removed' } | { kind: 'net-price' | 'quantity' | 'vat-rate'; before: Decimal; after: Decimal });
+
+export interface RepriceOptions {
+  termsByItem: ReadonlyMap<string, ItemTerms<Item>>;
+  sale: Sale;
+  /** Whether typed prices and discounts stay. */
+  keepOverrides: boolean;
+}
+
+/** Null if this user can no longer order the line. */
+function repriceLine<Line extends OrderLine>(
+  line: Line,
+  { termsByItem, sale, keepOverrides }: RepriceOptions,
+): Line | null {
+  const terms = termsByItem.get(line.itemCode);
+  const isStaff = sale.role !== 'customer';
+  if (!terms?.item.active || (line.kind === 'free' && !isStaff)) return null;
+
+  const { item } = terms;
+  const qty = orderableQty(getPacking(line.kind, item), line.qty);
+  const refreshed = { ...line, qty, name: item.name, unit: item.unit, vatRate: vatRateOf(item, sale) };
+  const overrides = keepOverrides ? {} : { priceOverridden: false, discountOverridden: false };
+  const priced = priceLine({ ...refreshed, ...overrides }, terms, sale);
+  // An item priced on request has no price other than the typed one.
+  return priced ?? (isStaff && line.priceOverridden ? refreshed : null);
+}
+
+function compareLines(before: OrderLine, after: OrderLine | null): LineChange[] {
+  const { itemCode, name } = before;
+  if (!after) return [{ itemCode, name, kind: 'removed' }];
+  const values = [
+    { kind: 'net-price', before: netUnitPrice(before).toFixed(), after: netUnitPrice(after).toFixed() },
+    { kind: 'quantity', before: before.qty, after: after.qty },
+    { kind: 'vat-rate', before: before.vatRate, after: after.vatRate },
+  ] as const;
+  return values.filter((value) => !Big(value.before).eq(value.after)).map((value) => ({ itemCode, name, ...value }));
+}
+
+/** The lines on today's terms, and how they differ from `lines`. It writes nothing. */
+export function repriceLines<Line extends OrderLine>(
+  lines: readonly Line[],
+  options: RepriceOptions,
+): { lines: Line[]; changes: LineChange[] } {
+  const pairs = lines.map((before) => ({ before, after: repriceLine(before, options) }));
+  return {
+    lines: pairs.flatMap(({ after }) => (after ? [after] : [])),
+    changes: pairs.flatMap(({ before, after }) => compareLines(before, after)),
+  };
+}

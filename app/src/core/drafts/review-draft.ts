@@ -1,0 +1,58 @@
+import { sum } from '@aco/domain/decimal';
+import { checkCredit } from '@aco/domain/order-check';
+import { orderTotals, type Totals } from '@aco/domain/order-totals';
+import type { ShipTo } from '@aco/domain/records/customers';
+import type { Hold } from '@aco/domain/records/orders';
+import { eq } from 'drizzle-orm';
+import { findCustomer, type Buyer } from '../customers/find-customer';
+import type { Db } from '../db/store';
+import { shipTos } from '../db/tables';
+import { readCreditStatus } from '../orders/credit-status';
+import { getCustomerRef } from '../orders/match-customer';
+import { saleTo } from '../prices/terms';
+import type { Account } from '../session/account';
+import { findDraft, readDraftLines } from './read-draft';
+import { repriceLines, type LineChange } from './reprice-lines';
+import { reviewLines, type ReviewedLine } from './review-lines';
+import type { Draft } from './tables';
+
+export interface DraftReview {
+  draft: Draft;
+  /** Null if the customer has left this device. */
+  customer: Buyer | null;
+  shipTos: ShipTo[];
+  lines: ReviewedLine[];
+  totals: Totals;
+  /** Why the server would hold the order, as far as this device knows. */
+  holds: Hold[];
+  /** What `applyCurrentPrices` would change. */
+  outdated: LineChange[];
+}
+
+/** Whether the user's own prices or free goods cause a hold, which must be explained in `exceptionReason`. */
+export const needsException = (holds: readonly Hold[]): boolean =>
+  holds.some(({ code }) => code === 'below-floor' || code === 'free-goods-over-limit');
+
+/** The whole draft, checked against today's data. */
+export async function reviewDraft(db: Db, account: Account, draftId: string): Promise<DraftReview | null> {
+  const draft = await findDraft(db, draftId);
+  if (!draft) return null;
+  const customer = await findCustomer(db, getCustomerRef(draft));
+  const sale = saleTo(account, customer);
+  const lines = await readDraftLines(db, draftId);
+  const { reviewed, termsByItem } = await reviewLines(db, account, sale, lines);
+  const totals = orderTotals(lines);
+  const content = { draft, customer, lines: reviewed, totals };
+  if (!customer) return { ...content, shipTos: [], holds: [{ code: 'customer-withdrawn' }], outdated: [] };
+
+  const holds = reviewed.flatMap((line) => line.holds);
+  const addresses = await db.select().from(shipTos).where(eq(shipTos.customerCode, customer.code));
+  if (draft.shipToCode && !addresses.some(({ code }) => code === draft.shipToCode)) {
+    holds.push({ code: 'ship-to-withdrawn' });
+  }
+  const credit = await readCreditStatus(db, account, customer.ref);
+  if (credit) holds.push(...checkCredit(customer, sum([credit.used, totals.gross]).toFixed()));
+
+  const { changes } = repriceLines(lines, { termsByItem, sale, keepOverrides: true });
+  return { ...content, shipTos: addresses, holds, outdated: changes };
+}

@@ -1,0 +1,15 @@
+import type { BodyOf } from '@aco/domain/protocol/endpoint';
+import { decideOrder } from '@aco/domain/protocol/orders';
+import type { Account } from '../session/account';
+
+export type DecisionOutcome = 'decided' | 'already-decided' | 'read-only' | 'unreachable';
+
+/** A manager's decision needs a connection: a queued one could be overtaken by another manager or by a take-back. */
+export async function sendDecision(account: Account, decision: BodyOf<typeof decideOrder>): Promise<DecisionOutcome> {
+  if (account.isReadOnly()) return 'read-only';
+  const answer = await account.api.call(decideOrder, decision);
+  const isOvertaken = 'refusal' in answer && answer.refusal.error === 'order-not-held';
+  if (!answer.ok && !isOvertaken) return 'unreachable';
+  await account.sync();
+  return answer.ok ? 'decided' : 'already-decided';
+}
