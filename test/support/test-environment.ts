@@ -31,6 +31,8 @@ export interface TestEnvironmentOptions {
   context?: Partial<Context>;
   /** The built browser app, to serve at `/`. */
   appDirectory?: string;
+  /** Called before the server listens. */
+  configureServer?: (server: Awaited<ReturnType<typeof createServer>>) => void;
 }
 
 /** Starts the real server on loopback, with its own database, data directory and company. Call `stop` afterwards. */
@@ -49,6 +51,7 @@ export async function startTestEnvironment({ feeds = sampleFeeds, ...options }: 
     ...options.context,
   };
   const server = await createServer(context, { appDirectory: options.appDirectory });
+  options.configureServer?.(server);
   const serverUrl = await server.listen({ host: '127.0.0.1', port: 0 });
   const devices: TestDevice[] = [];
 
