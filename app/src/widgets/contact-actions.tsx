@@ -1,0 +1,81 @@
+import { buildEmailUrl, buildNavigationUrl, buildPhoneUrl, type Position } from '@aco/domain/contact-links';
+import type { Address } from '@aco/domain/records/customers';
+import { Linking, Platform } from 'react-native';
+import { defineTexts, useTexts } from '../i18n';
+import { createStyles, Icon, IconButton, radius, Row, space, Text, Touchable, useToast } from '../ui';
+
+const texts = defineTexts({
+  en: { call: 'Call', email: 'Email', navigate: 'Navigate', noApp: 'No app on this device can open that.' },
+  it: { call: 'Chiama', email: 'Email', navigate: 'Naviga', noApp: 'Nessuna app del dispositivo può aprirlo.' },
+});
+
+export interface ContactActionsProps {
+  /** Completes the buttons' accessible names. */
+  name: string;
+  phone?: string;
+  email?: string;
+  address?: Address;
+  /** Pass a pin only if its precision is `exact`. */
+  exactPosition?: Position | null;
+  /** Icon buttons for a list row, without the unavailable ones. */
+  compact?: boolean;
+}
+
+/** Call, Email and Navigate, each handed to the device's own app. */
+export function ContactActions(props: ContactActionsProps) {
+  const { name, phone = '', email = '', address, exactPosition = null, compact } = props;
+  const t = useTexts(texts);
+  const styles = useStyles();
+  const showToast = useToast();
+  const navigationUrl = address && buildNavigationUrl(address, exactPosition, Platform.OS);
+  const actions = [
+    { icon: 'phone', label: t('call'), url: buildPhoneUrl(phone) },
+    { icon: 'mail', label: t('email'), url: buildEmailUrl(email) },
+    { icon: 'navigation', label: t('navigate'), url: navigationUrl },
+  ] as const;
+
+  function openUrl(url: string) {
+    Linking.openURL(url).catch(() => showToast({ message: t('noApp') }));
+  }
+
+  if (compact) {
+    return (
+      <Row>
+        {actions.map(
+          ({ icon, label, url }) =>
+            !!url && <IconButton key={icon} icon={icon} label={`${label}: ${name}`} onPress={() => openUrl(url)} />,
+        )}
+      </Row>
+    );
+  }
+  return (
+    <Row gap="sm" wrap>
+      {actions.map(({ icon, label, url }) => (
+        <Touchable
+          key={icon}
+          aria-label={`${label}: ${name}`}
+          disabled={!url}
+          onPress={() => url && openUrl(url)}
+          style={styles.tile}
+        >
+          <Icon name={icon} color="accent" />
+          <Text variant="small" strong color="accent">
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  tile: {
+    flexGrow: 1,
+    minWidth: 88,
+    alignItems: 'center',
+    gap: 2,
+    padding: space.sm,
+    borderRadius: radius.md,
+    backgroundColor: colors.accentSoft,
+  },
+}));

@@ -1,0 +1,116 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import type { CustomerRef } from '../core/customers/find-customer';
+import type { CustomerListRow } from '../core/customers/search-customers';
+import { useCustomerSearch } from '../hooks/use-customer-search';
+import { defineTexts, useTexts } from '../i18n';
+import { Button, Divider, EmptyState, Icon, ListRow, LoadingState, SearchField, Sheet, space } from '../ui';
+import { CustomerStatusBadges } from './customer-status';
+
+const texts = defineTexts({
+  en: {
+    title: 'Choose a customer',
+    search: 'Search customers',
+    noCustomer: 'No customer',
+    noMatches: 'No customers match',
+    searchHint: 'Search by name, code, city or VAT number.',
+    done: 'Done ({{count}})',
+  },
+  it: {
+    title: 'Scegli un cliente',
+    search: 'Cerca clienti',
+    noCustomer: 'Nessun cliente',
+    noMatches: 'Nessun cliente trovato',
+    searchHint: 'Cerca per nome, codice, città o partita IVA.',
+    done: 'Fine ({{count}})',
+  },
+});
+
+export interface CustomerPickerProps {
+  title?: string;
+  selectedRefs?: readonly CustomerRef[];
+  /** With `multiple` it is called for selected rows too, and the caller toggles. */
+  onSelect: (ref: CustomerRef) => void;
+  /** Adds a first row, labelled `clearLabel`, that selects no customer. */
+  onClear?: () => void;
+  clearLabel?: string;
+  onClose: () => void;
+  /** Shows checkboxes, and keeps the sheet open after a selection. */
+  multiple?: boolean;
+}
+
+/** A searchable sheet of the user's customers, pending ones included. It is open while it is mounted. */
+export function CustomerPicker(props: CustomerPickerProps) {
+  const { selectedRefs = [], onSelect, onClear, onClose, multiple } = props;
+  const t = useTexts(texts);
+  const search = useCustomerSearch();
+  const listRef = useRef<FlashListRef<CustomerListRow>>(null);
+
+  function renderRow({ item: row }: { item: CustomerListRow }) {
+    const isSelected = selectedRefs.includes(row.ref);
+    return (
+      <ListRow
+        role={multiple ? 'checkbox' : 'button'}
+        title={row.name}
+        subtitle={[row.code, row.city].filter(Boolean).join(' · ')}
+        selected={isSelected}
+        leading={multiple && <Icon name={isSelected ? 'square-check' : 'square'} color="accent" />}
+        trailing={!multiple && isSelected && <Icon name="check" color="accent" />}
+        onPress={() => {
+          if (!multiple) onClose();
+          onSelect(row.ref);
+        }}
+      >
+        <CustomerStatusBadges status={row.status} blocked={row.blocked} />
+      </ListRow>
+    );
+  }
+
+  const doneButton = <Button variant="primary" label={t('done', { count: selectedRefs.length })} onPress={onClose} />;
+  return (
+    <Sheet
+      title={props.title ?? t('title')}
+      onClose={onClose}
+      footer={multiple && doneButton}
+      scroll={false}
+      fullHeight
+    >
+      <SearchField
+        label={t('search')}
+        value={search.text}
+        onChangeText={(text) => {
+          search.setText(text);
+          listRef.current?.scrollToTop();
+        }}
+        style={styles.search}
+      />
+      {onClear && search.text === '' && (
+        <ListRow
+          title={props.clearLabel ?? t('noCustomer')}
+          color="accent"
+          onPress={() => {
+            onClose();
+            onClear();
+          }}
+        />
+      )}
+      <Divider />
+      <FlashList
+        ref={listRef}
+        data={search.rows}
+        renderItem={renderRow}
+        keyExtractor={(row) => row.ref}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={
+          search.rows ? <EmptyState icon="users" title={t('noMatches')} message={t('searchHint')} /> : <LoadingState />
+        }
+        onEndReached={search.loadMore}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ search: { marginHorizontal: space.lg, marginBottom: space.sm } });

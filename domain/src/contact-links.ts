@@ -1,0 +1,46 @@
+import type { Address } from './records/customers';
+
+export interface Position {
+  lat: number;
+  lng: number;
+}
+
+/** `Via Roma 1, 40121 Bologna (BO), IT`, without the country if it is `homeCountry`. A country alone gives ''. */
+export function formatAddress({ address, postcode, city, province, country }: Address, homeCountry = ''): string {
+  const locality = [postcode, city, province && `(${province})`].filter(Boolean).join(' ');
+  if (!address && !locality) return '';
+  return [address, locality, country === homeCountry ? '' : country].filter(Boolean).join(', ');
+}
+
+/** Dials the first number in `phone`, since ERPs often keep several in one field. Null if it has none. */
+export function buildPhoneUrl(phone: string): string | null {
+  const [firstNumber = ''] = /\+?[\d(][\d\s()./-]*/.exec(phone.replace('(0)', '')) ?? [];
+  let dialed = '';
+  for (const part of firstNumber.split(/\/| - /)) {
+    // A separator follows an area code in `051/123456`, and a whole number in `051 123456 / 333 1234567`.
+    if (dialed.length < 9) dialed += part.replace(/[^\d+]/g, '');
+  }
+  return /\d{3}/.test(dialed) ? `tel:${dialed}` : null;
+}
+
+/** Writes to the first address in `email`. Encoding keeps `?` and `&` from adding recipients or a body. */
+export function buildEmailUrl(email: string): string | null {
+  const firstAddress = email.split(/[\s,;<>]+/).find((part) => part.includes('@'));
+  return firstAddress ? `mailto:${encodeURIComponent(firstAddress).replace('%40', '@')}` : null;
+}
+
+/** Only an exact position beats the address: a town or postcode pin would lead to the town centre. */
+export function buildNavigationUrl(
+  address: Address,
+  exactPosition: Position | null,
+  operatingSystem: string,
+): string | null {
+  const destination = exactPosition
+    ? `${exactPosition.lat},${exactPosition.lng}`
+    : // Android reads text in parentheses as the pin's label.
+      encodeURIComponent(formatAddress(address).replace(/[()]/g, ''));
+  if (!destination) return null;
+  if (operatingSystem === 'ios') return `https://maps.apple.com/?daddr=${destination}`;
+  if (operatingSystem === 'android') return `geo:0,0?q=${destination}`;
+  return `https://www.google.com/maps/dir/?api=1&destination=${destination}`;
+}
