@@ -349,6 +349,28 @@ CREATE TABLE `facts` (
 	`value` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `daily_turnover` (
+	`date` text NOT NULL,
+	`agent_code` text NOT NULL,
+	`amount` integer NOT NULL,
+	PRIMARY KEY(`date`, `agent_code`)
+);
+--> statement-breakpoint
+CREATE TABLE `ranking_ranges` (
+	`first_day` text NOT NULL,
+	`last_day` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `rankings` (
+	`first_day` text NOT NULL,
+	`dimension` text NOT NULL,
+	`scope` text NOT NULL,
+	`code` text NOT NULL,
+	`amount` integer NOT NULL,
+	PRIMARY KEY(`first_day`, `dimension`, `scope`, `code`)
+);
+--> statement-breakpoint
+CREATE INDEX `rankings_amount` ON `rankings` (`first_day`,`dimension`,`scope`,`amount`);--> statement-breakpoint
 CREATE TABLE `outbox` (
 	`seq` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`kind` text NOT NULL,
