@@ -20,7 +20,10 @@ export type Routes = {
   Item: { item: string };
   /** A draft opens in the editor, a submitted order read-only. */
   Order: { order: string };
-  Scan: undefined;
+  /** These three act on the active customer. */
+  FastEntry: undefined;
+  UsualItems: undefined;
+  Presentation: undefined;
   Customer: { customer: string };
   /** With `customer`, corrects that pending or rejected customer. */
   NewCustomer: { customer?: string } | undefined;

@@ -13,6 +13,7 @@ export interface Store {
   write<T>(change: Query<T>): Promise<T>;
   /** Runs the query now, and again after each commit to a table that it read. */
   watch<T>(query: Query<T>, onResult: (result: T) => void, onError: (error: unknown) => void): Unsubscribe;
+  isOpen(): boolean;
   close(): Promise<void>;
 }
 
@@ -27,6 +28,7 @@ const writtenTable = /\b(?:into|update|delete\s+from)\s+["`]?(?!set\b)(\w+)/gi;
 export function createStore(connection: SqlConnection): Store {
   const inTurn = pLimit(1);
   const watchers = new Set<Watcher>();
+  let isOpen = true;
   let onStatement: ((sql: string) => void) | undefined;
 
   const db = drizzle(
@@ -91,7 +93,10 @@ export function createStore(connection: SqlConnection): Store {
       return () => void watchers.delete(watcher);
     },
 
+    isOpen: () => isOpen,
+
     close() {
+      isOpen = false;
       watchers.clear();
       return turn(() => connection.close());
     },

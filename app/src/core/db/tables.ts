@@ -35,7 +35,7 @@ export const tours = sqliteTable('tours', mirrored('tours'), keyOf('tours'));
 export const salesLines = sqliteTable('sales_lines', mirrored('salesLines'), (table) => [
   ...keyOf('salesLines')(table),
   index('sales_lines_customer').on(table.customerCode),
-  index('sales_lines_item').on(table.itemCode),
+  index('sales_lines_item').on(table.itemCode, table.date),
 ]);
 
 export const orders = sqliteTable('orders', mirrored('orders'), (table) => [

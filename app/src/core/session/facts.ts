@@ -16,6 +16,11 @@ export interface Facts {
   orderCount: number;
   /** The customer whose prices are shown. */
   activeCustomer: string;
+  /** Set while the app shows only the active customer's catalog. */
+  isPresenting: true;
+  /** Incremented by each pull that changes pictures or attachments. */
+  mediaRevision: number;
+  prefetchedMediaRevision: number;
 }
 
 export async function readFact<Name extends keyof Facts>(db: Db, name: Name): Promise<Facts[Name] | null> {

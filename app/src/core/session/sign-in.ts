@@ -68,7 +68,8 @@ export async function signOut({ store, api, device, folder }: Account): Promise<
     await stagePage(db, [pullLine('reset')], '');
     await applyStaged(db);
     await forgetCursor(db);
-    for (const fact of ['lastPull', 'orderSeries', 'activeCustomer'] as const) await writeFact(db, fact, null);
+    for (const fact of ['lastPull', 'orderSeries', 'activeCustomer', 'isPresenting'] as const)
+      await writeFact(db, fact, null);
   });
   await store.close();
   await device.files.remove(folder);

@@ -1,0 +1,82 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { Db } from '../db/store';
+import { foldColumn } from './fold-column';
+
+/** The distance between entry ids after a rebuild, which leaves room to insert later items in name order. */
+const ID_SPACING = 2 ** 16;
+
+const indexedText = sql`name_key || ' ' || code_key`;
+
+/** Builds an FTS5 query that every entry containing all `words` matches. It is '' if no word has three characters. */
+export function buildTrigramQuery(words: readonly string[]): string {
+  const trigrams = new Set<string>();
+  for (const characters of words.map((word) => [...word]).filter(({ length }) => length >= 3)) {
+    for (let index = 0; index < characters.length; index += 3) {
+      const start = Math.min(index, characters.length - 3);
+      trigrams.add(`"${characters.slice(start, start + 3).join('')}"`);
+    }
+  }
+  return [...trigrams].join(' ');
+}
+
+/** Spreads the staged items evenly over the ids that are free between their neighbours in name order. */
+const assignIds = sql`
+  create temp table catalog_new_entries as
+  with located as materialized (
+    select *, coalesce((
+      select id from catalog_entries entry where (entry.name_key, entry.code) < (staged.name_key, staged.code)
+      order by entry.name_key desc, entry.code desc limit 1
+    ), 0) as previous_id
+    from catalog_staged_items staged
+  ), gaps as materialized (
+    select previous_id, coalesce(
+      ((select min(id) from catalog_entries where id > previous_id) - previous_id) / (count(*) + 1),
+      ${sql.raw(String(ID_SPACING))}
+    ) as spacing
+    from located group by previous_id
+  )
+  select *, previous_id + spacing * row_number() over (partition by previous_id order by name_key, code) as id
+  from located join gaps using (previous_id)`;
+
+/** Indexes the active items that meet `condition`. Returns false, indexing none, if a gap has too few free ids. */
+async function insertEntries(db: Db, condition: SQL): Promise<boolean> {
+  await db.run(sql`
+    create temp table catalog_staged_items as
+    select code, name as name_key, code as code_key, category,
+      nullif(ltrim(barcode, '0'), '') as barcode_key, nullif(ltrim(pack_barcode, '0'), '') as pack_barcode_key
+    from items where active and ${condition}`);
+  await foldColumn(db, 'catalog_staged_items', 'name_key');
+  await foldColumn(db, 'catalog_staged_items', 'code_key');
+  await db.run(sql`update catalog_staged_items set code_key = replace(code_key, ' ', '') where instr(code_key, ' ')`);
+  await db.run(assignIds);
+
+  const collisions = await db.values(sql`select 1 from catalog_new_entries where spacing = 0 limit 1`);
+  if (collisions.length === 0) {
+    const columns = sql`id, code, name_key, code_key, category, barcode_key, pack_barcode_key`;
+    await db.run(sql`insert into catalog_entries (${columns}) select ${columns} from catalog_new_entries`);
+    await db.run(sql`insert into catalog_search (rowid, text) select id, ${indexedText} from catalog_new_entries`);
+  }
+  await db.run(sql`drop table catalog_staged_items`);
+  await db.run(sql`drop table catalog_new_entries`);
+  return collisions.length === 0;
+}
+
+export async function rebuildSearchIndex(db: Db): Promise<void> {
+  await db.run(sql`delete from catalog_entries`);
+  await db.run(sql`drop table if exists catalog_search`);
+  await db.run(sql`
+    create virtual table catalog_search
+    using fts5(text, tokenize = 'trigram case_sensitive 1', content = '', detail = none, columnsize = 0)`);
+  await insertEntries(db, sql`true`);
+  await db.run(sql`insert into catalog_search (catalog_search) values ('optimize')`);
+}
+
+/** Reindexes the items in the subquery `itemCodes`. Returns false if the index must be rebuilt instead. */
+export async function updateSearchIndex(db: Db, itemCodes: SQL): Promise<boolean> {
+  const isChanged = sql`code in ${itemCodes}`;
+  await db.run(sql`
+    insert into catalog_search (catalog_search, rowid, text)
+    select 'delete', id, ${indexedText} from catalog_entries where ${isChanged} order by id`);
+  await db.run(sql`delete from catalog_entries where ${isChanged}`);
+  return insertEntries(db, isChanged);
+}
