@@ -268,7 +268,7 @@ CREATE TABLE `sales_lines` (
 );
 --> statement-breakpoint
 CREATE INDEX `sales_lines_customer` ON `sales_lines` (`customer_code`);--> statement-breakpoint
-CREATE INDEX `sales_lines_item` ON `sales_lines` (`item_code`);--> statement-breakpoint
+CREATE INDEX `sales_lines_item` ON `sales_lines` (`item_code`,`date`);--> statement-breakpoint
 CREATE TABLE `ship_tos` (
 	`customer_code` text NOT NULL,
 	`code` text NOT NULL,
