@@ -2,11 +2,20 @@ import { recordNames, recordType } from '@aco/domain/records/all';
 import { snakeCase } from '@aco/domain/records/fields';
 import { sql } from 'drizzle-orm';
 import type { Query } from '../../app/src/core/db/store';
+import { addItems } from '../../app/src/core/drafts/add-items';
+import type { DraftResult } from '../../app/src/core/drafts/draft-result';
+import { submitDraft } from '../../app/src/core/orders/submit-draft';
 import type { Account } from '../../app/src/core/session/account';
 import { resumeAccount, signIn, signOut, type Credentials } from '../../app/src/core/session/sign-in';
 import { createNodeDevice } from './node-device';
 
 export type TestDevice = ReturnType<typeof createTestDevice>;
+
+/** Returns the value of a successful `result`, and throws on a refusal. */
+export function unwrapResult<T>(result: DraftResult<T>): T {
+  if (!result.ok) throw new Error(`Unexpected refusal: ${JSON.stringify(result.problem)}`);
+  return result.value;
+}
 
 /** Creates the app's real core on a Node device. It starts signed out. */
 export function createTestDevice(directory: string) {
@@ -40,6 +49,13 @@ export function createTestDevice(directory: string) {
     async signOut() {
       await signOut(getAccount());
       account = null;
+    },
+
+    /** Adds `lines` to the customer's draft and queues it, without syncing. Returns the order id. */
+    async submitOrder(customerRef: string, lines: [itemCode: string, qty: string][]) {
+      const additions = lines.map(([itemCode, qty]) => ({ itemCode, qty }));
+      const [{ draftId }] = (await addItems(getAccount(), { customerRef }, additions)).map(unwrapResult);
+      return unwrapResult(await submitDraft(getAccount(), draftId)).id;
     },
 
     async restart() {
