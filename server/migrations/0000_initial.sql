@@ -1,3 +1,14 @@
+CREATE TABLE "audit_log" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_log_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"company_id" integer NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"actor_email" text NOT NULL,
+	"action" text NOT NULL,
+	"subject_id" text DEFAULT '' NOT NULL,
+	"subject_name" text DEFAULT '' NOT NULL,
+	"details" text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "office_sessions" (
 	"secret_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -258,6 +269,7 @@ CREATE TABLE "new_customers" (
 	"replaces_id" text COLLATE "C" NOT NULL,
 	"content_hash" text NOT NULL,
 	"export_state" text DEFAULT 'waiting' NOT NULL,
+	"export_target" text DEFAULT '' NOT NULL,
 	"exported_at" timestamp with time zone,
 	"answered_at" timestamp with time zone,
 	"received_at" timestamp with time zone NOT NULL,
@@ -295,6 +307,7 @@ CREATE TABLE "orders" (
 	"lines" jsonb NOT NULL,
 	"content_hash" text NOT NULL,
 	"export_state" text DEFAULT 'waiting' NOT NULL,
+	"export_target" text DEFAULT '' NOT NULL,
 	"exported_at" timestamp with time zone,
 	"answered_at" timestamp with time zone,
 	"export_number" integer,
@@ -415,6 +428,54 @@ CREATE TABLE "warehouses" (
 	CONSTRAINT "warehouses_key" PRIMARY KEY("company_id","code")
 );
 --> statement-breakpoint
+CREATE TABLE "feed_states" (
+	"company_id" integer NOT NULL,
+	"feed" text NOT NULL,
+	"imported_at" timestamp with time zone NOT NULL,
+	"fingerprint" text DEFAULT '' NOT NULL,
+	"salt" uuid DEFAULT gen_random_uuid() NOT NULL,
+	CONSTRAINT "feed_states_company_id_feed_pk" PRIMARY KEY("company_id","feed")
+);
+--> statement-breakpoint
+CREATE TABLE "import_runs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"sequence" integer GENERATED ALWAYS AS IDENTITY (sequence name "import_runs_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"company_id" integer NOT NULL,
+	"channel" text NOT NULL,
+	"actor" text NOT NULL,
+	"started_at" timestamp with time zone NOT NULL,
+	"finished_at" timestamp with time zone NOT NULL,
+	"status" text NOT NULL,
+	"files" jsonb NOT NULL,
+	"feeds" jsonb NOT NULL,
+	"holds" jsonb NOT NULL,
+	"problems" jsonb NOT NULL,
+	"problem_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "saved_mappings" (
+	"company_id" integer NOT NULL,
+	"key" text NOT NULL,
+	"mapping" jsonb NOT NULL,
+	"saved_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "saved_mappings_company_id_key_pk" PRIMARY KEY("company_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "mail_queue" (
+	"key" text PRIMARY KEY NOT NULL,
+	"mail" jsonb NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"next_attempt_at" timestamp with time zone,
+	"attempt_count" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "document_pdfs" (
+	"company_id" integer NOT NULL,
+	"name" text NOT NULL,
+	"hash" text NOT NULL,
+	CONSTRAINT "document_pdfs_company_id_name_pk" PRIMARY KEY("company_id","name")
+);
+--> statement-breakpoint
 CREATE TABLE "customer_agents" (
 	"company_id" integer NOT NULL,
 	"xid" bigint DEFAULT pg_current_xact_id()::text::bigint NOT NULL,
@@ -428,7 +489,8 @@ CREATE TABLE "installation" (
 	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"secret" uuid DEFAULT gen_random_uuid() NOT NULL,
-	"fingerprint" text NOT NULL
+	"fingerprint" text NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "tombstones" (
@@ -452,6 +514,8 @@ ALTER TABLE "office_sessions" ADD CONSTRAINT "office_sessions_user_id_users_id_f
 ALTER TABLE "password_tokens" ADD CONSTRAINT "password_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "audit_log_company" ON "audit_log" USING btree ("company_id","id");--> statement-breakpoint
+CREATE INDEX "audit_log_subject" ON "audit_log" USING btree ("company_id","subject_id");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_failures_key" ON "sign_in_failures" USING btree ("key","failed_at");--> statement-breakpoint
 CREATE INDEX "agents_pull" ON "agents" USING btree ("company_id","xid","code");--> statement-breakpoint
@@ -471,6 +535,7 @@ CREATE INDEX "new_customers_pull" ON "new_customers" USING btree ("company_id","
 CREATE INDEX "orders_pull" ON "orders" USING btree ("company_id","xid","id");--> statement-breakpoint
 CREATE INDEX "orders_customer" ON "orders" USING btree ("company_id","customer_code","date");--> statement-breakpoint
 CREATE INDEX "orders_unanswered" ON "orders" USING btree ("company_id","received_at") WHERE status = 'sent';--> statement-breakpoint
+CREATE INDEX "orders_staged" ON "orders" USING btree ("company_id") WHERE export_state = 'staged';--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_export_number" ON "orders" USING btree ("company_id","export_number") WHERE export_number is not null;--> statement-breakpoint
 CREATE INDEX "pins_pull" ON "pins" USING btree ("company_id","xid","customer_code");--> statement-breakpoint
 CREATE INDEX "price_list_rows_pull" ON "price_list_rows" USING btree ("company_id","xid","price_list","item_code","min_qty","valid_from","valid_to");--> statement-breakpoint
@@ -481,5 +546,7 @@ CREATE INDEX "ship_tos_pull" ON "ship_tos" USING btree ("company_id","xid","cust
 CREATE INDEX "stock_pull" ON "stock" USING btree ("company_id","xid","item_code","warehouse_code");--> statement-breakpoint
 CREATE INDEX "tours_pull" ON "tours" USING btree ("company_id","xid","id");--> statement-breakpoint
 CREATE INDEX "warehouses_pull" ON "warehouses" USING btree ("company_id","xid","code");--> statement-breakpoint
+CREATE INDEX "import_runs_latest" ON "import_runs" USING btree ("company_id","sequence");--> statement-breakpoint
+CREATE INDEX "mail_queue_due" ON "mail_queue" USING btree ("next_attempt_at") WHERE next_attempt_at is not null;--> statement-breakpoint
 CREATE INDEX "customer_agents_pull" ON "customer_agents" USING btree ("company_id","xid");--> statement-breakpoint
 CREATE INDEX "tombstones_pull" ON "tombstones" USING btree ("company_id","xid");
