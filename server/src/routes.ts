@@ -2,6 +2,7 @@ import { registerAuthRoutes } from './auth/routes';
 import type { Context } from './context';
 import { registerHealthRoutes } from './http/health-routes';
 import type { Server } from './http/server-type';
+import { registerOrderRoutes } from './orders/routes';
 import { registerPullRoutes } from './pull/routes';
 
 /** Each entry runs in its own Fastify scope, so its hooks and body parsers affect no other. */
@@ -9,4 +10,5 @@ export const routeRegistrars: ((server: Server, context: Context) => void | Prom
   registerHealthRoutes,
   registerAuthRoutes,
   registerPullRoutes,
+  registerOrderRoutes,
 ];

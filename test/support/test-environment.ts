@@ -47,6 +47,8 @@ export async function startTestEnvironment({ feeds = sampleFeeds, ...options }: 
     dataDir: createDirectory(),
     log,
     now: () => new Date(),
+    publicUrl: 'https://orders.example',
+    mailer: null,
     vatRegistry: fakeVatRegistry,
     ...options.context,
   };

@@ -73,6 +73,8 @@ const submitted = () => ({
   exportState: text({ enum: ['waiting', 'staged', 'done'] })
     .notNull()
     .default('waiting'),
+  /** Where it was staged for: the path of a staging directory, or the name of a connector. */
+  exportTarget: text().notNull().default(''),
   exportedAt: timestamp({ withTimezone: true }),
   answeredAt: timestamp({ withTimezone: true }),
 });
@@ -97,6 +99,9 @@ export const orders = pgTable(
     index('orders_unanswered')
       .on(table.companyId, table.receivedAt)
       .where(sql`status = 'sent'`),
+    index('orders_staged')
+      .on(table.companyId)
+      .where(sql`export_state = 'staged'`),
     uniqueIndex('orders_export_number')
       .on(table.companyId, table.exportNumber)
       .where(sql`export_number is not null`),

@@ -10,6 +10,7 @@ export const installation = pgTable('installation', {
   secret: uuid().notNull().defaultRandom(),
   /** Facts about the cluster and the tables that a restore changes. */
   fingerprint: text().notNull(),
+  createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
 });
 
 /** A deleted row's key, with the columns that decide who may hear of it. */

@@ -4,11 +4,8 @@ import type { StoredCompany } from '../companies/tables';
 import type { Context } from '../context';
 import type { Db } from '../db/connect';
 import { readOptionalFile, writeFileAtomically } from './durable-files';
+import { getJournalDirectory } from './journal';
 import { counters } from './tables';
-
-/** Holds the facts that must survive a restore of the database. */
-export const getJournalDirectory = ({ dataDir }: Context, company: Pick<StoredCompany, 'code'>): string =>
-  join(dataDir, company.code, 'journal');
 
 /**
  * Allocates `count` consecutive numbers and returns the first. The counter is stored both in the database and in the

@@ -1,0 +1,99 @@
+import { dayIn } from '@aco/domain/days';
+import { canonical } from '@aco/domain/decimal';
+import { orderTotals } from '@aco/domain/order-totals';
+import { resolvePrice, vatRateOf, type Sale } from '@aco/domain/pricing';
+import type { SubmittedOrder } from '@aco/domain/protocol/orders';
+import type { Order, OrderLine } from '@aco/domain/records/orders';
+import type { Caller } from '../auth/caller';
+import type { OrderCustomer, OrderTerms } from './read-order-terms';
+
+/** The terms of a customer that the ERP does not list: a pending or a withdrawn one. */
+export const createUncodedCustomer = (name: string, priceList: string): OrderCustomer => ({
+  code: '',
+  name,
+  agentCode: '',
+  priceList,
+  discountClass: '',
+  vatRate: null,
+  creditLimit: null,
+  blocked: false,
+});
+
+export const createEmptyOrder = (id: string, { user, company }: Caller, now: Date): Order => ({
+  id,
+  number: id.slice(-12).toUpperCase(),
+  date: dayIn(company.timeZone, now),
+  receivedAt: now.toISOString(),
+  customerCode: '',
+  newCustomerId: '',
+  customerName: '',
+  agentCode: user.agentCode,
+  createdBy: user.id,
+  createdByName: user.name,
+  shipToCode: '',
+  deliveryDate: '',
+  reference: '',
+  notes: '',
+  exceptionReason: '',
+  signature: '',
+  totalNet: '0.00',
+  totalVat: '0.00',
+  status: 'sent',
+  held: false,
+  holds: [],
+  exported: false,
+  erpNumber: '',
+  error: '',
+  lineCount: 0,
+  lines: [],
+});
+
+/** Fills in what `line` omits. Its quantity, price and discount are never changed. */
+function buildLine(line: SubmittedOrder['lines'][number], { itemTerms }: OrderTerms, sale: Sale): OrderLine {
+  const { itemCode, kind = 'sale', discount = '', note = '' } = line;
+  const terms = itemTerms.get(itemCode);
+  const unitPrice = canonical('price', line.unitPrice);
+  const mayOverride = sale.role !== 'customer' && kind === 'sale';
+  const price = terms && resolvePrice(terms, sale, line.qty);
+  const priceOverridden = mayOverride && (line.priceOverridden ?? unitPrice !== price?.unitPrice);
+  const expectedDiscount = priceOverridden ? '' : (price?.discount ?? '');
+  return {
+    itemCode,
+    name: terms?.item.name ?? line.name ?? itemCode,
+    unit: terms?.item.unit ?? line.unit ?? '',
+    vatRate: line.vatRate ? canonical('percent', line.vatRate) : vatRateOf(terms?.item ?? { vatRate: null }, sale),
+    kind,
+    qty: canonical('qty', line.qty),
+    unitPrice,
+    discount,
+    priceOverridden,
+    discountOverridden: mayOverride && (line.discountOverridden ?? discount !== expectedDiscount),
+    note,
+  };
+}
+
+/** Builds the order to store. Its author, status and totals are the server's own. */
+export function buildOrder(
+  submitted: SubmittedOrder,
+  caller: Caller,
+  terms: OrderTerms,
+  sale: Sale & { customer: OrderCustomer },
+  now: Date,
+): Order {
+  const { user } = caller;
+  const defaults = createEmptyOrder(submitted.id, caller, now);
+  const lines = submitted.lines.map((line) => buildLine(line, terms, sale));
+  const totals = orderTotals(lines);
+  return {
+    ...defaults,
+    ...submitted,
+    number: submitted.number || defaults.number,
+    date: submitted.date && submitted.date < defaults.date ? submitted.date : defaults.date,
+    customerName: sale.customer.name,
+    agentCode: user.role === 'agent' ? user.agentCode : sale.customer.agentCode || user.agentCode,
+    totalNet: totals.net,
+    totalVat: totals.vat,
+    lineCount: lines.length,
+    lines,
+  };
+}

@@ -1,0 +1,44 @@
+import { recordAudit, type Actor } from '../audit/record-audit';
+import type { Context } from '../context';
+import { answerOrder } from './answer-order';
+import { lockOrder, updateOrder, type StoredOrder } from './find-order';
+
+export interface HoldDecision {
+  id: string;
+  decision: 'approve' | 'reject';
+  reason: string;
+}
+
+export type HoldDecisionResult =
+  { ok: true; status: StoredOrder['status'] } | { ok: false; error: 'order-not-found' | 'order-not-held' };
+
+function isRepeatedDecision({ status, holds }: StoredOrder, decision: HoldDecision['decision']): boolean {
+  if (holds.length === 0) return false;
+  return decision === 'reject' ? status === 'rejected' : status === 'sent' || status === 'accepted';
+}
+
+/** An approved order keeps its `holds`, as the record of what was approved. */
+export function decideHeldOrder(
+  { db, now }: Context,
+  actor: Actor,
+  { id, decision, reason }: HoldDecision,
+): Promise<HoldDecisionResult> {
+  return db.transaction(async (transaction): Promise<HoldDecisionResult> => {
+    const order = await lockOrder(transaction, actor.company.id, id);
+    if (!order) return { ok: false, error: 'order-not-found' };
+    if (!order.held) {
+      const isRepeated = isRepeatedDecision(order, decision);
+      return isRepeated ? { ok: true, status: order.status } : { ok: false, error: 'order-not-held' };
+    }
+
+    const subject = { subjectId: id, subjectName: order.number, details: reason };
+    if (decision === 'approve') {
+      await updateOrder(transaction, order, { held: false });
+      await recordAudit(transaction, actor, { action: 'order-approved', ...subject });
+      return { ok: true, status: 'sent' };
+    }
+    await answerOrder({ db: transaction, now }, actor.company, id, { status: 'rejected', reason });
+    await recordAudit(transaction, actor, { action: 'order-rejected', ...subject });
+    return { ok: true, status: 'rejected' };
+  });
+}

@@ -1,0 +1,25 @@
+import { order, type Order } from '@aco/domain/records/orders';
+import { sql, type Placeholder } from 'drizzle-orm';
+import type { Db } from '../db/connect';
+import { prepareOnce } from '../db/prepare-once';
+import { orders } from '../db/tables';
+
+export type NewOrder = Order & { companyId: number; contentHash: string };
+
+const placeholders = Object.fromEntries(
+  ['companyId', 'contentHash', ...Object.keys(order)].map((name) => [name, sql.placeholder(name)]),
+) as Record<keyof NewOrder, Placeholder>;
+
+const prepareInsert = prepareOnce((db) =>
+  db
+    .insert(orders)
+    .values(placeholders)
+    .onConflictDoNothing({ target: [orders.companyId, orders.id] })
+    .prepare('insert_order'),
+);
+
+/** Returns false if the company already has an order with that id. */
+export async function insertOrder(db: Db, newOrder: NewOrder): Promise<boolean> {
+  const { rowCount } = await prepareInsert(db).execute(newOrder);
+  return rowCount === 1;
+}

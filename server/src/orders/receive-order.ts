@@ -1,0 +1,109 @@
+import { createHash } from 'node:crypto';
+import { dayIn } from '@aco/domain/days';
+import type { SubmittedOrder } from '@aco/domain/protocol/orders';
+import { money } from '@aco/domain/records/fields';
+import { order as orderFields, orderLine, type Order } from '@aco/domain/records/orders';
+import type { Caller } from '../auth/caller';
+import type { Context } from '../context';
+import { resolveNewCustomer } from '../customers/find-new-customer';
+import type { Db } from '../db/connect';
+import { orders } from '../db/tables';
+import { reconcileOrder } from '../restore/reconcile-order';
+import { buildOrder, createUncodedCustomer } from './build-order';
+import { checkOrder, hasCreditLimit } from './check-order';
+import { matchOrder } from './find-order';
+import { insertOrder } from './insert-order';
+import { mayOrderForCustomer, mayOrderForNewCustomer } from './may-order-for';
+import { queueOrderMail } from './queue-order-mail';
+import { readOrderTerms } from './read-order-terms';
+
+export type ReceiveOrderError = 'id-conflict' | 'customer-not-found' | 'total-too-large';
+export type ReceiveOrderResult = { ok: true; order: Order } | { ok: false; error: ReceiveOrderError };
+
+interface Submission {
+  caller: Caller;
+  submitted: SubmittedOrder;
+  contentHash: string;
+  /** The server's epoch when the device first tried the upload. Undefined on the first try. */
+  firstTriedIn: string | undefined;
+  /** The price list of a pending customer. */
+  fallbackPriceList: string;
+}
+
+// Sorted, so that the hash does not depend on the order in which a later version lists the fields.
+const hashedFields = [...Object.keys(orderFields), ...Object.keys(orderLine)].sort();
+
+const hashContent = (submitted: SubmittedOrder, authorId: string) =>
+  createHash('sha256').update(authorId).update(JSON.stringify(submitted, hashedFields)).digest('base64url');
+
+async function storeOrder(context: Context, db: Db, submission: Submission): Promise<ReceiveOrderResult> {
+  const { caller, submitted, contentHash, firstTriedIn, fallbackPriceList } = submission;
+  const { company, user } = caller;
+  const { customerCode = '', shipToCode = '' } = submitted;
+  const itemCodes = submitted.lines.map((line) => line.itemCode);
+  const terms = await readOrderTerms(db, {
+    companyId: company.id,
+    customerCode,
+    fallbackPriceList,
+    shipToCode,
+    itemCodes,
+  });
+  if (!submitted.newCustomerId && !(await mayOrderForCustomer(db, caller, customerCode, terms.customer))) {
+    return { ok: false, error: 'customer-not-found' };
+  }
+
+  const now = context.now();
+  const customer = terms.customer ?? createUncodedCustomer(submitted.customerName || customerCode, fallbackPriceList);
+  const sale = { company, customer, role: user.role, today: dayIn(company.timeZone, now) };
+  const unchecked = buildOrder(submitted, caller, terms, sale, now);
+  const totalsFit = [unchecked.totalNet, unchecked.totalVat].every((total) => money.schema.safeParse(total).success);
+  if (!totalsFit) return { ok: false, error: 'total-too-large' };
+
+  const predatesRestore = Boolean(firstTriedIn) && firstTriedIn !== terms.epoch;
+  async function checkAndInsert(executor: Db): Promise<ReceiveOrderResult> {
+    const holds = await checkOrder(executor, company.id, unchecked, terms, sale);
+    const order = { ...unchecked, holds, held: holds.length > 0, companyId: company.id, contentHash };
+    if (!(await insertOrder(executor, order))) return { ok: false, error: 'id-conflict' };
+    if (predatesRestore) return { ok: true, order: await reconcileOrder(context, executor, company, order) };
+    if (user.role === 'customer') await queueOrderMail(executor, company, order, now);
+    return { ok: true, order };
+  }
+
+  // The common order is a single insert, for which a transaction would only add two round trips.
+  const needsTransaction = hasCreditLimit(customer) || predatesRestore || user.role === 'customer';
+  return needsTransaction ? db.transaction(checkAndInsert) : checkAndInsert(db);
+}
+
+function storeOrderForNewCustomer(context: Context, submission: Submission, id: string): Promise<ReceiveOrderResult> {
+  return context.db.transaction(async (transaction) => {
+    const { caller } = submission;
+    const customer = await resolveNewCustomer(transaction, caller.company.id, id);
+    if (!customer || !mayOrderForNewCustomer(caller, customer)) return { ok: false, error: 'customer-not-found' };
+
+    const resolved = { newCustomerId: customer.id, customerCode: customer.erpCode, customerName: customer.name };
+    const submitted = { ...submission.submitted, ...resolved };
+    return storeOrder(context, transaction, { ...submission, submitted, fallbackPriceList: customer.priceList });
+  });
+}
+
+/** Checks and stores a submitted order, exactly once. An order that fails the check is stored unchanged and held. */
+export async function receiveOrder(
+  context: Context,
+  caller: Caller,
+  submitted: SubmittedOrder,
+  firstTriedIn?: string,
+): Promise<ReceiveOrderResult> {
+  const contentHash = hashContent(submitted, caller.user.id);
+  const submission = { caller, submitted, contentHash, firstTriedIn, fallbackPriceList: '' };
+  const result = submitted.newCustomerId
+    ? await storeOrderForNewCustomer(context, submission, submitted.newCustomerId)
+    : await storeOrder(context, context.db, submission);
+  if (result.ok) return result;
+
+  // An order already stored under this id takes precedence over every business rule.
+  const [stored] = await context.db.select().from(orders).where(matchOrder(caller.company.id, submitted.id));
+  if (!stored) return result;
+  const wasCancelledByCaller = stored.status === 'cancelled' && stored.createdBy === caller.user.id;
+  const isReplay = stored.contentHash === contentHash || wasCancelledByCaller;
+  return isReplay ? { ok: true, order: stored } : { ok: false, error: 'id-conflict' };
+}

@@ -1,0 +1,48 @@
+import { headers } from '@aco/domain/protocol/endpoint';
+import { decideOrder, submitOrder, takeBackOrder } from '@aco/domain/protocol/orders';
+import { roles, type Role } from '@aco/domain/records/company';
+import type { Order } from '@aco/domain/records/orders';
+import type { Context } from '../context';
+import { HttpRefusal } from '../http/refusals';
+import { serveEndpoint } from '../http/serve-endpoint';
+import type { Server } from '../http/server-type';
+import { cancelOrder } from './cancel-order';
+import { decideHeldOrder } from './decide-held-order';
+import { receiveOrder } from './receive-order';
+
+const refusals = {
+  'id-conflict': [409, 'id: an order with this id and other content exists'],
+  'customer-not-found': [404, 'customerCode or newCustomerId names no customer of this user'],
+  'total-too-large': [422, 'lines: the order total has more than 13 integer digits'],
+  'order-not-found': [404, 'id: no order has this id'],
+  'order-not-held': [409, 'id: the order is not waiting for approval'],
+} as const;
+
+function createRefusal(error: keyof typeof refusals): HttpRefusal {
+  const [statusCode, message] = refusals[error];
+  return new HttpRefusal(statusCode, error, message);
+}
+
+function getHeldReason({ held, holds }: Order, role: Role): string | null {
+  if (!held) return null;
+  return role === 'customer' ? 'approval' : (holds[0]?.code ?? 'approval');
+}
+
+export function registerOrderRoutes(server: Server, context: Context): void {
+  serveEndpoint(server, context, submitOrder, roles, async (caller, body, request) => {
+    const result = await receiveOrder(context, caller, body, request.headers[headers.firstTriedIn]?.toString());
+    if (!result.ok) return createRefusal(result.error);
+    const { id, status, totalNet, totalVat } = result.order;
+    return { id, status, heldReason: getHeldReason(result.order, caller.user.role), totalNet, totalVat };
+  });
+
+  serveEndpoint(server, context, takeBackOrder, roles, async (caller, { id }) => ({
+    id,
+    takenBack: await cancelOrder(context, caller, id),
+  }));
+
+  serveEndpoint(server, context, decideOrder, ['manager'], async (caller, body) => {
+    const result = await decideHeldOrder(context, caller, body);
+    return result.ok ? { id: body.id, status: result.status } : createRefusal(result.error);
+  });
+}
