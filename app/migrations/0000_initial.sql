@@ -307,6 +307,17 @@ CREATE TABLE `warehouses` (
 	`name` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `cached_documents` (
+	`customer_code` text NOT NULL,
+	`date` text NOT NULL,
+	`type` text NOT NULL,
+	`number` text NOT NULL,
+	`total` integer NOT NULL,
+	`pdf` text NOT NULL,
+	`file_name` text NOT NULL,
+	PRIMARY KEY(`customer_code`, `date`, `type`, `number`)
+);
+--> statement-breakpoint
 CREATE TABLE `draft_lines` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`draft_id` text NOT NULL,
