@@ -1,3 +1,4 @@
+import type { Position } from '@aco/domain/contact-links';
 import { yearEarlier, yearOf, type Day } from '@aco/domain/days';
 import type { Decimal } from '@aco/domain/decimal';
 import type { Contact, ShipTo } from '@aco/domain/records/customers';
@@ -13,7 +14,7 @@ export interface Turnover {
   lastYearTotal: Decimal;
 }
 
-export interface CustomerCard {
+export interface CustomerCardData {
   customer: Buyer;
   /** Set while the customer is pending or rejected. */
   submission: UncodedCustomer | null;
@@ -21,7 +22,7 @@ export interface CustomerCard {
   agentName: string;
   contacts: Contact[];
   shipTos: ShipTo[];
-  exactPosition: { lat: number; lng: number } | null;
+  exactPosition: Position | null;
 }
 
 export async function readTurnover(db: Db, customerCode: string, today: Day): Promise<Turnover> {
@@ -41,7 +42,7 @@ export async function readTurnover(db: Db, customerCode: string, today: Day): Pr
   return turnover;
 }
 
-export async function readCustomerCard(db: Db, ref: CustomerRef): Promise<CustomerCard | null> {
+export async function readCustomerCard(db: Db, ref: CustomerRef): Promise<CustomerCardData | null> {
   const customer = await findCustomer(db, ref);
   if (!customer) return null;
 

@@ -5,10 +5,38 @@ import { eq } from 'drizzle-orm';
 import type { Db } from '../db/store';
 import { priceLists } from '../db/tables';
 import { customerForms } from './tables';
+import { findUncodedCustomer } from './uncoded-customers';
 
-export async function readCustomerForm(db: Db, replacesId = ''): Promise<NewCustomerDetails | null> {
-  const [form] = await db.select().from(customerForms).where(eq(customerForms.replacesId, replacesId));
-  return form?.details ?? null;
+export interface FormDefaults {
+  /** The id of the customer being corrected. */
+  replacesId?: string;
+  /** Blank, or the details of the customer being corrected. */
+  initialDetails: NewCustomerDetails;
+  /** What was typed and not saved. */
+  unsavedDetails: NewCustomerDetails | null;
+}
+
+const blankDetails = {
+  name: '',
+  vatNumber: '',
+  address: '',
+  city: '',
+  postcode: '',
+  province: '',
+  email: '',
+  phone: '',
+  priceList: '',
+};
+
+/** Null if `replacesId` does not name a pending or rejected customer. */
+export async function readFormDefaults(db: Db, country: string, replacesId?: string): Promise<FormDefaults | null> {
+  const initialDetails = replacesId ? await findUncodedCustomer(db, replacesId) : { ...blankDetails, country };
+  if (!initialDetails) return null;
+  const [form] = await db
+    .select()
+    .from(customerForms)
+    .where(eq(customerForms.replacesId, replacesId ?? ''));
+  return { replacesId, initialDetails, unsavedDetails: form?.details ?? null };
 }
 
 /** Called at every change, so that typed text survives Back, a reload and a restart. */

@@ -1,6 +1,7 @@
 import { newCustomerInput } from '@aco/domain/protocol/customers';
 import type { NewCustomerDetails } from '@aco/domain/records/customers';
 import { and, eq } from 'drizzle-orm';
+import { drafts } from '../drafts/tables';
 import type { Account } from '../session/account';
 import { enqueue } from '../sync/outbox';
 import { outbox } from '../sync/tables';
@@ -33,7 +34,13 @@ export async function saveNewCustomer(
     });
     if (duplicate) return { ok: false, error: 'duplicate-vat', duplicate };
 
-    if (replacesId) await db.delete(outbox).where(and(eq(outbox.id, replacesId), eq(outbox.state, 'refused')));
+    if (replacesId) {
+      await db.delete(outbox).where(and(eq(outbox.id, replacesId), eq(outbox.state, 'refused')));
+      await db
+        .update(drafts)
+        .set({ newCustomerId: payload.id, customerName: payload.name })
+        .where(eq(drafts.newCustomerId, replacesId));
+    }
     await enqueue(db, { kind: 'newCustomer', payload, at: account.now(), dependsOn: replacesId });
     await discardCustomerForm(db, replacesId);
     return { ok: true, id: payload.id };

@@ -1,0 +1,34 @@
+import type { Statement } from '../../core/documents/statement';
+import { useStatus } from '../../hooks/account';
+import { useFormats, useTexts } from '../../i18n';
+import { Column, Figure, Row, Text } from '../../ui';
+import { OverdueBadge } from '../customer-status';
+import { ledgerTexts } from './ledger-texts';
+
+/** The balance, its overdue part, and the time that the figures date from. */
+export function BalanceSummary({ statement }: { statement: Statement }) {
+  const t = useTexts(ledgerTexts);
+  const formats = useFormats();
+  const asOf = useStatus(({ dataAsOf, clockOffset }) => (dataAsOf === null ? null : dataAsOf + clockOffset));
+  return (
+    <Column role="group" aria-label={t('balance')} padding="lg" gap="sm">
+      <Row justify="space-between" gap="sm" wrap>
+        <Text strong>{t('balance')}</Text>
+        <Figure variant="display">{formats.money(statement.balance)}</Figure>
+      </Row>
+      {statement.hasOverdue && (
+        <Row justify="space-between" gap="sm" wrap>
+          <OverdueBadge />
+          <Figure strong color="bad">
+            {formats.money(statement.overdueAmount)}
+          </Figure>
+        </Row>
+      )}
+      {asOf !== null && (
+        <Text variant="caption" color="muted">
+          {t('asOf', { time: formats.dateTime(asOf) })}
+        </Text>
+      )}
+    </Column>
+  );
+}
