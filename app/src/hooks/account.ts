@@ -25,3 +25,11 @@ export const useProfile = (): Profile => useStatus(useAccount().profile);
 // These two follow the clock: the status changes at every sync attempt, offline too, which is at least once a minute.
 export const useToday = (): Day => useStatus(useAccount().today);
 export const useReadOnly = (): boolean => useStatus(useAccount().isReadOnly);
+
+const subscribeToNothing = () => () => undefined;
+
+/** Null while nobody is signed in, and until the first download is complete. */
+export function useOptionalProfile(): Profile | null {
+  const status = useAtomValue(accountAtom)?.status;
+  return useSyncExternalStore(status?.subscribe ?? subscribeToNothing, () => status?.get().profile ?? null);
+}

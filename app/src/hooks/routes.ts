@@ -15,6 +15,11 @@ export type TabRoutes = {
 /** Items are named by code, orders and tours by id, customers by ERP code or, while pending, by id. */
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  SignIn: undefined;
+  FirstDownload: undefined;
+  Invitation: { token?: string } | undefined;
+  ResetPassword: { token?: string } | undefined;
+  RenewSession: undefined;
   Account: undefined;
   ChangePassword: undefined;
   Item: { item: string };

@@ -1,5 +1,9 @@
 import { roles as allRoles } from '@aco/domain/records/company';
 import { AccountScreen } from '../features/account/account-screen';
+import { CommissionsScreen } from '../features/stats/commissions-screen';
+import { StatsScreen } from '../features/stats/stats-screen';
+import { ChangePasswordScreen } from '../features/account/change-password-screen';
+import { RenewSessionScreen } from '../features/sign-in/sign-in-screen';
 import type { Routes, TabRoutes } from '../hooks/routes';
 import type { ScreenDefinition, TabDefinition } from './screen-definition';
 
@@ -7,9 +11,13 @@ const staffRoles = ['manager', 'agent'] as const;
 const customerRoles = ['customer'] as const;
 
 export const tabScreens: { [Name in keyof TabRoutes]?: TabDefinition } = {
+  Stats: { component: StatsScreen, path: 'stats', roles: staffRoles },
   MyAccount: { component: AccountScreen, path: 'my-account', roles: customerRoles },
 };
 
 export const stackScreens: { [Name in keyof Routes]?: ScreenDefinition } = {
+  Commissions: { component: CommissionsScreen, path: 'commissions', roles: staffRoles },
+  ChangePassword: { component: ChangePasswordScreen, path: 'change-password', roles: allRoles },
+  RenewSession: { component: RenewSessionScreen, path: 'renew-session', roles: allRoles },
   Account: { component: AccountScreen, path: 'account', roles: staffRoles },
 };

@@ -1,0 +1,68 @@
+import { changePassword, MIN_PASSWORD_LENGTH } from '@aco/domain/protocol/passwords';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { useAccount } from '../../hooks/account';
+import { useAction } from '../../hooks/use-action';
+import { useGoBack } from '../../hooks/use-go-back';
+import { troubleTexts, useTexts } from '../../i18n';
+import { Banner, Button, Column, Screen, Text, useToast } from '../../ui';
+import { FormPasswordField } from '../../widgets/form-fields';
+import { accountTexts } from './texts';
+
+export function ChangePasswordScreen() {
+  const t = useTexts(accountTexts);
+  const translateTrouble = useTexts(troubleTexts);
+  const { api } = useAccount();
+  const goBack = useGoBack();
+  const showToast = useToast();
+
+  const lengthHint = t('passwordLength', { count: MIN_PASSWORD_LENGTH });
+  const schema = changePassword.body.extend({ currentPassword: z.string().min(1, t('currentPasswordMissing')) });
+  const { control, formState, handleSubmit, setError, setFocus } = useForm({
+    resolver: zodResolver(schema, { error: () => lengthHint }),
+    defaultValues: { currentPassword: '', newPassword: '' },
+  });
+
+  async function savePassword(values: z.infer<typeof schema>) {
+    const answer = await api.call(changePassword, values);
+    if (answer.ok) {
+      showToast({ message: t('passwordChanged') });
+      goBack();
+    } else if (answer.why === 'refused' && answer.refusal.error === 'wrong-password') {
+      setError('currentPassword', { message: t('currentPasswordWrong') }, { shouldFocus: true });
+    } else {
+      setError('root', { message: translateTrouble(answer.why === 'refused' ? 'unreachable' : answer.why) });
+    }
+  }
+  const submit = useAction(handleSubmit(savePassword));
+  const errorMessage = formState.errors.root?.message;
+
+  return (
+    <Screen title={t('changePassword')} maxContentWidth={480}>
+      <Column gap="lg">
+        <Text color="muted">{t('otherDevices')}</Text>
+        <FormPasswordField
+          control={control}
+          name="currentPassword"
+          label={t('currentPassword')}
+          autoComplete="current-password"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('newPassword')}
+        />
+        <FormPasswordField
+          control={control}
+          name="newPassword"
+          label={t('newPassword')}
+          hint={lengthHint}
+          autoComplete="new-password"
+          enterKeyHint="go"
+          onSubmitEditing={() => submit.run()}
+        />
+        {!!errorMessage && <Banner tone="bad" message={errorMessage} />}
+        <Button variant="primary" label={t('changePassword')} loading={submit.isRunning} onPress={submit.run} />
+      </Column>
+    </Screen>
+  );
+}

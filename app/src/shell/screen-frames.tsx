@@ -1,0 +1,62 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsPresenting } from '../hooks/presentation-mode';
+import { useGoBack } from '../hooks/use-go-back';
+import { ScreenChromeContext, useBreakpoint, type ScreenChrome } from '../ui';
+import { AppErrorBoundary } from './error-boundary';
+import { StatusBanner } from './status-banner';
+import { SyncChip } from './sync-chip';
+
+/** Keeps `children` clear of the system bars and the keyboard. The tab bar pads `tabBarEdge` itself. */
+export function SafeFrame({ tabBarEdge, children }: { tabBarEdge?: 'bottom' | 'left'; children: ReactNode }) {
+  const insets = { ...useSafeAreaInsets(), ...(tabBarEdge && { [tabBarEdge]: 0 }) };
+  const padding = {
+    paddingTop: insets.top,
+    paddingRight: insets.right,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+  };
+  return (
+    <View role="main" style={[styles.fill, padding]}>
+      {/* Android needs `padding` too: an edge-to-edge window is not resized for the keyboard. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {children}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+export function StackScreenFrame({ children }: { children: ReactNode }) {
+  const goBack = useGoBack();
+  const isPresenting = useIsPresenting();
+  const chrome = useMemo(
+    () => ({ onBack: goBack, banners: !isPresenting && <StatusBanner /> }),
+    [goBack, isPresenting],
+  );
+  return (
+    <SafeFrame>
+      <AppErrorBoundary onBack={goBack}>
+        <ScreenChromeContext value={chrome}>{children}</ScreenChromeContext>
+      </AppErrorBoundary>
+    </SafeFrame>
+  );
+}
+
+const tabChrome: ScreenChrome = { isTab: true, status: <SyncChip />, banners: <StatusBanner /> };
+
+export function TabScreenFrame({ children }: { children: ReactNode }) {
+  const navigation = useNavigation();
+  const isWide = useBreakpoint() === 'wide';
+  const clearSelection = () => navigation.dispatch(CommonActions.replaceParams({}));
+  return (
+    <SafeFrame tabBarEdge={isWide ? 'left' : 'bottom'}>
+      <AppErrorBoundary onBack={clearSelection}>
+        <ScreenChromeContext value={tabChrome}>{children}</ScreenChromeContext>
+      </AppErrorBoundary>
+    </SafeFrame>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
