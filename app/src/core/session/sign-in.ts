@@ -1,3 +1,4 @@
+import { dayIn } from '@aco/domain/days';
 import { login } from '@aco/domain/protocol/auth';
 import { pullLine } from '@aco/domain/protocol/pull';
 import type { Device } from '../device';
@@ -66,7 +67,7 @@ export async function resumeAccount(device: Device): Promise<Account | null> {
 export async function signOut({ store, api, device, folder }: Account): Promise<void> {
   await store.write(async (db) => {
     await stagePage(db, [pullLine('reset')], '');
-    await applyStaged(db);
+    await applyStaged(db, dayIn('UTC', device.now()));
     await forgetCursor(db);
     for (const fact of ['lastPull', 'orderSeries', 'activeCustomer', 'isPresenting'] as const)
       await writeFact(db, fact, null);

@@ -49,3 +49,12 @@ export function getPeriodRange(period: Period, today: Day): DateRange {
 export function getComparisonRange({ from, to }: DateRange, today: Day): DateRange {
   return { from: yearEarlier(from), to: yearEarlier(to < today ? to : today) };
 }
+
+/** The years, quarters and months that contain `months`. Each period precedes its parts. */
+export function listCalendarPeriods(months: Month[]): Period[] {
+  const periods = months.flatMap((month) => {
+    const year = month.slice(0, 4);
+    return [year, `${year}-Q${Math.ceil(Number(month.slice(5)) / 3)}`, month];
+  });
+  return [...new Set(periods)];
+}

@@ -29,7 +29,7 @@ const selectBucket = (today: Day) => sql<AgingBucket>`case
 
 const matchOpenReceivables = (agentCode: string) => and(ne(amount, paid), matchAgent(customers.agentCode, agentCode));
 
-/** One row for each bucket. The amounts add up to the customers' total balance. */
+/** The buckets that have receivables, in order. The amounts add up to the customers' total balance. */
 export async function readReceivablesAging(
   db: Db,
   { agentCode, today }: AgingFilter,
@@ -40,7 +40,7 @@ export async function readReceivablesAging(
     .leftJoin(customers, eq(customers.code, customerCode))
     .where(matchOpenReceivables(agentCode))
     .groupBy(sql`1`);
-  return agingBuckets.map((bucket) => rows.find((row) => row.bucket === bucket) ?? { bucket, amount: '0.00' });
+  return agingBuckets.flatMap((bucket) => rows.filter((row) => row.bucket === bucket));
 }
 
 /** The `limit` customers that owe the most in `bucket`. */

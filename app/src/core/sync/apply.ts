@@ -1,9 +1,10 @@
+import type { Day } from '@aco/domain/days';
 import { isDecimalKind } from '@aco/domain/decimal';
 import { customerFieldOf, recordNames, records, recordType, type RecordName } from '@aco/domain/records/all';
 import { snakeCase } from '@aco/domain/records/fields';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../db/store';
-import { derived } from './derived';
+import { beforeApply, derived } from './derived';
 import { pullSteps } from './tables';
 
 // SQLite parses the rows itself: a phone runs JavaScript without a JIT, and each value would have to cross to native code.
@@ -57,17 +58,19 @@ function statementsOf({ seq, step, record }: { seq: number; step: string; record
 }
 
 /** Carries out every staged step. Run in one transaction, it takes the mirror from one state of the server to another. */
-export async function applyStaged(db: Db): Promise<void> {
+export async function applyStaged(db: Db, today: Day): Promise<void> {
   const { seq, step, record } = pullSteps;
   const steps = await db.select({ seq, step, record }).from(pullSteps).orderBy(seq);
   if (steps.length === 0) return;
 
-  for (const statement of steps.flatMap(statementsOf)) await db.run(sql.raw(statement));
   const changes = {
+    today,
     everything: steps.some((each) => each.step === 'reset'),
     forgotCustomers: steps.some((each) => each.step === 'forget'),
     records: new Set(steps.map((each) => each.record)),
   };
+  for (const prepare of beforeApply) await prepare(db, changes);
+  for (const statement of steps.flatMap(statementsOf)) await db.run(sql.raw(statement));
   for (const refresh of derived) await refresh(db, changes);
   await db.delete(pullSteps);
 }

@@ -1,3 +1,4 @@
+import type { Day } from '@aco/domain/days';
 import { recordType, type FieldsOf, type RecordName } from '@aco/domain/records/all';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/store';
@@ -10,6 +11,8 @@ export interface Changes {
   forgotCustomers: boolean;
   /** The records with rows put or deleted. */
   records: ReadonlySet<string>;
+  /** By the server's clock, in the company's time zone. */
+  today: Day;
 }
 
 /** Brings tables that are worked out from the mirror up to date, inside the transaction that applies a pull. */

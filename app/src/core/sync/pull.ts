@@ -1,3 +1,4 @@
+import { dayIn } from '@aco/domain/days';
 import { headers } from '@aco/domain/protocol/endpoint';
 import { headOf, PULL_PATH, pullEnd, type PullEnd } from '@aco/domain/protocol/pull';
 import type { Db, Store } from '../db/store';
@@ -28,7 +29,7 @@ async function readPage(response: Response): Promise<Page> {
 }
 
 async function finish(db: Db, end: PullEnd, at: number): Promise<{ restored: boolean }> {
-  await applyStaged(db);
+  await applyStaged(db, dayIn(end.profile.company.timeZone, new Date(end.serverTime)));
   const knownEpoch = await readFact(db, 'epoch');
   const restored = knownEpoch !== null && knownEpoch !== end.profile.epoch;
   if (restored) await offerAgain(db);

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { readUnansweredOrders } from '../../core/stats/unanswered-orders';
+import { useAccount } from '../../hooks/account';
+import { useQuery } from '../../hooks/use-query';
+import { useFormats, useTexts } from '../../i18n';
+import { ListRow, Section, ValueRow } from '../../ui';
+import { EmptyRow, ShowMoreRow, useRowLimit } from './rows';
+import { texts } from './texts';
+
+export function UnansweredOrdersSection({ agentCode }: { agentCode: string }) {
+  const t = useTexts(texts);
+  const formats = useFormats();
+  const account = useAccount();
+  const navigation = useNavigation();
+  const { limit, increaseLimit } = useRowLimit();
+  const unanswered = useQuery((db) => readUnansweredOrders(db, account, agentCode), [account, agentCode]);
+  if (!unanswered) return null;
+
+  const { orders, totalNet } = unanswered;
+  return (
+    <Section title={t('unansweredOrders')}>
+      {orders.length > 0 ? (
+        <ValueRow strong label={t('orderCount', { count: orders.length })} value={formats.money(totalNet)} />
+      ) : (
+        <EmptyRow message={t('noUnansweredOrders')} />
+      )}
+      {orders.slice(0, limit).map((order) => (
+        <ListRow
+          key={order.id}
+          title={order.customerName}
+          subtitle={`${order.number} · ${formats.day(order.date)}`}
+          trailing={formats.money(order.totalNet)}
+          onPress={() => navigation.navigate('Order', { order: order.id })}
+        />
+      ))}
+      {orders.length > limit && <ShowMoreRow onPress={increaseLimit} />}
+    </Section>
+  );
+}
