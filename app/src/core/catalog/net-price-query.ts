@@ -81,6 +81,6 @@ export async function buildNetPriceQuery(db: Db, scope: PriceScope, condition: S
       left join (select * from standing where item_code = '' and item_category = '' limit 1) general
     )
     select id, iif(unit_price > 0, cast(round(unit_price * factor) as integer), null),
-      unit_price > 0 and (price_end != '' or discount_end != '')
+      iif(unit_price > 0, price_end != '' or discount_end != '', false)
     from priced`;
 }

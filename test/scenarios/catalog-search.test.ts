@@ -1,0 +1,127 @@
+import { foldText } from '@aco/domain/fold-text';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { listCategories } from '../../app/src/core/catalog/filter-options';
+import { createTestItem, openTestCatalog } from '../support/catalog-fixtures';
+
+const items = [
+  createTestItem('VT-120', { name: 'Valvola 1/2"', category: 'Valves', barcode: '036000291452' }),
+  createTestItem('AD-001', { name: 'Adattatore per VT-120', category: 'Fittings' }),
+  createTestItem('VI-008', { name: 'Vite INOX M8', category: 'Screws', packBarcode: '18001234567894' }),
+  createTestItem('CF-250', { name: 'Caffè 50% arabica' }),
+  createTestItem('PL-001', { name: 'Łódź ΕΛΛΆΣ Straße' }),
+  createTestItem('XX-999', { name: 'Vite fuori catalogo', category: 'Obsolete', active: false }),
+];
+
+describe('text search', () => {
+  test.each([
+    ['inox vite', ['VI-008']],
+    ['caffe', ['CF-250']],
+    ['CAFFÉ', ['CF-250']],
+    ['lodz ελλας strasse', ['PL-001']],
+    ['m8', ['VI-008']],
+    ['x', ['VI-008']],
+    ['vite m', ['VI-008']],
+    ['50%', ['CF-250']],
+    ['valvola ½"', ['VT-120']],
+    ['v_te', []],
+    ['vite OR caffe', []],
+    ["'; drop table items; --", []],
+  ])('%s finds %j', async (searchText, expectedCodes) => {
+    const catalog = await openTestCatalog({ items });
+    expect(await catalog.findCodes({ searchText })).toEqual(expectedCodes);
+  });
+
+  test.each(['', '"', '%', '*'])('%j lists every active item by name', async (searchText) => {
+    const catalog = await openTestCatalog({ items });
+    expect(await catalog.findCodes({ searchText })).toEqual(['AD-001', 'CF-250', 'PL-001', 'VT-120', 'VI-008']);
+  });
+
+  test.each(['VT-120', 'vt120', 'vt 120'])('the exact code %s comes first', async (searchText) => {
+    const catalog = await openTestCatalog({ items });
+    expect(await catalog.findCodes({ searchText })).toEqual(['VT-120', 'AD-001']);
+  });
+
+  test.each([
+    ['036000291452', 'VT-120'],
+    ['0036000291452', 'VT-120'],
+    ['18001234567894', 'VI-008'],
+  ])('the barcode %s finds %s', async (searchText, expectedCode) => {
+    const catalog = await openTestCatalog({ items });
+    expect(await catalog.findCodes({ searchText })).toEqual([expectedCode]);
+  });
+
+  test('an exact match is subject to the filters', async () => {
+    const catalog = await openTestCatalog({ items });
+    expect(await catalog.findCodes({ searchText: 'VT-120', category: 'Fittings' })).toEqual(['AD-001']);
+  });
+
+  test('pages neither repeat nor skip a row after an exact match', async () => {
+    const catalog = await openTestCatalog({ items });
+    const findPage = (offset: number) => catalog.findCodes({ searchText: 'vt120' }, {}, { offset, limit: 1 });
+    expect([await findPage(0), await findPage(1), await findPage(2)]).toEqual([['VT-120'], ['AD-001'], []]);
+  });
+});
+
+describe('filters', () => {
+  test('categories are those of the active items', async () => {
+    const catalog = await openTestCatalog({ items });
+    expect(await catalog.store.read(listCategories)).toEqual(['Fittings', 'Screws', 'Valves']);
+  });
+
+  test('in stock means a positive signed sum over warehouses', async () => {
+    const noIncoming = { incoming: '0', incomingDate: '' };
+    const stock = [
+      { itemCode: 'VT-120', warehouseCode: 'A', onHand: '10', backordered: '4', ...noIncoming },
+      { itemCode: 'VT-120', warehouseCode: 'B', onHand: '0', backordered: '8', ...noIncoming },
+      { itemCode: 'VI-008', warehouseCode: 'A', onHand: '0.5', backordered: '0', ...noIncoming },
+    ];
+    const catalog = await openTestCatalog({ items, stock });
+    expect(await catalog.findCodes({ inStockOnly: true })).toEqual(['VI-008']);
+  });
+
+  test('a customer user filters by the in-stock flag', async () => {
+    const catalog = await openTestCatalog({ items, itemsInStock: [{ itemCode: 'CF-250' }] });
+    expect(await catalog.findCodes({ inStockOnly: true }, { role: 'customer' })).toEqual(['CF-250']);
+  });
+
+  test('sorts by code', async () => {
+    const catalog = await openTestCatalog({ items });
+    expect(await catalog.findCodes({ searchText: 'v', sort: 'code' })).toEqual(['AD-001', 'VI-008', 'VT-120']);
+  });
+});
+
+describe('incremental updates', () => {
+  test('name order survives more insertions at one position than there are free ids', async () => {
+    const catalog = await openTestCatalog({ items: [createTestItem('A'), createTestItem('Z')] });
+    const insertedCodes = Array.from({ length: 20 }, (_, index) => `M${10 + index}`);
+    for (const code of insertedCodes) await catalog.putRows({ items: [createTestItem(code)] });
+    expect(await catalog.findCodes()).toEqual(['A', ...insertedCodes, 'Z']);
+  });
+
+  test('after any sequence of pulls, a search equals a scan of the items', async () => {
+    const text = (maxLength: number) => fc.string({ unit: fc.constantFrom(...'aAàbß1-" '), maxLength });
+    const item = fc.record({ code: fc.constantFrom(...'PQRTUVWX'), name: text(12), active: fc.boolean() });
+    const pull = fc.record({ isDeletion: fc.boolean(), rows: fc.array(item, { minLength: 1, maxLength: 5 }) });
+    const catalog = await openTestCatalog();
+
+    const property = fc.asyncProperty(fc.array(pull, { maxLength: 6 }), text(5), async (pulls, searchText) => {
+      await catalog.replaceRows({});
+      const namesByCode = new Map<string, string>();
+      for (const { isDeletion, rows } of pulls) {
+        const changes = { items: rows.map((row) => createTestItem(row.code, row)) };
+        await (isDeletion ? catalog.deleteRows(changes) : catalog.putRows(changes));
+        for (const { code, name, active } of rows) {
+          if (active && !isDeletion) namesByCode.set(code, foldText(name));
+          else namesByCode.delete(code);
+        }
+      }
+      for (const query of [searchText, ...namesByCode.values()]) {
+        const words = foldText(query).split(' ');
+        const expected = [...namesByCode].filter(([, name]) => words.every((word) => name.includes(word)));
+        expect((await catalog.findCodes({ searchText: query })).sort()).toEqual(expected.map(([code]) => code).sort());
+      }
+    });
+    await fc.assert(property, { seed: 1, numRuns: 60 });
+  });
+});
