@@ -1,7 +1,10 @@
 import { registerAuthRoutes } from './auth/routes';
 import type { Context } from './context';
+import { registerCustomerRoutes } from './customers/routes';
+import { registerDocumentRoutes } from './documents/routes';
 import { registerHealthRoutes } from './http/health-routes';
 import type { Server } from './http/server-type';
+import { registerMediaRoutes } from './media/routes';
 import { registerOrderRoutes } from './orders/routes';
 import { registerPullRoutes } from './pull/routes';
 
@@ -10,5 +13,8 @@ export const routeRegistrars: ((server: Server, context: Context) => void | Prom
   registerHealthRoutes,
   registerAuthRoutes,
   registerPullRoutes,
+  registerCustomerRoutes,
+  registerDocumentRoutes,
+  registerMediaRoutes,
   registerOrderRoutes,
 ];

@@ -2,8 +2,9 @@ import { and, eq } from 'drizzle-orm';
 import type { StoredCompany } from '../companies/tables';
 import type { Db } from '../db/connect';
 import { customers, newCustomers, orders } from '../db/tables';
+import { recheckWaitingOrders } from '../orders/recheck-waiting-orders';
 import { noteCustomerMoves } from '../pull/customer-moves';
-import { lockNewCustomer, matchNewCustomer, type StoredNewCustomer } from './find-new-customer';
+import { lockNewCustomer, matchNewCustomer, matchWaitingOrders, type StoredNewCustomer } from './find-new-customer';
 
 /** No import has this `source`, so none withdraws the customer until a file has listed it and taken the row over. */
 export const REPLY_SOURCE = 'customer-reply';
@@ -73,9 +74,8 @@ export function answerNewCustomer(
     await transaction
       .update(orders)
       .set({ customerCode: erpCode })
-      .where(
-        and(eq(orders.companyId, company.id), eq(orders.customerCode, ''), eq(orders.newCustomerId, submission.id)),
-      );
+      .where(matchWaitingOrders(company.id, submission.id));
+    await recheckWaitingOrders(transaction, company, submission.id);
     return { ok: true, changed: true };
   });
 }

@@ -1,6 +1,6 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/connect';
-import { newCustomers } from '../db/tables';
+import { newCustomers, orders } from '../db/tables';
 
 export type StoredNewCustomer = typeof newCustomers.$inferSelect;
 
@@ -31,3 +31,7 @@ export async function resolveNewCustomer(
     .where(and(eq(newCustomers.companyId, companyId), eq(newCustomers.replacesId, id)));
   return correction ? resolveNewCustomer(db, companyId, correction.id) : customer;
 }
+
+/** Matches the orders that wait for the submission `id` to get an ERP code. */
+export const matchWaitingOrders = (companyId: number, id: string): SQL | undefined =>
+  and(eq(orders.companyId, companyId), eq(orders.customerCode, ''), eq(orders.newCustomerId, id));

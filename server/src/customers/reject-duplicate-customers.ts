@@ -1,5 +1,5 @@
 import { rejectionReasons } from '@aco/domain/protocol/customers';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, notInArray } from 'drizzle-orm';
 import type { StoredCompany } from '../companies/tables';
 import type { Db } from '../db/connect';
 import { newCustomers } from '../db/tables';
@@ -14,10 +14,21 @@ export async function rejectDuplicateCustomers(
   { db, now }: { db: Db; now: () => Date },
   company: StoredCompany,
 ): Promise<void> {
+  // The correction of a submission that the ERP has accepted meanwhile is still the ERP's to answer.
+  const acceptedIds = db
+    .select({ id: newCustomers.id })
+    .from(newCustomers)
+    .where(and(eq(newCustomers.companyId, company.id), eq(newCustomers.status, 'synced')));
   const pendingCustomers = await db
     .select({ id: newCustomers.id, vatNumber: newCustomers.vatNumber })
     .from(newCustomers)
-    .where(and(eq(newCustomers.companyId, company.id), eq(newCustomers.status, 'pending')));
+    .where(
+      and(
+        eq(newCustomers.companyId, company.id),
+        eq(newCustomers.status, 'pending'),
+        notInArray(newCustomers.replacesId, acceptedIds),
+      ),
+    );
   if (pendingCustomers.length === 0) return;
 
   const erpVatNumbers = await readErpVatNumbers(db, company);

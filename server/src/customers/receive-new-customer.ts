@@ -1,0 +1,92 @@
+import { createHash } from 'node:crypto';
+import { canAssignPriceList } from '@aco/domain/assignable-price-lists';
+import { rejectionReasons, type SubmittedCustomer } from '@aco/domain/protocol/customers';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Caller } from '../auth/caller';
+import type { Context } from '../context';
+import type { Db } from '../db/connect';
+import { newCustomers, orders } from '../db/tables';
+import { mayOrderForNewCustomer } from '../orders/may-order-for';
+import { recheckWaitingOrders } from '../orders/recheck-waiting-orders';
+import { readErpVatNumbers } from './erp-vat-numbers';
+import { lockNewCustomer, matchNewCustomer, matchWaitingOrders, type StoredNewCustomer } from './find-new-customer';
+
+export type ReceiveCustomerResult = { ok: true; customer: StoredNewCustomer } | { ok: false; error: 'id-conflict' };
+
+const hashContent = (submitted: SubmittedCustomer, authorId: string) =>
+  createHash('sha256')
+    .update(authorId)
+    .update(JSON.stringify(submitted, Object.keys(submitted).sort()))
+    .digest('base64url');
+
+/** Returns '' if the customer can be stored as pending. No reason names the other customer, who may be another agent's. */
+async function findRejectionReason(db: Db, { user, company }: Caller, submitted: SubmittedCustomer): Promise<string> {
+  const isPendingDuplicate = and(
+    eq(newCustomers.companyId, company.id),
+    eq(newCustomers.status, 'pending'),
+    eq(newCustomers.vatNumber, submitted.vatNumber),
+  );
+  const erpVatNumbers = await readErpVatNumbers(db, company);
+  if (erpVatNumbers.has(submitted.vatNumber) || (await db.$count(newCustomers, isPendingDuplicate)) > 0) {
+    return rejectionReasons.duplicateVat;
+  }
+  return canAssignPriceList(user.role, company, submitted.priceList) ? '' : rejectionReasons.priceListNotAllowed;
+}
+
+/** Cancels and returns the submission `id`, if it is the caller's and can still be corrected. */
+async function cancelReplacedCustomer(db: Db, caller: Caller, id: string): Promise<StoredNewCustomer | undefined> {
+  const customer = await lockNewCustomer(db, caller.company.id, id);
+  const isCorrectable = customer?.status === 'pending' || customer?.status === 'rejected';
+  if (!isCorrectable || !mayOrderForNewCustomer(caller, customer)) return undefined;
+  await db.update(newCustomers).set({ status: 'cancelled' }).where(matchNewCustomer(customer.companyId, id));
+  return customer;
+}
+
+/** Stores a submitted customer exactly once, as pending or rejected. A correction takes over the waiting orders. */
+export function receiveNewCustomer(
+  context: Context,
+  caller: Caller,
+  submitted: SubmittedCustomer,
+): Promise<ReceiveCustomerResult> {
+  const { company, user } = caller;
+  const contentHash = hashContent(submitted, user.id);
+  const position = { lat: null, lng: null };
+
+  return context.db.transaction(async (transaction): Promise<ReceiveCustomerResult> => {
+    // Serializes the company's submissions, so that two with the same id or VAT number see each other.
+    await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`new customer ${company.id}`}, 0))`);
+    const stored = await lockNewCustomer(transaction, company.id, submitted.id);
+    if (stored?.contentHash === contentHash) return { ok: true, customer: stored };
+    if (stored) return { ok: false, error: 'id-conflict' };
+
+    const { replacesId } = submitted;
+    const replaced = replacesId ? await cancelReplacedCustomer(transaction, caller, replacesId) : undefined;
+    const reason = await findRejectionReason(transaction, caller, submitted);
+    const [customer] = await transaction
+      .insert(newCustomers)
+      .values({
+        ...submitted,
+        ...position,
+        companyId: company.id,
+        agentCode: replaced?.agentCode ?? user.agentCode,
+        createdBy: user.id,
+        status: reason ? 'rejected' : 'pending',
+        reason,
+        erpCode: '',
+        replacesId: replaced?.id ?? '',
+        contentHash,
+        receivedAt: context.now(),
+      })
+      .returning();
+    if (!customer) throw new Error(`Inserting new customer ${submitted.id} returned no row`);
+
+    if (replaced) {
+      await transaction
+        .update(orders)
+        .set({ newCustomerId: customer.id, customerName: customer.name })
+        .where(matchWaitingOrders(company.id, replaced.id));
+      await recheckWaitingOrders(transaction, company, customer.id);
+    }
+    return { ok: true, customer };
+  });
+}
