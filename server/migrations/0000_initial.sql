@@ -428,6 +428,22 @@ CREATE TABLE "warehouses" (
 	CONSTRAINT "warehouses_key" PRIMARY KEY("company_id","code")
 );
 --> statement-breakpoint
+CREATE TABLE "api_keys" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" integer NOT NULL,
+	"name" text NOT NULL,
+	"secret_hash" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"last_used_at" timestamp with time zone,
+	"revoked_at" timestamp with time zone,
+	CONSTRAINT "api_keys_secret" UNIQUE("secret_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "export_channels" (
+	"company_id" integer PRIMARY KEY NOT NULL,
+	"channel" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "feed_states" (
 	"company_id" integer NOT NULL,
 	"feed" text NOT NULL,
