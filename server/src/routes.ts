@@ -1,3 +1,4 @@
+import { registerPasswordRoutes } from './auth/password-routes';
 import { registerAuthRoutes } from './auth/routes';
 import type { Context } from './context';
 import { registerCustomerRoutes } from './customers/routes';
@@ -5,6 +6,7 @@ import { registerDocumentRoutes } from './documents/routes';
 import { registerHealthRoutes } from './http/health-routes';
 import type { Server } from './http/server-type';
 import { registerMediaRoutes } from './media/routes';
+import { registerOfficeRoutes } from './office/routes';
 import { registerOrderRoutes } from './orders/routes';
 import { registerPullRoutes } from './pull/routes';
 
@@ -17,4 +19,6 @@ export const routeRegistrars: ((server: Server, context: Context) => void | Prom
   registerDocumentRoutes,
   registerMediaRoutes,
   registerOrderRoutes,
+  registerPasswordRoutes,
+  registerOfficeRoutes,
 ];

@@ -1,0 +1,92 @@
+import type { StoredCompany } from '../../companies/tables';
+import type { Context } from '../../context';
+import type { MediaContent } from '../../media/media-store';
+import type { Cell, CellFormat } from '../cells/cell';
+import type { FeedName } from './feeds';
+import type { Message, Problem } from './problems';
+
+/**
+ * - `full`: the whole truth. Stored rows of the same source that it lacks are withdrawn.
+ * - `partial`: adds and changes rows. Columns that it lacks keep their stored values.
+ * - `add-only`: adds the rows, or documents, that no source has supplied yet.
+ * - `delete`: withdraws the rows of the same source that match all of its columns.
+ */
+export type WriteMode = 'full' | 'partial' | 'add-only' | 'delete';
+
+export interface FeedRow {
+  number: number;
+  cells: Cell[];
+  /** Sets the row aside. `cells` then holds only those that are certainly in the right column. */
+  defect?: Message;
+}
+
+/** Where a feed's column comes from: a cell of each row, or one fixed value. `negate` swaps yes and no. */
+export type ColumnSource = { index: number; header: string; negate?: boolean } | { value: string };
+
+/** Rows of one feed. All parts of a batch with the same feed and source count as one file. */
+export interface FeedPart {
+  kind: 'rows';
+  feed: FeedName;
+  /** Owns the rows: only the same source withdraws them. */
+  source: string;
+  mode: WriteMode;
+  /** Names the origin in problems and in the log. */
+  file: string;
+  columns: Record<string, ColumnSource>;
+  chunks: AsyncIterable<FeedRow[]> | Iterable<FeedRow[]>;
+  /** Called at the first ambiguous cell, such as `1.234`. Returns the format of each feed column. */
+  resolveFormats: () => Promise<Record<string, CellFormat>>;
+  /** Whether a majority of bad rows refuses the batch. */
+  isWholeFile: boolean;
+  /** Identifies all of the batch's input for this feed. If it was the last one published, the rows are not read. */
+  fingerprint?: string;
+}
+
+export type MediaEntry = { file: string; content: MediaContent } & (
+  | { kind: 'image'; itemCode: string }
+  | { kind: 'attachment'; itemCode: string; name: string }
+  | { kind: 'document-pdf'; name: string }
+);
+
+/** A `problem` is reported and the batch goes on; a `refusal` keeps the whole batch from being published. */
+export type BatchEntry = FeedPart | MediaEntry | { kind: 'problem' | 'refusal'; problem: Problem };
+
+export interface BatchFile {
+  /** Relative to the directory or ZIP that it came in, with forward slashes. */
+  name: string;
+  path: string;
+}
+
+/** Translates one file format. A live connector has no files, and hands its entries straight to `runImport`. */
+export interface FileConnector {
+  acceptsFile: (file: BatchFile) => boolean | Promise<boolean>;
+  readEntries: (
+    files: BatchFile[],
+    context: Context,
+    company: StoredCompany,
+  ) => AsyncIterable<BatchEntry> | BatchEntry[];
+}
+
+/** Values by feed column. Decimals have a point, days are `YYYY-MM-DD`, and flags are `yes` or `no`. */
+export type FeedRecord = Record<string, Cell | undefined>;
+
+/** Builds a part from records in memory. A large feed is yielded as many parts of a few thousand records. */
+export function createFeedPart(
+  origin: Pick<FeedPart, 'feed' | 'source' | 'mode' | 'file'>,
+  records: readonly FeedRecord[],
+  firstRowNumber = 1,
+): FeedPart {
+  const names = [...new Set(records.flatMap((record) => Object.keys(record)))];
+  const rows = records.map((record, index) => ({
+    number: firstRowNumber + index,
+    cells: names.map((name) => record[name] ?? ''),
+  }));
+  return {
+    kind: 'rows',
+    ...origin,
+    columns: Object.fromEntries(names.map((header, index) => [header, { index, header }])),
+    chunks: [rows],
+    resolveFormats: () => Promise.resolve(Object.fromEntries(names.map((name) => [name, { decimalMark: 'point' }]))),
+    isWholeFile: false,
+  };
+}

@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto';
+import { cp, readFile, rm, writeFile } from 'node:fs/promises';
+import { basename, join, resolve } from 'node:path';
+import type { StoredCompany } from '../../companies/tables';
+import type { Context } from '../../context';
+import { getErpDirectory } from '../erp-directories';
+import type { SheetFormat } from '../sheets/mapping';
+import { createSheetConnector } from '../sheets/sheet-connector';
+import type { BatchEntry, BatchFile, FileConnector } from './connector';
+import type { ImportResult } from './import-result';
+import { listBatchFiles } from './list-batch-files';
+import { mediaConnector } from './media-connector';
+import { runImport, type RunOptions } from './run-import';
+import { getHeldDirectory } from './run-log';
+
+/** How the files are read. A held batch keeps these, to be read the same way when it is confirmed. */
+interface ReadOptions {
+  /** Withdraws nothing. */
+  partial?: boolean;
+  /** For CSV files and workbooks whose saved mapping does not say. */
+  format?: SheetFormat;
+}
+
+export type ImportOptions = ReadOptions & RunOptions;
+
+/** A file goes to the first connector that accepts it. */
+const listFileConnectors = ({ format, partial }: ReadOptions): FileConnector[] => [
+  mediaConnector,
+  createSheetConnector({ ...format, partial }),
+];
+
+const messages = {
+  noFiles: { en: 'There are no files to import.', it: 'Non ci sono file da importare.' },
+  unknownType: {
+    en: 'This kind of file is not read. Save tables as .csv or .xlsx, and put pictures under images/.',
+    it: 'Questo tipo di file non viene letto. Salva le tabelle come .csv o .xlsx e metti le foto in images/.',
+  },
+};
+
+async function* readBatchEntries(
+  context: Context,
+  company: StoredCompany,
+  listFiles: () => Promise<BatchFile[]>,
+  options: ReadOptions,
+): AsyncGenerator<BatchEntry> {
+  const unclaimed = new Set(await listFiles());
+  const location = { row: null, column: null };
+  if (unclaimed.size === 0) yield { kind: 'refusal', problem: { file: '', ...location, message: messages.noFiles } };
+  for (const connector of listFileConnectors(options)) {
+    const accepted: BatchFile[] = [];
+    for (const file of unclaimed) if (await connector.acceptsFile(file)) accepted.push(file);
+    for (const file of accepted) unclaimed.delete(file);
+    if (accepted.length === 0) continue;
+    for await (const entry of connector.readEntries(accepted, context, company)) {
+      const isFull = entry.kind === 'rows' && entry.mode === 'full';
+      yield isFull && options.partial ? { ...entry, mode: 'partial' } : entry;
+    }
+  }
+  for (const { name } of unclaimed)
+    yield { kind: 'problem', problem: { file: name, ...location, message: messages.unknownType } };
+}
+
+interface HeldManifest extends ReadOptions {
+  /** Relative to the manifest. */
+  paths: string[];
+}
+
+async function keepHeldFiles(
+  directory: string,
+  paths: readonly string[],
+  { partial, format }: ReadOptions,
+): Promise<void> {
+  const manifest: HeldManifest = { partial, format, paths: [] };
+  for (const [index, path] of paths.entries()) {
+    const copyPath = join(String(index), basename(resolve(path)));
+    await cp(path, join(directory, copyPath), { recursive: true });
+    manifest.paths.push(copyPath);
+  }
+  await writeFile(join(directory, 'manifest.json'), JSON.stringify(manifest));
+}
+
+/** Imports files, directories and ZIPs as one batch, which is published whole or not at all. */
+export async function importBatch(
+  context: Context,
+  company: StoredCompany,
+  paths: readonly string[],
+  options: ImportOptions = {},
+): Promise<ImportResult> {
+  const unpackDirectory = join(getErpDirectory(context, company, 'tmp'), randomUUID());
+  const entries = readBatchEntries(context, company, () => listBatchFiles(paths, unpackDirectory), options);
+  try {
+    const result = await runImport(context, company, entries, options);
+    if (result.status === 'held' && !options.dryRun) {
+      await keepHeldFiles(getHeldDirectory(context, company, result.runId), paths, options);
+    }
+    return result;
+  } finally {
+    await rm(unpackDirectory, { recursive: true, force: true });
+  }
+}
+
+/** Publishes the files that were kept of the held run `runId`. */
+export async function confirmHeldBatch(
+  context: Context,
+  company: StoredCompany,
+  runId: string,
+  options: RunOptions = {},
+): Promise<ImportResult> {
+  const directory = getHeldDirectory(context, company, runId);
+  const { paths, ...readOptions } = JSON.parse(
+    await readFile(join(directory, 'manifest.json'), 'utf8'),
+  ) as HeldManifest;
+  const heldPaths = paths.map((path) => join(directory, path));
+  return importBatch(context, company, heldPaths, { ...readOptions, ...options, confirm: true, confirmedRunId: runId });
+}

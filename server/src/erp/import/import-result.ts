@@ -1,0 +1,57 @@
+import type { FeedName } from './feeds';
+import type { Message, Problem } from './problems';
+
+export interface RowCounts {
+  added: number;
+  changed: number;
+  removed: number;
+}
+
+export interface FeedCounts extends RowCounts {
+  feed: FeedName;
+}
+
+/** Why a batch needs confirming: it would affect `rowCount` of `totalCount` stored rows. */
+export interface BatchHold {
+  feed: FeedName;
+  rule: 'withdrawals' | 'history' | 'prices';
+  rowCount: number;
+  totalCount: number;
+}
+
+/** For a held batch or a dry run, the counts are what publishing would do. */
+export interface ImportResult extends RowCounts {
+  status: 'published' | 'held' | 'refused';
+  runId: string;
+  feeds: FeedCounts[];
+  holds: BatchHold[];
+  /** At most `MAX_LISTED_PROBLEMS` of `problemCount`. */
+  problems: Problem[];
+  problemCount: number;
+}
+
+export const sumCounts = (counts: readonly RowCounts[]): RowCounts => ({
+  added: counts.reduce((total, count) => total + count.added, 0),
+  changed: counts.reduce((total, count) => total + count.changed, 0),
+  removed: counts.reduce((total, count) => total + count.removed, 0),
+});
+
+export function describeHold({ feed, rule, rowCount, totalCount }: BatchHold): Message {
+  switch (rule) {
+    case 'withdrawals':
+      return {
+        en: `It would withdraw ${rowCount} of the ${totalCount} rows of ${feed}.`,
+        it: `Ritirerebbe ${rowCount} delle ${totalCount} righe di ${feed}.`,
+      };
+    case 'history':
+      return {
+        en: `It would withdraw over half of some days of ${feed}: ${rowCount} of their ${totalCount} rows.`,
+        it: `Ritirerebbe più di metà di alcuni giorni di ${feed}: ${rowCount} delle loro ${totalCount} righe.`,
+      };
+    case 'prices':
+      return {
+        en: `It would move ${rowCount} of the ${totalCount} prices of ${feed} by a factor of 5 or more.`,
+        it: `Cambierebbe di 5 volte o più ${rowCount} dei ${totalCount} prezzi di ${feed}.`,
+      };
+  }
+}

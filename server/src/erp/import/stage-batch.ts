@@ -1,0 +1,90 @@
+import type { StoredCompany } from '../../companies/tables';
+import type { Context } from '../../context';
+import type { Connection } from '../../db/connect';
+import type { BatchEntry, FeedPart, WriteMode } from './connector';
+import { copyPart } from './copy-part';
+import { isAlreadyPublished } from './feed-states';
+import type { FeedName } from './feeds';
+import { BrokenFileError, ProblemList } from './problems';
+import { createStage, type Stage } from './stage';
+import { storeMedia } from './store-media';
+
+export interface StagedBatch {
+  stages: Stage[];
+  /** Every feed in the batch, skipped ones included, with the fingerprint that all of its parts share, if any. */
+  fingerprints: Map<FeedName, string | undefined>;
+  /** The feeds that the batch has the whole truth of. */
+  fullFeeds: Set<FeedName>;
+  files: Set<string>;
+  pdfHashesByName: Map<string, string>;
+  problems: ProblemList;
+}
+
+export type ImportProgress =
+  { phase: 'reading'; file: string; rowCount: number } | { phase: 'writing'; feed: FeedName };
+
+const getStageKind = (mode: WriteMode) => (mode === 'partial' ? 'full' : mode);
+
+/** Reads all entries into temporary tables on `connection`. Nothing that devices see is written. */
+export async function stageBatch(
+  context: Context,
+  company: StoredCompany,
+  connection: Connection,
+  entries: AsyncIterable<BatchEntry> | Iterable<BatchEntry>,
+  onProgress?: (progress: ImportProgress) => void,
+): Promise<StagedBatch> {
+  const batch: StagedBatch = {
+    stages: [],
+    fingerprints: new Map(),
+    fullFeeds: new Set(),
+    files: new Set(),
+    pdfHashesByName: new Map(),
+    problems: new ProblemList(),
+  };
+  const { stages, fingerprints, problems } = batch;
+  let rowCount = 0;
+
+  function reportRows(file: string, count: number): void {
+    rowCount += count;
+    onProgress?.({ phase: 'reading', file, rowCount });
+  }
+
+  function refuseBrokenFile(error: unknown): void {
+    if (!(error instanceof BrokenFileError)) throw error;
+    problems.addRefusal(error.problem);
+  }
+
+  async function stagePart(part: FeedPart): Promise<void> {
+    const { feed, source, mode, file, fingerprint } = part;
+    const isSharedFingerprint = !fingerprints.has(feed) || fingerprints.get(feed) === fingerprint;
+    fingerprints.set(feed, isSharedFingerprint ? fingerprint : undefined);
+    batch.files.add(file);
+    if (mode === 'full') batch.fullFeeds.add(feed);
+    if (fingerprint && (await isAlreadyPublished(connection, company.id, feed, fingerprint))) return;
+
+    let stage = stages.find(
+      (each) => each.feed === feed && each.source === source && getStageKind(each.mode) === getStageKind(mode),
+    );
+    if (!stage) {
+      stage = await createStage(connection, part, stages.length);
+      stages.push(stage);
+    }
+    if (mode === 'full') stage.mode = mode;
+    const onRows = (count: number) => reportRows(file, count);
+    await copyPart(connection, stage, part, { timeZone: company.timeZone, problems, onRows });
+  }
+
+  try {
+    const onFile = (file: string) => reportRows(file, 1);
+    for await (const entry of storeMedia(context, company, entries, batch.pdfHashesByName, onFile)) {
+      // After a broken file the others are still read, so that one run reports everything that needs mending.
+      if (entry.kind === 'rows') await stagePart(entry).catch(refuseBrokenFile);
+      else if (entry.kind === 'refusal') problems.addRefusal(entry.problem);
+      else problems.add(entry.problem);
+    }
+  } catch (error) {
+    refuseBrokenFile(error);
+  }
+  if (batch.pdfHashesByName.size > 0) batch.files.add('documents/');
+  return batch;
+}

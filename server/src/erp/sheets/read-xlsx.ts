@@ -1,0 +1,106 @@
+import { addDays } from '@aco/domain/days';
+import Big from 'big.js';
+import type { Cell } from '../cells/cell';
+import type { BatchFile } from '../import/connector';
+import { BrokenFileError, quoteValue } from '../import/problems';
+import { openZipArchive } from '../import/zip-archive';
+import type { SheetRow } from './sheet-row';
+import { createTextCollector, parseXmlPart, readWorkbook, type Workbook, type XmlHandlers } from './xlsx-parts';
+
+// exceljs's streaming reader decodes each chunk of a part separately, which corrupts accented letters at chunk edges.
+
+const MAX_DATE_SERIAL = 2_957_003;
+
+/** Returns what a number with the given format means to the person who sees it in the spreadsheet. */
+function createNumberConverter(numberFormat: string, uses1904Dates: boolean): (value: number) => Cell {
+  const symbols = numberFormat.replace(/"[^"]*"|\[[^\]]*\]|[\\_*]./g, '');
+  if (/[dy]/i.test(symbols)) {
+    const epoch = uses1904Dates ? '1904-01-01' : '1899-12-30';
+    return (value) => (value >= 1 ? addDays(epoch, Math.floor(Math.min(value, MAX_DATE_SERIAL))) : '');
+  }
+  // Four decimals, because three could be read as a group of thousands.
+  if (symbols.includes('%'))
+    return (value) =>
+      `${Big(value)
+        .times(100)
+        .toFixed(4)
+        .replace(/\.?0{2,}$/, '')}%`;
+  if (/^0{2,}$/.test(symbols)) {
+    return (value) => (Number.isInteger(value) && value >= 0 ? String(value).padStart(symbols.length, '0') : value);
+  }
+  return (value) => value;
+}
+
+function parseColumnIndex(reference: string): number {
+  const letters = /^[A-Z]{1,3}/.exec(reference)?.[0] ?? 'A';
+  return [...letters].reduce((index, letter) => index * 26 + letter.charCodeAt(0) - 64, 0) - 1;
+}
+
+function createSheetHandlers(workbook: Workbook, onRow: (row: SheetRow) => void): XmlHandlers {
+  const converters = workbook.numberFormats.map((format) => createNumberConverter(format, workbook.uses1904Dates));
+  const collector = createTextCollector();
+  let row: SheetRow = { number: 0, cells: [] };
+  let cellAttributes: Record<string, string> = {};
+  let rawValue = '';
+  let hasFormula = false;
+
+  function convertCell(): Cell {
+    const { t: type = 'n', s: styleIndex = '0' } = cellAttributes;
+    if (type === 'inlineStr') return collector.takeText();
+    // A formula that no spreadsheet program has calculated yet has no value, which is not the same as an empty cell.
+    if (rawValue === '') return hasFormula && type === 'n' ? '#VALUE!' : '';
+    if (type === 's') return workbook.sharedStrings[Number(rawValue)] ?? '';
+    const value = Number(rawValue);
+    if (type !== 'n' || !Number.isFinite(value)) return rawValue;
+    return converters[Number(styleIndex)]?.(value) ?? value;
+  }
+
+  return {
+    onOpen(element, attributes) {
+      if (element === 'row')
+        row = { number: /^\d{1,7}$/.test(attributes.r ?? '') ? Number(attributes.r) : row.number + 1, cells: [] };
+      else if (element === 'c') [cellAttributes, rawValue, hasFormula] = [attributes, '', false];
+      else if (element === 'f') hasFormula = true;
+      else collector.onOpen(element);
+    },
+    onClose(element, text) {
+      if (element === 'v') rawValue = text;
+      else if (element === 'c')
+        row.cells[cellAttributes.r ? parseColumnIndex(cellAttributes.r) : row.cells.length] = convertCell();
+      else if (element === 'row') onRow(row);
+      else collector.onClose(element, text);
+    },
+  };
+}
+
+export async function listSheetNames(file: BatchFile): Promise<string[]> {
+  const archive = await openZipArchive(file);
+  const { sheets } = await readWorkbook(file, archive).finally(archive.close);
+  return sheets.map((sheet) => sheet.name);
+}
+
+/** Streams the sheet called `sheetName`, or else the first visible one, in chunks of rows. */
+export async function* readXlsxRows(file: BatchFile, sheetName?: string): AsyncGenerator<SheetRow[]> {
+  const archive = await openZipArchive(file);
+  try {
+    const workbook = await readWorkbook(file, archive);
+    const sheet = workbook.sheets.find(({ name }) => !sheetName || name === sheetName);
+    if (!sheet) {
+      const name = sheetName ? ` ${quoteValue(sheetName)}` : '';
+      throw new BrokenFileError(file.name, {
+        en: `The workbook has no sheet${name}.`,
+        it: `Nel file manca il foglio${name}.`,
+      });
+    }
+    const rows: SheetRow[] = [];
+    const chunks = parseXmlPart(
+      file,
+      archive,
+      sheet.partName,
+      createSheetHandlers(workbook, (row) => rows.push(row)),
+    );
+    while (!(await chunks.next()).done) yield rows.splice(0);
+  } finally {
+    archive.close();
+  }
+}

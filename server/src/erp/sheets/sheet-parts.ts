@@ -1,0 +1,83 @@
+import { isDecimalKind } from '@aco/domain/decimal';
+import type { BatchFile, ColumnSource, FeedPart } from '../import/connector';
+import { feeds, type SheetFeedName } from '../import/feeds';
+import { BrokenFileError, quoteValue } from '../import/problems';
+import { readDataRows } from './data-rows';
+import { getMappingKey, getSheetSource, type MappingTarget, type SheetMapping } from './mapping';
+import { openSheet, type Sheet } from './open-sheet';
+import { resolveFormats } from './resolve-formats';
+import { foldName } from './sheet-row';
+
+const findHeaderIndex = (sheet: Sheet, header: string) =>
+  sheet.headers.findIndex((each) => each !== '' && foldName(each) === foldName(header));
+
+function createMissingColumnError({ file, headerRow }: Sheet, column: string): BrokenFileError {
+  const message = {
+    en: `The required column ${quoteValue(column)} is missing.`,
+    it: `Manca la colonna obbligatoria ${quoteValue(column)}.`,
+  };
+  return new BrokenFileError(file.name, message, { row: headerRow.number, column });
+}
+
+/** A file that is named after its feed has the feed's column names as headers. */
+function createStandardTarget(sheet: Sheet, feed: SheetFeedName): MappingTarget {
+  const columns = feeds[feed].columns.filter(({ name, required }) => required || findHeaderIndex(sheet, name) >= 0);
+  const repeated = columns.find(
+    ({ name }) => sheet.headerRow.cells.filter((cell) => foldName(cell) === foldName(name)).length > 1,
+  );
+  if (repeated) {
+    const message = { en: 'The header has this column twice.', it: 'L’intestazione ha questa colonna due volte.' };
+    throw new BrokenFileError(sheet.file.name, message, { row: sheet.headerRow.number, column: repeated.name });
+  }
+  return { feed, columns: Object.fromEntries(columns.map(({ name }) => [name, { header: name }])) };
+}
+
+function createSheetPart(sheet: Sheet, mapping: SheetMapping, target: MappingTarget): FeedPart {
+  const { feed } = target;
+  const columns: Record<string, ColumnSource> = {};
+  const identifyingIndexes: number[] = [];
+  for (const { name, required, field } of feeds[feed].columns) {
+    const mapped = target.columns[name];
+    if (!mapped) continue;
+    if ('value' in mapped) {
+      columns[name] = mapped;
+      continue;
+    }
+    // Even an optional column: reading on without it would erase what it supplied before.
+    const index = findHeaderIndex(sheet, mapped.header);
+    if (index < 0) throw createMissingColumnError(sheet, mapped.header);
+    columns[name] = { ...mapped, index };
+    if (required && !isDecimalKind(field.kind)) identifyingIndexes.push(index);
+  }
+  if (feed === 'sales_lines' && mapping.partial && !columns.doc_no) throw createMissingColumnError(sheet, 'doc_no');
+
+  return {
+    kind: 'rows',
+    feed,
+    source: getSheetSource(getMappingKey(sheet.file.name)),
+    mode: mapping.partial ? 'partial' : 'full',
+    file: sheet.file.name,
+    columns,
+    chunks: readDataRows(sheet, identifyingIndexes),
+    resolveFormats: () => resolveFormats({ feed, columns, chunks: readDataRows(sheet, identifyingIndexes) }, mapping),
+    isWholeFile: true,
+  };
+}
+
+/** One part for each feed that the file fills. No rows are read until a part's `chunks` are. */
+export async function openMappedParts(file: BatchFile, mapping: SheetMapping): Promise<FeedPart[]> {
+  const mappedColumns = mapping.targets.flatMap((target) => Object.values(target.columns));
+  const knownNames = new Set(mappedColumns.flatMap((column) => ('header' in column ? foldName(column.header) : [])));
+  const sheet = await openSheet(file, mapping, knownNames);
+  return mapping.targets.map((target) => createSheetPart(sheet, mapping, target));
+}
+
+export async function openStandardPart(
+  file: BatchFile,
+  feed: SheetFeedName,
+  settings: Omit<SheetMapping, 'targets'>,
+): Promise<FeedPart> {
+  const sheet = await openSheet(file, settings, new Set(feeds[feed].columns.map(({ name }) => foldName(name))));
+  const target = createStandardTarget(sheet, feed);
+  return createSheetPart(sheet, { ...settings, targets: [target] }, target);
+}

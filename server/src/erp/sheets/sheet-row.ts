@@ -1,0 +1,17 @@
+import { foldText } from '@aco/domain/fold-text';
+import type { Cell } from '../cells/cell';
+
+export interface SheetRow {
+  number: number;
+  cells: Cell[];
+  /** A CSV row with a misplaced quote, which may have swallowed the rows after it. */
+  hasBadQuotes?: boolean;
+  /** A CSV row that ends with the file instead of a line end. */
+  isUnterminated?: boolean;
+}
+
+/** A header or file name without regard to case, accents, spacing and punctuation. */
+export const foldName = (name: Cell): string => foldText(String(name).slice(0, 200)).replaceAll(' ', '');
+
+export const isBlank = (cell: Cell | undefined): boolean =>
+  cell === undefined || (typeof cell === 'string' && cell.trim() === '');
