@@ -4,6 +4,10 @@ import { CommissionsScreen } from '../features/stats/commissions-screen';
 import { StatsScreen } from '../features/stats/stats-screen';
 import { ChangePasswordScreen } from '../features/account/change-password-screen';
 import { RenewSessionScreen } from '../features/sign-in/sign-in-screen';
+import { CartScreen } from '../features/orders/cart-screen';
+import { OrderScreen } from '../features/orders/order-screen';
+import { OrdersScreen } from '../features/orders/orders-screen';
+import { useCartBadge, useOrdersBadge } from '../features/orders/use-badges';
 import type { Routes, TabRoutes } from '../hooks/routes';
 import type { ScreenDefinition, TabDefinition } from './screen-definition';
 
@@ -12,6 +16,9 @@ const customerRoles = ['customer'] as const;
 
 export const tabScreens: { [Name in keyof TabRoutes]?: TabDefinition } = {
   Stats: { component: StatsScreen, path: 'stats', roles: staffRoles },
+  Orders: { component: OrdersScreen, path: 'orders', roles: staffRoles, useBadge: useOrdersBadge },
+  Cart: { component: CartScreen, path: 'cart', roles: customerRoles, useBadge: useCartBadge },
+  MyOrders: { component: OrdersScreen, path: 'my-orders', roles: customerRoles, useBadge: useOrdersBadge },
   MyAccount: { component: AccountScreen, path: 'my-account', roles: customerRoles },
 };
 
@@ -19,5 +26,6 @@ export const stackScreens: { [Name in keyof Routes]?: ScreenDefinition } = {
   Commissions: { component: CommissionsScreen, path: 'commissions', roles: staffRoles },
   ChangePassword: { component: ChangePasswordScreen, path: 'change-password', roles: allRoles },
   RenewSession: { component: RenewSessionScreen, path: 'renew-session', roles: allRoles },
+  Order: { component: OrderScreen, path: 'order', roles: allRoles },
   Account: { component: AccountScreen, path: 'account', roles: staffRoles },
 };

@@ -11,7 +11,7 @@ import { isVisibleDraft } from './read-draft';
 import { saveLine } from './save-line';
 import { drafts, type DraftLine } from './tables';
 
-export type HeaderChange = Partial<Omit<OrderHeader, 'signature'>>;
+export type HeaderChange = Partial<Omit<OrderHeader, 'signature' | 'exceptionReason'>>;
 
 const headerChangeSchema = z.object(shapeOf(orderHeader)).partial();
 
@@ -51,6 +51,16 @@ function updateMetadata(
 export async function signDraft(account: Account, draftId: string, signature: string): Promise<DraftResult> {
   if (!orderHeader.signature.schema.safeParse(signature).success) return refuseWith('invalid-text');
   return updateMetadata(account, draftId, { signature });
+}
+
+/** The reason is addressed to the manager, so the buyer's signature stays. */
+export async function saveExceptionReason(
+  account: Account,
+  draftId: string,
+  exceptionReason: string,
+): Promise<DraftResult> {
+  if (!orderHeader.exceptionReason.schema.safeParse(exceptionReason).success) return refuseWith('invalid-text');
+  return updateMetadata(account, draftId, { exceptionReason });
 }
 
 /** Makes the draft the one that the catalog adds to for its customer. */

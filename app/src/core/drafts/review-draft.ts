@@ -16,8 +16,7 @@ import { repriceLines, type LineChange } from './reprice-lines';
 import { reviewLines, type ReviewedLine } from './review-lines';
 import type { Draft } from './tables';
 
-export interface DraftReview {
-  draft: Draft;
+export interface ContentReview {
   /** Null if the customer has left this device. */
   customer: Buyer | null;
   shipTos: ShipTo[];
@@ -29,20 +28,24 @@ export interface DraftReview {
   outdated: LineChange[];
 }
 
+export type DraftReview = ContentReview & { draft: Draft };
+
 /** Whether the user's own prices or free goods cause a hold, which must be explained in `exceptionReason`. */
 export const needsException = (holds: readonly Hold[]): boolean =>
   holds.some(({ code }) => code === 'below-floor' || code === 'free-goods-over-limit');
 
-/** The whole draft, checked against today's data. */
-export async function reviewDraft(db: Db, account: Account, draftId: string): Promise<DraftReview | null> {
-  const draft = await findDraft(db, draftId);
-  if (!draft) return null;
+/** Checks all lines against today's data. It does not read `drafts`, so typing in the header does not run it again. */
+export async function reviewContent(
+  db: Db,
+  account: Account,
+  draft: Pick<Draft, 'id' | 'customerCode' | 'newCustomerId' | 'shipToCode'>,
+): Promise<ContentReview> {
   const customer = await findCustomer(db, getCustomerRef(draft));
   const sale = saleTo(account, customer);
-  const lines = await readDraftLines(db, draftId);
+  const lines = await readDraftLines(db, draft.id);
   const { reviewed, termsByItem } = await reviewLines(db, account, sale, lines);
   const totals = orderTotals(lines);
-  const content = { draft, customer, lines: reviewed, totals };
+  const content = { customer, lines: reviewed, totals };
   if (!customer) return { ...content, shipTos: [], holds: [{ code: 'customer-withdrawn' }], outdated: [] };
 
   const holds = reviewed.flatMap((line) => line.holds);
@@ -55,4 +58,9 @@ export async function reviewDraft(db: Db, account: Account, draftId: string): Pr
 
   const { changes } = repriceLines(lines, { termsByItem, sale, keepOverrides: true });
   return { ...content, shipTos: addresses, holds, outdated: changes };
+}
+
+export async function reviewDraft(db: Db, account: Account, draftId: string): Promise<DraftReview | null> {
+  const draft = await findDraft(db, draftId);
+  return draft && { draft, ...(await reviewContent(db, account, draft)) };
 }

@@ -1,7 +1,8 @@
 import { canonical, sum, type Decimal } from '@aco/domain/decimal';
 import { checkCredit } from '@aco/domain/order-check';
 import { balanceOf, isOverdue } from '@aco/domain/receivables';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import Big from 'big.js';
+import { and, eq, gte, inArray, sql } from 'drizzle-orm';
 import { findCustomer, type CustomerRef } from '../customers/find-customer';
 import type { Db } from '../db/store';
 import { orders, receivables } from '../db/tables';
@@ -18,8 +19,11 @@ export interface CreditStatus {
   limit: Decimal | null;
 }
 
+/** The server's `lockCreditUsed` selects the same orders; a scenario test holds the two equal. */
 async function readUninvoicedAmounts(db: Db, account: Account, customerCode: string): Promise<Decimal[]> {
-  const lastInvoiceDate = sql`(select coalesce(max(date), '') from documents where customer_code = ${customerCode} and type = 'invoice')`;
+  const lastInvoiceDate = sql`max(
+    (select coalesce(max(date), '') from documents where customer_code = ${customerCode} and type = 'invoice'),
+    (select coalesce(max(doc_date), '') from receivables where customer_code = ${customerCode} and amount > 0))`;
   const received = await db
     .select({ totalNet: orders.totalNet, totalVat: orders.totalVat })
     .from(orders)
@@ -27,7 +31,7 @@ async function readUninvoicedAmounts(db: Db, account: Account, customerCode: str
       and(
         eq(orders.customerCode, customerCode),
         inArray(orders.status, ['sent', 'accepted']),
-        sql`${orders.date} > ${lastInvoiceDate}`,
+        gte(orders.date, lastInvoiceDate),
         isNotTakenBack,
       ),
     );
@@ -58,6 +62,6 @@ export async function readCreditStatus(
     overLimit: checkCredit(customer, used).some((hold) => hold.code === 'over-credit-limit'),
     overdue: overdue.length > 0 ? balanceOf(overdue) : null,
     used,
-    limit: customer.creditLimit,
+    limit: Big(customer.creditLimit ?? 0).gt(0) ? customer.creditLimit : null,
   };
 }

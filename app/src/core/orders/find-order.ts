@@ -15,6 +15,8 @@ export interface OpenUpload {
 }
 
 export interface OrderDetail extends DeviceOrder {
+  /** Whether it comes from the mirror rather than the outbox. */
+  isReceived: boolean;
   shipTo: ShipTo | null;
   upload: OpenUpload | null;
   takeBack: OpenUpload | null;
@@ -40,6 +42,7 @@ export async function findOrder(db: Db, account: Account, orderId: string): Prom
     .where(and(eq(shipTos.customerCode, order.customerCode), eq(shipTos.code, order.shipToCode)));
   return {
     ...order,
+    isReceived: received !== undefined,
     shipTo,
     upload: await findOpenUpload(db, 'order', orderId),
     takeBack: await findOpenUpload(db, 'takeBack', orderId),

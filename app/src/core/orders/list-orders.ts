@@ -1,6 +1,7 @@
 import type { Day } from '@aco/domain/days';
-import { and, desc, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, lte, not, sql, type SQL } from 'drizzle-orm';
 import type { CustomerRef } from '../customers/find-customer';
+import { among } from '../db/among';
 import type { Db } from '../db/store';
 import { orders } from '../db/tables';
 import { isVisibleDraft } from '../drafts/read-draft';
@@ -32,7 +33,8 @@ export function getDisplayStatus({ status, held }: Pick<DeviceOrder, 'status' | 
   return status === 'sent' && held ? 'held' : status;
 }
 
-async function readDraftSummaries(db: Db, { customerRef }: OrderFilter): Promise<OrderSummary[]> {
+/** The drafts that have lines, the last edited first. */
+export async function readDraftSummaries(db: Db, { customerRef }: OrderFilter): Promise<OrderSummary[]> {
   const rows = await db
     .select({
       id: drafts.id,
@@ -54,13 +56,19 @@ function matchStatus(status: DisplayStatus): SQL | undefined {
   return and(eq(orders.status, 'sent'), eq(orders.held, status === 'held'));
 }
 
-async function readReceivedSummaries(db: Db, filter: OrderFilter, limit: number): Promise<OrderSummary[]> {
+async function readReceivedSummaries(
+  db: Db,
+  filter: OrderFilter,
+  condition: SQL,
+  limit: number,
+): Promise<OrderSummary[]> {
   const { id, number, date, customerName, status, held, lineCount, totalNet, error } = orders;
   return db
     .select({ id, number, date, customerName, status, held, lineCount, totalNet, error })
     .from(orders)
     .where(
       and(
+        condition,
         isNotTakenBack,
         filter.status ? matchStatus(filter.status) : undefined,
         filter.customerRef ? matchCustomer(orders, filter.customerRef) : undefined,
@@ -72,8 +80,14 @@ async function readReceivedSummaries(db: Db, filter: OrderFilter, limit: number)
     .limit(limit);
 }
 
+async function readFlaggedIds(db: Db): Promise<string[]> {
+  const isOrderEntry = inArray(outbox.kind, ['order', 'takeBack']);
+  const entries = await db.selectDistinct({ id: outbox.id }).from(outbox).where(and(isOrderEntry, needsAttention));
+  return entries.map((entry) => entry.id);
+}
+
 /**
- * The first `limit` orders: drafts, then those that only this device has, then the server's, each newest first.
+ * The first `limit` orders: those that need attention, drafts, the outbox's, then the mirror's, each newest first.
  * A customer user's draft is their Cart and is not listed.
  */
 export async function listOrders(
@@ -87,13 +101,21 @@ export async function listOrders(
   const local = [...draftSummaries, ...(await readOutboxOrders(db, account, { customerRef }))]
     .filter((order) => !status || getDisplayStatus(order) === status)
     .filter(({ date }) => (!from || date >= from) && (!to || date <= to));
-  const summaries = [...local, ...(await readReceivedSummaries(db, filter, limit))].slice(0, limit);
-
-  const flaggedEntries = await db.select({ id: outbox.id }).from(outbox).where(needsAttention);
-  const flaggedIds = new Set(flaggedEntries.map((entry) => entry.id));
-  return summaries.map((summary) => ({ ...summary, needsAttention: flaggedIds.has(summary.id) }));
+  const flaggedIds = await readFlaggedIds(db);
+  const isFlagged = among(orders.id, flaggedIds);
+  const flagged = flaggedIds.length > 0 ? await readReceivedSummaries(db, filter, isFlagged, limit) : [];
+  const unflagged = await readReceivedSummaries(db, filter, not(isFlagged), limit);
+  return [...flagged, ...local, ...unflagged]
+    .map((summary) => ({ ...summary, needsAttention: flaggedIds.includes(summary.id) }))
+    .sort((a, b) => Number(b.needsAttention) - Number(a.needsAttention))
+    .slice(0, limit);
 }
 
 export async function countHeldOrders(db: Db): Promise<number> {
   return db.$count(orders, and(matchStatus('held'), isNotTakenBack));
+}
+
+/** The orders whose upload or take-back needs attention. */
+export async function countFlaggedOrders(db: Db): Promise<number> {
+  return (await readFlaggedIds(db)).length;
 }

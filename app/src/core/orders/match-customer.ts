@@ -1,5 +1,6 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { CustomerRef } from '../customers/find-customer';
+import { selectSubmissionIds } from '../customers/submission-ids';
 
 type CustomerFields<Value> = { customerCode: Value; newCustomerId: Value };
 
@@ -8,4 +9,4 @@ export const getCustomerRef = (order: CustomerFields<string>): CustomerRef => or
 /** Matches the rows of one customer, whether they were entered before or after it received its ERP code. */
 export const matchCustomer = (columns: CustomerFields<SQLWrapper>, customerRef: CustomerRef): SQL => sql`(
   ${columns.customerCode} in (select ${customerRef} union select erp_code from new_customers where id = ${customerRef} and erp_code <> '')
-  or ${columns.newCustomerId} in (select ${customerRef} union select id from new_customers where erp_code = ${customerRef}))`;
+  or ${columns.newCustomerId} in ${selectSubmissionIds(customerRef)})`;

@@ -25,7 +25,6 @@ export function canTakeBack(order: OrderDetail, userId: string): boolean {
 
 /** Deletes the order's outbox entry if the server cannot have the order: no upload was tried, or it was refused. */
 async function cancelLocally(db: Db, orderId: string): Promise<boolean> {
-  if (await db.$count(orders, eq(orders.id, orderId))) return false;
   const isUnknownToServer = or(isNull(outbox.firstTriedIn), eq(outbox.state, 'refused'));
   const deleted = await db
     .delete(outbox)
@@ -43,7 +42,7 @@ export function takeBackOrder(account: Account, orderId: string): Promise<DraftR
     if (order?.createdBy !== account.userId) return refuseWith('order-not-found');
     if (!canTakeBack(order, account.userId)) return refuseWith('already-exported');
 
-    const awaitsConsent = !(await cancelLocally(db, orderId));
+    const awaitsConsent = order.isReceived || !(await cancelLocally(db, orderId));
     if (awaitsConsent) await enqueue(db, { kind: 'takeBack', payload: { id: orderId }, at: account.now() });
 
     const draftId = account.device.newId();

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { findCurrentDraftId, findDraft } from '../../core/drafts/read-draft';
+import { useActiveCustomerRef } from '../../hooks/active-customer';
+import { useQuery } from '../../hooks/use-query';
+import { useTexts } from '../../i18n';
+import { Divider, EmptyState, LoadingState, Screen } from '../../ui';
+import { orderTexts } from '../../widgets/ordering/order-texts';
+import { AddItemsChips } from './add-items-chips';
+import { editorTexts } from './editor-texts';
+import { OrderEditor } from './order-editor';
+
+export function CartScreen() {
+  const navigation = useNavigation();
+  const t = useTexts(editorTexts);
+  const tOrder = useTexts(orderTexts);
+  const customerRef = useActiveCustomerRef();
+  const draft = useQuery(
+    async (db) => {
+      const draftId = await findCurrentDraftId(db, customerRef);
+      return draftId ? findDraft(db, draftId) : null;
+    },
+    [customerRef],
+  );
+
+  if (draft)
+    return (
+      <OrderEditor key={draft.id} draft={draft} onSubmitted={(order) => navigation.navigate('Order', { order })} />
+    );
+
+  const openCatalog = { label: t('openCatalog'), onPress: () => navigation.navigate('Tabs', { screen: 'Catalog' }) };
+  return (
+    <Screen title={tOrder('cart')} scroll={false}>
+      <AddItemsChips />
+      <Divider />
+      {draft === undefined ? (
+        <LoadingState />
+      ) : (
+        <EmptyState icon="shopping-cart" title={t('emptyCart')} message={t('emptyMessage')} action={openCatalog} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,117 @@
+import { StyleSheet } from 'react-native';
+import { makeDraftCurrent } from '../../core/drafts/change-details';
+import { reviewContent } from '../../core/drafts/review-draft';
+import type { Draft } from '../../core/drafts/tables';
+import { getCustomerRef } from '../../core/orders/match-customer';
+import { useAccount, useToday } from '../../hooks/account';
+import { useChooseCustomer } from '../../hooks/active-customer';
+import { useQuery } from '../../hooks/use-query';
+import { useFormats, useTexts } from '../../i18n';
+import { Column, Divider, EmptyState, Figure, LoadingState, Row, Screen, Text } from '../../ui';
+import { DraftLineList } from '../../widgets/ordering/draft-line-list';
+import { orderTexts } from '../../widgets/ordering/order-texts';
+import { OrderTotals } from '../../widgets/ordering/order-totals';
+import { SubmitButton } from '../../widgets/ordering/submit-button';
+import { useDraftCommand } from '../../widgets/ordering/use-draft-command';
+import { useStaffView } from '../../widgets/ordering/use-staff-view';
+import { AddItemsChips } from './add-items-chips';
+import { ContentColumn } from './content-column';
+import { DraftHeaderForm } from './draft-header-form';
+import { DraftMenu } from './draft-menu';
+import { DraftNotices } from './draft-notices';
+import { DraftSignature } from './draft-signature';
+import { editorTexts } from './editor-texts';
+
+export interface OrderEditorProps {
+  draft: Draft;
+  onDeleted?: () => void;
+  onSubmitted?: (orderId: string) => void;
+}
+
+export function OrderEditor({ draft, onDeleted, onSubmitted }: OrderEditorProps) {
+  const { id, customerCode, newCustomerId, shipToCode } = draft;
+  const account = useAccount();
+  const today = useToday();
+  const t = useTexts(editorTexts);
+  const tOrder = useTexts(orderTexts);
+  const formats = useFormats();
+  const runCommand = useDraftCommand();
+  const chooseCustomer = useChooseCustomer();
+  const isStaffView = useStaffView();
+  const review = useQuery(
+    (db) => reviewContent(db, account, { id, customerCode, newCustomerId, shipToCode }),
+    [account, id, customerCode, newCustomerId, shipToCode, today],
+  );
+
+  const title = isStaffView ? (review?.customer?.name ?? draft.customerName) : tOrder('cart');
+  if (!review) {
+    return (
+      <Screen title={title} scroll={false}>
+        <LoadingState />
+      </Screen>
+    );
+  }
+
+  const { customer, lines, totals } = review;
+  const customerRef = customer?.ref ?? getCustomerRef(draft);
+  const lineCount = tOrder('lines', { count: lines.length });
+
+  function activateDraft() {
+    chooseCustomer(customerRef);
+    runCommand(makeDraftCurrent(account, id));
+  }
+
+  const listHeader = (
+    <>
+      <DraftNotices draft={draft} customer={customer} outdated={review.outdated} />
+      {customer && <AddItemsChips beforeNavigate={activateDraft} />}
+      <Divider />
+      {lines.length === 0 && (
+        <EmptyState
+          icon="shopping-cart"
+          title={t(isStaffView ? 'emptyTitle' : 'emptyCart')}
+          message={t('emptyMessage')}
+        />
+      )}
+    </>
+  );
+  const listFooter = (
+    <Column gap="lg" padding="lg">
+      <OrderTotals totals={totals} />
+      <Divider />
+      <DraftHeaderForm draft={draft} shipTos={review.shipTos} />
+      {isStaffView && <DraftSignature draft={draft} />}
+    </Column>
+  );
+  const footer = (
+    <Row gap="lg" wrap>
+      <Column accessible>
+        <Text variant="caption" color="muted">
+          {t('totalWithVat')}
+        </Text>
+        <Figure variant="heading" align="left">
+          {formats.money(totals.gross)}
+        </Figure>
+      </Column>
+      <Column style={styles.submit}>
+        <SubmitButton draftId={id} onSubmitted={onSubmitted} />
+      </Column>
+    </Row>
+  );
+
+  return (
+    <Screen
+      title={title}
+      subtitle={isStaffView ? `${tOrder('draft')} · ${lineCount}` : lineCount}
+      actions={<DraftMenu draftId={id} customerRef={customerRef} onDeleted={onDeleted} />}
+      scroll={false}
+      footer={lines.length > 0 && footer}
+    >
+      <ContentColumn>
+        <DraftLineList lines={lines} header={listHeader} footer={lines.length > 0 ? listFooter : undefined} />
+      </ContentColumn>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ submit: { flexGrow: 1 } });

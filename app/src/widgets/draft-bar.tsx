@@ -1,0 +1,47 @@
+import { useCurrentDraft, useOpenDraft } from '../hooks/use-current-draft';
+import { useFormats, useTexts } from '../i18n';
+import { Column, createStyles, Icon, MIN_TARGET_SIZE, radius, Row, space, Text, Touchable } from '../ui';
+import { orderTexts } from './ordering/order-texts';
+
+/** The active customer's draft in one line, for the bottom of a list. It is absent while the draft has no lines. */
+export function DraftBar() {
+  const styles = useStyles();
+  const t = useTexts(orderTexts);
+  const formats = useFormats();
+  const draft = useCurrentDraft();
+  const openDraft = useOpenDraft();
+  if (!draft?.lineCount) return null;
+  return (
+    <Column style={styles.bar}>
+      <Touchable style={styles.button} onPress={() => openDraft(draft.id)}>
+        <Text color="onAccent" style={styles.summary}>
+          {t('lines', { count: draft.lineCount })} · {formats.money(draft.totals.net)}
+        </Text>
+        <Row gap="xs">
+          <Text strong color="onAccent">
+            {t('reviewOrder')}
+          </Text>
+          <Icon name="chevron-right" color="onAccent" />
+        </Row>
+      </Touchable>
+    </Column>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  bar: { padding: space.sm, borderTopWidth: 1, borderTopColor: colors.rule, backgroundColor: colors.canvas },
+  button: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    borderRadius: radius.md,
+    backgroundColor: colors.accent,
+  },
+  summary: { fontVariant: ['tabular-nums'] },
+}));

@@ -1,0 +1,109 @@
+import type { Decimal } from '@aco/domain/decimal';
+import { orderableQty, stepQty } from '@aco/domain/quantities';
+import type { Item } from '@aco/domain/records/catalog';
+import { useState } from 'react';
+import type { CustomerRef } from '../core/customers/find-customer';
+import { setQuantity } from '../core/drafts/change-quantity';
+import { useAccount, useReadOnly } from '../hooks/account';
+import { useActiveCustomerRef, useChooseCustomer } from '../hooks/active-customer';
+import { defineTexts, useFormats, useTexts } from '../i18n';
+import { Button, Column, Stepper, Text } from '../ui';
+import { CustomerPicker } from './customer-picker';
+import { QuantitySheet } from './ordering/quantity-sheet';
+import { useDraftCommand } from './ordering/use-draft-command';
+import { useLineCommands } from './ordering/use-line-commands';
+import { usePackText, type PackedItem } from './ordering/use-pack-text';
+import { useStaffView } from './ordering/use-staff-view';
+import { PriceEdit } from './price-edit';
+
+const texts = defineTexts({
+  en: { add: 'Add', addQty: 'Add {{qty}}', chooseCustomer: 'Who is this order for?' },
+  it: { add: 'Aggiungi', addQty: 'Aggiungi {{qty}}', chooseCustomer: 'Per chi è questo ordine?' },
+});
+
+export interface ItemStepperProps {
+  item: PackedItem & Pick<Item, 'code' | 'name'>;
+  /** From `useDraftQuantities`; undefined while the item is not in the draft. */
+  qty: Decimal | undefined;
+  priceOnRequest?: boolean;
+  /** What Add puts in the draft, in place of the smallest orderable quantity. */
+  firstQty?: Decimal;
+}
+
+/** Add, which turns into a stepper on the active customer's draft. */
+export function ItemStepper({ item, qty, priceOnRequest, firstQty }: ItemStepperProps) {
+  const account = useAccount();
+  const t = useTexts(texts);
+  const formats = useFormats();
+  const getPackText = usePackText();
+  const runCommand = useDraftCommand();
+  const { stepLine } = useLineCommands();
+  const customerRef = useActiveCustomerRef();
+  const chooseCustomer = useChooseCustomer();
+  const isReadOnly = useReadOnly();
+  const isStaffView = useStaffView();
+  // The state names its item, because a list may recycle this component for another one.
+  const [dialog, setDialog] = useState<{ kind: 'customer' | 'quantity' | 'price'; itemCode: string } | null>(null);
+
+  const itemCode = item.code;
+  const dialogKind = dialog?.itemCode === itemCode ? dialog.kind : null;
+  const target = customerRef ? { customerRef, itemCode } : null;
+  const addedQty = firstQty && orderableQty(item, firstQty);
+  const closeDialog = () => setDialog(null);
+
+  function addFirstLine(ref: CustomerRef) {
+    if (addedQty) runCommand(setQuantity(account, { customerRef: ref, itemCode }, addedQty));
+    else stepLine({ customerRef: ref, itemCode }, 1);
+  }
+
+  function handleAdd() {
+    if (!customerRef) setDialog({ kind: 'customer', itemCode });
+    else if (priceOnRequest) setDialog({ kind: 'price', itemCode });
+    else addFirstLine(customerRef);
+  }
+
+  function handleSelectCustomer(ref: CustomerRef) {
+    chooseCustomer(ref);
+    if (!priceOnRequest) addFirstLine(ref);
+  }
+
+  if (priceOnRequest && !isStaffView && qty === undefined) return null;
+  const addLabel = addedQty ? t('addQty', { qty: formats.quantity(addedQty) }) : t('add');
+  const packText = qty && getPackText(item, qty);
+  return (
+    <Column gap="xs">
+      {target && qty ? (
+        <Stepper
+          label={item.name}
+          value={formats.quantity(qty)}
+          decrementIcon={stepQty(item, qty, -1) === null ? 'trash' : 'minus'}
+          disabled={isReadOnly}
+          onIncrement={() => stepLine(target, 1)}
+          onDecrement={() => stepLine(target, -1)}
+          onPressValue={() => setDialog({ kind: 'quantity', itemCode })}
+        />
+      ) : (
+        <Button
+          variant="soft"
+          icon="plus"
+          label={addLabel}
+          accessibilityLabel={`${addLabel}: ${item.name}`}
+          disabled={isReadOnly}
+          onPress={handleAdd}
+        />
+      )}
+      {!!packText && (
+        <Text variant="caption" color="muted" align="center">
+          {packText}
+        </Text>
+      )}
+      {dialogKind === 'customer' && (
+        <CustomerPicker title={t('chooseCustomer')} onSelect={handleSelectCustomer} onClose={closeDialog} />
+      )}
+      {dialogKind === 'price' && target && <PriceEdit target={target} onClose={closeDialog} />}
+      {dialogKind === 'quantity' && target && !!qty && (
+        <QuantitySheet target={target} item={item} initialQty={qty} onClose={closeDialog} />
+      )}
+    </Column>
+  );
+}

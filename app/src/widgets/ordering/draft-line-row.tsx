@@ -1,0 +1,148 @@
+import Big from 'big.js';
+import { toLineTarget } from '../../core/drafts/edit-line';
+import type { ReviewedLine } from '../../core/drafts/review-lines';
+import { useReadOnly } from '../../hooks/account';
+import { defineTexts, useFormats, useTexts } from '../../i18n';
+import { Badge, Chip, Column, createStyles, Figure, IconButton, Row, space, Stepper, Text } from '../../ui';
+import { formatLinePrice } from './format-line-price';
+import { orderTexts } from './order-texts';
+import { useHoldText } from './use-hold-text';
+import { useLineCommands } from './use-line-commands';
+import { usePackText } from './use-pack-text';
+import { useStaffView } from './use-staff-view';
+
+export type LineDialog = 'quantity' | 'price' | 'explanation' | 'note' | 'free-goods';
+
+const texts = defineTexts({
+  en: {
+    editPrice: 'Edit price: {{name}}, {{price}}',
+    explainPrice: 'Price of {{name}}: {{price}}',
+    actions: 'More: {{name}}',
+    remove: 'Remove',
+    lowStock: 'Only {{available}} available',
+    outOfStock: 'Out of stock',
+    typedPrice: 'Typed price',
+  },
+  it: {
+    editPrice: 'Modifica prezzo: {{name}}, {{price}}',
+    explainPrice: 'Prezzo di {{name}}: {{price}}',
+    actions: 'Altro: {{name}}',
+    remove: 'Rimuovi',
+    lowStock: 'Disponibili solo {{available}}',
+    outOfStock: 'Esaurito',
+    typedPrice: 'Prezzo manuale',
+  },
+});
+
+export interface DraftLineRowProps {
+  reviewed: ReviewedLine;
+  isExpanded: boolean;
+  onToggle: () => void;
+  onOpenDialog: (dialog: LineDialog) => void;
+}
+
+function LineWarnings({ holds, stockWarning }: ReviewedLine) {
+  const t = useTexts(texts);
+  const formats = useFormats();
+  const getHoldText = useHoldText();
+  const labels = holds.map((hold) => getHoldText(hold));
+  if (stockWarning) {
+    const { available } = stockWarning;
+    labels.push(Big(available).gt(0) ? t('lowStock', { available: formats.quantity(available) }) : t('outOfStock'));
+  }
+  return labels.map((label) => <Badge key={label} tone="warn" icon="triangle-alert" label={label} />);
+}
+
+export function DraftLineRow({ reviewed, isExpanded, onToggle, onOpenDialog }: DraftLineRowProps) {
+  const { line, item } = reviewed;
+  const styles = useStyles();
+  const t = useTexts(texts);
+  const tOrder = useTexts(orderTexts);
+  const formats = useFormats();
+  const getPackText = usePackText();
+  const { stepLine, removeLine } = useLineCommands();
+  const isReadOnly = useReadOnly();
+  const isStaffView = useStaffView();
+
+  const target = toLineTarget(line);
+  const isSale = line.kind === 'sale';
+  const isEditable = Boolean(item?.active) && !isReadOnly;
+  const canEditPrice = isStaffView && isEditable;
+  const price = formatLinePrice(formats, line);
+  const details = [
+    line.itemCode,
+    (item && getPackText(item, line.qty)) || line.unit,
+    line.priceOverridden && t('typedPrice'),
+  ];
+
+  return (
+    <Column gap="xs" style={styles.line}>
+      <Row gap="md" align="flex-start">
+        <Column fill>
+          <Text numberOfLines={3}>{line.name}</Text>
+          <Text variant="caption" color="muted">
+            {details.filter(Boolean).join(' · ')}
+          </Text>
+        </Column>
+        <Figure strong>{formats.money(line.total)}</Figure>
+      </Row>
+      <Row wrap justify="flex-end">
+        <Row style={styles.price}>
+          {isSale ? (
+            <Chip
+              label={price}
+              trailingIcon={line.discount ? undefined : canEditPrice ? 'pencil' : 'info'}
+              accessibilityLabel={t(canEditPrice ? 'editPrice' : 'explainPrice', { name: line.name, price })}
+              onPress={() => onOpenDialog(canEditPrice ? 'price' : 'explanation')}
+            />
+          ) : (
+            <Badge tone="good" icon="gift" label={tOrder('freeGoods')} />
+          )}
+        </Row>
+        <Row>
+          <IconButton
+            icon={isExpanded ? 'chevron-up' : 'ellipsis'}
+            label={t('actions', { name: line.name })}
+            disabled={isReadOnly}
+            onPress={onToggle}
+          />
+          <Stepper
+            label={isSale ? line.name : `${line.name}, ${tOrder('freeGoods')}`}
+            value={formats.quantity(line.qty)}
+            disabled={!isEditable}
+            onIncrement={() => stepLine(target, 1)}
+            onDecrement={() => stepLine(target, -1)}
+            onPressValue={() => onOpenDialog('quantity')}
+          />
+        </Row>
+      </Row>
+      {isStaffView && <LineWarnings {...reviewed} />}
+      {!!line.note && (
+        <Text variant="small" color="muted" numberOfLines={3}>
+          {line.note}
+        </Text>
+      )}
+      {isExpanded && (
+        <Row wrap style={styles.actions}>
+          {isSale && <Chip icon="info" label={tOrder('whyPrice')} onPress={() => onOpenDialog('explanation')} />}
+          <Chip icon="pencil" label={tOrder('lineNote')} onPress={() => onOpenDialog('note')} />
+          {isSale && canEditPrice && (
+            <Chip icon="gift" label={tOrder('freeGoods')} onPress={() => onOpenDialog('free-goods')} />
+          )}
+          <Chip icon="trash" label={t('remove')} onPress={() => removeLine(target)} />
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  line: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.rule,
+  },
+  price: { flexGrow: 1, flexShrink: 1 },
+  actions: { columnGap: space.sm },
+}));

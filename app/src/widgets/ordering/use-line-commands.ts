@@ -1,0 +1,29 @@
+import { stepQuantity } from '../../core/drafts/change-quantity';
+import type { LineTarget } from '../../core/drafts/edit-line';
+import { removeLine, restoreLine } from '../../core/drafts/remove-line';
+import type { DraftLine } from '../../core/drafts/tables';
+import { useAccount } from '../../hooks/account';
+import { useTexts } from '../../i18n';
+import { useToast } from '../../ui';
+import { orderTexts } from './order-texts';
+import { useDraftCommand } from './use-draft-command';
+
+/** Steps or removes a line. Either offers Undo when the line goes. */
+export function useLineCommands() {
+  const account = useAccount();
+  const t = useTexts(orderTexts);
+  const runCommand = useDraftCommand();
+  const showToast = useToast();
+
+  function offerUndo(line: DraftLine) {
+    showToast({ message: t('lineRemoved', { name: line.name }), onUndo: () => runCommand(restoreLine(account, line)) });
+  }
+
+  return {
+    removeLine: (target: LineTarget) => runCommand(removeLine(account, target), offerUndo),
+    stepLine: (target: LineTarget, direction: 1 | -1) =>
+      runCommand(stepQuantity(account, target, direction), ({ line, removed }) => {
+        if (removed) offerUndo(line);
+      }),
+  };
+}
