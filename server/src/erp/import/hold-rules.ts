@@ -11,16 +11,18 @@ import { listColumns } from './stage-sql';
 const MAX_UNCHECKED_ROWS = 20;
 const PRICE_FACTOR = 5;
 
-function checkShare(hold: BatchHold, maxPercent: number): BatchHold[] {
+type Violation = Omit<BatchHold, 'feed' | 'file'>;
+
+function checkShare(hold: Violation, maxPercent: number): Violation[] {
   return hold.rowCount > MAX_UNCHECKED_ROWS && hold.rowCount * 100 > hold.totalCount * maxPercent ? [hold] : [];
 }
 
 /** Receivables leave their feed whenever they are paid. */
-export const checkWithdrawals = (feed: FeedName, rowCount: number, totalCount: number): BatchHold[] =>
-  checkShare({ feed, rule: 'withdrawals', rowCount, totalCount }, feed === 'receivables' ? 80 : 20);
+export const checkWithdrawals = (feed: FeedName, rowCount: number, totalCount: number): Violation[] =>
+  checkShare({ rule: 'withdrawals', rowCount, totalCount }, feed === 'receivables' ? 80 : 20);
 
-export const checkPriceMoves = (feed: FeedName, rowCount: number, totalCount: number): BatchHold[] =>
-  checkShare({ feed, rule: 'prices', rowCount, totalCount }, 20);
+export const checkPriceMoves = (rowCount: number, totalCount: number): Violation[] =>
+  checkShare({ rule: 'prices', rowCount, totalCount }, 20);
 
 /** Conditions on the aliases `stored` and `staged`. A price that disappears has moved by more than any factor. */
 export function getPriceConditions(feed: FeedName): { hasPrice: SQL; hasPriceMoved: SQL } {
@@ -53,8 +55,8 @@ export async function countRowsByDay(
 }
 
 /** Adds up the days that lose over half of their rows. */
-export function checkHistory(feed: FeedName, before: RowCountsByDay, after: RowCountsByDay): BatchHold[] {
-  const hold: BatchHold = { feed, rule: 'history', rowCount: 0, totalCount: 0 };
+export function checkHistory(before: RowCountsByDay, after: RowCountsByDay): Violation[] {
+  const hold: Violation = { rule: 'history', rowCount: 0, totalCount: 0 };
   for (const [day, storedCount] of before) {
     const lostCount = storedCount - (after.get(day) ?? 0);
     if (lostCount * 2 <= storedCount) continue;

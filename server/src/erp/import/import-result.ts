@@ -14,6 +14,7 @@ export interface FeedCounts extends RowCounts {
 /** Why a batch needs confirming: it would affect `rowCount` of `totalCount` stored rows. */
 export interface BatchHold {
   feed: FeedName;
+  file: string;
   rule: 'withdrawals' | 'history' | 'prices';
   rowCount: number;
   totalCount: number;

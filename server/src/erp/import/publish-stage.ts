@@ -70,9 +70,9 @@ export async function publishStage(db: Db, companyId: number, stage: Stage, reco
       where ${isNew} order by ${listColumns(key)}`);
   }
 
-  const holds = checkPriceMoves(feed, matched.repriced, before.priced);
-  if (!feeds[feed].dayColumn) holds.push(...checkWithdrawals(feed, removed, before.owned));
-  else if (daysBefore)
-    holds.push(...checkHistory(feed, daysBefore, await countRowsByDay(db, companyId, stage, record)));
+  const violations = checkPriceMoves(matched.repriced, before.priced);
+  if (!feeds[feed].dayColumn) violations.push(...checkWithdrawals(feed, removed, before.owned));
+  if (daysBefore) violations.push(...checkHistory(daysBefore, await countRowsByDay(db, companyId, stage, record)));
+  const holds = violations.map((violation) => ({ feed, file: stage.parts[0]?.file ?? '', ...violation }));
   return { added, changed: matched.changed, removed, holds };
 }

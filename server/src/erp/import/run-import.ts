@@ -85,18 +85,16 @@ export function runImport(
       await supersedeHeldRuns(context, company, batch.fullFeeds);
     }
     const files = [...new Set([...batch.files, ...report.problems.map(({ file }) => file)])].slice(0, MAX_LOGGED_FILES);
-    await connection
-      .insert(importRuns)
-      .values({
-        ...report,
-        id: result.runId,
-        companyId: company.id,
-        channel,
-        actor,
-        files,
-        startedAt,
-        finishedAt: context.now(),
-      });
+    await connection.insert(importRuns).values({
+      ...report,
+      id: result.runId,
+      companyId: company.id,
+      channel,
+      actor,
+      files,
+      startedAt,
+      finishedAt: context.now(),
+    });
     if (outcome.status === 'published') await analyzeGrownTables(connection, outcome);
     return result;
   });
