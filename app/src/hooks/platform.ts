@@ -35,6 +35,8 @@ export interface Platform {
   acquireStorage(onBlocked: () => void): Promise<void>;
   /** The device's languages as BCP 47 tags, the preferred one first. */
   locales(): string[];
+  /** The content of a bundled asset, such as a font. It needs no connection. */
+  readAsset(assetModule: number): Promise<Uint8Array>;
   /** Opens the share sheet, or downloads the file in a browser that has none. */
   share(file: SharedFile): Promise<void>;
   /** Asks for permission if need be. Null if it is denied or there is no fix. */

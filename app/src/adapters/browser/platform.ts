@@ -7,6 +7,7 @@ import { DayInput } from './day-input';
 import { files } from './files';
 import { getPosition } from './get-position';
 import { network } from './network';
+import { readAsset } from './read-asset';
 import { Scanner } from './scanner';
 import { secrets } from './secrets';
 import { shareFile } from './share-file';
@@ -30,6 +31,7 @@ export const browserPlatform: Platform = {
   serverUrl: location.origin,
   acquireStorage,
   locales: () => [...navigator.languages],
+  readAsset,
   share: shareFile,
   locate: getPosition,
   biometrics: { isAvailable: () => Promise.resolve(false), unlock: () => Promise.resolve(false) },

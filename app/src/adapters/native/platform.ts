@@ -11,6 +11,7 @@ import { DayInput } from './day-input';
 import { files } from './files';
 import { getPosition } from './get-position';
 import { network } from './network';
+import { readAsset } from './read-asset';
 import { Scanner } from './scanner';
 import { secrets } from './secrets';
 import { shareFile } from './share-file';
@@ -35,6 +36,7 @@ export const nativePlatform: Platform = {
   // The OS runs one instance of the app.
   acquireStorage: () => Promise.resolve(),
   locales: () => getLocales().map((locale) => locale.languageTag),
+  readAsset,
   share: shareFile,
   locate: getPosition,
   biometrics,

@@ -24,6 +24,10 @@ const getCachePath = (account: Account, { directory, fileName }: Omit<RemoteFile
 export const getCachedUri = (account: Account, file: RemoteFile): Promise<string | null> =>
   account.device.files.uri(getCachePath(account, file));
 
+/** Returns null if `file` is not cached. */
+export const readCachedFile = (account: Account, file: RemoteFile): Promise<Uint8Array | null> =>
+  account.device.files.read(getCachePath(account, file));
+
 /** Reads `file` from the cache, downloading and caching it on a miss. */
 export async function loadFile(account: Account, file: RemoteFile): Promise<Answer<Uint8Array>> {
   const { device, api, store } = account;

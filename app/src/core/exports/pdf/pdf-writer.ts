@@ -1,0 +1,134 @@
+import { palettes, type Palette } from '@aco/domain/palette';
+import { jsPDF } from 'jspdf';
+import type { PdfFonts } from '../export-job';
+import { FONT_FAMILY, registerFonts, toPrintableText } from './fonts';
+
+/** The content area of an A4 page, in points. */
+export const contentArea = { left: 42, right: 553, width: 511, top: 42, bottom: 784 } as const;
+
+export interface TextStyle {
+  size: number;
+  bold?: boolean;
+  color?: keyof Palette;
+}
+
+export interface Box {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+export const textStyles = {
+  title: { size: 19, bold: true, color: 'accent' },
+  heading: { size: 12, bold: true },
+  strong: { size: 9, bold: true },
+  body: { size: 9 },
+  muted: { size: 9, color: 'muted' },
+  label: { size: 8, bold: true, color: 'muted' },
+  note: { size: 8, color: 'muted' },
+} as const satisfies Record<string, TextStyle>;
+
+export const getLineHeight = (style: TextStyle): number => style.size * 1.4;
+
+/** Drawing primitives over jsPDF, with a vertical cursor. Every `y` is the top of what is drawn. */
+export class PdfWriter {
+  readonly document = new jsPDF({
+    unit: 'pt',
+    format: 'a4',
+    compress: true,
+    putOnlyUsedFonts: true,
+    floatPrecision: 2,
+  });
+  y: number = contentArea.top;
+
+  constructor(fonts: PdfFonts) {
+    registerFonts(this.document, fonts);
+  }
+
+  /** Starts a new page unless `height` fits on this one, and returns whether it did. */
+  ensureSpace(height: number): boolean {
+    if (this.y + height <= contentArea.bottom) return false;
+    this.document.addPage();
+    this.y = contentArea.top;
+    return true;
+  }
+
+  /** Splits `text` into lines that fit `width`. */
+  wrapText(text: string, width: number, style: TextStyle): string[] {
+    this.selectFont(style);
+    return text.split(/\r\n?|\n/).flatMap((paragraph) => {
+      const printable = toPrintableText(this.document, paragraph);
+      return this.document.getTextWidth(printable) <= width
+        ? printable
+        : (this.document.splitTextToSize(printable, width) as string[]);
+    });
+  }
+
+  /** Draws one line, scaled down if it is wider than `width`, so that a figure is never cut or wrapped. */
+  drawLine(
+    text: string,
+    { x, y, width }: Omit<Box, 'height'>,
+    style: TextStyle,
+    align: 'left' | 'right' = 'left',
+  ): void {
+    if (text === '') return;
+    const { document } = this;
+    this.selectFont(style);
+    const printable = toPrintableText(document, text);
+    const textWidth = document.getTextWidth(printable);
+    if (textWidth > width) document.setFontSize((style.size * width) / textWidth);
+    const offset = align === 'right' ? Math.max(width - textWidth, 0) : 0;
+    document.setTextColor(palettes.light[style.color ?? 'ink']).text(printable, x + offset, y + style.size * 1.05);
+  }
+
+  /** Draws wrapped text that ends in an ellipsis after `maxLines`, and returns the `y` below it. */
+  drawText(text: string, box: Omit<Box, 'height'>, style: TextStyle, maxLines: number): number {
+    if (text === '') return box.y;
+    const lines = this.wrapText(text, box.width, style);
+    let { y } = box;
+    lines.slice(0, maxLines).forEach((line, index) => {
+      const isTruncated = index === maxLines - 1 && lines.length > maxLines;
+      this.drawLine(isTruncated ? `${line}…` : line, { ...box, y }, style);
+      y += getLineHeight(style);
+    });
+    return y;
+  }
+
+  /** Writes wrapped text at the cursor, across pages if necessary. */
+  appendParagraph(text: string, style: TextStyle): void {
+    for (const line of this.wrapText(text, contentArea.width, style)) {
+      this.ensureSpace(getLineHeight(style));
+      this.drawLine(line, { x: contentArea.left, y: this.y, width: contentArea.width }, style);
+      this.y += getLineHeight(style);
+    }
+  }
+
+  /** Writes a heading at the cursor, on the same page as the first lines after it. */
+  appendHeading(text: string): void {
+    this.y += 18;
+    this.ensureSpace(60);
+    this.appendParagraph(text, textStyles.heading);
+    this.y += 4;
+  }
+
+  appendNote(text: string): void {
+    this.y += 12;
+    this.appendParagraph(text, textStyles.muted);
+  }
+
+  drawRule({ x, y, width }: Omit<Box, 'height'>, color: keyof Palette = 'rule', thickness = 0.5): void {
+    this.document
+      .setDrawColor(palettes.light[color])
+      .setLineWidth(thickness)
+      .line(x, y, x + width, y);
+  }
+
+  fillBox({ x, y, width, height }: Box, color: keyof Palette): void {
+    this.document.setFillColor(palettes.light[color]).roundedRect(x, y, width, height, 3, 3, 'F');
+  }
+
+  private selectFont({ size, bold }: TextStyle): void {
+    this.document.setFont(FONT_FAMILY, bold ? 'bold' : 'normal').setFontSize(size);
+  }
+}

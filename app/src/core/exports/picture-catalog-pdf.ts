@@ -1,0 +1,49 @@
+import { smallestQty } from '@aco/domain/quantities';
+import type { CatalogRow } from '../catalog/catalog-rows';
+import { forEachCatalogRow, type CatalogSelection } from './catalog-selection';
+import type { ExportedFile, ExportJob } from './export-job';
+import { drawImage, type PdfImage } from './pdf/images';
+import { buildPdf, joinParts } from './pdf/page-layout';
+import { contentArea, textStyles, type PdfWriter } from './pdf/pdf-writer';
+import { buildCatalogHeader, describePromotion, formatQuantity } from './price-texts';
+import { getExportTranslator } from './texts';
+
+const COLUMN_COUNT = 4;
+const GAP = 14;
+const TILE_WIDTH = (contentArea.width - GAP * (COLUMN_COUNT - 1)) / COLUMN_COUNT;
+const TILE_HEIGHT = 185;
+const PICTURE_HEIGHT = 82;
+
+function drawTile(writer: PdfWriter, job: ExportJob, x: number, { item, price }: CatalogRow, image: PdfImage | null) {
+  const t = getExportTranslator(job);
+  const column = { x, width: TILE_WIDTH };
+  writer.drawRule({ ...column, y: writer.y });
+  const pictureBox = { ...column, y: writer.y + 8, height: PICTURE_HEIGHT };
+  if (!drawImage(writer, image, pictureBox)) writer.fillBox(pictureBox, 'canvas');
+
+  let y = writer.drawText(item.name, { ...column, y: pictureBox.y + PICTURE_HEIGHT + 6 }, textStyles.strong, 3);
+  const minQty = smallestQty(item);
+  writer.drawLine(
+    joinParts([item.code, minQty !== '1' && `${t('minQty')} ${formatQuantity(job, minQty, item.unit)}`]),
+    { ...column, y },
+    textStyles.note,
+  );
+  y += 13;
+  if (!price) return writer.drawLine(t('priceOnRequest'), { ...column, y }, textStyles.muted);
+  const priceText = job.formats.price(price.net) + (item.unit && ` / ${item.unit}`);
+  writer.drawLine(priceText, { ...column, y }, { size: 11, bold: true, color: 'accent' });
+  writer.drawLine(describePromotion(job, price), { ...column, y: y + 16 }, { ...textStyles.note, color: 'good' });
+}
+
+export function buildPictureCatalogPdf(job: ExportJob, selection: CatalogSelection): Promise<ExportedFile> {
+  const header = buildCatalogHeader(job, getExportTranslator(job)('catalog'), selection);
+  return buildPdf(job, header, (writer, loadImage) =>
+    forEachCatalogRow(job, selection, async (row, rowIndex) => {
+      const columnIndex = rowIndex % COLUMN_COUNT;
+      if (columnIndex === 0 && rowIndex > 0) writer.y += TILE_HEIGHT;
+      writer.ensureSpace(TILE_HEIGHT);
+      const x = contentArea.left + columnIndex * (TILE_WIDTH + GAP);
+      drawTile(writer, job, x, row, await loadImage('thumbnails', row.imageHash));
+    }),
+  );
+}

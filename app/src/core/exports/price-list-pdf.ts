@@ -1,0 +1,34 @@
+import { vatRateOf } from '@aco/domain/pricing';
+import { smallestQty } from '@aco/domain/quantities';
+import { forEachCatalogRow, type CatalogSelection } from './catalog-selection';
+import type { ExportedFile, ExportJob } from './export-job';
+import { buildPdf } from './pdf/page-layout';
+import { textStyles } from './pdf/pdf-writer';
+import { startTable } from './pdf/table';
+import { buildCatalogHeader, describePromotion, formatQuantity } from './price-texts';
+import { getExportTranslator } from './texts';
+
+export function buildPriceListPdf(job: ExportJob, selection: CatalogSelection): Promise<ExportedFile> {
+  const t = getExportTranslator(job);
+  const { formats } = job;
+  const priceOnRequest = { text: t('priceOnRequest'), style: textStyles.muted };
+
+  return buildPdf(job, buildCatalogHeader(job, t('priceList'), selection), async (writer) => {
+    const appendRow = startTable(writer, [
+      { title: t('code'), width: 80, style: textStyles.muted },
+      { title: t('item') },
+      { title: t('minQty'), width: 58, isFigure: true, style: textStyles.muted },
+      { title: t('vat'), width: 38, isFigure: true, style: textStyles.muted },
+      { title: t('netPrice'), width: 84, isFigure: true, style: textStyles.strong },
+    ]);
+    await forEachCatalogRow(job, selection, ({ item, price }) =>
+      appendRow([
+        item.code,
+        { text: item.name, note: describePromotion(job, price) },
+        formatQuantity(job, smallestQty(item), item.unit),
+        formats.percent(vatRateOf(item, selection.sale)),
+        price ? formats.priceAmount(price.net) : priceOnRequest,
+      ]),
+    );
+  });
+}
