@@ -1,0 +1,161 @@
+import { sql } from 'drizzle-orm';
+import { describe, expect, test } from 'vitest';
+import { customerPrices, items } from '../../app/src/core/db/tables';
+import { isStale } from '../../app/src/core/sync/status';
+import { updateRows } from '../support/feed-files';
+import { sampleFeeds } from '../support/sample-feeds';
+import { useTestEnvironment } from '../support/use-test-environment';
+
+/** Enough items and reserved prices for a pull of several pages. */
+function createMultiPageFeeds(price: string) {
+  const codes = Array.from({ length: 6_000 }, (_, index) => `I${index}`);
+  return {
+    customers: sampleFeeds.customers,
+    items: codes.map((code) => ({ code, name: `Item ${code}`, base_price: price })),
+    customer_prices: codes.map((code) => ({ customer_code: 'C0042', item_code: code, price })),
+  };
+}
+
+/** Records the body of each pull response. `beforeRequest` receives the number of pages recorded so far. */
+function recordPages(device, beforeRequest: (pageCount: number) => unknown = () => undefined) {
+  const pages: string[] = [];
+  device.controls.interceptor = async (_path, forward) => {
+    await beforeRequest(pages.length);
+    const response = await forward();
+    pages.push(await response.clone().text());
+    return response;
+  };
+  return pages;
+}
+
+function failAfterFirstPage(device) {
+  return recordPages(device, (pageCount) => {
+    if (pageCount === 1) throw new TypeError('Network request failed');
+  });
+}
+
+const readItemNames = async (device) => (await device.read((db) => db.select().from(items))).map((item) => item.name);
+
+describe('incremental pull', () => {
+  test('carries text and decimals unchanged', async () => {
+    const name = 'Caffè "Łódź" <b>50%</b> \\ 😀';
+    const row = { code: '0042', name, description: 'Line 1\nLine 2', base_price: '999999999.999999' };
+    const { signIn } = await useTestEnvironment({ feeds: { items: [row] } });
+    const manager = await signIn('manager');
+
+    expect(await manager.read((db) => db.select().from(items))).toMatchObject([
+      { code: '0042', name, description: row.description, basePrice: row.base_price },
+    ]);
+  });
+
+  test('delivers deletions', async () => {
+    const { signIn, importFeeds } = await useTestEnvironment();
+    const agent = await signIn('agent');
+    await importFeeds({ items: sampleFeeds.items.filter((item) => item.code !== 'PM-900') });
+    await agent.sync();
+
+    expect(await readItemNames(agent)).toHaveLength(sampleFeeds.items.length - 1);
+  });
+
+  test('sends no rows after the same export is imported again', async () => {
+    const { signIn, importFeeds } = await useTestEnvironment();
+    const manager = await signIn('manager');
+    const reorderedFeeds = Object.entries(sampleFeeds).map(([name, rows]) => [name, rows.toReversed()]);
+    await importFeeds(Object.fromEntries(reorderedFeeds));
+    const pages = recordPages(manager);
+    await manager.sync();
+
+    expect(pages).toEqual([expect.stringMatching(/^\["done"/)]);
+  });
+
+  test('delivers a row whose transaction commits after a later one', async () => {
+    const { signIn, context } = await useTestEnvironment();
+    const agent = await signIn('agent');
+    const renameItem = (db, code: string, name: string) =>
+      db.execute(sql`update items set name = ${name}, xid = default where code = ${code}`);
+    await context.db.transaction(async (transaction) => {
+      await renameItem(transaction, 'VT-120', 'Committed last');
+      await renameItem(context.db, 'TE-100', 'Committed first');
+      await agent.sync();
+    });
+    await agent.sync();
+
+    expect(await readItemNames(agent)).toEqual(expect.arrayContaining(['Committed first', 'Committed last']));
+  });
+
+  test('does not depend on the device clock', async () => {
+    const { signIn, importFeeds } = await useTestEnvironment();
+    const agent = await signIn('agent');
+    agent.controls.clockSkewMs = 5 * 365 * 86_400_000;
+    await agent.sync();
+    await importFeeds({ items: updateRows(sampleFeeds.items, { code: 'TE-100' }, { name: 'Renamed tee' }) });
+    await agent.sync();
+
+    expect(await readItemNames(agent)).toContain('Renamed tee');
+  });
+});
+
+describe('pull of several pages', () => {
+  async function startWithPendingChanges() {
+    const environment = await useTestEnvironment({ feeds: createMultiPageFeeds('1.00') });
+    const manager = await environment.signIn('manager');
+    await environment.importFeeds(createMultiPageFeeds('2.00'));
+    return { ...environment, manager };
+  }
+
+  const readDistinctPrices = (device) =>
+    device.read(async (db) => {
+      const basePrices = await db.selectDistinct({ price: items.basePrice }).from(items);
+      const reservedPrices = await db.selectDistinct({ price: customerPrices.price }).from(customerPrices);
+      return [...new Set([...basePrices, ...reservedPrices].map((row) => row.price))];
+    });
+
+  test('applies nothing while it is incomplete', async () => {
+    const { manager } = await startWithPendingChanges();
+    failAfterFirstPage(manager);
+    await manager.sync();
+
+    expect(await readDistinctPrices(manager)).toEqual(['1.00']);
+  });
+
+  test('resumes after a restart without repeating a page', async () => {
+    const { manager } = await startWithPendingChanges();
+    const pagesBeforeRestart = failAfterFirstPage(manager);
+    await manager.sync();
+    await manager.restart();
+    const pagesAfterRestart = recordPages(manager);
+    await manager.sync();
+
+    expect(pagesAfterRestart.includes(pagesBeforeRestart[0])).toBe(false);
+    expect(await readDistinctPrices(manager)).toEqual(['2.00']);
+  });
+
+  test('ends in one server state when an import lands between pages', async () => {
+    const { manager, importFeeds } = await startWithPendingChanges();
+    recordPages(manager, (pageCount) => pageCount === 1 && importFeeds(createMultiPageFeeds('3.00')));
+    await manager.sync();
+
+    expect(await readDistinctPrices(manager)).toEqual(['3.00']);
+  });
+});
+
+describe('stale data', () => {
+  const HOUR_MS = 3_600_000;
+
+  test.each([
+    [23, false],
+    [25, true],
+  ])('%i hours after the last pull, stale is %s', async (hours, expected) => {
+    const agent = await (await useTestEnvironment()).signIn('agent');
+
+    expect(isStale(agent.getStatus(), new Date(Date.now() + hours * HOUR_MS))).toBe(expected);
+  });
+
+  test('a fresh pull is stale when the last import is over 24 hours old', async () => {
+    const { signIn, context } = await useTestEnvironment();
+    await context.db.execute(sql`update companies set last_import_at = now() - interval '25 hours'`);
+    const agent = await signIn('agent');
+
+    expect(isStale(agent.getStatus(), new Date())).toBe(true);
+  });
+});
