@@ -8,6 +8,12 @@ import { CartScreen } from '../features/orders/cart-screen';
 import { OrderScreen } from '../features/orders/order-screen';
 import { OrdersScreen } from '../features/orders/orders-screen';
 import { useCartBadge, useOrdersBadge } from '../features/orders/use-badges';
+import { CustomerScreen } from '../features/customers/customer-screen';
+import { CustomersScreen } from '../features/customers/customers-screen';
+import { NewCustomerScreen } from '../features/customers/new-customer-screen';
+import { useCustomersBadge } from '../features/customers/use-customers-badge';
+import { DocumentsScreen } from '../features/documents/documents-screen';
+import { StatementScreen } from '../features/documents/statement-screen';
 import type { Routes, TabRoutes } from '../hooks/routes';
 import type { ScreenDefinition, TabDefinition } from './screen-definition';
 
@@ -19,6 +25,7 @@ export const tabScreens: { [Name in keyof TabRoutes]?: TabDefinition } = {
   Orders: { component: OrdersScreen, path: 'orders', roles: staffRoles, useBadge: useOrdersBadge },
   Cart: { component: CartScreen, path: 'cart', roles: customerRoles, useBadge: useCartBadge },
   MyOrders: { component: OrdersScreen, path: 'my-orders', roles: customerRoles, useBadge: useOrdersBadge },
+  Customers: { component: CustomersScreen, path: 'customers', roles: staffRoles, useBadge: useCustomersBadge },
   MyAccount: { component: AccountScreen, path: 'my-account', roles: customerRoles },
 };
 
@@ -27,5 +34,9 @@ export const stackScreens: { [Name in keyof Routes]?: ScreenDefinition } = {
   ChangePassword: { component: ChangePasswordScreen, path: 'change-password', roles: allRoles },
   RenewSession: { component: RenewSessionScreen, path: 'renew-session', roles: allRoles },
   Order: { component: OrderScreen, path: 'order', roles: allRoles },
+  Customer: { component: CustomerScreen, path: 'customer', roles: staffRoles },
+  NewCustomer: { component: NewCustomerScreen, path: 'new-customer', roles: staffRoles },
+  Documents: { component: DocumentsScreen, path: 'documents', roles: allRoles },
+  Statement: { component: StatementScreen, path: 'statement', roles: allRoles },
   Account: { component: AccountScreen, path: 'account', roles: staffRoles },
 };

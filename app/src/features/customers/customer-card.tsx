@@ -1,0 +1,75 @@
+import { StyleSheet } from 'react-native';
+import { readCustomerCard } from '../../core/customers/customer-card';
+import type { CustomerRef } from '../../core/customers/find-customer';
+import { useReadOnly } from '../../hooks/account';
+import { useQuery } from '../../hooks/use-query';
+import { useStartOrder } from '../../hooks/use-start-order';
+import { useTexts } from '../../i18n';
+import { Button, Column, LoadingState, Row, Screen } from '../../ui';
+import { ContactActions } from '../../widgets/contact-actions';
+import { CreditNotice } from '../../widgets/credit-notice';
+import { CustomerNotFound } from '../../widgets/customer-not-found';
+import { CustomerOrderList } from '../../widgets/order-list';
+import { cardTexts } from './card-texts';
+import { AddressesSection, ContactsSection, TermsSection } from './detail-sections';
+import { BalanceSections, DocumentsSection } from './ledger-sections';
+import { SubmissionNotice } from './submission-notice';
+import { TurnoverSection } from './turnover-section';
+
+const MAX_CARD_WIDTH = 1040;
+
+export function CustomerCard({ customerRef, onDeleted }: { customerRef: CustomerRef; onDeleted: () => void }) {
+  const t = useTexts(cardTexts);
+  const isReadOnly = useReadOnly();
+  const startOrder = useStartOrder();
+  const card = useQuery((db) => readCustomerCard(db, customerRef), [customerRef]);
+  if (card === null) return <CustomerNotFound title={t('customer')} />;
+  if (card === undefined) {
+    return (
+      <Screen title={t('customer')}>
+        <LoadingState />
+      </Screen>
+    );
+  }
+
+  const { customer, submission, exactPosition } = card;
+  const { ref, code, name, city, phone, email } = customer;
+  return (
+    <Screen
+      title={name}
+      subtitle={[code, city].filter(Boolean).join(' · ')}
+      maxContentWidth={MAX_CARD_WIDTH}
+      footer={
+        <Button
+          variant="primary"
+          icon="plus"
+          label={t('newOrder')}
+          disabled={isReadOnly}
+          onPress={() => startOrder(ref)}
+        />
+      }
+    >
+      {submission && <SubmissionNotice submission={submission} onDeleted={onDeleted} />}
+      <Row gap="xl" align="flex-start" wrap>
+        <Column gap="xl" style={styles.column}>
+          <Column gap="sm">
+            <ContactActions name={name} phone={phone} email={email} address={customer} exactPosition={exactPosition} />
+            <CreditNotice customerRef={ref} />
+          </Column>
+          {!submission && <BalanceSections customerCode={code} />}
+          {!submission && <TurnoverSection customerCode={code} />}
+          <CustomerOrderList customerRef={ref} />
+        </Column>
+        <Column gap="xl" style={styles.column}>
+          <TermsSection card={card} />
+          <ContactsSection card={card} />
+          <AddressesSection card={card} />
+          {!submission && <DocumentsSection customerCode={code} />}
+        </Column>
+      </Row>
+    </Screen>
+  );
+}
+
+// The two columns stand side by side where both fit, and stack otherwise.
+const styles = StyleSheet.create({ column: { flexGrow: 1, flexShrink: 1, flexBasis: 330 } });

@@ -1,0 +1,88 @@
+import { buildDocumentPdfPath } from '@aco/domain/protocol/documents';
+import { useNavigation } from '@react-navigation/native';
+import Big from 'big.js';
+import { listDocuments } from '../../core/documents/list-documents';
+import { getStatementRowKey, readStatement } from '../../core/documents/statement';
+import { readCreditStatus } from '../../core/orders/credit-status';
+import { useAccount, useToday } from '../../hooks/account';
+import { useQuery } from '../../hooks/use-query';
+import { useFormats, useTexts } from '../../i18n';
+import { Column, ListRow, Section, ValueRow } from '../../ui';
+import { StatementButton } from '../../widgets/exports/statement-button';
+import { BalanceSummary } from '../../widgets/ledger/balance-summary';
+import { DocumentRow } from '../../widgets/ledger/document-row';
+import { ledgerTexts } from '../../widgets/ledger/ledger-texts';
+import { ReceivableRow } from '../../widgets/ledger/receivable-row';
+import { cardTexts } from './card-texts';
+
+const PREVIEW_ROW_COUNT = 4;
+
+/** The balance and credit, then the open receivables that fall due first. */
+export function BalanceSections({ customerCode }: { customerCode: string }) {
+  const t = useTexts(cardTexts);
+  const translateLedger = useTexts(ledgerTexts);
+  const formats = useFormats();
+  const navigation = useNavigation();
+  const account = useAccount();
+  const today = useToday();
+  const statement = useQuery((db) => readStatement(db, customerCode, today), [customerCode, today]);
+  const credit = useQuery((db) => readCreditStatus(db, account, customerCode), [account, customerCode]);
+  if (!statement || !credit) return null;
+
+  const creditLimit = Big(credit.limit ?? 0);
+  const hiddenRowCount = statement.rows.length - PREVIEW_ROW_COUNT;
+  const openStatement = () => navigation.navigate('Statement', { customer: customerCode });
+  return (
+    <>
+      <Column gap="sm">
+        <Section>
+          <BalanceSummary statement={statement} />
+          {creditLimit.gt(0) && <ValueRow label={t('creditLimit')} value={formats.money(creditLimit)} />}
+          {creditLimit.gt(0) && (
+            <ValueRow
+              label={t('creditUsed')}
+              value={formats.money(credit.used)}
+              color={credit.overLimit ? 'bad' : 'ink'}
+            />
+          )}
+        </Section>
+        <StatementButton customerCode={customerCode} />
+      </Column>
+      <Section
+        title={translateLedger('openReceivables')}
+        action={{ label: translateLedger('statement'), onPress: openStatement }}
+      >
+        {statement.rows.length === 0 && <ListRow title={translateLedger('nothingToPay')} color="muted" />}
+        {statement.rows.slice(0, PREVIEW_ROW_COUNT).map((row) => (
+          <ReceivableRow key={getStatementRowKey(row)} row={row} />
+        ))}
+        {hiddenRowCount > 0 && (
+          <ListRow
+            title={t('moreReceivables', { count: hiddenRowCount })}
+            color="accent"
+            chevron
+            onPress={openStatement}
+          />
+        )}
+      </Section>
+    </>
+  );
+}
+
+export function DocumentsSection({ customerCode }: { customerCode: string }) {
+  const t = useTexts(cardTexts);
+  const translateLedger = useTexts(ledgerTexts);
+  const navigation = useNavigation();
+  const documents = useQuery((db) => listDocuments(db, { customerCode, limit: PREVIEW_ROW_COUNT }), [customerCode]);
+  if (!documents) return null;
+
+  const seeAll = { label: t('seeAll'), onPress: () => navigation.navigate('Documents', { customer: customerCode }) };
+  return (
+    <Section title={translateLedger('documents')} action={documents.length > 0 ? seeAll : undefined}>
+      {documents.length === 0 && <ListRow title={translateLedger('noDocuments')} color="muted" />}
+      {documents.map((document) => (
+        <DocumentRow key={buildDocumentPdfPath(document)} document={document} />
+      ))}
+    </Section>
+  );
+}

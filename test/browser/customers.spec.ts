@@ -1,0 +1,96 @@
+import { readFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
+import { fakeVatNumbers } from '../../dev/fake-vat-registry';
+import { expect, expectAccessible, test } from './support/fixtures';
+
+const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const openCustomersTab = (page: Page) => page.getByRole('tab', { name: 'Customers' }).click();
+
+async function openForm(page: Page) {
+  await openCustomersTab(page);
+  await getButton(page, 'New customer').click();
+}
+
+test('acceptance 5: Fill from VAT prefills name and address, and a second customer with the number is refused', async ({
+  page,
+  signIn,
+}) => {
+  await signIn('agent');
+  await openForm(page);
+
+  await getField(page, 'VAT number').fill(fakeVatNumbers.found);
+  await getButton(page, 'Fill from VAT').click();
+  await expect(getField(page, 'Name')).toHaveValue('TRATTORIA DEL PONTE SRL');
+  await expect(getField(page, 'Address')).toHaveValue('VIA GIUSEPPE GARIBALDI 12');
+  await getButton(page, 'Save customer').click();
+  await expect(page.getByRole('heading', { name: 'TRATTORIA DEL PONTE SRL' })).toBeVisible();
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'New customer').click();
+  await expect(getField(page, 'Name')).toBeEmpty();
+  await getField(page, 'VAT number').fill(fakeVatNumbers.found.slice(2));
+  await getField(page, 'Name').fill('Second customer');
+  await getButton(page, 'Save customer').click();
+  await expect(page.getByText('TRATTORIA DEL PONTE SRL already has this VAT number.')).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('acceptance 7: a receivable of 100, paid 40 and due yesterday shows a balance of 60 and the overdue flag', async ({
+  page,
+  signIn,
+}) => {
+  await signIn('agent');
+  await openCustomersTab(page);
+
+  await page.getByRole('button', { name: 'Rossi Srl' }).click();
+
+  await expect(page.getByRole('group', { name: 'Balance' })).toContainText(/Balance\s*€60\.00\s*Overdue/);
+  await expectAccessible(page);
+});
+
+test('offline, Fill from VAT says "Check later" and the customer is saved anyway', async ({
+  page,
+  signIn,
+  goOffline,
+}) => {
+  await signIn('agent');
+  await openForm(page);
+  await goOffline();
+  await getField(page, 'VAT number').fill(fakeVatNumbers.found);
+  await getField(page, 'Name').fill('<b>Bar</b> =1+1');
+
+  await getButton(page, 'Fill from VAT').click();
+  await expect(page.getByText('Check later')).toBeVisible();
+  await getButton(page, 'Save customer').click();
+
+  await expect(page.getByRole('heading', { name: '<b>Bar</b> =1+1' })).toBeVisible();
+});
+
+test('text typed in the form survives leaving it', async ({ page, signIn }) => {
+  await signIn('agent');
+  await openForm(page);
+  await getField(page, 'Name').fill('Bar Centrale');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'New customer').click();
+
+  await expect(getField(page, 'Name')).toHaveValue('Bar Centrale');
+});
+
+test('a customer user opens an invoice from Account', async ({ page, environment, signIn }) => {
+  await environment.importFeeds({
+    documents: [
+      { type: 'invoice', number: '12/A', date: '2026-05-04', customer_code: 'C0042', total: 100, pdf: '12.pdf' },
+    ],
+    'documents/12.pdf': '%PDF-1.4 invoice',
+  });
+  await signIn('customer');
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await getButton(page, 'Documents').click();
+
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Invoice 12/A' }).click();
+
+  expect(await readFile(await (await download).path(), 'utf8')).toBe('%PDF-1.4 invoice');
+});
