@@ -1,2 +1,18 @@
+import { ZodError } from 'zod';
+
 /** An operator's mistake in a setting or a command. Entry points print its message without a stack trace. */
 export class InputError extends Error {}
+
+export function createSettingError(settingName: string, error: Error): InputError {
+  const { message, code }: NodeJS.ErrnoException = error.cause instanceof Error ? error.cause : error;
+  return new InputError(`Cannot use ${settingName}: ${message || code}`, { cause: error });
+}
+
+/** Prints `error` and exits with status 1. */
+export function exitWithError(error: unknown): never {
+  if (error instanceof InputError) console.error(error.message);
+  else if (error instanceof ZodError)
+    console.error(error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`).join('\n'));
+  else console.error(error);
+  process.exit(1);
+}

@@ -16,7 +16,8 @@ export async function registerOpenApi(server: Server): Promise<void> {
         },
       },
     },
-    transform: jsonSchemaTransform,
+    transform: (route) =>
+      route.url.startsWith('/office') ? { url: route.url, schema: { hide: true } } : jsonSchemaTransform(route),
   });
   server.get('/openapi.json', { schema: { hide: true } }, () => server.swagger());
 }

@@ -1,0 +1,42 @@
+import { dayIn } from '@aco/domain/days';
+import { limits } from '@aco/domain/limits';
+import { and, desc, eq, type SQL } from 'drizzle-orm';
+import type { StoredCompany } from '../companies/tables';
+import type { Context } from '../context';
+import { addMilliseconds, HOUR_MS } from '../durations';
+import { importRuns } from './import/tables';
+
+export interface ImportAlert {
+  kind: 'importRefused' | 'importHeld' | 'importStopped';
+  /** The same for repeats of one problem, such as a broken file that arrives every 15 minutes of one day. */
+  incidentId: string;
+  officePath: string;
+}
+
+/** Lists what is currently wrong with the company's imports. */
+export async function listImportAlerts({ db, now }: Context, company: StoredCompany): Promise<ImportAlert[]> {
+  const selectLatestRun = (condition?: SQL) =>
+    db
+      .select({ id: importRuns.id, status: importRuns.status, finishedAt: importRuns.finishedAt })
+      .from(importRuns)
+      .where(and(eq(importRuns.companyId, company.id), condition))
+      .orderBy(desc(importRuns.sequence))
+      .limit(1);
+  const describeRun = (run: { id: string; finishedAt: Date }) => ({
+    incidentId: dayIn(company.timeZone, run.finishedAt),
+    officePath: `/office/imports/runs/${run.id}`,
+  });
+
+  const alerts: ImportAlert[] = [];
+  const [latestRun] = await selectLatestRun();
+  if (latestRun?.status === 'refused') alerts.push({ kind: 'importRefused', ...describeRun(latestRun) });
+
+  const [heldRun] = await selectLatestRun(eq(importRuns.status, 'held'));
+  if (heldRun) alerts.push({ kind: 'importHeld', ...describeRun(heldRun) });
+
+  const { lastImportAt } = company;
+  if (lastImportAt && lastImportAt < addMilliseconds(now(), -limits.staleAfterHours * HOUR_MS)) {
+    alerts.push({ kind: 'importStopped', incidentId: lastImportAt.toISOString(), officePath: '/office/imports' });
+  }
+  return alerts;
+}
