@@ -14,7 +14,8 @@ export interface Store {
   /** Runs the query now, and again after each commit to a table that it read. */
   watch<T>(query: Query<T>, onResult: (result: T) => void, onError: (error: unknown) => void): Unsubscribe;
   isOpen(): boolean;
-  close(): Promise<void>;
+  /** No other write can follow `finalChange`. If it throws, the store stays open. */
+  close(finalChange?: Query<void>): Promise<void>;
 }
 
 interface Watcher {
@@ -95,10 +96,12 @@ export function createStore(connection: SqlConnection): Store {
 
     isOpen: () => isOpen,
 
-    close() {
-      isOpen = false;
-      watchers.clear();
-      return turn(() => connection.close());
-    },
+    close: (finalChange) =>
+      turn(async () => {
+        if (finalChange) await transact(finalChange);
+        isOpen = false;
+        watchers.clear();
+        await connection.close();
+      }),
   };
 }

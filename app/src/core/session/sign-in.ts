@@ -65,14 +65,13 @@ export async function resumeAccount(device: Device): Promise<Account | null> {
 
 /** Removes what was downloaded. Drafts and the outbox stay, for when the same user signs in again. */
 export async function signOut({ store, api, device, folder }: Account): Promise<void> {
-  await store.write(async (db) => {
+  await store.close(async (db) => {
     await stagePage(db, [pullLine('reset')], '');
     await applyStaged(db, dayIn('UTC', device.now()));
     await forgetCursor(db);
     for (const fact of ['lastPull', 'orderSeries', 'activeCustomer', 'isPresenting'] as const)
       await writeFact(db, fact, null);
   });
-  await store.close();
   await device.files.remove(folder);
   await api.endSession();
 }

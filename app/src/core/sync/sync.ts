@@ -51,8 +51,8 @@ export function createSync(device: Device, store: Store, api: Api, status: LiveS
       if (trouble === 'signed-out') await store.write((db) => writeFact(db, 'sessionSeenAt', 0));
       status.update({ ...(await store.read(readSavedStatus)), trouble });
     } catch (error) {
-      // The network's failures are answers, so what throws is the device's own storage.
-      device.reportFault(error);
+      // Network failures are returned as answers, so this is a storage error. One is expected after a sign-out.
+      if (store.isOpen()) device.reportFault(error);
       status.update({ trouble: 'storage-failed' });
     } finally {
       running -= 1;
