@@ -2,7 +2,7 @@ import { canonical, sum, type Decimal } from '@aco/domain/decimal';
 import { checkCredit } from '@aco/domain/order-check';
 import { balanceOf, isOverdue } from '@aco/domain/receivables';
 import Big from 'big.js';
-import { and, eq, gte, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { findCustomer, type CustomerRef } from '../customers/find-customer';
 import type { Db } from '../db/store';
 import { orders, receivables } from '../db/tables';
@@ -31,7 +31,7 @@ async function readUninvoicedAmounts(db: Db, account: Account, customerCode: str
       and(
         eq(orders.customerCode, customerCode),
         inArray(orders.status, ['sent', 'accepted']),
-        gte(orders.date, lastInvoiceDate),
+        sql`max(${orders.date}, ${orders.receivedAt}) >= ${lastInvoiceDate}`,
         isNotTakenBack,
       ),
     );

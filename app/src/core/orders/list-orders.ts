@@ -29,7 +29,8 @@ export type OrderListRow = OrderSummary & { needsAttention: boolean };
 
 /** A held order's status is `sent`, but people see and filter it apart. */
 export function getDisplayStatus({ status, held }: Pick<DeviceOrder, 'status' | 'held'>): DisplayStatus {
-  if (status === 'cancelled') return 'rejected';
+  // A cancelled order is listed only while this device still waits for the answer to its take-back.
+  if (status === 'cancelled') return 'sent';
   return status === 'sent' && held ? 'held' : status;
 }
 

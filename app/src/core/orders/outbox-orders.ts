@@ -18,6 +18,8 @@ const payloadCustomer = {
   newCustomerId: sql`${outbox.payload} ->> 'newCustomerId'`,
 };
 
+const pendingTakeBackIds = sql`(select id from outbox where kind = 'takeBack' and state = 'queued' and reply is null)`;
+
 function toDeviceOrder(
   { id, payload, reply, refusal, state, queuedAt }: Entry<'order'>,
   account: Account,
@@ -70,6 +72,9 @@ export async function readOutboxOrders(
     .reverse();
 }
 
-/** Excludes cancelled orders from a query on the mirror, also before the pull has brought their new status. */
-export const isNotTakenBack = sql`(orders.status <> 'cancelled'
-  and orders.id not in (select id from outbox where kind = 'takeBack' and reply ->> 'takenBack'))`;
+/**
+ * Excludes cancelled orders from a query on the mirror. On the device that asked, the answer to the take-back decides
+ * instead of the pulled status, so the order is listed exactly until its draft is.
+ */
+export const isNotTakenBack = sql`(orders.id in ${pendingTakeBackIds} or (orders.status <> 'cancelled'
+  and orders.id not in (select id from outbox where kind = 'takeBack' and reply ->> 'takenBack')))`;

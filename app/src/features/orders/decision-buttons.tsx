@@ -1,12 +1,15 @@
 import { limits } from '@aco/domain/limits';
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { z } from 'zod';
 import { sendDecision } from '../../core/orders/decide-order';
 import { useAccount } from '../../hooks/account';
 import { useAction } from '../../hooks/use-action';
 import { commonTexts, useTexts } from '../../i18n';
-import { Button, Row, Sheet, TextField, useToast } from '../../ui';
+import { Button, Row, Sheet, useToast } from '../../ui';
+import { FormTextField } from '../../widgets/form-fields';
 import { detailTexts } from './detail-texts';
 
 /** A manager's Approve and Reject for a held order. */
@@ -16,7 +19,10 @@ export function DecisionButtons({ orderId }: { orderId: string }) {
   const tCommon = useTexts(commonTexts);
   const showToast = useToast();
   const [isRejecting, setRejecting] = useState(false);
-  const { control, handleSubmit, setError } = useForm({ defaultValues: { reason: '' } });
+  const { control, handleSubmit, setError } = useForm({
+    defaultValues: { reason: '' },
+    resolver: zodResolver(z.object({ reason: z.string().trim().min(1, tCommon('required')) })),
+  });
 
   const approve = useAction(async () => {
     const outcome = await sendDecision(account, { id: orderId, decision: 'approve' });
@@ -25,7 +31,7 @@ export function DecisionButtons({ orderId }: { orderId: string }) {
 
   const reject = useAction(
     handleSubmit(async ({ reason }) => {
-      const outcome = await sendDecision(account, { id: orderId, decision: 'reject', reason: reason.trim() });
+      const outcome = await sendDecision(account, { id: orderId, decision: 'reject', reason });
       if (outcome === 'unreachable' || outcome === 'read-only') return setError('reason', { message: t(outcome) });
       setRejecting(false);
       if (outcome === 'already-decided') showToast({ message: t(outcome), tone: 'bad' });
@@ -48,22 +54,14 @@ export function DecisionButtons({ orderId }: { orderId: string }) {
           onClose={() => setRejecting(false)}
           footer={<Button variant="danger" label={t('rejectTitle')} loading={reject.isRunning} onPress={reject.run} />}
         >
-          <Controller
+          <FormTextField
+            autoFocus
+            multiline
             control={control}
             name="reason"
-            rules={{ validate: (reason) => reason.trim() !== '' || tCommon('required') }}
-            render={({ field, fieldState }) => (
-              <TextField
-                autoFocus
-                multiline
-                label={t('rejectReason')}
-                hint={t('rejectHint')}
-                error={fieldState.error?.message}
-                maxLength={limits.noteLength}
-                value={field.value}
-                onChangeText={field.onChange}
-              />
-            )}
+            label={t('rejectReason')}
+            hint={t('rejectHint')}
+            maxLength={limits.noteLength}
           />
         </Sheet>
       )}

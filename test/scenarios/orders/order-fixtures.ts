@@ -1,0 +1,61 @@
+import { afterAll, beforeAll } from 'vitest';
+import { addItems } from '../../../app/src/core/drafts/add-items';
+import { findCurrentDraftId } from '../../../app/src/core/drafts/read-draft';
+import { reviewDraft } from '../../../app/src/core/drafts/review-draft';
+import { draftLines, drafts } from '../../../app/src/core/drafts/tables';
+import { findOrder } from '../../../app/src/core/orders/find-order';
+import { listOrders } from '../../../app/src/core/orders/list-orders';
+import type { Feeds } from '../../support/feed-files';
+import { unwrapResult, type TestDevice } from '../../support/test-device';
+import { startTestEnvironment, type TestEnvironment } from '../../support/test-environment';
+import { wholesaleFeeds } from '../../support/wholesale-feeds';
+
+export const rossi = { customerRef: 'C0042' };
+export const valve = { ...rossi, itemCode: 'VT-120' };
+export const elbow = { ...rossi, itemCode: 'EL-090' };
+export const coffee = { ...rossi, itemCode: 'CF-250' };
+export const oil = { ...rossi, itemCode: 'OL-006' };
+export const pump = { ...rossi, itemCode: 'PM-900' };
+
+/** Starts one server for the test file, and returns a function that adds a wholesale company to it. */
+export function useSharedServer() {
+  let environment: TestEnvironment;
+  let companyCount = 0;
+  beforeAll(async () => {
+    environment = await startTestEnvironment({ feeds: {} });
+  });
+  afterAll(() => environment.stop());
+  return (feeds: Feeds = wholesaleFeeds) =>
+    environment.createCompany(`company${++companyCount}`, 'Wholesale Srl', feeds);
+}
+
+/** Returns the id of the customer's current draft. */
+export async function fillDraft(device: TestDevice, customerRef: string, quantities: Record<string, string>) {
+  const additions = Object.entries(quantities).map(([itemCode, qty]) => ({ itemCode, qty }));
+  const lines = (await addItems(device.account, { customerRef }, additions)).map(unwrapResult);
+  return lines[0].draftId;
+}
+
+export const deleteAllDrafts = (device: TestDevice) =>
+  device.account.store.write(async (db) => {
+    await db.delete(draftLines);
+    await db.delete(drafts);
+  });
+
+export const readReview = (device: TestDevice, customerRef = 'C0042') =>
+  device.read(async (db) => reviewDraft(db, device.account, (await findCurrentDraftId(db, customerRef)) ?? ''));
+
+export const readLines = async (device: TestDevice, customerRef?: string) =>
+  (await readReview(device, customerRef)).lines.map(({ line }) => line);
+
+export const readOrder = (device: TestDevice, orderId: string) =>
+  device.read((db) => findOrder(db, device.account, orderId));
+
+export const readOrderList = (device: TestDevice, filter = {}, limit = 100) =>
+  device.read((db) => listOrders(db, device.account, filter, limit));
+
+export const createRefusal = (code: string, details = {}) => ({ ok: false, problem: { code, ...details } });
+
+export const createReservedPrice = (price: string) => ({
+  customer_prices: [{ customer_code: 'C0042', item_code: 'VT-120', price, max_discount_pct: '10' }],
+});
