@@ -14,6 +14,11 @@ import { NewCustomerScreen } from '../features/customers/new-customer-screen';
 import { useCustomersBadge } from '../features/customers/use-customers-badge';
 import { DocumentsScreen } from '../features/documents/documents-screen';
 import { StatementScreen } from '../features/documents/statement-screen';
+import { CatalogScreen } from '../features/catalog/catalog-screen';
+import { FastEntryScreen } from '../features/catalog/fast-entry/fast-entry-screen';
+import { ItemScreen } from '../features/catalog/item/item-screen';
+import { PresentationScreen } from '../features/catalog/presentation/presentation-screen';
+import { UsualItemsScreen } from '../features/catalog/usual-items/usual-items-screen';
 import type { Routes, TabRoutes } from '../hooks/routes';
 import type { ScreenDefinition, TabDefinition } from './screen-definition';
 
@@ -26,6 +31,7 @@ export const tabScreens: { [Name in keyof TabRoutes]?: TabDefinition } = {
   Cart: { component: CartScreen, path: 'cart', roles: customerRoles, useBadge: useCartBadge },
   MyOrders: { component: OrdersScreen, path: 'my-orders', roles: customerRoles, useBadge: useOrdersBadge },
   Customers: { component: CustomersScreen, path: 'customers', roles: staffRoles, useBadge: useCustomersBadge },
+  Catalog: { component: CatalogScreen, path: 'catalog', roles: allRoles },
   MyAccount: { component: AccountScreen, path: 'my-account', roles: customerRoles },
 };
 
@@ -38,5 +44,10 @@ export const stackScreens: { [Name in keyof Routes]?: ScreenDefinition } = {
   NewCustomer: { component: NewCustomerScreen, path: 'new-customer', roles: staffRoles },
   Documents: { component: DocumentsScreen, path: 'documents', roles: allRoles },
   Statement: { component: StatementScreen, path: 'statement', roles: allRoles },
+  Item: { component: ItemScreen, path: 'item', roles: allRoles },
+  UsualItems: { component: UsualItemsScreen, path: 'usual-items', roles: allRoles },
+  FastEntry: { component: FastEntryScreen, path: 'fast-entry', roles: allRoles },
+  // No role navigates to it: the root navigator shows it in presentation mode.
+  Presentation: { component: PresentationScreen, path: 'presentation', roles: [] },
   Account: { component: AccountScreen, path: 'account', roles: staffRoles },
 };

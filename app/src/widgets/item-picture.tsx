@@ -42,7 +42,10 @@ export function ItemPicture({ hash, size, width = size, fullResolution }: ItemPi
   const thumbnailUri = useImageUri('thumbnails', hash);
   const uri = useImageUri('pictures', fullResolution ? hash : null) ?? thumbnailUri;
   return (
-    <View aria-hidden style={[styles.frame, { width, height: size, padding: size / 16 }]}>
+    <View
+      aria-hidden
+      style={[styles.frame, uri !== null && styles.loaded, { width, height: size, padding: size / 16 }]}
+    >
       {uri ? (
         <Image
           source={{ uri }}
@@ -61,5 +64,7 @@ export function ItemPicture({ hash, size, width = size, fullResolution }: ItemPi
 
 const useStyles = createStyles((colors) => ({
   frame: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.md, backgroundColor: colors.sunken },
+  // The server flattens every picture onto white.
+  loaded: { borderWidth: 1, borderColor: colors.rule, backgroundColor: 'white' },
   image: { width: '100%', height: '100%' },
 }));

@@ -1,0 +1,132 @@
+import type { Decimal } from '@aco/domain/decimal';
+import { resolvePrice } from '@aco/domain/pricing';
+import { checkQty } from '@aco/domain/quantities';
+import { exceedsStock } from '@aco/domain/stock';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import type { ItemDetail } from '../../../core/catalog/item-detail';
+import type { CustomerRef } from '../../../core/customers/find-customer';
+import { setQuantity } from '../../../core/drafts/change-quantity';
+import type { DraftLine } from '../../../core/drafts/tables';
+import { useAccount, useProfile } from '../../../hooks/account';
+import { useChooseCustomer } from '../../../hooks/active-customer';
+import type { ActiveSale } from '../../../hooks/use-sale';
+import { useStaffView } from '../../../widgets/ordering/use-staff-view';
+import { useFormats, useTexts } from '../../../i18n';
+import { Button, Column, Row, Text } from '../../../ui';
+import { CustomerPicker } from '../../../widgets/customer-picker';
+import { DecimalField } from '../../../widgets/decimal-field';
+import { ItemStepper } from '../../../widgets/item-stepper';
+import { formatLinePrice } from '../../../widgets/ordering/format-line-price';
+import { orderTexts } from '../../../widgets/ordering/order-texts';
+import { useSheetCommand } from '../../../widgets/ordering/use-draft-command';
+import { usePackText } from '../../../widgets/ordering/use-pack-text';
+import { PriceEdit } from '../../../widgets/price-edit';
+import { itemTexts } from './texts';
+
+interface AddFormProps {
+  detail: ItemDetail;
+  sale: ActiveSale;
+  /** Null while the field does not hold a number. */
+  typedQty: Decimal | null;
+  onChangeQty: (qty: Decimal | null) => void;
+}
+
+function AddForm({ detail: { item, terms }, sale, typedQty, onChangeQty }: AddFormProps) {
+  const t = useTexts(itemTexts);
+  const tOrder = useTexts(orderTexts);
+  const account = useAccount();
+  const getPackText = usePackText();
+  const chooseCustomer = useChooseCustomer();
+  const isStaffView = useStaffView();
+  const [openSheet, setOpenSheet] = useState<'customer' | 'price' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  const qty = typedQty ?? '0';
+  const add = useSheetCommand(
+    (customerRef: CustomerRef) => setQuantity(account, { customerRef, itemCode: item.code }, qty),
+    closeSheet,
+  );
+
+  function handleAdd() {
+    if (!sale.customer) setOpenSheet('customer');
+    else if (isStaffView && !checkQty(item, qty) && !resolvePrice(terms, sale, qty)) setOpenSheet('price');
+    else add.run(sale.customer.ref);
+  }
+
+  function handleSelectCustomer(customerRef: CustomerRef) {
+    chooseCustomer(customerRef);
+    add.run(customerRef);
+  }
+
+  const note = add.errorText ?? getPackText(item, qty);
+  return (
+    <>
+      <Row gap="sm" align="flex-end" wrap>
+        <DecimalField
+          kind="qty"
+          label={tOrder('quantity')}
+          trailing={item.unit}
+          style={styles.quantity}
+          value={typedQty}
+          onChange={(value) => {
+            onChangeQty(value);
+            add.clearProblem();
+          }}
+          onSubmitEditing={handleAdd}
+        />
+        <Button variant="primary" label={t('addToOrder')} style={styles.button} onPress={handleAdd} />
+      </Row>
+      {note !== '' && (
+        <Text variant="small" color={add.errorText ? 'bad' : 'muted'} aria-live="polite">
+          {note}
+        </Text>
+      )}
+      {openSheet === 'customer' && <CustomerPicker onSelect={handleSelectCustomer} onClose={closeSheet} />}
+      {openSheet === 'price' && sale.customer && (
+        <PriceEdit target={{ customerRef: sale.customer.ref, itemCode: item.code }} onClose={closeSheet} />
+      )}
+    </>
+  );
+}
+
+/** The quantity field and Add to order, or the draft's `line` with its stepper. */
+export function OrderFooter({ line, ...formProps }: AddFormProps & { line: DraftLine | null }) {
+  const t = useTexts(itemTexts);
+  const formats = useFormats();
+  const isStaffView = useStaffView();
+  const { hasStock } = useProfile();
+  const { item, availability } = formProps.detail;
+  const availableQty = isStaffView && hasStock ? availability.availableQty : null;
+  const qty = line?.qty ?? formProps.typedQty;
+
+  return (
+    <>
+      {availableQty !== null && qty !== null && exceedsStock([qty], availableQty) && (
+        <Text variant="small" color="warn">
+          {t('exceedsStock', { qty: formats.quantity(availableQty) })}
+        </Text>
+      )}
+      {line ? (
+        <Row gap="sm" justify="space-between" wrap>
+          <Column style={styles.summary}>
+            <Text strong>
+              {t('inOrder')} · {formats.money(line.total)}
+            </Text>
+            <Text variant="small" color="muted">
+              {formats.quantity(line.qty)} × {formatLinePrice(formats, line)}
+            </Text>
+          </Column>
+          <ItemStepper item={item} qty={line.qty} />
+        </Row>
+      ) : (
+        <AddForm {...formProps} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  quantity: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  button: { flexGrow: 2 },
+  summary: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+});

@@ -1,0 +1,101 @@
+import type { Decimal } from '@aco/domain/decimal';
+import { nextBreak, resolvePrice, vatRateOf } from '@aco/domain/pricing';
+import { useState } from 'react';
+import type { ItemDetail } from '../../../core/catalog/item-detail';
+import { useIsPresenting } from '../../../hooks/presentation-mode';
+import type { ActiveSale } from '../../../hooks/use-sale';
+import { useStaffView } from '../../../widgets/ordering/use-staff-view';
+import { useFormats, useTexts } from '../../../i18n';
+import { Badge, Chip, Column, Figure, Row, Section, space, Text, ValueRow } from '../../../ui';
+import { formatLinePrice } from '../../../widgets/ordering/format-line-price';
+import { orderTexts } from '../../../widgets/ordering/order-texts';
+import { PriceEdit, type PriceEditProps } from '../../../widgets/price-edit';
+import { PriceExplanation } from '../../../widgets/price-explanation';
+import { catalogTexts } from '../texts';
+import { formatUnitQty } from './format-unit-qty';
+import { itemTexts } from './texts';
+
+function PriceActions({ target }: Pick<PriceEditProps, 'target'>) {
+  const t = useTexts(itemTexts);
+  const tOrder = useTexts(orderTexts);
+  const isStaffView = useStaffView();
+  const [openSheet, setOpenSheet] = useState<'edit' | 'explanation' | null>(null);
+  return (
+    <Row wrap style={{ columnGap: space.sm }}>
+      {isStaffView && <Chip icon="pencil" label={t('editPrice')} onPress={() => setOpenSheet('edit')} />}
+      <Chip icon="info" label={tOrder('whyPrice')} onPress={() => setOpenSheet('explanation')} />
+      {openSheet === 'edit' && <PriceEdit target={target} onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'explanation' && <PriceExplanation target={target} onClose={() => setOpenSheet(null)} />}
+    </Row>
+  );
+}
+
+/** The customer's net price for `qty`, and the next quantity break. */
+export function PriceSummary({
+  detail: { item, terms },
+  sale,
+  qty,
+}: {
+  detail: ItemDetail;
+  sale: ActiveSale;
+  qty: Decimal;
+}) {
+  const t = useTexts(itemTexts);
+  const tCatalog = useTexts(catalogTexts);
+  const formats = useFormats();
+  const isPresenting = useIsPresenting();
+  const price = resolvePrice(terms, sale, qty);
+  const nextTier = nextBreak(terms, sale, qty);
+  const priceBasis = [
+    item.unit && t('perUnit', { unit: item.unit }),
+    t('plusVat', { rate: formats.percent(vatRateOf(item, sale)) }),
+  ];
+
+  return (
+    <Column gap="xs">
+      {price ? (
+        <Row gap="sm" align="baseline" wrap>
+          <Figure variant="display">{formats.price(price.net)}</Figure>
+          <Text variant="small" color="muted">
+            {priceBasis.join(' ').trim()}
+          </Text>
+        </Row>
+      ) : (
+        <Text variant="heading">{tCatalog('priceOnRequest')}</Text>
+      )}
+      {!!price?.discount && <Text color="muted">{formatLinePrice(formats, price)}</Text>}
+      {!!price?.promotionEnds && (
+        <Badge tone="accent" icon="tag" label={t('promotionUntil', { date: formats.day(price.promotionEnds) })} />
+      )}
+      {nextTier && (
+        <Text variant="small" strong color="accent">
+          {t('nextBreak', {
+            qty: formatUnitQty(formats, nextTier.qty, item.unit),
+            price: formats.price(nextTier.price.net),
+          })}
+        </Text>
+      )}
+      {sale.customer && item.active && !isPresenting && (
+        <PriceActions target={{ customerRef: sale.customer.ref, itemCode: item.code }} />
+      )}
+    </Column>
+  );
+}
+
+/** Absent if the price does not depend on the quantity. */
+export function PriceTierSection({ detail: { item, priceTiers } }: { detail: ItemDetail }) {
+  const t = useTexts(itemTexts);
+  const formats = useFormats();
+  if (priceTiers.length < 2) return null;
+  return (
+    <Section title={t('quantityPrices')}>
+      {priceTiers.map(({ qty, price }) => (
+        <ValueRow
+          key={qty}
+          label={t('fromQty', { qty: formatUnitQty(formats, qty, item.unit) })}
+          value={formats.price(price.net)}
+        />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { countActiveFilters, defaultCatalogFilter } from '../../../core/catalog/catalog-filter';
+import { MAX_SEARCH_LENGTH } from '../../../core/catalog/search-catalog';
+import { useAccount } from '../../../hooks/account';
+import { useIsPresenting } from '../../../hooks/presentation-mode';
+import type { ActiveSale } from '../../../hooks/use-sale';
+import { useTexts } from '../../../i18n';
+import { createStyles, EmptyState, IconButton, Row, SearchField, space } from '../../../ui';
+import { useSearchFieldScan } from '../fast-entry/use-search-field-scan';
+import { catalogTexts } from '../texts';
+import { UsualItemsChip } from '../usual-items/usual-items-chip';
+import { FilterChips } from './filter-chips';
+import { FilterSheet } from './filter-sheet';
+import { ItemList, type ItemListProps } from './item-list';
+import type { FilterProps } from './use-catalog-filter';
+
+function NoItems({ filter, onChange }: FilterProps) {
+  const t = useTexts(catalogTexts);
+  const { sync } = useAccount();
+  if (filter.searchText === '' && countActiveFilters(filter) === 0) {
+    const action = { label: t('syncNow'), onPress: () => void sync() };
+    return <EmptyState icon="package" title={t('emptyCatalog')} message={t('emptyCatalogHint')} action={action} />;
+  }
+  const action = { label: t('showAll'), onPress: () => onChange(defaultCatalogFilter) };
+  return <EmptyState icon="search" title={t('noMatches')} message={t('noMatchesHint')} action={action} />;
+}
+
+type CatalogBrowserProps = FilterProps & Pick<ItemListProps, 'selectedCode' | 'onOpenItem'> & { sale: ActiveSale };
+
+/** The search field, the filters and the items. */
+export function CatalogBrowser({ sale, filter, onChange, ...listProps }: CatalogBrowserProps) {
+  const styles = useStyles();
+  const t = useTexts(catalogTexts);
+  const navigation = useNavigation();
+  const isPresenting = useIsPresenting();
+  const [isFilterSheetOpen, setFilterSheetOpen] = useState(false);
+  const handleSubmit = useSearchFieldScan(() => onChange({ searchText: '' }));
+
+  const header = (
+    <FilterChips filter={filter} onChange={onChange}>
+      {sale.customer && !isPresenting && <UsualItemsChip customer={sale.customer} />}
+    </FilterChips>
+  );
+  return (
+    <>
+      <Row style={styles.toolbar}>
+        <SearchField
+          label={t('search')}
+          maxLength={MAX_SEARCH_LENGTH}
+          submitBehavior="submit"
+          blurOnSubmit={false}
+          style={styles.searchField}
+          value={filter.searchText}
+          onChangeText={(searchText) => onChange({ searchText })}
+          onSubmitEditing={({ nativeEvent }) => handleSubmit(nativeEvent.text)}
+        />
+        {!isPresenting && (
+          <IconButton icon="scan-barcode" label={t('fastEntry')} onPress={() => navigation.navigate('FastEntry')} />
+        )}
+        <IconButton
+          icon="sliders-horizontal"
+          label={t('filters')}
+          count={countActiveFilters(filter)}
+          onPress={() => setFilterSheetOpen(true)}
+        />
+      </Row>
+      <ItemList
+        {...listProps}
+        sale={sale}
+        filter={filter}
+        header={header}
+        renderEmptyState={(appliedFilter) => <NoItems filter={appliedFilter} onChange={onChange} />}
+      />
+      {isFilterSheetOpen && (
+        <FilterSheet sale={sale} filter={filter} onChange={onChange} onClose={() => setFilterSheetOpen(false)} />
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  toolbar: {
+    paddingVertical: space.sm,
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.rule,
+  },
+  searchField: { flex: 1, marginRight: space.xs },
+}));

@@ -1,0 +1,94 @@
+import type { Sale } from '@aco/domain/pricing';
+import Big from 'big.js';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { catalogSorts, defaultCatalogFilter } from '../../../core/catalog/catalog-filter';
+import { hasPromotions } from '../../../core/catalog/filter-options';
+import { useProfile } from '../../../hooks/account';
+import { useQuery } from '../../../hooks/use-query';
+import { useFormats, useTexts } from '../../../i18n';
+import { Button, Row, Section, Select, Sheet, SwitchRow } from '../../../ui';
+import { DecimalField } from '../../../widgets/decimal-field';
+import { catalogTexts } from '../texts';
+import type { FilterProps } from './use-catalog-filter';
+import { useCategoryChoice } from './use-category-choice';
+
+/** Each change applies at once. */
+export function FilterSheet({ sale, filter, onChange, onClose }: FilterProps & { sale: Sale; onClose: () => void }) {
+  const t = useTexts(catalogTexts);
+  const formats = useFormats();
+  const { hasStock } = useProfile();
+  const categoryChoice = useCategoryChoice({ filter, onChange });
+  const offersPromotions = useQuery((db) => hasPromotions(db, sale), [sale]) || filter.promotionsOnly;
+  const [validity, setValidity] = useState({ minPrice: true, maxPrice: true });
+  const isRangeInverted =
+    filter.minPrice !== null && filter.maxPrice !== null && Big(filter.minPrice).gt(filter.maxPrice);
+
+  function handleClear() {
+    onChange({ ...defaultCatalogFilter, searchText: filter.searchText });
+    onClose();
+  }
+
+  const footer = (
+    <Row gap="sm" wrap>
+      <Button label={t('clearFilters')} style={styles.half} onPress={handleClear} />
+      <Button
+        variant="primary"
+        label={t('showItems')}
+        disabled={isRangeInverted || !validity.minPrice || !validity.maxPrice}
+        style={styles.half}
+        onPress={onClose}
+      />
+    </Row>
+  );
+  return (
+    <Sheet title={t('filters')} footer={footer} onClose={onClose}>
+      {categoryChoice && <Select {...categoryChoice} />}
+      <Row gap="md" align="flex-start" wrap>
+        {(['minPrice', 'maxPrice'] as const).map((bound) => (
+          <DecimalField
+            key={bound}
+            kind="price"
+            label={t(bound)}
+            trailing={formats.currencySymbol}
+            error={bound === 'maxPrice' && isRangeInverted ? t('invertedRange') : undefined}
+            style={styles.half}
+            value={filter[bound]}
+            onChange={(price, isValid) => {
+              setValidity({ ...validity, [bound]: isValid });
+              onChange({ [bound]: price });
+            }}
+          />
+        ))}
+      </Row>
+      {(hasStock || offersPromotions) && (
+        <Section>
+          {hasStock && (
+            <SwitchRow
+              icon="warehouse"
+              label={t('inStock')}
+              value={filter.inStockOnly}
+              onChange={(inStockOnly) => onChange({ inStockOnly })}
+            />
+          )}
+          {offersPromotions && (
+            <SwitchRow
+              icon="tag"
+              label={t('promotions')}
+              value={filter.promotionsOnly}
+              onChange={(promotionsOnly) => onChange({ promotionsOnly })}
+            />
+          )}
+        </Section>
+      )}
+      <Select
+        label={t('sortBy')}
+        options={catalogSorts.map((sort) => ({ value: sort, label: t(sort) }))}
+        value={filter.sort}
+        onChange={(sort) => onChange({ sort })}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ half: { flexGrow: 1, flexShrink: 1, flexBasis: 140 } });

@@ -1,0 +1,50 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Column, createStyles, radius, Row, space, Text, Touchable } from '../../../ui';
+import { ItemPicture } from '../../../widgets/item-picture';
+import { ItemStepper } from '../../../widgets/item-stepper';
+import { PriceLabel, PromotionBadge, StockLabel } from './item-labels';
+import type { ItemCellProps } from './item-row';
+
+export const ItemCard = memo(function ItemCard({ row, draftQty, isSelected, onOpen }: ItemCellProps) {
+  const styles = useStyles();
+  const { item, price } = row;
+  return (
+    <View testID="catalog-item" style={[styles.card, isSelected && styles.selected]}>
+      <Touchable onPress={() => onOpen(item.code)} style={styles.summary}>
+        <ItemPicture hash={row.imageHash} size={136} width="100%" />
+        <Column style={styles.texts}>
+          <Text numberOfLines={3}>{item.name}</Text>
+          <Text variant="small" color="muted">
+            {item.unit ? `${item.code} · ${item.unit}` : item.code}
+          </Text>
+        </Column>
+        <Row align="baseline" justify="space-between" wrap style={styles.figures}>
+          <PriceLabel price={price} />
+          <StockLabel availability={row.availability} />
+        </Row>
+        <View style={styles.badge}>
+          <PromotionBadge price={price} />
+        </View>
+      </Touchable>
+      <ItemStepper item={item} qty={draftQty} priceOnRequest={!price} />
+    </View>
+  );
+});
+
+const useStyles = createStyles((colors) => ({
+  card: {
+    flexGrow: 1,
+    gap: space.sm,
+    padding: space.sm - 2,
+    marginBottom: space.md,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    borderRadius: radius.lg,
+  },
+  selected: { borderColor: colors.accent },
+  summary: { flexGrow: 1, gap: space.sm },
+  texts: { flexGrow: 1 },
+  figures: { columnGap: space.sm },
+  badge: { position: 'absolute', top: space.sm, left: space.sm, right: space.sm },
+}));

@@ -1,0 +1,41 @@
+import type { Price } from '@aco/domain/pricing';
+import { StyleSheet } from 'react-native';
+import type { Availability } from '../../../core/catalog/availability';
+import { useProfile } from '../../../hooks/account';
+import { useStaffView } from '../../../widgets/ordering/use-staff-view';
+import { useFormats, useTexts } from '../../../i18n';
+import { Badge, Figure, Text } from '../../../ui';
+import { catalogTexts } from '../texts';
+
+export function PriceLabel({ price }: { price: Price | null }) {
+  const t = useTexts(catalogTexts);
+  const formats = useFormats();
+  if (price) return <Figure variant="heading">{formats.price(price.net)}</Figure>;
+  return (
+    <Text variant="small" color="muted" style={styles.priceOnRequest}>
+      {t('priceOnRequest')}
+    </Text>
+  );
+}
+
+export function PromotionBadge({ price }: { price: Price | null }) {
+  const t = useTexts(catalogTexts);
+  return price?.promotionEnds ? <Badge tone="accent" icon="tag" label={t('promotion')} /> : null;
+}
+
+/** The available quantity for staff, and only in or out of stock for a buyer. */
+export function StockLabel({ availability: { inStock, availableQty } }: { availability: Availability }) {
+  const t = useTexts(catalogTexts);
+  const formats = useFormats();
+  const isStaffView = useStaffView();
+  if (!useProfile().hasStock) return null;
+
+  const showsQty = isStaffView && availableQty !== null && availableQty !== '0';
+  return (
+    <Text variant="small" color={inStock ? 'good' : 'warn'}>
+      {showsQty ? t('availableQty', { qty: formats.quantity(availableQty) }) : t(inStock ? 'inStock' : 'outOfStock')}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ priceOnRequest: { flexShrink: 1 } });

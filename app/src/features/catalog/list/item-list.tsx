@@ -1,0 +1,76 @@
+import type { Sale } from '@aco/domain/pricing';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import type { CatalogFilter } from '../../../core/catalog/catalog-filter';
+import type { CatalogRow } from '../../../core/catalog/catalog-rows';
+import { useDraftQuantities } from '../../../hooks/use-draft-quantities';
+import { Column, LoadingState, space, useBreakpoint } from '../../../ui';
+import { ItemCard } from './item-card';
+import { ItemRow } from './item-row';
+import { useCatalogRows } from './use-catalog-rows';
+
+const MIN_CARD_WIDTH = 184;
+
+export interface ItemListProps {
+  sale: Sale;
+  filter: CatalogFilter;
+  header: ReactElement;
+  renderEmptyState: (appliedFilter: CatalogFilter) => ReactElement;
+  selectedCode?: string;
+  onOpenItem: (itemCode: string) => void;
+}
+
+/** A list at the compact breakpoint and a picture grid above it. */
+export function ItemList({ sale, filter, header, renderEmptyState, selectedCode, onOpenItem }: ItemListProps) {
+  const listRef = useRef<FlashListRef<CatalogRow>>(null);
+  const { result, loadNextPage } = useCatalogRows(sale, filter);
+  const draftQuantities = useDraftQuantities(result?.rows.map(({ item }) => item.code) ?? []);
+  const isGrid = useBreakpoint() !== 'compact';
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(0);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [result?.filter]);
+
+  const columnCount = isGrid ? Math.max(Math.floor(width / (MIN_CARD_WIDTH * Math.max(fontScale, 1))), 1) : 1;
+  const Cell = isGrid ? ItemCard : ItemRow;
+  return (
+    // A hidden screen reports a width of 0, which must not reflow the grid.
+    <Column fill onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
+      {result && width > 0 ? (
+        <FlashList
+          ref={listRef}
+          data={result.rows}
+          numColumns={columnCount}
+          keyExtractor={({ item }) => item.code}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={isGrid ? styles.grid : undefined}
+          ListHeaderComponent={header}
+          ListHeaderComponentStyle={isGrid && styles.gridHeader}
+          ListEmptyComponent={renderEmptyState(result.filter)}
+          onEndReached={loadNextPage}
+          onEndReachedThreshold={1.5}
+          onScrollBeginDrag={() => Keyboard.dismiss()}
+          renderItem={({ item: row }) => (
+            <Cell
+              row={row}
+              draftQty={draftQuantities.get(row.item.code)}
+              isSelected={row.item.code === selectedCode}
+              onOpen={onOpenItem}
+            />
+          )}
+        />
+      ) : (
+        <LoadingState />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { paddingHorizontal: space.sm },
+  gridHeader: { marginHorizontal: -space.sm, minHeight: space.sm },
+});

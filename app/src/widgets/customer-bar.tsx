@@ -1,0 +1,78 @@
+import { useState, type ReactNode } from 'react';
+import { useActiveCustomer, useChooseCustomer } from '../hooks/active-customer';
+import { useStaffView } from './ordering/use-staff-view';
+import { defineTexts, useTexts } from '../i18n';
+import { createStyles, Icon, MIN_TARGET_SIZE, Row, space, Text, Touchable } from '../ui';
+import { CreditNotice } from './credit-notice';
+import { CustomerPicker } from './customer-picker';
+
+const texts = defineTexts({
+  en: {
+    pricesFor: 'Prices for {{name}}',
+    basePrices: 'Base prices · Choose a customer',
+    clear: 'No customer (base prices)',
+  },
+  it: {
+    pricesFor: 'Prezzi per {{name}}',
+    basePrices: 'Prezzi base · Scegli un cliente',
+    clear: 'Nessun cliente (prezzi base)',
+  },
+});
+
+/** States whose prices are shown. Staff press it to change the customer, and see the credit notice under it. */
+export function CustomerBar({ trailing }: { trailing?: ReactNode }) {
+  const styles = useStyles();
+  const t = useTexts(texts);
+  const customer = useActiveCustomer();
+  const chooseCustomer = useChooseCustomer();
+  const isStaffView = useStaffView();
+  const [isPickerOpen, setPickerOpen] = useState(false);
+
+  const content = customer !== undefined && (
+    <>
+      <Icon name="store" color="accent" size={18} />
+      <Text variant="small" strong color="accent" numberOfLines={2} style={styles.label}>
+        {customer ? t('pricesFor', { name: customer.name }) : t('basePrices')}
+      </Text>
+      {isStaffView && <Icon name="chevron-down" color="accent" size={18} />}
+    </>
+  );
+  return (
+    <>
+      <Row style={styles.bar}>
+        {isStaffView ? (
+          <Touchable aria-expanded={isPickerOpen} onPress={() => setPickerOpen(true)} style={styles.content}>
+            {content}
+          </Touchable>
+        ) : (
+          <Row style={styles.content}>{content}</Row>
+        )}
+        {trailing}
+      </Row>
+      <CreditNotice customerRef={customer?.ref ?? null} />
+      {isPickerOpen && (
+        <CustomerPicker
+          selectedRefs={customer ? [customer.ref] : []}
+          clearLabel={t('clear')}
+          onSelect={chooseCustomer}
+          onClear={() => chooseCustomer(null)}
+          onClose={() => setPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  bar: { paddingRight: space.xs, backgroundColor: colors.accentSoft },
+  content: {
+    flex: 1,
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+  },
+  label: { flexShrink: 1 },
+}));
