@@ -551,6 +551,7 @@ CREATE INDEX "new_customers_pull" ON "new_customers" USING btree ("company_id","
 CREATE INDEX "orders_pull" ON "orders" USING btree ("company_id","xid","id");--> statement-breakpoint
 CREATE INDEX "orders_customer" ON "orders" USING btree ("company_id","customer_code","date");--> statement-breakpoint
 CREATE INDEX "orders_unanswered" ON "orders" USING btree ("company_id","received_at") WHERE status = 'sent';--> statement-breakpoint
+CREATE INDEX "orders_received" ON "orders" USING btree ("company_id","received_at");--> statement-breakpoint
 CREATE INDEX "orders_staged" ON "orders" USING btree ("company_id") WHERE export_state = 'staged';--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_export_number" ON "orders" USING btree ("company_id","export_number") WHERE export_number is not null;--> statement-breakpoint
 CREATE INDEX "pins_pull" ON "pins" USING btree ("company_id","xid","customer_code");--> statement-breakpoint
