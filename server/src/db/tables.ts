@@ -99,6 +99,7 @@ export const orders = pgTable(
     index('orders_unanswered')
       .on(table.companyId, table.receivedAt)
       .where(sql`status = 'sent'`),
+    index('orders_received').on(table.companyId, table.receivedAt),
     index('orders_staged')
       .on(table.companyId)
       .where(sql`export_state = 'staged'`),

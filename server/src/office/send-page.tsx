@@ -3,8 +3,9 @@ import type { VNode } from 'preact';
 import { renderToString } from 'preact-render-to-string';
 import { createFormats } from '../i18n/formats';
 import { languages, type Language } from '../i18n/languages';
+import { consumeFlash, setFlash } from './flash';
 import { PageStateContext, type FlashNotice, type PageState, type Tone } from './page-state';
-import { cookieOptions, getSessionHash, type Admin } from './session';
+import { getSessionHash, type Admin } from './session';
 
 export const LANGUAGE_COOKIE = 'office_language';
 const NOTICE_COOKIE = 'office_notice';
@@ -19,14 +20,6 @@ export function getLanguage(request: FastifyRequest): Language {
 export const getTexts = <Texts,>(request: FastifyRequest, texts: Record<Language, Texts>): Texts =>
   texts[getLanguage(request)];
 
-function consumeNotice(reply: FastifyReply): FlashNotice | null {
-  const cookie = reply.request.cookies[NOTICE_COOKIE];
-  if (!cookie) return null;
-  reply.clearCookie(NOTICE_COOKIE, cookieOptions);
-  const { value } = reply.unsignCookie(cookie);
-  return value ? (JSON.parse(value) as FlashNotice) : null;
-}
-
 export function sendPage(reply: FastifyReply, page: VNode, statusCode = 200): FastifyReply {
   const { request } = reply;
   const admin = request.getDecorator<Admin | null>('admin');
@@ -37,7 +30,7 @@ export function sendPage(reply: FastifyReply, page: VNode, statusCode = 200): Fa
     language,
     formats: createFormats(language, admin?.company ?? { currency: 'EUR', timeZone: 'UTC' }),
     csrfToken: reply.generateCsrf({ userInfo: getSessionHash(request) }),
-    notice: consumeNotice(reply),
+    notice: consumeFlash<FlashNotice>(reply, NOTICE_COOKIE),
     admin,
   };
   const html = renderToString(<PageStateContext.Provider value={state}>{page}</PageStateContext.Provider>);
@@ -51,5 +44,5 @@ export function sendPage(reply: FastifyReply, page: VNode, statusCode = 200): Fa
 /** Ends a POST. The next page shows `text` once. */
 export function redirectWithNotice(reply: FastifyReply, path: string, text: string, tone: Tone = 'good'): FastifyReply {
   const notice: FlashNotice = { tone, text };
-  return reply.setCookie(NOTICE_COOKIE, JSON.stringify(notice), { ...cookieOptions, signed: true }).redirect(path, 303);
+  return setFlash(reply, NOTICE_COOKIE, notice).redirect(path, 303);
 }

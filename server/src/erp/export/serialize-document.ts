@@ -3,7 +3,7 @@ import type { StoredCompany } from '../../companies/tables';
 import type { CustomerDocument, OrderDocument } from './export-documents';
 
 /** What a spreadsheet would evaluate. A sign followed only by digits and separators, like a phone number, is harmless. */
-const FORMULA_PATTERN = /^(?:[=@\t\r]|[+-](?![\d ()./-]*$))/;
+export const FORMULA_PATTERN = /^(?:[=@\t\r]|[+-](?![\d ()./-]*$))/;
 
 /** One row for each line, repeating the header. The signature is a drawing, and exceeds a spreadsheet's cell size. */
 const flattenOrder = ({ lines, signature, ...header }: OrderDocument) =>

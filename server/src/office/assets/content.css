@@ -161,3 +161,60 @@ td.numeric {
     white-space: normal;
   }
 }
+
+.columns {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(18rem, 100%), 1fr));
+  gap: inherit;
+}
+.columns .section {
+  align-content: space-between;
+}
+.totals {
+  display: grid;
+  grid-template-columns: 1fr auto;
+  align-items: baseline;
+  gap: 4px 24px;
+}
+.signature {
+  max-width: 100%;
+  height: 5rem;
+  fill: none;
+  stroke: currentColor;
+  stroke-width: 2;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+.signature path {
+  vector-effect: non-scaling-stroke;
+}
+.logo {
+  max-width: 100%;
+  max-height: 6rem;
+  border: 1px solid var(--rule);
+  border-radius: 4px;
+}
+
+.link-list {
+  padding: 0;
+  list-style: none;
+}
+.link-list li {
+  margin: 0;
+  border-top: 1px solid var(--rule);
+}
+.link-list a {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  min-height: 48px;
+  padding: 4px 0;
+  text-decoration: none;
+}
+.link-list a::after {
+  content: '›' / '';
+  margin-left: auto;
+}
+.link-list .badge {
+  flex: none;
+}

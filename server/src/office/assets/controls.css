@@ -149,3 +149,9 @@ input::file-selector-button {
   color: var(--accent);
   font-weight: 600;
 }
+
+/* The account form shows only the link that the selected role uses. */
+form:has([name='role'] :checked:not([value='customer'])) [data-field='customer'],
+form:has([name='role'] :checked:not([value='agent'], [value='manager'])) [data-field='agent'] {
+  display: none;
+}

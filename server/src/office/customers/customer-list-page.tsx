@@ -1,0 +1,79 @@
+import { and, desc, eq } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import type { StoredNewCustomer } from '../../customers/find-new-customer';
+import { newCustomers } from '../../db/tables';
+import type { Server } from '../../http/server-type';
+import { EmptyState, Hint, Section, Tabs } from '../kit/blocks';
+import { SearchForm } from '../kit/form';
+import { Page } from '../kit/page';
+import { listQuery, matchSearch, Pagination, readPage, type ResultPage } from '../kit/pagination';
+import { Table, type Column } from '../kit/table';
+import { useFormats, useTexts } from '../page-state';
+import { sendPage } from '../send-page';
+import { getAdmin } from '../session';
+import { CustomerBadge, customerFilters } from './customer-state';
+import { customerTexts } from './texts';
+
+const filterNames = Object.keys(customerFilters) as (keyof typeof customerFilters)[];
+const customerListQuery = listQuery.extend({ filter: z.enum(filterNames).catch('all') });
+
+function CustomerListPage({
+  result,
+  filter,
+  now,
+}: {
+  result: ResultPage<StoredNewCustomer>;
+  filter: string;
+  now: Date;
+}) {
+  const texts = useTexts(customerTexts);
+  const { formatInstant } = useFormats();
+  const tabs = filterNames.map((name) => ({
+    href: `?filter=${name}`,
+    label: texts.filters[name],
+    isCurrent: name === filter,
+  }));
+  const columns: Column<StoredNewCustomer>[] = [
+    {
+      header: texts.name,
+      render: (customer) => (
+        <>
+          <a href={`/office/customers/${customer.id}`}>{customer.name}</a>
+          <Hint>{customer.city}</Hint>
+        </>
+      ),
+    },
+    { header: texts.vatNumber, render: (customer) => customer.vatNumber },
+    { header: texts.agent, render: (customer) => customer.agentCode },
+    { header: texts.received, render: (customer) => formatInstant(customer.receivedAt) },
+    { header: texts.status, render: (customer) => <CustomerBadge customer={customer} now={now} /> },
+    { header: texts.erpCode, render: (customer) => customer.erpCode },
+  ];
+  return (
+    <Page title={texts.title} intro={texts.intro} actions={<SearchForm label={texts.searchLabel} />}>
+      <Tabs label={texts.status} tabs={tabs} />
+      <Section>
+        {result.rows.length > 0 ? (
+          <Table label={texts.title} columns={columns} rows={result.rows} />
+        ) : (
+          <EmptyState text={texts.empty} />
+        )}
+        <Pagination {...result} />
+      </Section>
+    </Page>
+  );
+}
+
+export function registerCustomerListPage(server: Server, { db, now }: Context): void {
+  server.get('/customers', { schema: { querystring: customerListQuery } }, async (request, reply) => {
+    const { filter, search, page } = request.query;
+    const matchesSearch = matchSearch(search, [newCustomers.name, newCustomers.vatNumber, newCustomers.city]);
+    const query = db
+      .select()
+      .from(newCustomers)
+      .where(and(eq(newCustomers.companyId, getAdmin(request).company.id), customerFilters[filter], matchesSearch))
+      .orderBy(desc(newCustomers.receivedAt), newCustomers.id);
+    return sendPage(reply, <CustomerListPage result={await readPage(query, page)} filter={filter} now={now()} />);
+  });
+}
