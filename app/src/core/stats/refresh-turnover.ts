@@ -2,7 +2,7 @@ import type { Day } from '@aco/domain/days';
 import { and, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/store';
 import { salesLines } from '../db/tables';
-import { changedValues, type Changes, type Refresh } from '../sync/changes';
+import { selectChangedKeys, type Changes, type Refresh } from '../sync/changes';
 import { addMonths, getMonth, getMonthRange, type DateRange } from './periods';
 import { matchRange, rankingColumns } from './sales-filter';
 import { dailyTurnover, rankingRanges, rankings } from './tables';
@@ -33,9 +33,9 @@ async function accumulateSales(db: Db, today: Day, condition: SQL, sign: '+' | '
   }
 }
 
-async function accumulateChangedDays(db: Db, changes: Changes, sign: '+' | '-'): Promise<void> {
+async function accumulateChangedLines(db: Db, changes: Changes, sign: '+' | '-'): Promise<void> {
   if (!changes.records.has('salesLines')) return;
-  await accumulateSales(db, changes.today, sql`date in ${changedValues('salesLines', 'date')}`, sign);
+  await accumulateSales(db, changes.today, sql`(date, id) in ${selectChangedKeys('salesLines')}`, sign);
 }
 
 async function rebuildAggregates(db: Db, today: Day): Promise<void> {
@@ -51,13 +51,13 @@ async function needsRebuild(db: Db, changes: Changes): Promise<boolean> {
   return !listRankingRanges(changes.today).every(({ from }) => storedRanges.some(({ firstDay }) => firstDay === from));
 }
 
-/** Runs before a pull changes the mirror: takes the days that are about to change out of the aggregates. */
+/** Runs before a pull changes the mirror: takes the lines that are about to change out of the aggregates. */
 export const subtractChangedSales: Refresh = async (db, changes) => {
-  if (!(await needsRebuild(db, changes))) await accumulateChangedDays(db, changes, '-');
+  if (!(await needsRebuild(db, changes))) await accumulateChangedLines(db, changes, '-');
 };
 
-/** Runs after the pull has changed the mirror: adds those days back. */
+/** Runs after the pull has changed the mirror: adds those lines back. */
 export const refreshTurnover: Refresh = async (db, changes) => {
   if (await needsRebuild(db, changes)) await rebuildAggregates(db, changes.today);
-  else await accumulateChangedDays(db, changes, '+');
+  else await accumulateChangedLines(db, changes, '+');
 };

@@ -18,6 +18,15 @@ export interface Changes {
 /** Brings tables that are worked out from the mirror up to date, inside the transaction that applies a pull. */
 export type Refresh = (db: Db, changes: Changes) => Promise<void>;
 
+/** For a `Refresh`: a subquery of the whole keys of the rows that were put or deleted. */
+export function selectChangedKeys(record: RecordName): SQL {
+  const { fields, key } = recordType(record);
+  const columns = key.map(
+    (field, index) => `value ->> iif(step = 'put', ${Object.keys(fields).indexOf(field)}, ${index})`,
+  );
+  return sql`(select ${sql.raw(columns.join())} from pull_steps, json_each(line, '$[2]') where record = ${record})`;
+}
+
 /** For a `Refresh`: a subquery of what a text field of the key holds in the rows that were put or deleted. */
 export function changedValues<Name extends RecordName>(record: Name, field: keyof FieldsOf<Name> & string): SQL {
   const { fields, key } = recordType(record);

@@ -27,6 +27,7 @@ import {
   Screen,
   Text,
 } from '../../ui';
+import { CommissionStatementButton } from '../../widgets/exports/commission-statement-button';
 import { FilterChip, PeriodChip } from './filter-chips';
 import { texts } from './texts';
 
@@ -120,7 +121,7 @@ export function CommissionsScreen() {
   const filter = { agentCode, ...getPeriodRange(period, today) };
 
   return (
-    <Screen title={t('commissions')} scroll={false}>
+    <Screen title={t('commissions')} actions={<CommissionStatementButton {...filter} iconOnly />} scroll={false}>
       <ChipRow>
         <PeriodChip calendarPeriods={listCalendarPeriods(months)} value={period} onChange={setPeriod} />
         {user.role === 'manager' && agents.length > 0 && (

@@ -4,6 +4,7 @@ import { useAccount } from '../../hooks/account';
 import { useQuery } from '../../hooks/use-query';
 import { useFormats, useTexts } from '../../i18n';
 import { ListRow, Section, ValueRow } from '../../ui';
+import { OrderStatusBadge } from '../../widgets/order-status-badge';
 import { EmptyRow, ShowMoreRow, useRowLimit } from './rows';
 import { texts } from './texts';
 
@@ -31,7 +32,9 @@ export function UnansweredOrdersSection({ agentCode }: { agentCode: string }) {
           subtitle={`${order.number} · ${formats.day(order.date)}`}
           trailing={formats.money(order.totalNet)}
           onPress={() => navigation.navigate('Order', { order: order.id })}
-        />
+        >
+          <OrderStatusBadge order={order} />
+        </ListRow>
       ))}
       {orders.length > limit && <ShowMoreRow onPress={increaseLimit} />}
     </Section>
