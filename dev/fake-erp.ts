@@ -81,7 +81,7 @@ export function startFakeErp(context: Context, company: StoredCompany, pollInter
     while (!signal.aborted) {
       try {
         answerExports(context, company);
-        await runErpExchange(context, company);
+        await runErpExchange(context, company, { settleMs: 0 });
       } catch (error) {
         context.log.error({ err: error }, 'The stand-in ERP failed, and will retry');
       }
