@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { reviewLatestLines } from '../core/drafts/review-lines';
+import { LATEST_LINES_PAGE_SIZE, reviewLatestLines } from '../core/drafts/review-lines';
 import { useAccount, useProfile, useToday } from '../hooks/account';
 import { useActiveCustomer } from '../hooks/active-customer';
 import { useCurrentDraft, useOpenDraft } from '../hooks/use-current-draft';
@@ -12,8 +12,6 @@ import { orderTexts } from './ordering/order-texts';
 import { OrderTotals } from './ordering/order-totals';
 import { SubmitButton } from './ordering/submit-button';
 
-const PAGE_SIZE = 8;
-
 const texts = defineTexts({
   en: { emptyTitle: 'No items yet', emptyMessage: 'What you add from the catalog appears here.' },
   it: { emptyTitle: 'Ancora nessun articolo', emptyMessage: 'Qui compare ciò che aggiungi dal catalogo.' },
@@ -22,10 +20,10 @@ const texts = defineTexts({
 function LatestLines({ draftId, lineCount }: { draftId: string; lineCount: number }) {
   const account = useAccount();
   const today = useToday();
-  const [limit, setLimit] = useState(PAGE_SIZE);
+  const [limit, setLimit] = useState(LATEST_LINES_PAGE_SIZE);
   const lines =
     useQuery((db) => reviewLatestLines(db, account, draftId, limit), [account, draftId, limit, today]) ?? [];
-  const loadNextPage = lines.length < lineCount ? () => setLimit(lines.length + PAGE_SIZE) : undefined;
+  const loadNextPage = lines.length < lineCount ? () => setLimit(lines.length + LATEST_LINES_PAGE_SIZE) : undefined;
   return <DraftLineList lines={lines} onEndReached={loadNextPage} />;
 }
 

@@ -2,7 +2,7 @@ import { canonical, type Decimal } from '@aco/domain/decimal';
 import { readChain } from '@aco/domain/discount-chain';
 import { isBelowFloor } from '@aco/domain/order-check';
 import { resolvePrice, type ItemTerms, type Sale } from '@aco/domain/pricing';
-import { smallestQty } from '@aco/domain/quantities';
+import { checkQty, smallestQty } from '@aco/domain/quantities';
 import type { Item } from '@aco/domain/records/catalog';
 import Big from 'big.js';
 import type { Db } from '../db/store';
@@ -30,7 +30,11 @@ export interface LinePricing {
   sale: Sale;
 }
 
-const createSmallestLine = (item: Item, sale: Sale) => ({ ...createLine(item, sale), qty: smallestQty(item) });
+/** Uses `target.newLineQty` if it is orderable, and the smallest quantity otherwise. */
+function createNewLine(item: Item, sale: Sale, target: LineTarget) {
+  const qty = 'itemCode' in target ? target.newLineQty : undefined;
+  return { ...createLine(item, sale), qty: qty && !checkQty(item, qty) ? qty : smallestQty(item) };
+}
 
 /** For an item that is not in the draft, `line` is the one that Add would create. Null if the item is withdrawn. */
 export async function readLinePricing(db: Db, account: Account, target: LineTarget): Promise<LinePricing | null> {
@@ -40,7 +44,7 @@ export async function readLinePricing(db: Db, account: Account, target: LineTarg
   const terms = itemCode === undefined ? undefined : (await readTerms(db, customer, [itemCode])).get(itemCode);
   if (!terms) return null;
   const sale = saleTo(account, customer);
-  const newLine = createSmallestLine(terms.item, sale);
+  const newLine = createNewLine(terms.item, sale, target);
   return { line: line ?? priceLine(newLine, terms, sale) ?? newLine, terms, sale };
 }
 
@@ -72,7 +76,7 @@ export function setPrice(
   return editLine(account, target, async ({ db, draftId, sale, line, terms }) => {
     if (sale.role === 'customer') return refuseWith('staff-only');
     if (line?.kind === 'free') return refuseWith('line-not-found');
-    const preview = previewPrice({ line: line ?? createSmallestLine(terms.item, sale), terms, sale }, input);
+    const preview = previewPrice({ line: line ?? createNewLine(terms.item, sale, target), terms, sale }, input);
     if (!preview.ok) return preview;
     if (!preview.value.belowFloor) return saveLine(db, draftId, preview.value.line);
     if (!input.exceptionReason?.trim()) return refuseWith('below-floor');

@@ -10,7 +10,7 @@ import { readItemLines } from './read-draft';
 import { draftLines, type DraftLine } from './tables';
 
 /** A stored line, or the sale line of an item, which need not be in the draft yet. */
-export type LineTarget = DraftTarget & ({ lineId: number } | { itemCode: string });
+export type LineTarget = DraftTarget & ({ lineId: number } | { itemCode: string; newLineQty?: string });
 
 export interface LineContext extends DraftContext {
   line: DraftLine | null;

@@ -14,6 +14,8 @@ import { resolveTarget } from './edit-draft';
 import { readItemLines, readLatestLines } from './read-draft';
 import type { DraftLine } from './tables';
 
+export const LATEST_LINES_PAGE_SIZE = 10;
+
 export interface ReviewedLine {
   line: DraftLine;
   /** Null if the item was withdrawn. */

@@ -1,10 +1,12 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { duplicateOrder } from '../../core/orders/duplicate-order';
 import type { OrderDetail } from '../../core/orders/find-order';
 import { canTakeBack, takeBackOrder } from '../../core/orders/take-back-order';
 import { useAccount, useReadOnly } from '../../hooks/account';
 import { useTexts } from '../../i18n';
 import { Banner, Button, ConfirmSheet, Row } from '../../ui';
+import { OrderCopyButton } from '../../widgets/exports/order-copy-button';
 import { useSheetCommand } from '../../widgets/ordering/use-draft-command';
 import { detailTexts } from './detail-texts';
 
@@ -38,9 +40,22 @@ export function OrderActions({ order, onDuplicated, onTakeBack }: OrderActionsPr
   return (
     <>
       <Row gap="sm" wrap>
-        <Button icon="copy" label={t('duplicate')} disabled={isReadOnly} onPress={duplicate.run} />
+        <OrderCopyButton order={order} style={styles.button} />
+        <Button
+          style={styles.button}
+          icon="copy"
+          label={t('duplicate')}
+          disabled={isReadOnly}
+          onPress={duplicate.run}
+        />
         {canTakeBack(order, account.userId) && (
-          <Button icon="undo-2" label={t('takeBack')} disabled={isReadOnly} onPress={() => setConfirming(true)} />
+          <Button
+            style={styles.button}
+            icon="undo-2"
+            label={t('takeBack')}
+            disabled={isReadOnly}
+            onPress={() => setConfirming(true)}
+          />
         )}
       </Row>
       {!!errorText && <Banner tone="bad" message={errorText} />}
@@ -56,3 +71,5 @@ export function OrderActions({ order, onDuplicated, onTakeBack }: OrderActionsPr
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -1,13 +1,15 @@
 import { StyleSheet } from 'react-native';
 import { makeDraftCurrent } from '../../core/drafts/change-details';
-import { reviewContent } from '../../core/drafts/review-draft';
+import { reviewContent, type DraftReview } from '../../core/drafts/review-draft';
 import type { Draft } from '../../core/drafts/tables';
+import type { OrderCopy } from '../../core/exports/order-copy-pdf';
 import { getCustomerRef } from '../../core/orders/match-customer';
-import { useAccount, useToday } from '../../hooks/account';
+import { useAccount, useProfile, useToday } from '../../hooks/account';
 import { useChooseCustomer } from '../../hooks/active-customer';
 import { useQuery } from '../../hooks/use-query';
 import { useFormats, useTexts } from '../../i18n';
 import { Column, Divider, EmptyState, Figure, LoadingState, Row, Screen, Text } from '../../ui';
+import { OrderCopyButton } from '../../widgets/exports/order-copy-button';
 import { DraftLineList } from '../../widgets/ordering/draft-line-list';
 import { orderTexts } from '../../widgets/ordering/order-texts';
 import { OrderTotals } from '../../widgets/ordering/order-totals';
@@ -26,6 +28,19 @@ export interface OrderEditorProps {
   draft: Draft;
   onDeleted?: () => void;
   onSubmitted?: (orderId: string) => void;
+}
+
+function DraftCopyButton({ review: { draft, lines, shipTos } }: { review: DraftReview }) {
+  const { user } = useProfile();
+  const order: OrderCopy = {
+    ...draft,
+    status: 'draft',
+    number: '',
+    createdByName: user.name,
+    shipTo: shipTos.find(({ code }) => code === draft.shipToCode) ?? null,
+    lines: lines.map(({ line }) => line),
+  };
+  return <OrderCopyButton order={order} />;
 }
 
 export function OrderEditor({ draft, onDeleted, onSubmitted }: OrderEditorProps) {
@@ -81,6 +96,7 @@ export function OrderEditor({ draft, onDeleted, onSubmitted }: OrderEditorProps)
       <Divider />
       <DraftHeaderForm draft={draft} shipTos={review.shipTos} />
       {isStaffView && <DraftSignature draft={draft} />}
+      {isStaffView && <DraftCopyButton review={{ ...review, draft }} />}
     </Column>
   );
   const footer = (

@@ -76,7 +76,7 @@ export function DraftLineRow({ reviewed, isExpanded, onToggle, onOpenDialog }: D
   ];
 
   return (
-    <Column gap="xs" style={styles.line}>
+    <Column role="group" aria-label={line.name} gap="xs" style={styles.line}>
       <Row gap="md" align="flex-start">
         <Column fill>
           <Text numberOfLines={3}>{line.name}</Text>
