@@ -3,6 +3,7 @@ import { registerAuthRoutes } from './auth/routes';
 import type { Context } from './context';
 import { registerCustomerRoutes } from './customers/routes';
 import { registerDocumentRoutes } from './documents/routes';
+import { registerErpRoutes } from './erp/http/routes';
 import { registerHealthRoutes } from './http/health-routes';
 import type { Server } from './http/server-type';
 import { registerMediaRoutes } from './media/routes';
@@ -18,6 +19,7 @@ export const routeRegistrars: ((server: Server, context: Context) => void | Prom
   registerCustomerRoutes,
   registerDocumentRoutes,
   registerMediaRoutes,
+  registerErpRoutes,
   registerOrderRoutes,
   registerPasswordRoutes,
   registerOfficeRoutes,

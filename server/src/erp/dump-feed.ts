@@ -1,16 +1,18 @@
-import { canonical, isDecimalKind } from '@aco/domain/decimal';
+import { pin } from '@aco/domain/records/customers';
+import { snakeCase } from '@aco/domain/records/fields';
 import { sql, type SQL } from 'drizzle-orm';
 import Papa from 'papaparse';
 import type { Db } from '../db/connect';
 import { named } from '../pull/record-sql';
 import { FORMULA_PATTERN } from './export/serialize-document';
-import { feeds, type FeedColumn, type SheetFeedName } from './import/feeds';
+import { feeds, type SheetFeedName } from './import/feeds';
+import { formatStoredValue, type StoredRow } from './import/format-stored-value';
 import { listColumns } from './import/stage-sql';
 
 export type DumpName = SheetFeedName | 'pins';
 
 const PAGE_SIZE = 5_000;
-const PIN_COLUMNS = ['customer_code', 'lat', 'lng', 'precision'];
+const PIN_COLUMNS = Object.entries(pin).map(([name, field]) => ({ name: snakeCase(name), field }));
 
 function selectRows(companyId: number, name: DumpName, columnNames: string[]): SQL {
   if (name === 'order_replies') {
@@ -26,14 +28,6 @@ function selectRows(companyId: number, name: DumpName, columnNames: string[]): S
     where company_id = ${companyId} order by ${listColumns(key.length > 0 ? key : columnNames, 'stored')}`;
 }
 
-type StoredValue = string | number | boolean | null;
-
-function formatValue(value: StoredValue | undefined, column: FeedColumn | undefined): string {
-  if (typeof value === 'boolean') return value ? 'yes' : 'no';
-  const text = String(value ?? '');
-  return text && column && isDecimalKind(column.field.kind) ? canonical(column.field.kind, text) : text;
-}
-
 /** Passes a stored feed to `write` as CSV in key order, a page at a time. Importing the result changes nothing. */
 export async function dumpFeed(
   db: Db,
@@ -41,8 +35,8 @@ export async function dumpFeed(
   name: DumpName,
   write: (text: string) => unknown,
 ): Promise<void> {
-  const columns = name === 'pins' ? [] : feeds[name].columns;
-  const columnNames = name === 'pins' ? PIN_COLUMNS : columns.map((column) => column.name);
+  const columns = name === 'pins' ? PIN_COLUMNS : feeds[name].columns;
+  const columnNames = columns.map((column) => column.name);
   const writeRows = (rows: string[][]) =>
     write(`${Papa.unparse(rows, { newline: '\n', escapeFormulae: FORMULA_PATTERN })}\n`);
 
@@ -50,11 +44,9 @@ export async function dumpFeed(
   await db.transaction(async (transaction) => {
     await transaction.execute(sql`declare dumped no scroll cursor for ${selectRows(companyId, name, columnNames)}`);
     while (true) {
-      const { rows } = await transaction.execute<Record<string, StoredValue>>(
-        sql.raw(`fetch ${PAGE_SIZE} from dumped`),
-      );
+      const { rows } = await transaction.execute<StoredRow>(sql.raw(`fetch ${PAGE_SIZE} from dumped`));
       if (rows.length === 0) return;
-      await writeRows(rows.map((row) => columnNames.map((column, index) => formatValue(row[column], columns[index]))));
+      await writeRows(rows.map((row) => columns.map((column) => formatStoredValue(row, column))));
     }
   });
 }

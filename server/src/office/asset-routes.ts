@@ -14,7 +14,7 @@ function declareColors(palette: Palette): string {
 }
 
 async function buildStylesheet(): Promise<string> {
-  const rules = await Promise.all(['layout.css', 'controls.css', 'content.css'].map(readAsset));
+  const rules = await Promise.all(['layout.css', 'controls.css', 'content.css', 'imports.css'].map(readAsset));
   const darkColors = `@media (prefers-color-scheme: dark) { ${declareColors(palettes.dark)} }`;
   return [declareColors(palettes.light), darkColors, ...rules].join('\n');
 }

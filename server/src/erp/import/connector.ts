@@ -68,7 +68,7 @@ export interface FileConnector {
 }
 
 /** Values by feed column. Decimals have a point, days are `YYYY-MM-DD`, and flags are `yes` or `no`. */
-export type FeedRecord = Record<string, Cell | undefined>;
+export type FeedRecord = Record<string, Cell | null | undefined>;
 
 /** Builds a part from records in memory. A large feed is yielded as many parts of a few thousand records. */
 export function createFeedPart(

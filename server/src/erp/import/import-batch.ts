@@ -4,8 +4,7 @@ import { basename, join, resolve } from 'node:path';
 import type { StoredCompany } from '../../companies/tables';
 import type { Context } from '../../context';
 import { getErpDirectory } from '../erp-directories';
-import type { SheetFormat } from '../sheets/mapping';
-import { createSheetConnector } from '../sheets/sheet-connector';
+import { createSheetConnector, type ReadOptions } from '../sheets/sheet-connector';
 import type { BatchEntry, BatchFile, FileConnector } from './connector';
 import type { ImportResult } from './import-result';
 import { listBatchFiles } from './list-batch-files';
@@ -13,21 +12,10 @@ import { mediaConnector } from './media-connector';
 import { runImport, type RunOptions } from './run-import';
 import { getHeldDirectory } from './run-log';
 
-/** How the files are read. A held batch keeps these, to be read the same way when it is confirmed. */
-interface ReadOptions {
-  /** Withdraws nothing. */
-  partial?: boolean;
-  /** For CSV files and workbooks whose saved mapping does not say. */
-  format?: SheetFormat;
-}
-
 export type ImportOptions = ReadOptions & RunOptions;
 
 /** A file goes to the first connector that accepts it. */
-const listFileConnectors = ({ format, partial }: ReadOptions): FileConnector[] => [
-  mediaConnector,
-  createSheetConnector({ ...format, partial }),
-];
+const listFileConnectors = (options: ReadOptions): FileConnector[] => [mediaConnector, createSheetConnector(options)];
 
 const messages = {
   noFiles: { en: 'There are no files to import.', it: 'Non ci sono file da importare.' },
@@ -56,10 +44,12 @@ async function* readBatchEntries(
       yield isFull && options.partial ? { ...entry, mode: 'partial' } : entry;
     }
   }
-  for (const { name } of unclaimed)
+  for (const { name } of unclaimed) {
     yield { kind: 'problem', problem: { file: name, ...location, message: messages.unknownType } };
+  }
 }
 
+/** A held batch is read the same way when it is confirmed. */
 interface HeldManifest extends ReadOptions {
   /** Relative to the manifest. */
   paths: string[];
@@ -68,9 +58,9 @@ interface HeldManifest extends ReadOptions {
 async function keepHeldFiles(
   directory: string,
   paths: readonly string[],
-  { partial, format }: ReadOptions,
+  { partial, format, mappings }: ReadOptions,
 ): Promise<void> {
-  const manifest: HeldManifest = { partial, format, paths: [] };
+  const manifest: HeldManifest = { partial, format, mappings, paths: [] };
   for (const [index, path] of paths.entries()) {
     const copyPath = join(String(index), basename(resolve(path)));
     await cp(path, join(directory, copyPath), { recursive: true });

@@ -7,8 +7,17 @@ export interface RowCounts {
   removed: number;
 }
 
+/** Values are in the order of the feed's columns. */
+export interface RowExample {
+  change: keyof RowCounts;
+  values: string[];
+  previousValues?: string[];
+}
+
 export interface FeedCounts extends RowCounts {
   feed: FeedName;
+  /** Only for a dry run or a held batch. */
+  examples?: RowExample[];
 }
 
 /** Why a batch needs confirming: it would affect `rowCount` of `totalCount` stored rows. */
@@ -37,22 +46,23 @@ export const sumCounts = (counts: readonly RowCounts[]): RowCounts => ({
   removed: counts.reduce((total, count) => total + count.removed, 0),
 });
 
-export function describeHold({ feed, rule, rowCount, totalCount }: BatchHold): Message {
+export function describeHold(hold: BatchHold, feedLabel: string = hold.feed): Message {
+  const { rule, rowCount, totalCount } = hold;
   switch (rule) {
     case 'withdrawals':
       return {
-        en: `It would withdraw ${rowCount} of the ${totalCount} rows of ${feed}.`,
-        it: `Ritirerebbe ${rowCount} delle ${totalCount} righe di ${feed}.`,
+        en: `It would withdraw ${rowCount} of the ${totalCount} rows of ${feedLabel}.`,
+        it: `Ritirerebbe ${rowCount} delle ${totalCount} righe di ${feedLabel}.`,
       };
     case 'history':
       return {
-        en: `It would withdraw over half of some days of ${feed}: ${rowCount} of their ${totalCount} rows.`,
-        it: `Ritirerebbe più di metà di alcuni giorni di ${feed}: ${rowCount} delle loro ${totalCount} righe.`,
+        en: `It would withdraw over half of some days of ${feedLabel}: ${rowCount} of their ${totalCount} rows.`,
+        it: `Ritirerebbe più di metà di alcuni giorni di ${feedLabel}: ${rowCount} delle loro ${totalCount} righe.`,
       };
     case 'prices':
       return {
-        en: `It would move ${rowCount} of the ${totalCount} prices of ${feed} by a factor of 5 or more.`,
-        it: `Cambierebbe di 5 volte o più ${rowCount} dei ${totalCount} prezzi di ${feed}.`,
+        en: `It would move ${rowCount} of the ${totalCount} prices of ${feedLabel} by a factor of 5 or more.`,
+        it: `Cambierebbe di 5 volte o più ${rowCount} dei ${totalCount} prezzi di ${feedLabel}.`,
       };
   }
 }

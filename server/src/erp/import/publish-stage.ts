@@ -6,7 +6,14 @@ import type { Db } from '../../db/connect';
 import { named } from '../../pull/record-sql';
 import { completeRows } from './complete-rows';
 import { feeds } from './feeds';
-import { checkHistory, checkPriceMoves, checkWithdrawals, countRowsByDay, getPriceConditions } from './hold-rules';
+import {
+  checkHistory,
+  checkPriceMoves,
+  checkWithdrawals,
+  countRowsByDay,
+  getPriceConditions,
+  type Violation,
+} from './hold-rules';
 import type { BatchHold, RowCounts } from './import-result';
 import type { Stage } from './stage';
 import { listColumns, matchColumns, queryCounts } from './stage-sql';
@@ -16,11 +23,25 @@ export interface StageOutcome extends RowCounts {
   holds: BatchHold[];
 }
 
+function countStoredRows(db: Db, companyId: number, { feed, source }: Stage, record: RecordName) {
+  return queryCounts<'total' | 'owned' | 'priced'>(
+    db,
+    sql`select count(*) as total, count(*) filter (where source = ${source}) as owned,
+      count(*) filter (where ${getPriceConditions(feed).hasPrice}) as priced
+    from ${named(record)} stored where company_id = ${companyId}`,
+  );
+}
+
+const createHolds = ({ feed, parts }: Stage, violations: Violation[]): BatchHold[] =>
+  violations.map((violation) => ({ feed, file: parts[0]?.file ?? '', ...violation }));
+
 /** Writes the differences between a stage and its record's table. The caller rolls back if the holds stand. */
 export async function publishStage(db: Db, companyId: number, stage: Stage, record: RecordName): Promise<StageOutcome> {
   const { feed, source, mode } = stage;
+  const before = await countStoredRows(db, companyId, stage, record);
   if (mode === 'delete') {
-    return { added: 0, changed: 0, removed: await withdrawListedRows(db, companyId, stage, record), holds: [] };
+    const removed = await withdrawListedRows(db, companyId, stage, record);
+    return { added: 0, changed: 0, removed, holds: createHolds(stage, checkWithdrawals(feed, removed, before.owned)) };
   }
   await completeRows(db, companyId, stage, record);
 
@@ -31,14 +52,8 @@ export async function publishStage(db: Db, companyId: number, stage: Stage, reco
   const stagedTable = sql`${stage.table} staged`;
   const isSameRow = sql`stored.company_id = ${companyId} and ${matchColumns(key, 'staged', 'stored')}`;
   const isChanged = sql`row(${listColumns(valueColumns, 'staged')}) is distinct from row(${listColumns(valueColumns, 'stored')})`;
-  const { hasPrice, hasPriceMoved } = getPriceConditions(feed);
+  const { hasPriceMoved } = getPriceConditions(feed);
 
-  const before = await queryCounts<'total' | 'owned' | 'priced'>(
-    db,
-    sql`select count(*) as total, count(*) filter (where source = ${source}) as owned,
-      count(*) filter (where ${hasPrice}) as priced
-    from ${storedTable} where company_id = ${companyId}`,
-  );
   const matched = await queryCounts<'total' | 'owned' | 'changed' | 'repriced' | 'staged'>(
     db,
     sql`select count(*) as total, count(*) filter (where source = ${source}) as owned,
@@ -73,6 +88,5 @@ export async function publishStage(db: Db, companyId: number, stage: Stage, reco
   const violations = checkPriceMoves(matched.repriced, before.priced);
   if (!feeds[feed].dayColumn) violations.push(...checkWithdrawals(feed, removed, before.owned));
   if (daysBefore) violations.push(...checkHistory(daysBefore, await countRowsByDay(db, companyId, stage, record)));
-  const holds = violations.map((violation) => ({ feed, file: stage.parts[0]?.file ?? '', ...violation }));
-  return { added, changed: matched.changed, removed, holds };
+  return { added, changed: matched.changed, removed, holds: createHolds(stage, violations) };
 }

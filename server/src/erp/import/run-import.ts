@@ -4,6 +4,7 @@ import type { StoredCompany } from '../../companies/tables';
 import type { Context } from '../../context';
 import { withLock, type Connection } from '../../db/connect';
 import { named } from '../../pull/record-sql';
+import { collectExamples } from './collect-examples';
 import type { BatchEntry } from './connector';
 import { feeds } from './feeds';
 import { sumCounts, type ImportResult } from './import-result';
@@ -31,7 +32,7 @@ const MAX_LOGGED_FILES = 50;
 const MIN_ROWS_TO_ANALYZE = 5_000;
 
 async function publishOrRollBack(
-  { now }: Context,
+  context: Context,
   company: StoredCompany,
   connection: Connection,
   batch: StagedBatch,
@@ -42,11 +43,14 @@ async function publishOrRollBack(
   if (batch.problems.refusesBatch || hasOnlyProblems) return outcome;
   try {
     await connection.transaction(async (db) => {
-      const written = await publishBatch({ db, now }, company, batch, (feed) =>
+      const written = await publishBatch({ db, now: context.now }, company, batch, (feed) =>
         onProgress?.({ phase: 'writing', feed }),
       );
       outcome = { ...written, status: written.holds.length > 0 && !confirm ? 'held' : 'published' };
-      if (dryRun || outcome.status === 'held') db.rollback();
+      if (!dryRun && outcome.status === 'published') return;
+      for (const counts of outcome.feeds)
+        counts.examples = await collectExamples(db, context.db, company.id, counts.feed);
+      db.rollback();
     });
   } catch (error) {
     if (!(error instanceof TransactionRollbackError)) throw error;

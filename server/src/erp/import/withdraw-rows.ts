@@ -53,7 +53,6 @@ export async function withdrawReplacedDocuments(
 export async function withdrawListedRows(db: Db, companyId: number, stage: Stage, record: RecordName): Promise<number> {
   let removedCount = 0;
   for (const [index, { columnNames }] of stage.parts.entries()) {
-    if (columnNames.length === 0) continue;
     const isListed = sql`part_index = ${index} and ${matchColumns(columnNames, 'staged', snakeCase(record))}`;
     removedCount += await deleteRows(
       db,

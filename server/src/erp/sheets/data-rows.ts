@@ -1,4 +1,5 @@
 import type { Cell } from '../cells/cell';
+import { trimCell } from '../cells/cell-readers';
 import type { FeedRow } from '../import/connector';
 import { BrokenFileError } from '../import/problems';
 import type { Sheet } from './open-sheet';
@@ -28,9 +29,14 @@ function getAllowedCellCounts({ headers, sampleRows }: Sheet): { minimum: number
 
 /**
  * Streams the rows that hold data: no titles, repeated headers, empty rows or totals. `identifyingIndexes` are the
- * columns that name a row, so that an item which happens to be called "Total" is not taken for a totals row.
+ * columns that name a row, so that an item which happens to be called "Total" is not taken for a totals row. If there
+ * are `contentIndexes`, a row with nothing in those columns counts as empty.
  */
-export async function* readDataRows(sheet: Sheet, identifyingIndexes: number[]): AsyncGenerator<FeedRow[]> {
+export async function* readDataRows(
+  sheet: Sheet,
+  identifyingIndexes: number[],
+  contentIndexes: number[],
+): AsyncGenerator<FeedRow[]> {
   const { file, headerRow, isDelimited } = sheet;
   const { minimum, maximum } = getAllowedCellCounts(sheet);
   const hasUnnamedData =
@@ -57,8 +63,12 @@ export async function* readDataRows(sheet: Sheet, identifyingIndexes: number[]):
     return { number, cells: cells.slice(0, 1), defect: describeCellCount(cells.length, minimum) };
   }
 
+  const hasContent = ({ cells, defect }: FeedRow) =>
+    defect ?? contentIndexes.some((index) => trimCell(cells[index]) !== '');
+
   for await (const chunk of sheet.readRows()) {
     const rows = chunk.filter(isDataRow);
-    yield isDelimited ? rows.map(checkAlignment) : rows;
+    const checkedRows: FeedRow[] = isDelimited ? rows.map(checkAlignment) : rows;
+    yield contentIndexes.length > 0 ? checkedRows.filter(hasContent) : checkedRows;
   }
 }

@@ -24,6 +24,7 @@ export interface MappingTarget {
 }
 
 export interface SheetMapping extends SheetFormat {
+  /** Empty for a file that is to be ignored. */
   targets: MappingTarget[];
   /** The file lists only some rows, so it withdraws nothing. */
   partial?: boolean;

@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
-import { getMappingKey, type SheetMapping } from './mapping';
+import type { SheetMapping } from './mapping';
 import { savedMappings } from './tables';
 
 const matchMapping = (companyId: number, key: string) =>
@@ -10,24 +10,26 @@ const matchMapping = (companyId: number, key: string) =>
 export const listMappings = (db: Db, companyId: number) =>
   db.select().from(savedMappings).where(eq(savedMappings.companyId, companyId)).orderBy(savedMappings.key);
 
-export async function findMapping(db: Db, companyId: number, fileName: string): Promise<SheetMapping | undefined> {
-  const [saved] = await db
-    .select()
-    .from(savedMappings)
-    .where(matchMapping(companyId, getMappingKey(fileName)));
-  return saved?.mapping;
+/** The saved mappings by key, with `overrides` in place of those that have the same key. */
+export async function readMappingsByKey(
+  db: Db,
+  companyId: number,
+  overrides: Iterable<[string, SheetMapping]> = [],
+): Promise<Map<string, SheetMapping>> {
+  const saved = await listMappings(db, companyId);
+  return new Map([...saved.map(({ key, mapping }) => [key, mapping] as const), ...overrides]);
 }
 
 export async function saveMapping(
   context: Context,
   companyId: number,
-  fileName: string,
+  key: string,
   mapping: SheetMapping,
 ): Promise<void> {
   const values = { mapping, savedAt: context.now() };
   await context.db
     .insert(savedMappings)
-    .values({ companyId, key: getMappingKey(fileName), ...values })
+    .values({ companyId, key, ...values })
     .onConflictDoUpdate({ target: [savedMappings.companyId, savedMappings.key], set: values });
 }
 

@@ -2,9 +2,9 @@ import { hashContent } from '../../media/media-store';
 import type { BatchFile, FeedPart, FileConnector } from '../import/connector';
 import type { FeedName } from '../import/feeds';
 import { BrokenFileError } from '../import/problems';
-import { findNamedFeed, isPartialFileName, type SheetFormat } from './mapping';
-import { findMapping } from './saved-mappings';
-import { openMappedParts, openStandardPart } from './sheet-parts';
+import { getMappingKey, type SheetFormat, type SheetMapping } from './mapping';
+import { readMappingsByKey } from './saved-mappings';
+import { openSheetParts } from './sheet-parts';
 
 export const isSheetFile = (file: BatchFile): boolean => /\.(csv|tsv|txt|xlsx)$/i.test(file.name);
 
@@ -13,28 +13,35 @@ const unmappedMessage = {
   it: 'Il file non ha il nome di un flusso né un abbinamento salvato. Caricalo una volta in Importazioni.',
 };
 
-/** Reads CSV files and workbooks. `defaults` apply where a file's saved mapping says nothing. */
-export function createSheetConnector(defaults: SheetFormat & { partial?: boolean }): FileConnector {
+export interface ReadOptions {
+  /** Withdraws nothing. */
+  partial?: boolean;
+  /** Applies where a file's mapping says nothing. */
+  format?: SheetFormat;
+  /** Mappings that take precedence over the saved ones, as while the office previews an upload. */
+  mappings?: [key: string, mapping: SheetMapping][];
+}
+
+/** Reads CSV files and workbooks. */
+export function createSheetConnector({ partial, format, mappings }: ReadOptions): FileConnector {
   return {
     acceptsFile: isSheetFile,
     async *readEntries(files, { db }, company) {
+      const mappingsByKey = await readMappingsByKey(db, company.id, mappings);
       const parts: FeedPart[] = [];
       const inputsByFeed = new Map<FeedName, string>();
       for (const file of files) {
-        const saved = await findMapping(db, company.id, file.name);
-        const feed = findNamedFeed(file.name);
-        const partial = Boolean(defaults.partial || saved?.partial || isPartialFileName(file.name));
-        const settings = { ...defaults, ...saved, partial };
+        const mapping = mappingsByKey.get(getMappingKey(file.name));
+        if (mapping?.targets.length === 0) continue;
         try {
-          let fileParts: FeedPart[] = [];
-          if (saved) fileParts = await openMappedParts(file, { ...settings, targets: saved.targets });
-          else if (feed) fileParts = [await openStandardPart(file, feed, settings)];
-          else
+          const fileParts = await openSheetParts(file, mapping, { ...format, partial });
+          if (fileParts.length === 0) {
             yield { kind: 'problem', problem: { file: file.name, row: null, column: null, message: unmappedMessage } };
-
-          const input = JSON.stringify([await hashContent(file.path), settings, company.timeZone]);
-          for (const part of fileParts)
-            inputsByFeed.set(part.feed, (inputsByFeed.get(part.feed) ?? '') + part.source + input);
+          }
+          const input = JSON.stringify([await hashContent(file.path), { ...format, ...mapping }, company.timeZone]);
+          for (const { feed, source, mode } of fileParts) {
+            inputsByFeed.set(feed, [inputsByFeed.get(feed), source, mode, input].join());
+          }
           parts.push(...fileParts);
         } catch (error) {
           if (!(error instanceof BrokenFileError)) throw error;

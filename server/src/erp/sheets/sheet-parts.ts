@@ -3,7 +3,14 @@ import type { BatchFile, ColumnSource, FeedPart } from '../import/connector';
 import { feeds, type SheetFeedName } from '../import/feeds';
 import { BrokenFileError, quoteValue } from '../import/problems';
 import { readDataRows } from './data-rows';
-import { getMappingKey, getSheetSource, type MappingTarget, type SheetMapping } from './mapping';
+import {
+  findNamedFeed,
+  getMappingKey,
+  getSheetSource,
+  isPartialFileName,
+  type MappingTarget,
+  type SheetMapping,
+} from './mapping';
 import { openSheet, type Sheet } from './open-sheet';
 import { resolveFormats } from './resolve-formats';
 import { foldName } from './sheet-row';
@@ -32,6 +39,22 @@ function createStandardTarget(sheet: Sheet, feed: SheetFeedName): MappingTarget 
   return { feed, columns: Object.fromEntries(columns.map(({ name }) => [name, { header: name }])) };
 }
 
+const listHeaders = (target: MappingTarget) =>
+  Object.values(target.columns).flatMap((column) => ('header' in column ? column.header : []));
+
+/**
+ * In a sheet that fills several feeds, these are the columns that only `target` reads. An item with nothing in its
+ * third price column has no row in that price list, which is no error.
+ */
+function listExclusiveIndexes(sheet: Sheet, { targets }: SheetMapping, target: MappingTarget): number[] {
+  if (targets.length === 1 || 'code' in target.columns) return [];
+  const sharedHeaders = targets.filter((other) => other !== target && !('code' in other.columns)).flatMap(listHeaders);
+  const { item_code, customer_code, ...ownColumns } = target.columns;
+  return listHeaders({ ...target, columns: ownColumns })
+    .filter((header) => !sharedHeaders.includes(header))
+    .map((header) => findHeaderIndex(sheet, header));
+}
+
 function createSheetPart(sheet: Sheet, mapping: SheetMapping, target: MappingTarget): FeedPart {
   const { feed } = target;
   const columns: Record<string, ColumnSource> = {};
@@ -51,6 +74,7 @@ function createSheetPart(sheet: Sheet, mapping: SheetMapping, target: MappingTar
   }
   if (feed === 'sales_lines' && mapping.partial && !columns.doc_no) throw createMissingColumnError(sheet, 'doc_no');
 
+  const readRows = () => readDataRows(sheet, identifyingIndexes, listExclusiveIndexes(sheet, mapping, target));
   return {
     kind: 'rows',
     feed,
@@ -58,26 +82,33 @@ function createSheetPart(sheet: Sheet, mapping: SheetMapping, target: MappingTar
     mode: mapping.partial ? 'partial' : 'full',
     file: sheet.file.name,
     columns,
-    chunks: readDataRows(sheet, identifyingIndexes),
-    resolveFormats: () => resolveFormats({ feed, columns, chunks: readDataRows(sheet, identifyingIndexes) }, mapping),
+    chunks: readRows(),
+    resolveFormats: () => resolveFormats({ feed, columns, chunks: readRows() }, mapping),
     isWholeFile: true,
   };
 }
 
-/** One part for each feed that the file fills. No rows are read until a part's `chunks` are. */
-export async function openMappedParts(file: BatchFile, mapping: SheetMapping): Promise<FeedPart[]> {
-  const mappedColumns = mapping.targets.flatMap((target) => Object.values(target.columns));
-  const knownNames = new Set(mappedColumns.flatMap((column) => ('header' in column ? foldName(column.header) : [])));
-  const sheet = await openSheet(file, mapping, knownNames);
-  return mapping.targets.map((target) => createSheetPart(sheet, mapping, target));
-}
-
-export async function openStandardPart(
+/**
+ * Returns one part for each feed that the file fills, or none if it has no mapping and is not named after a feed.
+ * No rows are read until a part's `chunks` are.
+ */
+export async function openSheetParts(
   file: BatchFile,
-  feed: SheetFeedName,
-  settings: Omit<SheetMapping, 'targets'>,
-): Promise<FeedPart> {
+  mapping: SheetMapping | undefined,
+  defaults: Omit<SheetMapping, 'targets'> = {},
+): Promise<FeedPart[]> {
+  const settings = {
+    ...defaults,
+    ...mapping,
+    partial: defaults.partial || mapping?.partial || isPartialFileName(file.name),
+  };
+  if (mapping) {
+    const sheet = await openSheet(file, settings, new Set(mapping.targets.flatMap(listHeaders).map(foldName)));
+    return mapping.targets.map((target) => createSheetPart(sheet, { ...mapping, ...settings }, target));
+  }
+  const feed = findNamedFeed(file.name);
+  if (!feed) return [];
   const sheet = await openSheet(file, settings, new Set(feeds[feed].columns.map(({ name }) => foldName(name))));
   const target = createStandardTarget(sheet, feed);
-  return createSheetPart(sheet, { ...settings, targets: [target] }, target);
+  return [createSheetPart(sheet, { ...settings, targets: [target] }, target)];
 }

@@ -1,0 +1,13 @@
+import { canonical, isDecimalKind } from '@aco/domain/decimal';
+import type { FeedColumn } from './feeds';
+
+/** A row of hand-written SQL, by column name. */
+export type StoredRow = Record<string, string | number | boolean | null>;
+
+/** Spells a stored value as a feed file would. */
+export function formatStoredValue(row: StoredRow, { name, field }: Pick<FeedColumn, 'name' | 'field'>): string {
+  const value = row[name];
+  if (typeof value === 'boolean') return value ? 'yes' : 'no';
+  const text = String(value ?? '');
+  return text && isDecimalKind(field.kind) ? canonical(field.kind, text) : text;
+}

@@ -1,0 +1,63 @@
+import * as f from '@aco/domain/records/fields';
+import { z } from 'zod';
+import { describeChanges, recordAudit } from '../../audit/record-audit';
+import type { Context } from '../../context';
+import { createApiKey, listApiKeys, revokeApiKey } from '../../erp/connections/api-keys';
+import { getExportChannel, setExportChannel } from '../../erp/connections/export-channel';
+import { getErpDirectory } from '../../erp/erp-directories';
+import type { Server } from '../../http/server-type';
+import { consumeFlash, setFlash } from '../flash';
+import { idParams } from '../id-params';
+import { getTexts, redirectWithNotice, sendPage } from '../send-page';
+import { getAdmin, type Admin } from '../session';
+import { CONNECTIONS_PATH, ConnectionsPage, selectableChannels, type ConnectionState } from './connections-page';
+import { connectionTexts } from './texts';
+
+const SECRET_COOKIE = 'office_api_key';
+
+const channelBody = z.object({ channel: z.enum(selectableChannels) });
+const keyBody = z.object({ name: f.storableText(100).min(1), useForExport: z.string().optional() });
+
+export function registerConnectionPages(server: Server, context: Context): void {
+  const { db } = context;
+
+  async function changeExportChannel(admin: Admin, channel: string): Promise<void> {
+    const details = describeChanges({ channel: await getExportChannel(db, admin.company.id) }, { channel });
+    if (!details) return;
+    await setExportChannel(db, admin.company.id, channel);
+    await recordAudit(db, admin, { action: 'connection-changed', details });
+  }
+
+  server.get('/connections', async (request, reply) => {
+    const { company } = getAdmin(request);
+    const state: ConnectionState = {
+      exportChannel: await getExportChannel(db, company.id),
+      inDirectory: getErpDirectory(context, company, 'in'),
+      outDirectory: getErpDirectory(context, company, 'out'),
+      publicUrl: context.publicUrl,
+      keys: await listApiKeys(db, company.id),
+      newSecret: consumeFlash(reply, SECRET_COOKIE, CONNECTIONS_PATH),
+    };
+    return sendPage(reply, <ConnectionsPage {...state} />);
+  });
+
+  server.post('/connections/export-channel', { schema: { body: channelBody } }, async (request, reply) => {
+    await changeExportChannel(getAdmin(request), request.body.channel);
+    return redirectWithNotice(reply, CONNECTIONS_PATH, getTexts(request, connectionTexts).saved);
+  });
+
+  server.post('/connections/keys', { schema: { body: keyBody } }, async (request, reply) => {
+    const admin = getAdmin(request);
+    const secret = await createApiKey(context, admin.company.id, request.body.name);
+    await recordAudit(db, admin, { action: 'api-key-created', subjectName: request.body.name });
+    if (request.body.useForExport) await changeExportChannel(admin, 'http');
+    return setFlash(reply, SECRET_COOKIE, secret, CONNECTIONS_PATH).redirect(CONNECTIONS_PATH, 303);
+  });
+
+  server.post('/connections/keys/:id/revoke', { schema: { params: idParams } }, async (request, reply) => {
+    const admin = getAdmin(request);
+    const key = await revokeApiKey(context, admin.company.id, request.params.id);
+    if (key) await recordAudit(db, admin, { action: 'api-key-revoked', subjectName: key.name });
+    return redirectWithNotice(reply, CONNECTIONS_PATH, getTexts(request, connectionTexts).revokedNotice);
+  });
+}
