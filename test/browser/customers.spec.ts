@@ -90,7 +90,7 @@ test('a customer user opens an invoice from Account', async ({ page, environment
   await getButton(page, 'Documents').click();
 
   const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Invoice 12/A' }).click();
+  await page.getByRole('button', { name: '12/A Invoice' }).click();
 
   expect(await readFile(await (await download).path(), 'utf8')).toBe('%PDF-1.4 invoice');
 });

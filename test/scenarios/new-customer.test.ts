@@ -163,6 +163,17 @@ describe('a correction', () => {
     expect(await agent.read((db) => readCurrentDraft(db, correctionId))).toMatchObject({ lineCount: 1 });
   });
 
+  test('is refused once the customer has a code', async () => {
+    const { agent, erp, id } = await createPendingCustomer();
+    await erp.acceptCustomer(id, 'C0100');
+    await agent.sync();
+
+    expect(await saveNewCustomer(agent.account, sampleCustomerDetails, id)).toEqual({
+      ok: false,
+      error: 'not-pending',
+    });
+  });
+
   test('still reaches an ERP that has accepted the earlier submission meanwhile', async () => {
     const { agent, erp, id } = await createPendingCustomer();
     await erp.receiveCustomers();

@@ -7,10 +7,11 @@ import { enqueue } from '../sync/outbox';
 import { outbox } from '../sync/tables';
 import { discardCustomerForm } from './customer-form';
 import { findVatDuplicate, type VatDuplicate } from './find-vat-duplicate';
+import { findUncodedCustomer } from './uncoded-customers';
 
 export type SaveCustomerResult =
   | { ok: true; id: string }
-  | { ok: false; error: 'read-only' }
+  | { ok: false; error: 'read-only' | 'not-pending' }
   | { ok: false; error: 'duplicate-vat'; duplicate: VatDuplicate };
 
 /**
@@ -27,6 +28,7 @@ export async function saveNewCustomer(
   const companyCountry = account.profile().company.country;
 
   return account.store.write(async (db): Promise<SaveCustomerResult> => {
+    if (replacesId && !(await findUncodedCustomer(db, replacesId))) return { ok: false, error: 'not-pending' };
     const duplicate = await findVatDuplicate(db, {
       vatNumber: payload.vatNumber,
       companyCountry,

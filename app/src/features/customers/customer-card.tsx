@@ -57,14 +57,14 @@ export function CustomerCard({ customerRef, onDeleted }: { customerRef: Customer
             <CreditNotice customerRef={ref} />
           </Column>
           {!submission && <BalanceSections customerCode={code} />}
-          {!submission && <TurnoverSection customerCode={code} />}
           <CustomerOrderList customerRef={ref} />
+          {!submission && <DocumentsSection customerCode={code} />}
         </Column>
         <Column gap="xl" style={styles.column}>
+          {!submission && <TurnoverSection customerCode={code} />}
           <TermsSection card={card} />
           <ContactsSection card={card} />
           <AddressesSection card={card} />
-          {!submission && <DocumentsSection customerCode={code} />}
         </Column>
       </Row>
     </Screen>

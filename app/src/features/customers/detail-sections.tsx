@@ -1,8 +1,9 @@
 import { formatAddress } from '@aco/domain/contact-links';
+import { StyleSheet } from 'react-native';
 import type { CustomerCardData } from '../../core/customers/customer-card';
 import { useProfile } from '../../hooks/account';
 import { useFormats, useTexts } from '../../i18n';
-import { ListRow, Section, ValueRow } from '../../ui';
+import { Column, ListRow, Row, Section, space, Text, ValueRow } from '../../ui';
 import { ContactActions } from '../../widgets/contact-actions';
 import { cardTexts } from './card-texts';
 
@@ -30,12 +31,24 @@ export function ContactsSection({ card: { customer, contacts } }: { card: Custom
   return (
     <Section title={t('contacts')}>
       {allContacts.map(({ name, role, phone, email }, index) => (
-        <ListRow
-          key={index}
-          title={name}
-          subtitle={[role, phone, email].filter(Boolean).join('\n')}
-          trailing={<ContactActions compact name={name} phone={phone} email={email} />}
-        />
+        <Column key={index} style={styles.contact}>
+          <Row gap="sm">
+            <Column fill>
+              <Text>{name}</Text>
+              {!!role && (
+                <Text variant="small" color="muted">
+                  {role}
+                </Text>
+              )}
+            </Column>
+            <ContactActions compact name={name} phone={phone} email={email} />
+          </Row>
+          {!!(phone || email) && (
+            <Text selectable variant="small" color="muted">
+              {[phone, email].filter(Boolean).join('\n')}
+            </Text>
+          )}
+        </Column>
       ))}
     </Section>
   );
@@ -72,3 +85,5 @@ export function AddressesSection({ card: { customer, shipTos, exactPosition } }:
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ contact: { paddingHorizontal: space.lg, paddingVertical: space.md } });

@@ -15,7 +15,7 @@ import { ledgerTexts } from '../../widgets/ledger/ledger-texts';
 import { ReceivableRow } from '../../widgets/ledger/receivable-row';
 import { cardTexts } from './card-texts';
 
-const PREVIEW_ROW_COUNT = 4;
+const PREVIEW_ROW_COUNT = 3;
 
 /** The balance and credit, then the open receivables that fall due first. */
 export function BalanceSections({ customerCode }: { customerCode: string }) {

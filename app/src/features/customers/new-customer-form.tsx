@@ -45,7 +45,7 @@ export function NewCustomerForm({ title, defaults }: { title: string; defaults: 
   async function saveDetails(details: NewCustomerDetails) {
     const result = await saveNewCustomer(account, details, replacesId);
     if (result.ok) return openCard(result.id);
-    if (result.error === 'read-only') return showToast({ message: t('readOnly'), tone: 'bad' });
+    if (result.error !== 'duplicate-vat') return showToast({ message: t(result.error), tone: 'bad' });
     form.setError('vatNumber', { type: DUPLICATE_VAT_ERROR, message: result.duplicate.name }, { shouldFocus: true });
   }
 

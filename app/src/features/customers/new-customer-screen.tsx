@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { readFormDefaults } from '../../core/customers/customer-form';
 import { useProfile } from '../../hooks/account';
 import { useQuery } from '../../hooks/use-query';
@@ -11,9 +12,13 @@ export function NewCustomerScreen() {
   const replacesId = useRouteParams<'NewCustomer'>()?.customer;
   const t = useTexts(formTexts);
   const { country } = useProfile().company;
-  const defaults = useQuery((db) => readFormDefaults(db, country, replacesId), [country, replacesId]);
+  const latestDefaults = useQuery((db) => readFormDefaults(db, country, replacesId), [country, replacesId]);
+  // Keeps the first result: a pull that codes the customer must not unmount the form and its typed text.
+  const [defaults, setDefaults] = useState(latestDefaults);
+  if (defaults === undefined && latestDefaults !== undefined) setDefaults(latestDefaults);
+
   const title = t(replacesId ? 'correctTitle' : 'newTitle');
-  if (defaults) return <NewCustomerForm key={defaults.replacesId} title={title} defaults={defaults} />;
+  if (defaults) return <NewCustomerForm title={title} defaults={defaults} />;
   return (
     <Screen title={title}>
       {defaults === undefined ? (

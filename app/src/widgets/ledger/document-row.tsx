@@ -5,7 +5,7 @@ import { useAccount } from '../../hooks/account';
 import { usePlatform } from '../../hooks/platform';
 import { useAction } from '../../hooks/use-action';
 import { troubleTexts, useFormats, useTexts } from '../../i18n';
-import { Icon, ListRow, useColors, useToast } from '../../ui';
+import { Icon, ListRow, Text, useColors, useToast } from '../../ui';
 import { ledgerTexts } from './ledger-texts';
 
 const iconByType = { invoice: 'file-text', delivery_note: 'truck', credit_note: 'undo-2' } as const;
@@ -19,11 +19,11 @@ export function DocumentRow({ document }: { document: ListedDocument }) {
   const account = useAccount();
   const platform = usePlatform();
   const showToast = useToast();
-  const title = `${t(document.type)} ${document.number}`;
+  const name = `${t(document.type)} ${document.number}.pdf`;
 
   const openPdf = useAction(async () => {
     const response = await loadDocumentPdf(account, document);
-    if (response.ok) await platform.share({ name: `${title}.pdf`, mimeType: 'application/pdf', bytes: response.value });
+    if (response.ok) await platform.share({ name, mimeType: 'application/pdf', bytes: response.value });
     else if (response.why === 'refused') showToast({ message: t('noPdf') });
     else if (response.why === 'offline') showToast({ message: t('needsConnection') });
     else showToast({ message: translateTrouble(response.why) });
@@ -31,8 +31,8 @@ export function DocumentRow({ document }: { document: ListedDocument }) {
 
   return (
     <ListRow
-      title={title}
-      subtitle={[formats.day(document.date), document.fileName && t('onDevice')].filter(Boolean).join(' · ')}
+      title={document.number}
+      subtitle={`${t(document.type)} · ${formats.day(document.date)}`}
       leading={
         openPdf.isRunning ? (
           <ActivityIndicator aria-label={t('downloading')} color={colors.accent} />
@@ -42,6 +42,12 @@ export function DocumentRow({ document }: { document: ListedDocument }) {
       }
       trailing={formats.money(document.total)}
       onPress={openPdf.run}
-    />
+    >
+      {!!document.fileName && (
+        <Text variant="caption" color="accent">
+          {t('onDevice')}
+        </Text>
+      )}
+    </ListRow>
   );
 }
