@@ -28,7 +28,7 @@ function describeStatus(
     return { label: waiting, icon: 'cloud-upload', tone: 'warn' };
   }
   if (trouble) return { label: t(trouble === 'offline' ? 'offline' : 'notSynced'), icon: 'cloud-off', tone: 'neutral' };
-  return { label: t('synced'), icon: 'cloud-check', tone: 'neutral' };
+  return { label: t('synced'), icon: 'check', tone: 'neutral' };
 }
 
 /** Shows the sync status and opens Account. */

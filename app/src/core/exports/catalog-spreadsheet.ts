@@ -2,6 +2,7 @@ import { canonical, type Decimal } from '@aco/domain/decimal';
 import { palettes } from '@aco/domain/palette';
 import { vatRateOf, type Sale } from '@aco/domain/pricing';
 import { smallestQty } from '@aco/domain/quantities';
+import { printedPageHeaderFooter } from 'write-excel-file/features';
 import writeXlsxFile, { type Cell, type Row } from 'write-excel-file/universal-single-thread';
 import type { CatalogRow } from '../catalog/catalog-rows';
 import { forEachCatalogRow, type CatalogSelection } from './catalog-selection';
@@ -85,11 +86,12 @@ export async function buildCatalogSpreadsheet(job: ExportJob, selection: Catalog
     columns: columns.map(({ width }) => ({ width })),
     stickyRowsCount: headerRows.length,
     orientation: 'landscape' as const,
+    printedPageFooter: { right: t('page', { page: '&P', pageCount: '&N' }) },
   }));
 
   return {
     name: buildFileName([t('catalog'), customer?.name ?? '', today], 'xlsx'),
     mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-    bytes: new Uint8Array(await writeXlsxFile(sheets).toArrayBuffer()),
+    bytes: new Uint8Array(await writeXlsxFile(sheets, { features: [printedPageHeaderFooter] }).toArrayBuffer()),
   };
 }

@@ -1,3 +1,4 @@
+import { decimalKinds, type Decimal } from '@aco/domain/decimal';
 import { vatRateOf } from '@aco/domain/pricing';
 import { smallestQty } from '@aco/domain/quantities';
 import { forEachCatalogRow, type CatalogSelection } from './catalog-selection';
@@ -8,10 +9,23 @@ import { startTable } from './pdf/table';
 import { buildCatalogHeader, describePromotion, formatQuantity } from './price-texts';
 import { getExportTranslator } from './texts';
 
+/** As wide as a digit. */
+const FIGURE_SPACE = '\u2007';
+const { scale: MAX_DECIMALS, shown: MIN_DECIMALS } = decimalKinds.price;
+
+/** Pads right-aligned `text` so that prices with different numbers of decimals line up on the separator. */
+const padDecimals = (text: string, decimalCount: number = MIN_DECIMALS) =>
+  text + FIGURE_SPACE.repeat(MAX_DECIMALS - decimalCount);
+
 export function buildPriceListPdf(job: ExportJob, selection: CatalogSelection): Promise<ExportedFile> {
   const t = getExportTranslator(job);
   const { formats } = job;
-  const priceOnRequest = { text: t('priceOnRequest'), style: textStyles.muted };
+  const priceOnRequest = { text: padDecimals(t('priceOnRequest')), style: textStyles.muted };
+
+  function formatPrice(price: Decimal) {
+    const text = formats.priceAmount(price);
+    return padDecimals(text, /\d+$/.exec(text)?.[0].length);
+  }
 
   return buildPdf(job, buildCatalogHeader(job, t('priceList'), selection), async (writer) => {
     const appendRow = startTable(writer, [
@@ -19,7 +33,7 @@ export function buildPriceListPdf(job: ExportJob, selection: CatalogSelection): 
       { title: t('item') },
       { title: t('minQty'), width: 58, isFigure: true, style: textStyles.muted },
       { title: t('vat'), width: 38, isFigure: true, style: textStyles.muted },
-      { title: t('netPrice'), width: 84, isFigure: true, style: textStyles.strong },
+      { title: padDecimals(t('netPrice')), width: 104, isFigure: true, style: textStyles.strong },
     ]);
     await forEachCatalogRow(job, selection, ({ item, price }) =>
       appendRow([
@@ -27,7 +41,7 @@ export function buildPriceListPdf(job: ExportJob, selection: CatalogSelection): 
         { text: item.name, note: describePromotion(job, price) },
         formatQuantity(job, smallestQty(item), item.unit),
         formats.percent(vatRateOf(item, selection.sale)),
-        price ? formats.priceAmount(price.net) : priceOnRequest,
+        price ? formatPrice(price.net) : priceOnRequest,
       ]),
     );
   });

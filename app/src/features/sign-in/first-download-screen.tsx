@@ -1,8 +1,9 @@
+import { ActivityIndicator } from 'react-native';
 import { useAccount, useStatus } from '../../hooks/account';
 import { useSignOut } from '../../hooks/session';
 import { useAction } from '../../hooks/use-action';
 import { commonTexts, troubleTexts, useTexts } from '../../i18n';
-import { Banner, Button, Column, Figure, ProgressBar, Row, Text } from '../../ui';
+import { Banner, Button, Column, Figure, ProgressBar, Row, Text, useColors } from '../../ui';
 import { AuthPage } from './auth-page';
 import { SignInForm } from './sign-in-form';
 import { signInTexts } from './texts';
@@ -11,6 +12,7 @@ export function FirstDownloadScreen() {
   const t = useTexts(signInTexts);
   const translateCommon = useTexts(commonTexts);
   const translateTrouble = useTexts(troubleTexts);
+  const colors = useColors();
   const progress = useStatus((status) => status.progress);
   const trouble = useStatus((status) => status.trouble);
   const isSyncing = useStatus((status) => status.syncing);
@@ -30,7 +32,11 @@ export function FirstDownloadScreen() {
               {isPaused ? t('downloadPaused') : runningText}
             </Text>
           </Column>
-          <Figure variant="small" strong>{`${Math.floor(progress * 100)}%`}</Figure>
+          {progress < 1 || isPaused ? (
+            <Figure variant="small" strong>{`${Math.floor(progress * 100)}%`}</Figure>
+          ) : (
+            <ActivityIndicator aria-hidden color={colors.accent} />
+          )}
         </Row>
       </Column>
       {isPaused && (
