@@ -12,7 +12,7 @@ export function createBarcode(prefix: '20' | '21', serial: number): string {
   );
 }
 
-/** An Italian VAT number with a valid checksum, from a serial range that the Bologna office (037) has not reached. */
+/** A made-up Italian VAT number: a serial from 9,000,000, the Bologna office code 037 and a valid check digit. */
 export function createVatNumber(serial: number): string {
   const digits = `${9_000_000 + serial}037`;
   return `IT${appendCheckDigit(

@@ -73,7 +73,6 @@ function createAddress(random: Random, agentCode: string) {
   return { address, city, postcode, province, country: 'IT', lat: addJitter(lat), lng: addJitter(lng) };
 }
 
-/** No Italian subscriber number starts with 000. */
 const createPhone = (random: Random) => `+39 051 000 ${random.nextInteger(1000, 9999)}`;
 
 const toSlug = (text: string) => text.normalize('NFD').replace(/\W/g, '').toLowerCase();

@@ -10,15 +10,23 @@ export interface DemoItem extends Item {
   size: string;
 }
 
+// 23 of each: the count must be coprime with a family's number of variants times its number of sizes.
+const foodBrands = `Valdoro Trecolli Solaria Rivabella Querceto Pratoverde Ortosole Novella Montechiaro Lunaria Granaro
+  Fontechiara Etruria Dorella Cortebassa Collefino Campoalto Borgovivo Bontavia Belpoggio Aurelia Arcadia Albarosa`.split(
+  /\s+/,
+);
+const hardwareBrands = `Ferrox Tecnofer Solidal Vulcanfer Utilia Tempra Robusta Protek Officia Normex Mastrofer Levante
+  Kardan Italforge Granitex Forgia Edilmax Duramec Cromex Brennero Bullfer Artigia Alpifer`.split(/\s+/);
+
 const sectors = {
   food: {
-    brands: ['Valdoro', 'Borgo Antico', 'Tre Colli', 'Nonna Ada', 'Solaria', 'Corte Bassa', 'Belpoggio'],
+    brands: foodBrands,
     packName: 'cartone',
     usage: 'Per la ristorazione e il negozio di vicinato. Lotto e scadenza sono indicati su ogni confezione.',
     spec: { label: 'Durata minima', values: ['6 mesi', '12 mesi', '18 mesi'] },
   },
   hardware: {
-    brands: ['Ferrox', 'Tecnofer', 'Officina 21', 'Solidal', 'Brennero', 'Mastro Leo', 'Alpifer'],
+    brands: hardwareBrands,
     packName: 'scatola',
     usage: 'Per uso professionale, in officina e in cantiere. Confezione pronta per la vendita a scaffale.',
     spec: { label: 'Garanzia', values: ['2 anni', '3 anni', '5 anni'] },
@@ -28,7 +36,7 @@ const sectors = {
 /** The item of the documentation's worked examples. It has index 0. */
 export const sampleItem = {
   code: 'VT-120',
-  name: 'Valvola a sfera ottone 1/2" Ferrox',
+  name: 'Ferrox Valvola a sfera ottone 1/2"',
   size: '1/2"',
   basePrice: '10.00',
 };
@@ -43,15 +51,14 @@ export function createItem(seed: number, index: number): DemoItem {
   const family = getCyclic(productFamilies, index);
   const { brands, packName, usage } = sectors[family.sector];
 
-  // The index within the family is a mixed-radix number (series, brand, variant, size), so no two names are equal.
+  // The index within the family gives each combination of brand, variant and size once in a series.
   const indexInFamily = Math.floor(index / productFamilies.length);
   const sizeIndex = indexInFamily % family.sizes.length;
   const variantIndex = Math.floor(indexInFamily / family.sizes.length);
-  const brandIndex = Math.floor(variantIndex / family.variants.length);
-  const seriesIndex = Math.floor(brandIndex / brands.length);
+  const seriesIndex = Math.floor(variantIndex / (family.variants.length * brands.length));
 
   const size = getCyclic(family.sizes, sizeIndex);
-  const brand = getCyclic(brands, brandIndex + (index % productFamilies.length));
+  const brand = getCyclic(brands, indexInFamily);
   const product = `${family.name} ${getCyclic(family.variants, variantIndex)}`;
   const sizeFactor = 1 + sizeIndex * (['kg', 'paia'].includes(family.unit) ? 0.05 : 0.7);
   const isPriceOnRequest = (index + 1) % PRICE_ON_REQUEST_INTERVAL === 0;
@@ -63,7 +70,8 @@ export function createItem(seed: number, index: number): DemoItem {
     brand,
     size,
     code: `${family.prefix}-${120 + indexInFamily}`,
-    name: `${product} ${size} ${brand}${seriesIndex > 0 ? ` serie ${seriesIndex + 1}` : ''}`,
+    // With the brand first, a catalog sorted by name mixes the families and their pictures.
+    name: `${brand} ${product} ${size}${seriesIndex > 0 ? ` serie ${seriesIndex + 1}` : ''}`,
     description: `${product} della linea ${brand}. ${usage}`,
     category: family.category,
     unit: family.unit,

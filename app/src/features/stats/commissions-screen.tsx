@@ -37,9 +37,9 @@ function Totals({ totals }: Pick<CommissionStatement, 'totals'>) {
   const t = useTexts(texts);
   const formats = useFormats();
   const details = [
-    { label: t('commissionBase'), amount: totals.base },
     { label: t('paid'), amount: totals.paid },
     { label: t('unpaid'), amount: totals.unpaid },
+    { label: t('commissionBase'), amount: totals.base },
   ];
   return (
     <>

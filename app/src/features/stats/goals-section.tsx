@@ -5,6 +5,7 @@ import { useToday } from '../../hooks/account';
 import { useQuery } from '../../hooks/use-query';
 import { useFormats, useTexts } from '../../i18n';
 import { Badge, Column, Figure, ListRow, ProgressBar, Row, Section, Text } from '../../ui';
+import { ShowMoreRow, useRowLimit } from './rows';
 import { texts } from './texts';
 
 const statusBadges = {
@@ -47,15 +48,17 @@ export function GoalsSection({ agentCode }: { agentCode: string }) {
   const t = useTexts(texts);
   const today = useToday();
   const navigation = useNavigation();
+  const { limit, increaseLimit } = useRowLimit();
   const goals = useQuery((db) => readGoals(db, agentCode, today), [agentCode, today]);
   if (!goals || (goals.length === 0 && !agentCode)) return null;
   return (
     <>
       {goals.length > 0 && (
         <Section title={t(goals.length > 1 ? 'goals' : 'goal', { year: yearOf(today) })}>
-          {goals.map((goal) => (
+          {goals.slice(0, limit).map((goal) => (
             <GoalRow key={goal.agentCode} goal={goal} />
           ))}
+          {goals.length > limit && <ShowMoreRow onPress={increaseLimit} />}
         </Section>
       )}
       <Section>

@@ -78,13 +78,13 @@ export function StatsScreen() {
       <RankingSection dimension="item" filter={filter} />
     </>
   );
-  const openItems = (
+  const followUps = (
     <>
       <UnansweredOrdersSection agentCode={selection.agentCode} />
       <ReceivablesSection agentCode={agentCode} />
+      <InactiveCustomersSection agentCode={agentCode} />
     </>
   );
-  const inactiveCustomers = <InactiveCustomersSection agentCode={agentCode} />;
 
   return (
     <Screen title={t('title')} maxContentWidth={isWide ? TWO_COLUMN_WIDTH : undefined}>
@@ -94,11 +94,10 @@ export function StatsScreen() {
           <Column fill gap="xl">
             {turnover}
             {rankings}
-            {inactiveCustomers}
           </Column>
           <Column fill gap="xl">
             {goals}
-            {openItems}
+            {followUps}
           </Column>
         </Row>
       ) : (
@@ -106,8 +105,7 @@ export function StatsScreen() {
           {turnover}
           {goals}
           {rankings}
-          {openItems}
-          {inactiveCustomers}
+          {followUps}
         </Column>
       )}
     </Screen>

@@ -26,6 +26,8 @@ function Bars({ points, plotWidth }: { points: TurnoverPoint[]; plotWidth: numbe
     if (previousAmount === null) return [bar];
     return [{ value: Number(previousAmount), frontColor: colors.edge, spacing: 0 }, bar];
   });
+  // An empty bar, because a browser applies `initialSpacing` twice.
+  const leadingGap = { value: 0, barWidth: groupGap / 2, spacing: 0, frontColor: 'transparent' };
   const { step, positiveStepCount, negativeStepCount } = getChartAxis(bars.map((bar) => bar.value));
   const stepHeight = PLOT_HEIGHT / (positiveStepCount + negativeStepCount);
 
@@ -37,10 +39,10 @@ function Bars({ points, plotWidth }: { points: TurnoverPoint[]; plotWidth: numbe
 
   return (
     <BarChart
-      data={bars}
+      data={[leadingGap, ...bars]}
       width={plotWidth}
       barWidth={barWidth}
-      initialSpacing={groupGap / 2}
+      initialSpacing={0}
       endSpacing={0}
       stepValue={step}
       stepHeight={stepHeight}
