@@ -1,5 +1,6 @@
 import type { Decimal } from '@aco/domain/decimal';
 import { limits } from '@aco/domain/limits';
+import { smallestQty, type Packing } from '@aco/domain/quantities';
 import { readTypedNumber } from '@aco/domain/typed-number';
 import Big from 'big.js';
 import { eq } from 'drizzle-orm';
@@ -28,6 +29,14 @@ const MAX_LINE_LENGTH = 2 * limits.codeLength;
 
 const fail = (problem: EntryProblem): Result<never> => ({ ok: false, problem });
 
+/** Converts `packCount` to units. An undefined result adds one step, which also satisfies the item's minimum. */
+function convertPackCount(item: Packing, packCount: Decimal | undefined): Decimal | undefined {
+  const packQty = Big(item.packQty ?? 0);
+  const isStepOnePack = packQty.eq(smallestQty({ ...item, minQty: null }));
+  if (packQty.lte(0) || (packCount === undefined && isStepOnePack)) return packCount;
+  return packQty.times(packCount ?? 1).toFixed();
+}
+
 /** With a case barcode, `qty` counts cases. */
 async function createAddition(
   db: Db,
@@ -42,22 +51,28 @@ async function createAddition(
 
   const { itemCode } = match;
   if (match.kind !== 'packBarcode') return { ok: true, value: { itemCode, qty } };
-  const [item] = await db.select({ packQty: items.packQty }).from(items).where(eq(items.code, itemCode));
-  const packQty = Big(item?.packQty ?? 0);
-  return { ok: true, value: { itemCode, qty: packQty.gt(0) ? packQty.times(qty ?? 1).toFixed() : qty } };
+  const [item] = await db.select().from(items).where(eq(items.code, itemCode));
+  return { ok: true, value: { itemCode, qty: item && convertPackCount(item, qty) } };
+}
+
+/** Parses a line that has no quantity. */
+async function parseCode(db: Db, line: string): Promise<Result<ItemAddition>> {
+  const [firstWord = ''] = line.split(/[\s;]/);
+  const matches = await findExactMatches(db, firstWord);
+  if (firstWord === line) return createAddition(db, matches, line);
+  return fail(matches.length > 0 ? { code: 'invalid-qty' } : { code: 'unknown-code', itemCode: line });
 }
 
 async function parseLine(db: Db, line: string, groupSeparator: string): Promise<Result<ItemAddition>> {
   if (line.length > MAX_LINE_LENGTH) return fail({ code: 'unknown-code', itemCode: line.slice(0, limits.codeLength) });
-  const lineMatches = await findExactMatches(db, line);
-  const [, code, qtyText] = codeAndQtyPattern.exec(line) ?? [];
-  // A code may itself end in a number after a space. Only a literal match counts: `VT-12 3` must not mean `VT-123`.
-  if (!code || !qtyText || lineMatches[0]?.kind === 'code') {
-    const [firstWord = ''] = line.split(/[\s;]/);
-    const hasInvalidQty = lineMatches.length === 0 && (await findExactMatches(db, firstWord)).length > 0;
-    return hasInvalidQty ? fail({ code: 'invalid-qty' }) : createAddition(db, lineMatches, line);
-  }
+  // A code may itself contain a separator. Punctuation must match here, or `VT-12 3` would mean `VT-123`.
+  const lineMatches = (await findExactMatches(db, line)).filter(
+    ({ itemCode }) => itemCode.toUpperCase() === line.toUpperCase(),
+  );
+  if (lineMatches.length > 0) return createAddition(db, lineMatches, line);
 
+  const [, code, qtyText] = codeAndQtyPattern.exec(line) ?? [];
+  if (!code || !qtyText) return parseCode(db, line);
   const qty = readTypedNumber(qtyText, 'qty', groupSeparator);
   if (qty.reads === 'ambiguous')
     return fail({ code: 'ambiguous-qty', asDecimal: qty.asDecimal, asThousands: qty.asThousands });

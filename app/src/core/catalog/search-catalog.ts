@@ -19,20 +19,52 @@ export interface PageRange {
 
 const allRows: PageRange = { offset: 0, limit: Number.MAX_SAFE_INTEGER };
 
-const needsPrices = (filter: CatalogFilter) =>
-  hasPriceRange(filter) || filter.promotionsOnly || filter.sort.startsWith('price');
+const sortsByPrice = ({ sort }: CatalogFilter) => sort === 'priceAscending' || sort === 'priceDescending';
+
+const needsPrices = (filter: CatalogFilter) => hasPriceRange(filter) || filter.promotionsOnly || sortsByPrice(filter);
 
 const joinPrices = (filter: CatalogFilter) =>
-  sql.raw(needsPrices(filter) ? 'join catalog_prices price on price.entry_id = entry.id' : '');
+  sql.raw(needsPrices(filter) ? 'cross join catalog_prices price on price.entry_id = entry.id' : '');
 
-function buildFilterCondition({ role }: Sale, filter: CatalogFilter): SQL {
+function buildPriceCondition(filter: CatalogFilter): SQL {
   const conditions = [sql`true`];
-  if (filter.category !== null) conditions.push(sql`entry.category = ${filter.category}`);
   if (filter.minPrice !== null) conditions.push(sql`price.net >= ${toScaled('price', filter.minPrice)}`);
   if (filter.maxPrice !== null) conditions.push(sql`price.net <= ${toScaled('price', filter.maxPrice)}`);
   if (filter.promotionsOnly) conditions.push(sql`price.is_promotion`);
+  return sql.join(conditions, sql` and `);
+}
+
+function buildFilterCondition({ role }: Sale, filter: CatalogFilter): SQL {
+  const conditions = [buildPriceCondition(filter)];
+  if (filter.category !== null) conditions.push(sql`entry.category = ${filter.category}`);
   if (filter.inStockOnly) conditions.push(sql`${buildStockExpression(role, sql`entry.code`)} > 0`);
   return sql.join(conditions, sql` and `);
+}
+
+function buildSortOrder(sort: CatalogSort, trigramQuery: string): SQL {
+  const columnsBySort: Record<CatalogSort, string> = {
+    name: trigramQuery ? 'hit.rowid' : 'entry.id',
+    code: 'entry.code',
+    priceAscending: 'price.net nulls last, price.entry_id',
+    priceDescending: 'price.net desc, price.entry_id',
+  };
+  return sql.raw(columnsBySort[sort]);
+}
+
+/** Builds the FROM clause. A cross join fixes the join order, so that SQLite reads in sort order and stops after a page. */
+function buildSource(filter: CatalogFilter, trigramQuery: string): SQL {
+  const hits = sql`catalog_search(${trigramQuery}) hit`;
+  if (!sortsByPrice(filter)) {
+    return trigramQuery
+      ? sql`${hits} cross join catalog_entries entry on entry.id = hit.rowid ${joinPrices(filter)}`
+      : sql`catalog_entries entry ${joinPrices(filter)}`;
+  }
+  if (!trigramQuery) return sql`catalog_prices price join catalog_entries entry on entry.id = price.entry_id`;
+  // `limit -1` keeps the subquery from being flattened, so entries are read only for the page and not for every hit.
+  return sql`(
+      select price.* from ${hits} cross join catalog_prices price on price.entry_id = hit.rowid
+      where ${buildPriceCondition(filter)} order by ${buildSortOrder(filter.sort, trigramQuery)} limit -1
+    ) price cross join catalog_entries entry on entry.id = price.entry_id`;
 }
 
 async function selectExactCodes(db: Db, sale: Sale, filter: CatalogFilter): Promise<string[]> {
@@ -53,17 +85,8 @@ function buildWordSearch(sale: Sale, filter: CatalogFilter, excludedCodes: strin
   if (excludedCodes.length > 0) conditions.push(sql`not ${among(sql`entry.code`, excludedCodes)}`);
 
   const trigramQuery = buildTrigramQuery(words);
-  const source = trigramQuery
-    ? sql`catalog_search(${trigramQuery}) hit cross join catalog_entries entry on entry.id = hit.rowid`
-    : sql`catalog_entries entry`;
-  const orderBy: Record<CatalogSort, string> = {
-    name: trigramQuery ? 'hit.rowid' : 'entry.id',
-    code: 'entry.code',
-    priceAscending: 'price.net nulls last, price.entry_id',
-    priceDescending: 'price.net desc, price.entry_id',
-  };
-  return sql`select entry.code from ${source} ${joinPrices(filter)}
-    where ${sql.join(conditions, sql` and `)} order by ${sql.raw(orderBy[filter.sort])}`;
+  return sql`select entry.code from ${buildSource(filter, trigramQuery)}
+    where ${sql.join(conditions, sql` and `)} order by ${buildSortOrder(filter.sort, trigramQuery)}`;
 }
 
 /** Returns the codes of the active items that match `filter`: exact code or barcode matches, then `filter.sort` order. */

@@ -31,15 +31,14 @@ export const readCachedFile = (account: Account, file: RemoteFile): Promise<Uint
 /** Reads `file` from the cache, downloading and caching it on a miss. */
 export async function loadFile(account: Account, file: RemoteFile): Promise<Answer<Uint8Array>> {
   const { device, api, store } = account;
-  const cachePath = getCachePath(account, file);
-  const cachedBytes = await device.files.read(cachePath);
+  const cachedBytes = await readCachedFile(account, file);
   if (cachedBytes) return { ok: true, value: cachedBytes };
 
   const response = await api.download(file.urlPath);
   // Sign-out closes the store and clears the cache; a download that finishes later must not repopulate it.
   if (response.ok && store.isOpen()) {
     // The caller can still use the bytes when the disk is full.
-    await device.files.write(cachePath, response.value).catch((error) => device.reportFault(error));
+    await device.files.write(getCachePath(account, file), response.value).catch((error) => device.reportFault(error));
   }
   return response;
 }

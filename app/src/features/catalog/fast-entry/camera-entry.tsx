@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { createScanFilter } from '../../../core/catalog/scan-filter';
 import { usePlatform } from '../../../hooks/platform';
@@ -7,17 +7,30 @@ import { commonTexts, useTexts } from '../../../i18n';
 import { Banner, radius, Text } from '../../../ui';
 import { fastEntryTexts } from './texts';
 
+const CLOCK_TICK_MS = 200;
+
+/** Counts timer ticks instead of wall time, so that a blocked JavaScript thread does not look like a code out of view. */
+function useScanClock() {
+  const timeMsRef = useRef(0);
+  useEffect(() => {
+    const interval = setInterval(() => (timeMsRef.current += CLOCK_TICK_MS), CLOCK_TICK_MS);
+    return () => clearInterval(interval);
+  }, []);
+  return timeMsRef;
+}
+
 export function CameraEntry({ showsHint, onCode }: { showsHint: boolean; onCode: (code: string) => void }) {
   const t = useTexts(fastEntryTexts);
   const tCommon = useTexts(commonTexts);
   const { Scanner } = usePlatform();
   const isFocused = useIsFocused();
   const { height } = useWindowDimensions();
+  const timeMsRef = useScanClock();
   const [isNewScan] = useState(createScanFilter);
   const [failure, setFailure] = useState<'denied' | 'no-camera' | null>(null);
 
   function handleCode(code: string) {
-    if (isNewScan(code, performance.now())) onCode(code);
+    if (isNewScan(code, timeMsRef.current)) onCode(code);
   }
 
   if (failure) {

@@ -83,7 +83,10 @@ function AddForm({ detail: { item, terms }, sale, typedQty, onChangeQty }: AddFo
       )}
       {openSheet === 'customer' && <CustomerPicker onSelect={handleSelectCustomer} onClose={closeSheet} />}
       {openSheet === 'price' && sale.customer && (
-        <PriceEdit target={{ customerRef: sale.customer.ref, itemCode: item.code }} onClose={closeSheet} />
+        <PriceEdit
+          target={{ customerRef: sale.customer.ref, itemCode: item.code, newLineQty: qty }}
+          onClose={closeSheet}
+        />
       )}
     </>
   );

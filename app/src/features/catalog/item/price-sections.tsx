@@ -76,7 +76,7 @@ export function PriceSummary({
         </Text>
       )}
       {sale.customer && item.active && !isPresenting && (
-        <PriceActions target={{ customerRef: sale.customer.ref, itemCode: item.code }} />
+        <PriceActions target={{ customerRef: sale.customer.ref, itemCode: item.code, newLineQty: qty }} />
       )}
     </Column>
   );
