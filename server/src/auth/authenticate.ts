@@ -22,8 +22,12 @@ export function createAuthenticator(context: Context): (accessToken: string) => 
     .prepare('authenticate');
 
   return async (accessToken) => {
-    const secretHash = hashSecret(parseToken(accessToken).secret);
-    const [row] = await query.execute({ secretHash, now: context.now() });
+    const now = context.now();
+    const { secret, claim: expiryTime } = parseToken(accessToken);
+    const isUnexpired = expiryTime > now.getTime();
+    if (!isUnexpired) return null;
+
+    const [row] = await query.execute({ secretHash: hashSecret(secret), now });
     if (!row || row.user.role === 'admin' || !verifyToken('access', accessToken, row.signingKey)) return null;
     return { user: { ...row.user, role: row.user.role }, company: row.company, sessionId: row.sessionId };
   };
