@@ -16,13 +16,13 @@ async function waitForIndexPage(url: string, metro: ChildProcess): Promise<strin
   throw new Error(`Metro exited with ${metro.exitCode ?? metro.signalCode}`);
 }
 
-/** Starts Metro on loopback, and returns its URL once the first bundle is built. It stops when this process exits. */
-export async function startMetro(port: number): Promise<string> {
+/** Starts Metro at the loopback `url`, and resolves once the first bundle is built. It stops when this process exits. */
+export async function startMetro(url: string): Promise<void> {
   const publicDirectory = join(projectDirectory, 'public');
   await cp(join(appDirectory, 'public'), publicDirectory, { recursive: true });
   await writeVendorFiles(publicDirectory);
 
-  const metro = spawn(process.execPath, [expoCliPath, 'start', '--web', '--localhost', '--port', String(port)], {
+  const metro = spawn(process.execPath, [expoCliPath, 'start', '--web', '--localhost', '--port', new URL(url).port], {
     cwd: projectDirectory,
     // There is no service worker in development, so a lazily loaded chunk would be missing offline.
     env: { ...expoEnvironment, BROWSER: 'none', EXPO_NO_METRO_LAZY: '1' },
@@ -30,10 +30,8 @@ export async function startMetro(port: number): Promise<string> {
   });
   process.once('exit', () => metro.kill());
 
-  const url = `http://localhost:${port}`;
   const bundlePath = /<script src="([^"]+)"/.exec(await waitForIndexPage(url, metro))?.[1];
   if (!bundlePath) throw new Error(`The index page at ${url} has no script`);
   // Metro prints a compilation error itself, and recovers when the file is corrected.
   await (await fetch(url + bundlePath)).arrayBuffer();
-  return url;
 }

@@ -1,0 +1,131 @@
+import '../../app/src/adapters/native/polyfills';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { shareAsync } from 'expo-sharing';
+import { jsPDF } from 'jspdf';
+import { openDatabase } from '../../app/src/adapters/native/database';
+import { files } from '../../app/src/adapters/native/files';
+import { network } from '../../app/src/adapters/native/network';
+import { secrets } from '../../app/src/adapters/native/secrets';
+import { shareFile } from '../../app/src/adapters/native/share-file';
+import { setNetworkType } from './support/fake-network-module';
+import { keychain } from './support/fake-secure-store-module';
+import { connections, sqliteBuild } from './support/fake-sqlite-module';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+describe('database', () => {
+  async function openAndInspect(name: string) {
+    await openDatabase(name);
+    const { path, executedSql } = connections.at(-1);
+    return { path, firstStatement: executedSql[0] };
+  }
+
+  afterEach(() => {
+    sqliteBuild.hasSqlCipher = true;
+  });
+
+  test('first sets a 256-bit key that is in secure storage', async () => {
+    const { firstStatement } = await openAndInspect('keyed');
+
+    const [, hexKey] = /^pragma key = "x'([0-9a-f]{64})'"$/.exec(firstStatement);
+    expect(keychain.get('database-key.keyed')).toContain(hexKey);
+  });
+
+  test('reopens the same file with the same key', async () => {
+    expect(await openAndInspect('reopened')).toEqual(await openAndInspect('reopened'));
+  });
+
+  test('starts a new file when the key is lost', async () => {
+    const { path } = await openAndInspect('lost-key');
+    keychain.clear();
+
+    expect((await openAndInspect('lost-key')).path).not.toBe(path);
+  });
+
+  test('refuses to store data in a build without SQLCipher', async () => {
+    sqliteBuild.hasSqlCipher = false;
+
+    await expect(openDatabase('plain')).rejects.toThrow('no SQLCipher');
+  });
+
+  test('returns rows as arrays in column order', async () => {
+    const connection = await openDatabase('rows');
+
+    expect(await connection.execute('select ?, 1 union all select null, ?', ['caffè', 2.5])).toEqual([
+      ['caffè', 1],
+      [null, 2.5],
+    ]);
+  });
+
+  test('finalizes a statement that fails', async () => {
+    const connection = await openDatabase('failing');
+
+    await expect(connection.execute('select json(?)', ['{'])).rejects.toMatchObject({ message: 'malformed JSON' });
+    expect(connections.at(-1).openStatements.size).toBe(0);
+  });
+});
+
+describe('files', () => {
+  test('write replaces a file in a new directory', async () => {
+    await files.write('first/documents/a.pdf', Uint8Array.of(1));
+    await files.write('first/documents/a.pdf', Uint8Array.of(2, 3));
+
+    expect(await files.read('first/documents/a.pdf')).toEqual(Uint8Array.of(2, 3));
+  });
+
+  test('list omits subdirectories', async () => {
+    await files.write('second/a.jpg', Uint8Array.of(1, 2));
+    await files.write('second/nested/b.jpg', Uint8Array.of(1));
+
+    expect(await files.list('second')).toEqual([{ name: 'a.jpg', size: 2 }]);
+  });
+
+  test.each(['third', 'third/nested/a.jpg'])('remove deletes %s', async (path) => {
+    await files.write('third/nested/a.jpg', Uint8Array.of(1));
+    await files.remove(path);
+
+    expect(await files.uri('third/nested/a.jpg')).toBeNull();
+  });
+});
+
+describe('network', () => {
+  test.each(['text', 'json', 'arrayBuffer'])('%s() of a truncated body rejects on abort', async (method) => {
+    const server = createServer((_request, response) => response.write('{')).listen(0, '127.0.0.1');
+    await once(server, 'listening');
+    const controller = new AbortController();
+    const response = await network.fetch(`http://127.0.0.1:${server.address().port}`, { signal: controller.signal });
+
+    const body = response[method]();
+    controller.abort();
+    server.close();
+
+    await expect(body).rejects.toThrow('aborted');
+  });
+
+  test('reports only changes between online and offline', () => {
+    const listener = jest.fn();
+    const unsubscribe = network.onChange(listener);
+
+    (['NONE', 'WIFI', 'WIFI', 'CELLULAR'] as const).forEach(setNetworkType);
+    unsubscribe();
+
+    expect(listener.mock.calls).toEqual([[false], [true]]);
+  });
+});
+
+test('secrets accept a key with characters that SecureStore rejects', async () => {
+  await secrets.set('unlock:anna@example.com', 'on');
+
+  expect(await secrets.get('unlock:anna@example.com')).toBe('on');
+});
+
+test('a shared file name cannot leave the share directory', async () => {
+  await shareFile({ name: '../FT/12.pdf', mimeType: 'application/pdf', bytes: Uint8Array.of(1) });
+
+  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/shared\/\.\.-FT-12\.pdf$/), expect.anything());
+});
+
+test('jsPDF loads with the polyfills', () => {
+  expect(new jsPDF().text('Caffè', 10, 10).output()).toMatch(/^%PDF-/);
+});

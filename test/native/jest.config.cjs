@@ -1,0 +1,49 @@
+const { join } = require('node:path');
+
+const rootDir = join(__dirname, '../..');
+
+/** Name prefixes of the packages that publish JSX, Flow or only ES modules. */
+const untranspiledPackages = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@maplibre',
+  'gifted-charts-core',
+  'lucide-react-native',
+  'jspdf',
+  'p-limit',
+  'yocto-queue',
+];
+
+function createProject(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const babelOptions = {
+    configFile: join(rootDir, 'app/babel.config.js'),
+    caller: { name: 'metro', bundler: 'jest', platform },
+  };
+  const { '\\.[jt]sx?$': _babelTransform, ...assetTransforms } = preset.transform;
+  return {
+    ...preset,
+    rootDir,
+    roots: ['<rootDir>/test/native'],
+    testMatch: ['**/*.test.{ts,tsx}'],
+    transform: { '\\.m?[jt]sx?$': ['babel-jest', babelOptions], ...assetTransforms },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${untranspiledPackages.join('|')})`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    setupFiles: [
+      ...preset.setupFiles,
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/native/support/emulate-hermes-globals.ts',
+      '<rootDir>/test/native/support/install-native-fakes.ts',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/native/support/fail-on-console-error.ts'],
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 90_000, maxWorkers: 2 };

@@ -1,0 +1,32 @@
+// Replaces only what is Swift, Kotlin or C++ on a phone. The app's adapters and the libraries' JavaScript are real.
+import { fakeFetchModule } from './fake-fetch-module';
+import { fakeNetworkModule } from './fake-network-module';
+import { fakeSecureStoreModule } from './fake-secure-store-module';
+import { fakeSqliteModule } from './fake-sqlite-module';
+
+Object.assign(globalThis.expo.modules, {
+  ExpoFetchModule: fakeFetchModule,
+  ExpoNetwork: fakeNetworkModule,
+  ExpoSecureStore: fakeSecureStoreModule,
+  ExpoSQLite: fakeSqliteModule,
+});
+
+jest.mock('expo-crypto', () => {
+  const { randomBytes, randomUUID } = jest.requireActual('node:crypto');
+  return { randomUUID, getRandomBytesAsync: async (byteCount: number) => randomBytes(byteCount) };
+});
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// FlashList's own jestSetup does the same, but also refers to an export that version 2.0.2 lacks.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+}));
