@@ -50,6 +50,7 @@ export function receiveNewCustomer(
 ): Promise<ReceiveCustomerResult> {
   const { company, user } = caller;
   const contentHash = hashContent(submitted, user.id);
+  // The only source of a new customer's coordinates: devices send none.
   const position = { lat: null, lng: null };
 
   return context.db.transaction(async (transaction): Promise<ReceiveCustomerResult> => {

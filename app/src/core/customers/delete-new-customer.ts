@@ -7,7 +7,6 @@ import type { Account } from '../session/account';
 import { enqueue, entriesOf } from '../sync/outbox';
 import { outbox } from '../sync/tables';
 import { discardCustomerForm } from './customer-form';
-import { findCustomer } from './find-customer';
 import { findUncodedCustomer } from './uncoded-customers';
 
 export type DeleteCustomerResult = { ok: true } | { ok: false; error: 'read-only' | 'not-pending' | 'has-orders' };

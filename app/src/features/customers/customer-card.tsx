@@ -5,9 +5,8 @@ import { useReadOnly } from '../../hooks/account';
 import { useQuery } from '../../hooks/use-query';
 import { useStartOrder } from '../../hooks/use-start-order';
 import { useTexts } from '../../i18n';
-import { Button, Column, LoadingState, Row, Screen } from '../../ui';
+import { Banner, Button, Column, LoadingState, Row, Screen } from '../../ui';
 import { ContactActions } from '../../widgets/contact-actions';
-import { CreditNotice } from '../../widgets/credit-notice';
 import { CustomerNotFound } from '../../widgets/customer-not-found';
 import { CustomerOrderList } from '../../widgets/order-list';
 import { cardTexts } from './card-texts';
@@ -54,7 +53,7 @@ export function CustomerCard({ customerRef, onDeleted }: { customerRef: Customer
         <Column gap="xl" style={styles.column}>
           <Column gap="sm">
             <ContactActions name={name} phone={phone} email={email} address={customer} exactPosition={exactPosition} />
-            <CreditNotice customerRef={ref} />
+            {customer.blocked && <Banner tone="bad" icon="ban" title={t('blocked')} message={t('blockedHint')} />}
           </Column>
           {!submission && <BalanceSections customerCode={code} />}
           <CustomerOrderList customerRef={ref} />

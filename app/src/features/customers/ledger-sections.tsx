@@ -40,7 +40,7 @@ export function BalanceSections({ customerCode }: { customerCode: string }) {
           {creditLimit.gt(0) && <ValueRow label={t('creditLimit')} value={formats.money(creditLimit)} />}
           {creditLimit.gt(0) && (
             <ValueRow
-              label={t('creditUsed')}
+              label={t(credit.overLimit ? 'creditExceeded' : 'creditUsed')}
               value={formats.money(credit.used)}
               color={credit.overLimit ? 'bad' : 'ink'}
             />
