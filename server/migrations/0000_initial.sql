@@ -311,6 +311,7 @@ CREATE TABLE "orders" (
 	"exported_at" timestamp with time zone,
 	"answered_at" timestamp with time zone,
 	"export_number" integer,
+	"credit_sequence" integer,
 	CONSTRAINT "orders_key" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
@@ -553,6 +554,7 @@ CREATE INDEX "orders_customer" ON "orders" USING btree ("company_id","customer_c
 CREATE INDEX "orders_unanswered" ON "orders" USING btree ("company_id","received_at") WHERE status = 'sent';--> statement-breakpoint
 CREATE INDEX "orders_received" ON "orders" USING btree ("company_id","received_at");--> statement-breakpoint
 CREATE INDEX "orders_staged" ON "orders" USING btree ("company_id") WHERE export_state = 'staged';--> statement-breakpoint
+CREATE UNIQUE INDEX "orders_credit_sequence" ON "orders" USING btree ("company_id","customer_code","credit_sequence") WHERE credit_sequence is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_export_number" ON "orders" USING btree ("company_id","export_number") WHERE export_number is not null;--> statement-breakpoint
 CREATE INDEX "pins_pull" ON "pins" USING btree ("company_id","xid","customer_code");--> statement-breakpoint
 CREATE INDEX "price_list_rows_pull" ON "price_list_rows" USING btree ("company_id","xid","price_list","item_code","min_qty","valid_from","valid_to");--> statement-breakpoint
