@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
+import { appendFile, mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { StoredCompany } from '../companies/tables';
@@ -9,9 +9,26 @@ import type { BatchFile } from './import/connector';
 import { importBatch } from './import/import-batch';
 import type { ImportResult } from './import/import-result';
 import { listDirectoryFiles } from './import/list-batch-files';
+import { runImport } from './import/run-import';
 import { findNamedFeed } from './sheets/mapping';
 
 const MAX_SETTLE_ATTEMPTS = 6;
+
+/** A batch that makes the server fail every time must not block the batches after it. */
+const MAX_IMPORT_ATTEMPTS = 3;
+const ATTEMPTS_FILE = '.attempts';
+
+const abandonedMessage = {
+  en: 'The server failed repeatedly while importing these files. The details are in its log.',
+  it: 'Il server ha avuto errori ripetuti importando questi file. I dettagli sono nel suo registro.',
+};
+
+/** Records an attempt to import `batchDirectory`, one byte each, and returns the number of attempts. */
+async function countAttempt(batchDirectory: string): Promise<number> {
+  const path = join(batchDirectory, ATTEMPTS_FILE);
+  await appendFile(path, '.');
+  return (await stat(path)).size;
+}
 
 async function snapshotDirectory(directory: string): Promise<{ files: BatchFile[]; state: string }> {
   const files = await listDirectoryFiles(directory);
@@ -64,11 +81,18 @@ export async function importInbox(
     await rename(file.path, path);
   }
 
-  // Includes the batches of a run that crashed, oldest first.
+  // Includes the batches of a run that failed or crashed, oldest first.
   const results: ImportResult[] = [];
   for (const name of (await readdir(processingDirectory)).sort()) {
-    results.push(await importBatch(context, company, [join(processingDirectory, name)], { channel: 'directory' }));
-    await rename(join(processingDirectory, name), join(doneDirectory, name));
+    const batchDirectory = join(processingDirectory, name);
+    if ((await countAttempt(batchDirectory)) <= MAX_IMPORT_ATTEMPTS) {
+      results.push(await importBatch(context, company, [batchDirectory], { channel: 'directory' }));
+    } else {
+      const problem = { file: `done/${name}`, row: null, column: null, message: abandonedMessage };
+      results.push(await runImport(context, company, [{ kind: 'refusal', problem }], { channel: 'directory' }));
+    }
+    await rm(join(batchDirectory, ATTEMPTS_FILE));
+    await rename(batchDirectory, join(doneDirectory, name));
   }
   return results;
 }

@@ -1,4 +1,4 @@
-import { decimalKinds, isDecimalKind, type DecimalKind } from '@aco/domain/decimal';
+import { canonical, decimalKinds, isDecimalKind, type DecimalKind } from '@aco/domain/decimal';
 import { readChain } from '@aco/domain/discount-chain';
 import * as f from '@aco/domain/records/fields';
 import Big from 'big.js';
@@ -6,7 +6,7 @@ import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { FeedColumn } from '../import/feeds';
 import type { Message } from '../import/problems';
-import type { Cell, CellFormat, DateOrder, Readings } from './cell';
+import type { Cell, CellFormat, DateOrder, DecimalMark, Readings } from './cell';
 import { cellMessages } from './cell-messages';
 import { parseDay } from './parse-day';
 import { parseNumber } from './parse-number';
@@ -21,25 +21,27 @@ export const numberUnits = { money: 'currency', price: 'currency', percent: 'per
 
 const SIGNED_COLUMNS = ['amount', 'paid', 'total', 'base', 'qty', 'unit_price', 'on_hand', 'backordered', 'incoming'];
 
+/** For percentages and degrees, which never reach a thousand, so that any separator is the decimal mark. */
+const getOnlyMark = (text: string): DecimalMark => (text.includes(',') ? 'comma' : 'point');
+
+function readNumberText(text: string, kind: DecimalKind, format: CellFormat | undefined): string | CellProblem {
+  const { point, comma } = parseNumber(text, numberUnits[kind]);
+  if (!point || !comma || point === comma) return point ?? comma ?? cellMessages.notANumber(text);
+  const mark = kind === 'percent' ? getOnlyMark(text) : format?.decimalMark;
+  return mark ? { point, comma }[mark] : { ...cellMessages.ambiguousNumber(text), isAmbiguous: true };
+}
+
 function createDecimalReader(kind: DecimalKind, isSigned: boolean): CellReader {
   const { whole, scale } = decimalKinds[kind];
   const maximum = kind === 'percent' ? Big(100) : Big(`1e${whole}`).minus(`1e-${scale}`);
-  // Most cells are already in range and in stored form. Exactly three decimals could be a group of thousands.
-  const storedForm = new RegExp(`^\\d{1,${whole - 1}}(?:\\.(?!\\d{3}$)\\d{1,${scale}})?$`);
+  // Most cells need neither rounding nor a range check. Exactly three decimals could be a group of thousands.
+  const plainForm = new RegExp(`^\\d{1,${whole - 1}}(?:[.,](?!\\d{3}$)\\d{1,${scale}})?$`);
 
   return (cell, format) => {
-    let decimal = String(cell);
-    if (storedForm.test(decimal)) return decimal;
-    if (typeof cell === 'string') {
-      const readings = parseNumber(cell, numberUnits[kind]);
-      const isAmbiguous = readings.point && readings.comma && readings.point !== readings.comma;
-      const reading = isAmbiguous
-        ? format?.decimalMark && readings[format.decimalMark]
-        : (readings.point ?? readings.comma);
-      if (!reading)
-        return isAmbiguous ? { ...cellMessages.ambiguousNumber(cell), isAmbiguous } : cellMessages.notANumber(cell);
-      decimal = reading;
-    }
+    const text = String(cell);
+    if (plainForm.test(text)) return text.replace(',', '.');
+    const decimal = typeof cell === 'number' ? text : readNumberText(text, kind, format);
+    if (typeof decimal !== 'string') return decimal;
     const value = Big(decimal).round(scale, Big.roundHalfUp);
     if (value.lt(0) && !isSigned) return cellMessages.negative(cell);
     return value.abs().gt(maximum) ? cellMessages.outOfRange(cell) : value.toFixed();
@@ -48,26 +50,28 @@ function createDecimalReader(kind: DecimalKind, isSigned: boolean): CellReader {
 
 function createDegreesReader(field: f.Field): CellReader {
   return (cell) => {
-    const { point, comma } = parseNumber(String(cell), 'none');
-    // Degrees never reach a thousand, so any separator is the decimal mark.
-    const decimal = String(cell).includes(',') ? comma : point;
+    const decimal = parseNumber(String(cell), 'none')[getOnlyMark(String(cell))];
     if (decimal === null) return cellMessages.notANumber(cell);
     return field.schema.safeParse(Number(decimal)).success ? decimal : cellMessages.outOfRange(cell);
   };
 }
 
-function createDayReader(timeZone: string): CellReader {
+/** What ERPs on SQL Server or Delphi write for "no date". */
+const PLACEHOLDER_DAYS = ['1753-01-01', '1899-12-30', '1900-01-01'];
+
+function createDayReader(timeZone: string, isRequired: boolean): CellReader {
   const cache = new LRUCache<string, Readings<DateOrder>>({
     max: 4096,
     memoMethod: (text) => parseDay(text, timeZone),
   });
   return (cell, format) => {
-    const readings = cache.get(String(cell)) ?? cache.memo(String(cell));
-    const { 'day-first': dayFirst, 'month-first': monthFirst } = readings;
-    if (!dayFirst || !monthFirst || dayFirst === monthFirst)
-      return dayFirst ?? monthFirst ?? cellMessages.notADay(cell);
+    const { 'day-first': dayFirst, 'month-first': monthFirst } = cache.get(String(cell)) ?? cache.memo(String(cell));
+    const day = dayFirst ?? monthFirst;
+    if (!day) return cellMessages.notADay(cell);
+    if (PLACEHOLDER_DAYS.includes(day)) return isRequired ? cellMessages.notADay(cell) : '';
+    if (!monthFirst || monthFirst === day) return day;
     if (!format?.dateOrder) return { ...cellMessages.ambiguousDay(cell), isAmbiguous: true };
-    return format.dateOrder === 'day-first' ? dayFirst : monthFirst;
+    return format.dateOrder === 'day-first' ? day : monthFirst;
   };
 }
 
@@ -96,7 +100,8 @@ const createWordReader =
     parseWord(String(cell)) ?? describeProblem(cell);
 
 const readChainCell: CellReader = (cell) => {
-  const result = readChain(String(cell));
+  const roundStep = (step: string) => canonical('percent', step.replace(',', '.'));
+  const result = readChain(String(cell).replace(/\b\d{1,3}[.,]\d{5,20}\b/g, roundStep));
   return result.ok ? result.chain : cellMessages.notAChain(cell);
 };
 

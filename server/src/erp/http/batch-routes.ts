@@ -63,7 +63,8 @@ export function registerBatchRoutes(server: Server, context: Context): void {
     try {
       await saveUploadedFiles(request, directory);
       const result = await importBatch(context, company, [directory], options);
-      return reply.code(STATUS_CODES[result.status]).send(buildImportReport(result));
+      reply.code(STATUS_CODES[result.status]);
+      return buildImportReport(result);
     } catch (error) {
       if (!(error instanceof BrokenFileError)) throw error;
       return sendRefusal(reply, new HttpRefusal(400, 'invalid-request', error.message));

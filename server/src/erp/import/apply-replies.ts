@@ -37,9 +37,12 @@ export async function applyReplies(
   stage: Stage,
   problems: ProblemList,
 ): Promise<StageOutcome> {
+  // Some ERPs send all their replies each time. Skipping the applied ones here avoids locking every past order.
+  const isApplied = sql`exists (
+    select from orders where company_id = ${company.id} and orders.id = reply.id and orders.status = reply.status)`;
   const { rows } = await transaction.db.execute<Reply>(sql`
     select * from ${stage.table} reply (part_index, row_number, match_index, id, status, code, reason)
-    order by part_index, row_number`);
+    where not ${isApplied} order by part_index, row_number`);
 
   function applyReply({ id, status, code, reason }: Reply) {
     return stage.feed === 'order_replies'

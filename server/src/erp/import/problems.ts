@@ -19,10 +19,16 @@ export class ProblemList {
   readonly listed: Problem[] = [];
   count = 0;
   refusesBatch = false;
+  private readonly listedKeys = new Set<string>();
 
   add(problem: Problem): void {
+    // A file that fills several feeds is read once for each, and would report the same row each time.
+    const key = [problem.file, problem.row, problem.column, problem.message.en].join();
+    if (this.listedKeys.has(key)) return;
     this.count += 1;
-    if (this.listed.length < MAX_LISTED_PROBLEMS) this.listed.push(problem);
+    if (this.listed.length >= MAX_LISTED_PROBLEMS) return;
+    this.listed.push(problem);
+    this.listedKeys.add(key);
   }
 
   /** The reason for a refusal is always listed, and first. */

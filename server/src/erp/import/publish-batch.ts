@@ -6,7 +6,7 @@ import { saveDocumentPdfs } from '../../media/document-pdfs';
 import { applyReplies } from './apply-replies';
 import { refreshDerivedRows } from './derived-rows';
 import { recordFeedArrivals, saveFingerprint } from './feed-states';
-import { feedNames, feeds } from './feeds';
+import { feedNames, feeds, isSheetFeedName } from './feeds';
 import { sumCounts, type FeedCounts, type ImportResult } from './import-result';
 import { publishStage, type StageOutcome } from './publish-stage';
 import { setAsideRows } from './set-aside-rows';
@@ -56,8 +56,8 @@ export async function publishBatch(
     const hasBadRows = stages.some((stage) => stage.feed === feed && stage.matchColumnSets.length > 0);
     await saveFingerprint(db, company.id, feed, hasBadRows ? undefined : batch.fingerprints.get(feed));
   }
-  // Replies alone say nothing about how fresh prices and stock are.
-  if (batchFeeds.some((feed) => feeds[feed].record)) {
+  // Replies and media say nothing about how fresh prices and stock are.
+  if (batchFeeds.some((feed) => isSheetFeedName(feed) && feeds[feed].record)) {
     await db.update(companies).set({ lastImportAt: now() }).where(eq(companies.id, company.id));
   }
   return {

@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { sql, TransactionRollbackError } from 'drizzle-orm';
 import type { StoredCompany } from '../../companies/tables';
 import type { Context } from '../../context';
-import { withLock, type Connection } from '../../db/connect';
+import type { Connection } from '../../db/connect';
 import { named } from '../../pull/record-sql';
 import { collectExamples } from './collect-examples';
 import type { BatchEntry } from './connector';
 import { feeds } from './feeds';
+import { withImportLock } from './import-lock';
 import { sumCounts, type ImportResult } from './import-result';
 import { publishBatch } from './publish-batch';
 import { closeHeldRun, supersedeHeldRuns } from './run-log';
@@ -74,7 +75,7 @@ export function runImport(
   options: RunOptions = {},
 ): Promise<ImportResult> {
   const { channel = 'command', actor = '', confirmedRunId } = options;
-  return withLock(context.db, `import:${company.id}`, async (connection) => {
+  return withImportLock(context.db, company.id, async (connection) => {
     const startedAt = context.now();
     // Keeps a large stage in memory. PostgreSQL allocates these buffers only as they are used.
     await connection.execute(sql`set temp_buffers = '256MB'`);

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { promisify } from 'node:util';
+import { crc32 } from 'node:zlib';
 import yauzl, { type Entry, type Options, type ZipFile } from 'yauzl';
 import type { BatchFile } from './connector';
 import { BrokenFileError, quoteValue } from './problems';
@@ -53,7 +54,12 @@ export async function openZipArchive(file: BatchFile): Promise<ZipArchive> {
     try {
       const entry = entries.get(name);
       if (!entry) throw new Error(`${name} is missing`);
-      yield* (await openReadStream(entry)) as AsyncIterable<Buffer>;
+      let checksum = 0;
+      for await (const bytes of (await openReadStream(entry)) as AsyncIterable<Buffer>) {
+        checksum = crc32(bytes, checksum);
+        yield bytes;
+      }
+      if (checksum !== entry.crc32) throw new Error(`${name} fails its checksum`);
     } catch (error) {
       throw createArchiveError(file, error);
     }

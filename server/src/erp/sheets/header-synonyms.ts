@@ -99,7 +99,7 @@ const feedSynonyms: Partial<Record<SheetFeedName, Record<string, string>>> = {
   },
   customers: {
     code: `${CUSTOMER_CODE}, ${ANY_CODE}, id`,
-    name: 'customer name, company name, ragione sociale, denominazione, reseller, customer, cliente, company, nome',
+    name: 'customer name, company name, ragione sociale, denominazione, reseller, nome, customer, cliente, company',
   },
   agents: {
     code: `${AGENT_CODE}, ${ANY_CODE}, id`,
