@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import type { CustomerRef } from '../core/customers/find-customer';
 import { readCreditStatus } from '../core/orders/credit-status';
-import { useAccount, useToday } from '../hooks/account';
 import { useQuery } from '../hooks/use-query';
 import { defineTexts, useFormats, useTexts } from '../i18n';
 import { Banner, Section, Sheet, Text, ValueRow } from '../ui';
+import { useDatedAccount } from './ordering/use-dated-account';
 import { useStaffView } from './ordering/use-staff-view';
 
 const texts = defineTexts({
@@ -36,13 +36,12 @@ const texts = defineTexts({
 
 /** A full-width banner for a customer who is blocked, over the limit or overdue. The amounts take a tap to reveal. */
 export function CreditNotice({ customerRef }: { customerRef: CustomerRef | null }) {
-  const account = useAccount();
-  const today = useToday();
+  const account = useDatedAccount();
   const t = useTexts(texts);
   const formats = useFormats();
   const isStaffView = useStaffView();
   const [isOpen, setOpen] = useState(false);
-  const credit = useQuery((db) => readCreditStatus(db, account, customerRef), [account, customerRef, today]);
+  const credit = useQuery((db) => readCreditStatus(db, account, customerRef), [account, customerRef]);
   if (!credit || !isStaffView) return null;
 
   const warnings = [

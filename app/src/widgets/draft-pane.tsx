@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { LATEST_LINES_PAGE_SIZE, reviewLatestLines } from '../core/drafts/review-lines';
-import { useAccount, useProfile, useToday } from '../hooks/account';
+import { useProfile } from '../hooks/account';
 import { useActiveCustomer } from '../hooks/active-customer';
 import { useCurrentDraft, useOpenDraft } from '../hooks/use-current-draft';
 import { useQuery } from '../hooks/use-query';
@@ -11,6 +11,7 @@ import { DraftLineList } from './ordering/draft-line-list';
 import { orderTexts } from './ordering/order-texts';
 import { OrderTotals } from './ordering/order-totals';
 import { SubmitButton } from './ordering/submit-button';
+import { useDatedAccount } from './ordering/use-dated-account';
 
 const texts = defineTexts({
   en: { emptyTitle: 'No items yet', emptyMessage: 'What you add from the catalog appears here.' },
@@ -18,11 +19,9 @@ const texts = defineTexts({
 });
 
 function LatestLines({ draftId, lineCount }: { draftId: string; lineCount: number }) {
-  const account = useAccount();
-  const today = useToday();
+  const account = useDatedAccount();
   const [limit, setLimit] = useState(LATEST_LINES_PAGE_SIZE);
-  const lines =
-    useQuery((db) => reviewLatestLines(db, account, draftId, limit), [account, draftId, limit, today]) ?? [];
+  const lines = useQuery((db) => reviewLatestLines(db, account, draftId, limit), [account, draftId, limit]) ?? [];
   const loadNextPage = lines.length < lineCount ? () => setLimit(lines.length + LATEST_LINES_PAGE_SIZE) : undefined;
   return <DraftLineList lines={lines} onEndReached={loadNextPage} />;
 }

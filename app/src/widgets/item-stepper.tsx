@@ -1,5 +1,5 @@
 import type { Decimal } from '@aco/domain/decimal';
-import { orderableQty, stepQty } from '@aco/domain/quantities';
+import { orderableQty, smallestQty, stepQty } from '@aco/domain/quantities';
 import type { Item } from '@aco/domain/records/catalog';
 import { useState } from 'react';
 import type { CustomerRef } from '../core/customers/find-customer';
@@ -69,7 +69,8 @@ export function ItemStepper({ item, qty, priceOnRequest, firstQty }: ItemStepper
 
   if (priceOnRequest && !isStaffView && qty === undefined) return null;
   const addLabel = addedQty ? t('addQty', { qty: formats.quantity(addedQty) }) : t('add');
-  const packText = qty && getPackText(item, qty);
+  // Also shown under Add, so that the control keeps its position when it turns into a stepper.
+  const packText = getPackText(item, qty ?? addedQty ?? smallestQty(item)) || getPackText(item, item.packQty ?? '0');
   return (
     <Column gap="xs">
       {target && qty ? (

@@ -8,10 +8,11 @@ import type { DraftProblem } from '../core/drafts/draft-result';
 import type { LineTarget } from '../core/drafts/edit-line';
 import { useAccount } from '../hooks/account';
 import { defineTexts, useFormats, useTexts } from '../i18n';
-import { Banner, Button, Chip, Column, Figure, Row, Sheet, space, Text, TextField } from '../ui';
+import { Banner, Button, Chip, Column, Figure, Row, space, Text, TextField } from '../ui';
 import { DecimalField } from './decimal-field';
 import { ExceptionField } from './ordering/exception-field';
 import { FloorDisclosure } from './ordering/floor-disclosure';
+import { GuardedSheet } from './ordering/guarded-sheet';
 import { orderTexts } from './ordering/order-texts';
 import { useSheetCommand } from './ordering/use-draft-command';
 import { useLinePricing } from './ordering/use-line-pricing';
@@ -69,11 +70,16 @@ function PriceForm({ target, pricing, onClose }: PriceEditProps & { pricing: Lin
     save.clearProblem();
   }
 
+  function startException() {
+    setExceptionReason('');
+    save.clearProblem();
+  }
+
   const applyButton = (
     <Button variant="primary" label={asksException ? t('applyException') : tOrder('apply')} onPress={save.run} />
   );
   return (
-    <Sheet title={line.name} onClose={onClose} footer={applyButton}>
+    <GuardedSheet hasUnsavedText={Boolean(exceptionReason)} title={line.name} onClose={onClose} footer={applyButton}>
       <Row gap="md" align="flex-start" wrap>
         <DecimalField
           autoFocus
@@ -103,17 +109,7 @@ function PriceForm({ target, pricing, onClose }: PriceEditProps & { pricing: Lin
         <Banner
           tone={asksException ? 'warn' : 'bad'}
           message={getProblemText({ code: 'below-floor' })}
-          action={
-            asksException
-              ? undefined
-              : {
-                  label: tOrder('askException'),
-                  onPress: () => {
-                    setExceptionReason('');
-                    save.clearProblem();
-                  },
-                }
-          }
+          action={asksException ? undefined : { label: tOrder('askException'), onPress: startException }}
         />
       )}
       {asksException && (
@@ -141,7 +137,7 @@ function PriceForm({ target, pricing, onClose }: PriceEditProps & { pricing: Lin
           )}
         </Row>
       </Column>
-    </Sheet>
+    </GuardedSheet>
   );
 }
 

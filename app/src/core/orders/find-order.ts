@@ -1,6 +1,7 @@
 import type { Refusal } from '@aco/domain/protocol/endpoint';
 import type { ShipTo } from '@aco/domain/records/customers';
 import { and, eq, inArray } from 'drizzle-orm';
+import { findUncodedCustomer } from '../customers/uncoded-customers';
 import type { Db } from '../db/store';
 import { orders, shipTos } from '../db/tables';
 import type { Account } from '../session/account';
@@ -17,6 +18,8 @@ export interface OpenUpload {
 export interface OrderDetail extends DeviceOrder {
   /** Whether it comes from the mirror rather than the outbox. */
   isReceived: boolean;
+  /** The order waits for a new customer that was rejected. */
+  isCustomerRejected: boolean;
   shipTo: ShipTo | null;
   upload: OpenUpload | null;
   takeBack: OpenUpload | null;
@@ -40,9 +43,11 @@ export async function findOrder(db: Db, account: Account, orderId: string): Prom
     .select()
     .from(shipTos)
     .where(and(eq(shipTos.customerCode, order.customerCode), eq(shipTos.code, order.shipToCode)));
+  const newCustomer = order.customerCode ? null : await findUncodedCustomer(db, order.newCustomerId);
   return {
     ...order,
     isReceived: received !== undefined,
+    isCustomerRejected: newCustomer?.status === 'rejected',
     shipTo,
     upload: await findOpenUpload(db, 'order', orderId),
     takeBack: await findOpenUpload(db, 'takeBack', orderId),

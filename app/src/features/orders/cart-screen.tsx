@@ -5,7 +5,7 @@ import { useQuery } from '../../hooks/use-query';
 import { useTexts } from '../../i18n';
 import { Divider, EmptyState, LoadingState, Screen } from '../../ui';
 import { orderTexts } from '../../widgets/ordering/order-texts';
-import { AddItemsChips } from './add-items-chips';
+import { DraftShortcuts } from './draft-shortcuts';
 import { editorTexts } from './editor-texts';
 import { OrderEditor } from './order-editor';
 
@@ -30,7 +30,7 @@ export function CartScreen() {
   const openCatalog = { label: t('openCatalog'), onPress: () => navigation.navigate('Tabs', { screen: 'Catalog' }) };
   return (
     <Screen title={tOrder('cart')} scroll={false}>
-      <AddItemsChips />
+      <DraftShortcuts />
       <Divider />
       {draft === undefined ? (
         <LoadingState />

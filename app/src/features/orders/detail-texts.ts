@@ -9,7 +9,7 @@ export const detailTexts = defineTexts({
     placedBy: 'Placed by',
     erpNumber: 'Confirmation number',
     queuedTitle: 'Saved on this device',
-    queuedMessage: 'It is sent by itself as soon as there is a connection.',
+    queuedMessage: 'It will be sent automatically once there is a connection.',
     failingTitle: 'Not sent yet',
     failingMessage:
       'Several attempts have failed. The order is safe here and the app keeps trying. If this goes on, tell the office.',
@@ -20,6 +20,9 @@ export const detailTexts = defineTexts({
     heldTitle: 'Why it needs approval',
     approvedTitle: 'Approved',
     awaitsCustomer: 'It goes ahead once the new customer has been registered.',
+    customerRejectedTitle: 'The new customer was rejected',
+    customerRejectedMessage:
+      'The order is kept. Correct the customer, or ask the office to link the order to an existing one.',
     sentMessage: 'Received by the company, and not yet confirmed.',
     rejectedTitle: 'Why it was rejected',
     noReason: 'No reason was given.',
@@ -62,6 +65,9 @@ export const detailTexts = defineTexts({
     heldTitle: 'Perché serve l’approvazione',
     approvedTitle: 'Approvato',
     awaitsCustomer: 'Procede appena il nuovo cliente viene registrato.',
+    customerRejectedTitle: 'Il nuovo cliente è stato rifiutato',
+    customerRejectedMessage:
+      'L’ordine è conservato. Correggi il cliente, o chiedi all’ufficio di collegare l’ordine a uno esistente.',
     sentMessage: 'Ricevuto dall’azienda, non ancora confermato.',
     rejectedTitle: 'Perché è stato rifiutato',
     noReason: 'Nessun motivo indicato.',

@@ -3,6 +3,7 @@ import { defineTexts } from '../../i18n';
 export const editorTexts = defineTexts({
   en: {
     addItems: 'Add items',
+    deliveryAndNotes: 'Delivery and notes',
     usualItems: 'Usual items',
     fastEntry: 'Scan or type codes',
     emptyTitle: 'No items yet',
@@ -38,6 +39,7 @@ export const editorTexts = defineTexts({
   },
   it: {
     addItems: 'Aggiungi articoli',
+    deliveryAndNotes: 'Consegna e note',
     usualItems: 'Articoli abituali',
     fastEntry: 'Scansiona o digita codici',
     emptyTitle: 'Ancora nessun articolo',

@@ -1,10 +1,13 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { makeDraftCurrent } from '../../core/drafts/change-details';
 import { reviewContent, type DraftReview } from '../../core/drafts/review-draft';
+import type { ReviewedLine } from '../../core/drafts/review-lines';
 import type { Draft } from '../../core/drafts/tables';
 import type { OrderCopy } from '../../core/exports/order-copy-pdf';
 import { getCustomerRef } from '../../core/orders/match-customer';
-import { useAccount, useProfile, useToday } from '../../hooks/account';
+import { useProfile } from '../../hooks/account';
 import { useChooseCustomer } from '../../hooks/active-customer';
 import { useQuery } from '../../hooks/use-query';
 import { useFormats, useTexts } from '../../i18n';
@@ -14,13 +17,14 @@ import { DraftLineList } from '../../widgets/ordering/draft-line-list';
 import { orderTexts } from '../../widgets/ordering/order-texts';
 import { OrderTotals } from '../../widgets/ordering/order-totals';
 import { SubmitButton } from '../../widgets/ordering/submit-button';
+import { useDatedAccount } from '../../widgets/ordering/use-dated-account';
 import { useDraftCommand } from '../../widgets/ordering/use-draft-command';
 import { useStaffView } from '../../widgets/ordering/use-staff-view';
-import { AddItemsChips } from './add-items-chips';
 import { ContentColumn } from './content-column';
 import { DraftHeaderForm } from './draft-header-form';
 import { DraftMenu } from './draft-menu';
 import { DraftNotices } from './draft-notices';
+import { DraftShortcuts } from './draft-shortcuts';
 import { DraftSignature } from './draft-signature';
 import { editorTexts } from './editor-texts';
 
@@ -45,17 +49,17 @@ function DraftCopyButton({ review: { draft, lines, shipTos } }: { review: DraftR
 
 export function OrderEditor({ draft, onDeleted, onSubmitted }: OrderEditorProps) {
   const { id, customerCode, newCustomerId, shipToCode } = draft;
-  const account = useAccount();
-  const today = useToday();
+  const account = useDatedAccount();
   const t = useTexts(editorTexts);
   const tOrder = useTexts(orderTexts);
   const formats = useFormats();
   const runCommand = useDraftCommand();
   const chooseCustomer = useChooseCustomer();
   const isStaffView = useStaffView();
+  const listRef = useRef<FlashListRef<ReviewedLine>>(null);
   const review = useQuery(
     (db) => reviewContent(db, account, { id, customerCode, newCustomerId, shipToCode }),
-    [account, id, customerCode, newCustomerId, shipToCode, today],
+    [account, id, customerCode, newCustomerId, shipToCode],
   );
 
   const title = isStaffView ? (review?.customer?.name ?? draft.customerName) : tOrder('cart');
@@ -76,10 +80,14 @@ export function OrderEditor({ draft, onDeleted, onSubmitted }: OrderEditorProps)
     runCommand(makeDraftCurrent(account, id));
   }
 
+  const scrollToDetails = () => listRef.current?.scrollToEnd({ animated: false });
+
   const listHeader = (
     <>
       <DraftNotices draft={draft} customer={customer} outdated={review.outdated} />
-      {customer && <AddItemsChips beforeNavigate={activateDraft} />}
+      {customer && (
+        <DraftShortcuts beforeNavigate={activateDraft} onShowDetails={lines.length > 0 ? scrollToDetails : undefined} />
+      )}
       <Divider />
       {lines.length === 0 && (
         <EmptyState

@@ -32,6 +32,9 @@ function StatusNotice({ order }: { order: OrderDetail }) {
       <ListBanner tone="bad" title={t('rejectedTitle')} messages={[order.error || t('noReason'), t('rejectedHint')]} />
     );
   }
+  if (order.isCustomerRejected) {
+    return <Banner tone="bad" title={t('customerRejectedTitle')} message={t('customerRejectedMessage')} />;
+  }
   if (order.held && holdTexts.length > 0)
     return <ListBanner tone="warn" icon="clock" title={t('heldTitle')} messages={holdTexts} />;
   if (order.held) return <Banner tone="warn" icon="clock" message={t('heldMessage')} />;

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useState, type ReactElement, type Ref } from 'react';
 import { toLineTarget } from '../../core/drafts/edit-line';
 import type { ReviewedLine } from '../../core/drafts/review-lines';
 import { PriceEdit } from '../price-edit';
@@ -10,6 +10,7 @@ import { LineNoteSheet } from './line-note-sheet';
 import { QuantitySheet } from './quantity-sheet';
 
 export interface DraftLineListProps {
+  ref?: Ref<FlashListRef<ReviewedLine>>;
   lines: readonly ReviewedLine[];
   header?: ReactElement;
   footer?: ReactElement;
@@ -38,7 +39,7 @@ function LineSheet({ kind, reviewed: { line, item }, onClose }: OpenDialog & { o
 }
 
 /** Rows are recycled, so the list holds the state of the expanded row and of the open sheet. */
-export function DraftLineList({ lines, header, footer, onEndReached }: DraftLineListProps) {
+export function DraftLineList({ ref, lines, header, footer, onEndReached }: DraftLineListProps) {
   const [expandedLineId, setExpandedLineId] = useState<number | null>(null);
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
 
@@ -50,6 +51,7 @@ export function DraftLineList({ lines, header, footer, onEndReached }: DraftLine
   return (
     <>
       <FlashList
+        ref={ref}
         data={lines}
         keyExtractor={({ line }) => String(line.id)}
         keyboardShouldPersistTaps="handled"

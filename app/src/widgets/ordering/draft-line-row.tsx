@@ -1,5 +1,7 @@
+import { stepQty } from '@aco/domain/quantities';
 import Big from 'big.js';
 import { toLineTarget } from '../../core/drafts/edit-line';
+import { getPacking } from '../../core/drafts/price-line';
 import type { ReviewedLine } from '../../core/drafts/review-lines';
 import { useReadOnly } from '../../hooks/account';
 import { defineTexts, useFormats, useTexts } from '../../i18n';
@@ -68,6 +70,7 @@ export function DraftLineRow({ reviewed, isExpanded, onToggle, onOpenDialog }: D
   const isSale = line.kind === 'sale';
   const isEditable = Boolean(item?.active) && !isReadOnly;
   const canEditPrice = isStaffView && isEditable;
+  const isSmallestQty = item && stepQty(getPacking(line.kind, item), line.qty, -1) === null;
   const price = formatLinePrice(formats, line);
   const details = [
     line.itemCode,
@@ -109,6 +112,7 @@ export function DraftLineRow({ reviewed, isExpanded, onToggle, onOpenDialog }: D
           <Stepper
             label={isSale ? line.name : `${line.name}, ${tOrder('freeGoods')}`}
             value={formats.quantity(line.qty)}
+            decrementIcon={isSmallestQty ? 'trash' : 'minus'}
             disabled={!isEditable}
             onIncrement={() => stepLine(target, 1)}
             onDecrement={() => stepLine(target, -1)}

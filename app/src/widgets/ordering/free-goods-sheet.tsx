@@ -5,9 +5,10 @@ import { toLineTarget } from '../../core/drafts/edit-line';
 import type { DraftLine } from '../../core/drafts/tables';
 import { useAccount } from '../../hooks/account';
 import { defineTexts, useTexts } from '../../i18n';
-import { Button, Sheet, Text } from '../../ui';
+import { Button, Text } from '../../ui';
 import { DecimalField } from '../decimal-field';
 import { ExceptionField } from './exception-field';
+import { GuardedSheet } from './guarded-sheet';
 import { orderTexts } from './order-texts';
 import { useSheetCommand } from './use-draft-command';
 
@@ -29,7 +30,8 @@ export function FreeGoodsSheet({ line, onClose }: { line: DraftLine; onClose: ()
   );
 
   return (
-    <Sheet
+    <GuardedSheet
+      hasUnsavedText={Boolean(exceptionReason)}
       title={tOrder('freeGoods')}
       onClose={onClose}
       footer={<Button variant="primary" label={t('add')} onPress={save.run} />}
@@ -55,6 +57,6 @@ export function FreeGoodsSheet({ line, onClose }: { line: DraftLine; onClose: ()
       {exceptionReason !== undefined && (
         <ExceptionField autoFocus value={exceptionReason} onChangeText={setExceptionReason} />
       )}
-    </Sheet>
+    </GuardedSheet>
   );
 }

@@ -1,5 +1,4 @@
 import type { Decimal } from '@aco/domain/decimal';
-import { smallestQty } from '@aco/domain/quantities';
 import { useState } from 'react';
 import { setQuantity } from '../../core/drafts/change-quantity';
 import type { DraftProblem } from '../../core/drafts/draft-result';
@@ -52,7 +51,7 @@ export function QuantitySheet({ target, item, initialQty, onClose }: QuantityShe
         kind="qty"
         label={t('quantity')}
         trailing={item.unit}
-        hint={getPackText(item, qty ?? '0') || getPackText(item, item.packQty ?? smallestQty(item))}
+        hint={getPackText(item, qty ?? '0') || getPackText(item, item.packQty ?? '0')}
         error={save.errorText}
         value={qty}
         onChange={(value) => {

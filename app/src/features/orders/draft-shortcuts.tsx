@@ -3,8 +3,14 @@ import { useTexts } from '../../i18n';
 import { Chip, ChipRow } from '../../ui';
 import { editorTexts } from './editor-texts';
 
-/** The ways to add lines. `beforeNavigate` makes the edited draft the one that those screens add to. */
-export function AddItemsChips({ beforeNavigate }: { beforeNavigate?: () => void }) {
+export interface DraftShortcutsProps {
+  /** Makes the edited draft the one that the next screen adds to. */
+  beforeNavigate?: () => void;
+  /** Scrolls to the fields under the lines. */
+  onShowDetails?: () => void;
+}
+
+export function DraftShortcuts({ beforeNavigate, onShowDetails }: DraftShortcutsProps) {
   const navigation = useNavigation();
   const t = useTexts(editorTexts);
 
@@ -17,6 +23,7 @@ export function AddItemsChips({ beforeNavigate }: { beforeNavigate?: () => void 
   return (
     <ChipRow>
       <Chip icon="plus" label={t('addItems')} onPress={() => openScreen('Catalog')} />
+      {onShowDetails && <Chip icon="truck" label={t('deliveryAndNotes')} onPress={onShowDetails} />}
       <Chip icon="repeat" label={t('usualItems')} onPress={() => openScreen('UsualItems')} />
       <Chip icon="scan-barcode" label={t('fastEntry')} onPress={() => openScreen('FastEntry')} />
     </ChipRow>

@@ -1,0 +1,175 @@
+import type { Page } from '@playwright/test';
+import { wholesaleFeeds } from '../support/wholesale-feeds';
+import { expect, expectAccessible, test } from './support/fixtures';
+
+test.use({ environmentOptions: { feeds: wholesaleFeeds } });
+
+const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+const getText = (page: Page, text: string | RegExp) => page.getByText(text, { exact: true }).filter({ visible: true });
+
+async function chooseCustomer(page: Page, name = 'Rossi Srl') {
+  await getButton(page, /Choose a customer/).click();
+  await page.getByRole('dialog').getByRole('button', { name }).click();
+}
+
+async function reviewThreeValves(page: Page) {
+  await getButton(page, 'Add: Ball valve').click();
+  await getButton(page, 'Increase: Ball valve').click({ clickCount: 2 });
+  await getButton(page, /1 line · €24\.00/).click();
+}
+
+test('acceptance 2: an order submitted offline is queued, and is sent when the connection returns', async ({
+  page,
+  signIn,
+  goOffline,
+  goOnline,
+  environment,
+}) => {
+  await signIn('agent');
+  await goOffline();
+  await chooseCustomer(page);
+  await reviewThreeValves(page);
+  await getButton(page, 'Submit order').click();
+
+  await expect(getText(page, 'Queued')).toBeVisible();
+  await expect(getText(page, 'Saved on this device')).toBeVisible();
+  await expectAccessible(page);
+  await getButton(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Orders' }).click();
+  await expect(getButton(page, /1 waiting/)).toBeVisible();
+
+  await goOnline();
+  await expect(getText(page, 'Sent')).toBeVisible();
+  expect(await environment.erp.receiveOrders()).toMatchObject([
+    { lines: [{ item_code: 'VT-120', qty: 3, unit_price: '8.00' }] },
+  ]);
+});
+
+test('acceptance 3: the quick edit refuses 7.00 and accepts 7.20 on a reserved price of 8.00', async ({
+  page,
+  signIn,
+}) => {
+  await signIn('agent');
+  await chooseCustomer(page);
+  await reviewThreeValves(page);
+  await getButton(page, /^Edit price/).click();
+
+  await getField(page, 'Unit price').fill('7.00');
+  await getButton(page, 'Apply').click();
+  await expect(page.getByRole('dialog').getByText('Below allowed price')).toBeVisible();
+  await expectAccessible(page);
+
+  await getField(page, 'Unit price').fill('7,20');
+  await getButton(page, 'Apply').click();
+  await expect(getButton(page, 'Edit price: Ball valve, €7.20')).toBeVisible();
+});
+
+test('acceptance 4: 3 × 8.00 less 5% gives a line total of 22.80', async ({ page, signIn }) => {
+  await signIn('agent');
+  await chooseCustomer(page);
+  await reviewThreeValves(page);
+  await getButton(page, /^Edit price/).click();
+  await getField(page, 'Discount').fill('5');
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByRole('group', { name: 'Ball valve' })).toContainText('€22.80');
+  await expectAccessible(page);
+});
+
+test('7 of a 6-pack is refused with the quantities that would pass', async ({ page, signIn }) => {
+  await signIn('customer');
+  await getButton(page, 'Add: Olive oil').click();
+  await getButton(page, 'Olive oil: 6').click();
+  await getField(page, 'Quantity').fill('7');
+  await page.keyboard.press('Enter');
+
+  await expect(getText(page, 'Sold in multiples of 6: order 6 or 12')).toBeVisible();
+  await getButton(page, '2 cases = 12 pcs').click();
+  await expect(getButton(page, 'Olive oil: 12')).toBeVisible();
+});
+
+test('a customer submits the Cart offline and sees the order accepted', async ({
+  page,
+  signIn,
+  goOffline,
+  goOnline,
+  environment,
+}) => {
+  await signIn('customer');
+  await goOffline();
+  await reviewThreeValves(page);
+  await getField(page, 'Notes').pressSequentially('Ring twice');
+  await getButton(page, 'Submit order').click();
+  await expect(getText(page, 'Queued')).toBeVisible();
+  await goOnline();
+  await expect(getText(page, 'Sent')).toBeVisible();
+
+  const [order] = await environment.erp.receiveOrders();
+  expect(order).toMatchObject({ notes: 'Ring twice', total_net: '24.00' });
+  await environment.erp.acceptOrder(order.order_id);
+  await page.goto('/app/my-orders');
+  await expect(getButton(page, /Accepted/)).toContainText('€24.00');
+});
+
+test('an exception is announced before Submit and then waits for approval', async ({ page, signIn }) => {
+  await signIn('agent');
+  await chooseCustomer(page);
+  await reviewThreeValves(page);
+  await getButton(page, /^Edit price/).click();
+  await getField(page, 'Unit price').fill('7.00');
+  await getButton(page, 'Ask for an exception').click();
+  await getField(page, 'Reason for the exception').fill('Matches a competitor');
+  await getButton(page, 'Apply with exception').click();
+
+  await getButton(page, 'Submit order').click();
+  await expect(page.getByRole('dialog')).toContainText('VT-120: Below allowed price');
+  await getButton(page, 'Submit for approval').click();
+  await expect(getText(page, 'Waiting for approval')).toBeVisible();
+});
+
+test('a signature is removed when the draft changes', async ({ page, signIn }) => {
+  await signIn('agent');
+  await chooseCustomer(page);
+  await reviewThreeValves(page);
+  await getButton(page, 'Add signature').click();
+  const pad = await page.getByRole('img', { name: 'Sign here' }).boundingBox();
+  await page.mouse.move(pad.x + 20, pad.y + 20);
+  await page.mouse.down();
+  await page.mouse.move(pad.x + 200, pad.y + 100, { steps: 5 });
+  await page.mouse.up();
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('img', { name: 'Signature' })).toBeVisible();
+
+  await getButton(page, 'Increase: Ball valve').click();
+  await expect(page.getByRole('img', { name: 'Signature' })).toBeHidden();
+});
+
+test.describe('on a wide screen', () => {
+  test.use({ viewport: { width: 1280, height: 800 } });
+
+  test('the draft is submitted from beside the catalog', async ({ page, signIn }) => {
+    await signIn('agent');
+    await getButton(page, 'Add: Ball valve').click();
+    await page.getByRole('dialog').getByRole('button', { name: 'Rossi Srl' }).click();
+    await expect(page.getByRole('heading', { name: 'Draft · 1 line' })).toBeVisible();
+    await getButton(page, 'Submit order').click();
+    await expect(getText(page, 'Sent')).toBeVisible();
+  });
+
+  test('a manager approves a held order', async ({ page, signIn, environment }) => {
+    const agent = await environment.signIn('agent');
+    const orderId = await agent.submitOrder('C0046', [['VT-120', '1']]);
+    await agent.sync();
+    await signIn('manager');
+    await page.getByRole('tab', { name: 'Orders, 1' }).click();
+    await getButton(page, /Waiting for approval/).click();
+    await expect(getText(page, 'The customer is blocked')).toBeVisible();
+    await expectAccessible(page);
+
+    await getButton(page, 'Approve').click();
+    await expect(getText(page, 'Approved')).toBeVisible();
+    expect(await environment.erp.receiveOrderIds()).toEqual([orderId]);
+  });
+});
