@@ -15,6 +15,7 @@ const untranspiledPackages = [
   'gifted-charts-core',
   'lucide-react-native',
   'jspdf',
+  'mime',
   'p-limit',
   'yocto-queue',
 ];
@@ -22,7 +23,7 @@ const untranspiledPackages = [
 function createProject(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const babelOptions = {
-    configFile: join(rootDir, 'app/babel.config.js'),
+    configFile: join(rootDir, 'app/babel.config.cjs'),
     caller: { name: 'metro', bundler: 'jest', platform },
   };
   const { '\\.[jt]sx?$': _babelTransform, ...assetTransforms } = preset.transform;

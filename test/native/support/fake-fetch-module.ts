@@ -1,7 +1,14 @@
 import { request, type ClientRequest, type IncomingMessage } from 'node:http';
 import { buffer } from 'node:stream/consumers';
+import { gunzipSync } from 'node:zlib';
 
 const { SharedObject } = globalThis.expo;
+
+async function readBody(message: IncomingMessage): Promise<Buffer> {
+  // As on Android, reading a truncated body never settles.
+  const bytes = await buffer(message).catch(() => new Promise<never>(() => {}));
+  return message.headers['content-encoding'] === 'gzip' ? gunzipSync(bytes) : bytes;
+}
 
 class NativeResponse extends SharedObject {
   message: IncomingMessage;
@@ -37,8 +44,7 @@ class NativeRequest extends SharedObject {
     return new Promise<void>((resolve, reject) => {
       this.clientRequest = request(url, { method, headers: Object.fromEntries(headers), agent: false }, (message) => {
         this.response.message = message;
-        // As on Android, reading a truncated body never settles.
-        this.response.bodyBytes = buffer(message).catch(() => new Promise(() => {}));
+        this.response.bodyBytes = readBody(message);
         resolve();
       });
       this.clientRequest.on('error', reject).end(body && Buffer.from(body));

@@ -1,10 +1,12 @@
 // Replaces only what is Swift, Kotlin or C++ on a phone. The app's adapters and the libraries' JavaScript are real.
+import { fakeCameraModule } from './fake-camera-module';
 import { fakeFetchModule } from './fake-fetch-module';
 import { fakeNetworkModule } from './fake-network-module';
 import { fakeSecureStoreModule } from './fake-secure-store-module';
 import { fakeSqliteModule } from './fake-sqlite-module';
 
 Object.assign(globalThis.expo.modules, {
+  ExpoCamera: fakeCameraModule,
   ExpoFetchModule: fakeFetchModule,
   ExpoNetwork: fakeNetworkModule,
   ExpoSecureStore: fakeSecureStoreModule,

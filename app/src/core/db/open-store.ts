@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { SqlConnection } from '../device';
 import { forgetCursor } from '../sync/staging';
-import shipped from './migrations.json';
+import shipped from './migrations.json' with { type: 'json' };
 import { createStore, type Store } from './store';
 
 /** Opens a store, first bringing its database up to date. Each migration is a list of statements. */

@@ -1,0 +1,58 @@
+import '../../../app/src/adapters/native/polyfills';
+import { cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native/pure';
+import { createElement } from 'react';
+import { AppRegistry, Dimensions, Linking, UIManager } from 'react-native';
+import { nativePlatform } from '../../../app/src/adapters/native/platform';
+import { startApp } from '../../../app/src/shell/start';
+import { setNetworkType } from './fake-network-module';
+import { keychain } from './fake-secure-store-module';
+
+configure({ asyncUtilTimeout: 20_000 });
+// Screens update when SQLite and the network answer, which no act() scope can cover.
+globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+// react-native-screens checks that its native view is linked.
+jest.mocked(UIManager.getViewManagerConfig).mockImplementation((name) => (name === 'RNSScreen' ? {} : undefined));
+
+const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+
+/** Mounts the root component that was registered last, as the OS does. */
+export function renderRootComponent() {
+  const [, getComponent] = registerComponent.mock.lastCall;
+  render(createElement(getComponent()));
+}
+
+/** Starts or restarts the app. Only what it has stored survives. */
+export function launchApp() {
+  cleanup();
+  startApp(nativePlatform);
+  renderRootComponent();
+}
+
+/** Closes the app and discards its session and database keys. */
+export function resetPhone() {
+  cleanup();
+  keychain.clear();
+  setNetworkType('WIFI');
+}
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+export async function fillField(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export function openLink(url: string) {
+  const [, handleUrl] = jest.mocked(Linking.addEventListener).mock.lastCall;
+  handleUrl({ url });
+}
+
+export async function signIn({ serverUrl, email, password }) {
+  await fillField('Server address', serverUrl);
+  await fillField('Email', email);
+  await fillField('Password', password);
+  await pressButton('Sign in');
+  await screen.findByRole('tab', { name: 'Catalog' });
+}
