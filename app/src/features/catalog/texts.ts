@@ -42,7 +42,7 @@ export const catalogTexts = defineTexts({
     fastEntry: 'Scansiona o scrivi i codici',
     filters: 'Filtri',
     clearFilters: 'Azzera i filtri',
-    showItems: 'Mostra gli articoli',
+    showItems: 'Mostra',
     removeFilter: 'Togli il filtro: {{name}}',
     category: 'Categoria',
     allCategories: 'Tutte le categorie',

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Column, createStyles, radius, Row, space, Text, Touchable } from '../../../ui';
+import { Column, createStyles, MIN_TARGET_SIZE, radius, Row, space, Text, Touchable, typography } from '../../../ui';
 import { ItemPicture } from '../../../widgets/item-picture';
 import { ItemStepper } from '../../../widgets/item-stepper';
 import { PriceLabel, PromotionBadge, StockLabel } from './item-labels';
@@ -27,7 +27,9 @@ export const ItemCard = memo(function ItemCard({ row, draftQty, isSelected, onOp
           <PromotionBadge price={price} />
         </View>
       </Touchable>
-      <ItemStepper item={item} qty={draftQty} priceOnRequest={!price} />
+      <View style={styles.stepper}>
+        <ItemStepper item={item} qty={draftQty} priceOnRequest={!price} />
+      </View>
     </View>
   );
 });
@@ -37,7 +39,6 @@ const useStyles = createStyles((colors) => ({
     flexGrow: 1,
     gap: space.sm,
     padding: space.sm - 2,
-    marginBottom: space.md,
     borderWidth: 2,
     borderColor: 'transparent',
     borderRadius: radius.lg,
@@ -46,5 +47,7 @@ const useStyles = createStyles((colors) => ({
   summary: { flexGrow: 1, gap: space.sm },
   texts: { flexGrow: 1 },
   figures: { columnGap: space.sm },
+  // Reserves the line of the pack caption, so that the prices in a row of cards align.
+  stepper: { minHeight: MIN_TARGET_SIZE + space.xs + typography.caption.lineHeight },
   badge: { position: 'absolute', top: space.sm, left: space.sm, right: space.sm },
 }));

@@ -7,14 +7,30 @@ import { useFormats, useTexts } from '../../../i18n';
 import { Badge, Figure, Text } from '../../../ui';
 import { catalogTexts } from '../texts';
 
+/** Digits after the second decimal are smaller, so that a net price of 1.593 is not misread as thousands. */
 export function PriceLabel({ price }: { price: Price | null }) {
   const t = useTexts(catalogTexts);
   const formats = useFormats();
-  if (price) return <Figure variant="heading">{formats.price(price.net)}</Figure>;
+  if (!price) {
+    return (
+      <Text variant="small" color="muted" style={styles.priceOnRequest}>
+        {t('priceOnRequest')}
+      </Text>
+    );
+  }
+
+  const text = formats.price(price.net);
+  const [, leadingText = text, extraDigits, suffix] = /^(.*[.,]\d\d)(\d+)(\D*)$/.exec(text) ?? [];
   return (
-    <Text variant="small" color="muted" style={styles.priceOnRequest}>
-      {t('priceOnRequest')}
-    </Text>
+    <Figure variant="heading">
+      {leadingText}
+      {!!extraDigits && (
+        <Text variant="caption" strong>
+          {extraDigits}
+        </Text>
+      )}
+      {suffix}
+    </Figure>
   );
 }
 

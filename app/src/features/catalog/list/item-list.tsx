@@ -41,6 +41,8 @@ export function ItemList({ sale, filter, header, renderEmptyState, selectedCode,
     <Column fill onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
       {result && width > 0 ? (
         <FlashList
+          // FlashList keeps stale row heights when the column count changes.
+          key={columnCount}
           ref={listRef}
           data={result.rows}
           numColumns={columnCount}
