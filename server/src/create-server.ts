@@ -7,6 +7,7 @@ import type { Context } from './context';
 import { registerBrowserApp } from './http/browser-app';
 import { registerOpenApi } from './http/openapi';
 import { handleApiError, HttpRefusal, sendRefusal } from './http/refusals';
+import { RequestLogController } from './http/request-log';
 import { registerSecurityHeaders } from './http/security-headers';
 import type { Server } from './http/server-type';
 import { detectRestore } from './restore/detect-restore';
@@ -33,6 +34,7 @@ export async function createServer(context: Context, options: ServerOptions = {}
   const loggerInstance: FastifyBaseLogger = context.log;
   const server = fastify({
     loggerInstance,
+    logController: new RequestLogController(),
     bodyLimit: limits.requestBytes,
     trustProxy: options.trustedProxies ?? 'loopback',
     // Room for a percent-encoded code of the maximum length.

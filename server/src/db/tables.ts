@@ -92,6 +92,8 @@ export const orders = pgTable(
     ...submitted(),
     /** Counts the company's exported orders, for ERPs that want an increasing integer. */
     exportNumber: integer(),
+    /** Numbers the orders checked against one customer's credit limit, so that two cannot both use the last of it. */
+    creditSequence: integer(),
   },
   (table) => [
     ...keysOf('orders')(table),
@@ -103,6 +105,9 @@ export const orders = pgTable(
     index('orders_staged')
       .on(table.companyId)
       .where(sql`export_state = 'staged'`),
+    uniqueIndex('orders_credit_sequence')
+      .on(table.companyId, table.customerCode, table.creditSequence)
+      .where(sql`credit_sequence is not null`),
     uniqueIndex('orders_export_number')
       .on(table.companyId, table.exportNumber)
       .where(sql`export_number is not null`),

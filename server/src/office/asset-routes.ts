@@ -22,6 +22,7 @@ async function buildStylesheet(): Promise<string> {
 const assets = [
   { fileName: 'office.css', contentType: 'text/css; charset=utf-8', read: buildStylesheet },
   { fileName: 'office.js', contentType: 'text/javascript; charset=utf-8', read: () => readAsset('office.js') },
+  { fileName: 'icon.svg', contentType: 'image/svg+xml', read: () => readAsset('icon.svg') },
   { fileName: 'inter-400.woff2', contentType: 'font/woff2', read: () => readFont(400) },
   { fileName: 'inter-600.woff2', contentType: 'font/woff2', read: () => readFont(600) },
 ];

@@ -17,7 +17,7 @@ export function cancelOrder(context: Context, caller: Caller, id: string): Promi
 
     // If the order has not arrived yet, this row occupies its id.
     const placeholder = { ...createEmptyOrder(id, caller, context.now()), companyId: company.id, contentHash: '' };
-    await insertOrder(transaction, { ...placeholder, status: 'cancelled' });
+    await insertOrder(transaction, { ...placeholder, creditSequence: null, status: 'cancelled' });
 
     const order = await lockOrder(transaction, company.id, id);
     if (order?.createdBy !== user.id || order.exported || order.status === 'rejected') return false;

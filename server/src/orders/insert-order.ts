@@ -4,21 +4,17 @@ import type { Db } from '../db/connect';
 import { prepareOnce } from '../db/prepare-once';
 import { orders } from '../db/tables';
 
-export type NewOrder = Order & { companyId: number; contentHash: string };
+export type NewOrder = Order & { companyId: number; contentHash: string; creditSequence: number | null };
 
 const placeholders = Object.fromEntries(
-  ['companyId', 'contentHash', ...Object.keys(order)].map((name) => [name, sql.placeholder(name)]),
+  ['companyId', 'contentHash', 'creditSequence', ...Object.keys(order)].map((name) => [name, sql.placeholder(name)]),
 ) as Record<keyof NewOrder, Placeholder>;
 
 const prepareInsert = prepareOnce((db) =>
-  db
-    .insert(orders)
-    .values(placeholders)
-    .onConflictDoNothing({ target: [orders.companyId, orders.id] })
-    .prepare('insert_order'),
+  db.insert(orders).values(placeholders).onConflictDoNothing().prepare('insert_order'),
 );
 
-/** Returns false if the company already has an order with that id. */
+/** Returns false if its `id` or its `creditSequence` is taken. */
 export async function insertOrder(db: Db, newOrder: NewOrder): Promise<boolean> {
   const { rowCount } = await prepareInsert(db).execute(newOrder);
   return rowCount === 1;

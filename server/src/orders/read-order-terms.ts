@@ -10,6 +10,7 @@ import type { Db } from '../db/connect';
 import { prepareOnce } from '../db/prepare-once';
 import { listOf, named } from '../pull/record-sql';
 import { installation } from '../pull/tables';
+import { creditUsage, type CreditUsage } from './credit-usage';
 
 const customerFields = [
   'code',
@@ -26,6 +27,7 @@ export type OrderCustomer = Pick<Customer, (typeof customerFields)[number]>;
 
 export interface OrderTermsQuery {
   companyId: number;
+  orderId: string;
   customerCode: string;
   /** The price list to read if no customer has `customerCode`. */
   fallbackPriceList: string;
@@ -37,6 +39,7 @@ export interface OrderTermsQuery {
 export interface OrderTerms {
   epoch: string;
   customer: OrderCustomer | undefined;
+  credit: CreditUsage | null;
   hasShipTo: boolean;
   itemTerms: ReadonlyMap<string, CheckedTerms & { item: Pick<Item, 'name' | 'unit'> }>;
 }
@@ -71,6 +74,7 @@ const prepareQuery = prepareOnce((db) =>
     .select({
       epoch: installation.epoch,
       customers: selectJsonRows('customers', customerFields, sql`code = ${parameter('customerCode')}`),
+      credit: creditUsage,
       shipTos: selectJsonRows('shipTos', ['code'], sql`${isForCustomer} and code = ${parameter('shipToCode')}`),
       items: selectJsonRows(
         'items',
@@ -106,6 +110,7 @@ export async function readOrderTerms(db: Db, query: OrderTermsQuery): Promise<Or
   return {
     epoch: row.epoch,
     customer: row.customers[0],
+    credit: row.credit,
     hasShipTo: row.shipTos.length > 0,
     itemTerms: termsByItem(row.items, row),
   };

@@ -10,7 +10,7 @@ import type { Db } from '../db/connect';
 import { orders } from '../db/tables';
 import { reconcileOrder } from '../restore/reconcile-order';
 import { buildOrder, createUncodedCustomer } from './build-order';
-import { checkOrder, hasCreditLimit } from './check-order';
+import { checkOrder } from './check-order';
 import { matchOrder } from './find-order';
 import { insertOrder } from './insert-order';
 import { mayOrderForCustomer, mayOrderForNewCustomer } from './may-order-for';
@@ -43,6 +43,7 @@ async function storeOrder(context: Context, db: Db, submission: Submission): Pro
   const itemCodes = submitted.lines.map((line) => line.itemCode);
   const terms = await readOrderTerms(db, {
     companyId: company.id,
+    orderId: submitted.id,
     customerCode,
     fallbackPriceList,
     shipToCode,
@@ -59,10 +60,12 @@ async function storeOrder(context: Context, db: Db, submission: Submission): Pro
   const totalsFit = [unchecked.totalNet, unchecked.totalVat].every((total) => money.schema.safeParse(total).success);
   if (!totalsFit) return { ok: false, error: 'total-too-large' };
 
+  const holds = checkOrder(unchecked, terms, sale);
+  const creditSequence = terms.credit?.nextSequence ?? null;
+  const order = { ...unchecked, holds, held: holds.length > 0, companyId: company.id, contentHash, creditSequence };
   const predatesRestore = Boolean(firstTriedIn) && firstTriedIn !== terms.epoch;
-  async function checkAndInsert(executor: Db): Promise<ReceiveOrderResult> {
-    const holds = await checkOrder(executor, company.id, unchecked, terms, sale);
-    const order = { ...unchecked, holds, held: holds.length > 0, companyId: company.id, contentHash };
+
+  async function writeOrder(executor: Db): Promise<ReceiveOrderResult> {
     if (!(await insertOrder(executor, order))) return { ok: false, error: 'id-conflict' };
     if (predatesRestore) return { ok: true, order: await reconcileOrder(context, executor, company, order) };
     if (user.role === 'customer') await queueOrderMail(executor, company, order, now);
@@ -70,8 +73,7 @@ async function storeOrder(context: Context, db: Db, submission: Submission): Pro
   }
 
   // The common order is a single insert, for which a transaction would only add two round trips.
-  const needsTransaction = hasCreditLimit(customer) || predatesRestore || user.role === 'customer';
-  return needsTransaction ? db.transaction(checkAndInsert) : checkAndInsert(db);
+  return predatesRestore || user.role === 'customer' ? db.transaction(writeOrder) : writeOrder(db);
 }
 
 function storeOrderForNewCustomer(context: Context, submission: Submission, id: string): Promise<ReceiveOrderResult> {
@@ -102,7 +104,8 @@ export async function receiveOrder(
 
   // An order already stored under this id takes precedence over every business rule.
   const [stored] = await context.db.select().from(orders).where(matchOrder(caller.company.id, submitted.id));
-  if (!stored) return result;
+  // A conflict without one was on `creditSequence`: another order has just used credit, so check this one again.
+  if (!stored) return result.error === 'id-conflict' ? receiveOrder(context, caller, submitted, firstTriedIn) : result;
   const wasCancelledByCaller = stored.status === 'cancelled' && stored.createdBy === caller.user.id;
   const isReplay = stored.contentHash === contentHash || wasCancelledByCaller;
   return isReplay ? { ok: true, order: stored } : { ok: false, error: 'id-conflict' };

@@ -42,12 +42,13 @@ export async function recheckWaitingOrders(
   for (const { order, authorRole, priceList } of rows) {
     const terms = await readOrderTerms(transaction, {
       companyId: company.id,
+      orderId: order.id,
       customerCode: order.customerCode,
       fallbackPriceList: priceList,
       shipToCode: order.shipToCode,
       itemCodes: order.lines.map((line) => line.itemCode),
     });
-    const holds = await checkOrder(transaction, company.id, order, terms, {
+    const holds = checkOrder(order, terms, {
       company,
       customer: terms.customer ?? createUncodedCustomer(order.customerName, priceList),
       role: authorRole === 'agent' ? 'agent' : 'manager',

@@ -148,6 +148,9 @@ td.numeric {
     overflow-wrap: anywhere;
     text-align: right;
   }
+  .stackable:first-child tr:first-child {
+    border-top: 0;
+  }
   .stackable td:first-child {
     font-size: 1rem;
     text-align: left;
@@ -166,9 +169,6 @@ td.numeric {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(18rem, 100%), 1fr));
   gap: inherit;
-}
-.columns .section {
-  align-content: space-between;
 }
 .totals {
   display: grid;

@@ -68,6 +68,7 @@ export function Page({ title, intro, parent, actions, refreshSeconds, children }
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>{`${title} · ${brandName}`}</title>
+        <link rel="icon" href="/office/assets/icon.svg" />
         <link rel="stylesheet" href="/office/assets/office.css" />
         <script type="module" src="/office/assets/office.js" />
       </head>
