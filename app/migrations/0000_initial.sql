@@ -367,6 +367,12 @@ CREATE TABLE `daily_turnover` (
 	PRIMARY KEY(`date`, `agent_code`)
 );
 --> statement-breakpoint
+CREATE TABLE `last_purchases` (
+	`customer_code` text PRIMARY KEY NOT NULL,
+	`date` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `last_purchases_date` ON `last_purchases` (`date`);--> statement-breakpoint
 CREATE TABLE `ranking_ranges` (
 	`first_day` text NOT NULL,
 	`last_day` text NOT NULL
