@@ -6,6 +6,7 @@ import { expect, test } from 'vitest';
 import { openStore } from '../../app/src/core/db/open-store';
 import { ALL_TIME, getPeriodRange, LAST_12_MONTHS } from '../../app/src/core/stats/periods';
 import { readRanking } from '../../app/src/core/stats/rankings';
+import { lastPurchases } from '../../app/src/core/stats/tables';
 import { readTurnover } from '../../app/src/core/stats/turnover';
 import { openSqlite } from '../support/node-sqlite';
 import { applyPullLines, encodePullLine } from '../support/pull-lines';
@@ -65,7 +66,16 @@ async function expectPlainSums(db, allLines, period, agentCode, today) {
   expect(await readRanking(db, 'item', filter, 10)).toEqual(rankLines(lines, 'itemCode'));
 }
 
-test('the aggregates equal a plain sum of the sales lines after any sequence of pulls', async () => {
+async function expectLastPurchases(db, lines) {
+  const toDateMap = (rows) => new Map(rows.map(({ customerCode, date }) => [customerCode, date]));
+  const purchases = lines
+    .filter((line) => Number(line.amount) > 0)
+    .sort((first, second) => first.date.localeCompare(second.date));
+  const storedRows = (await db.select().from(lastPurchases)).filter((row) => row.date);
+  expect(toDateMap(storedRows)).toEqual(toDateMap(purchases));
+}
+
+test('the aggregates agree with the sales lines after any sequence of pulls', async () => {
   const property = fc.asyncProperty(fc.array(pull, { minLength: 4, maxLength: 8 }), async (pulls) => {
     const store = await openStore(openSqlite(':memory:'));
     let lines = [];
@@ -77,6 +87,7 @@ test('the aggregates equal a plain sum of the sales lines after any sequence of 
         await expectPlainSums(db, lines, LAST_12_MONTHS, 'A1', today);
         await expectPlainSums(db, lines, LAST_12_MONTHS, '', addDays(today, 28));
         await expectPlainSums(db, lines, ALL_TIME, 'A2', today);
+        await expectLastPurchases(db, lines);
       });
     }
     await store.close();

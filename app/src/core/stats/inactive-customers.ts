@@ -1,8 +1,9 @@
 import { addDays, type Day } from '@aco/domain/days';
-import { and, desc, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, lte } from 'drizzle-orm';
 import type { Db } from '../db/store';
 import { customers } from '../db/tables';
 import { matchAgent } from './sales-filter';
+import { lastPurchases } from './tables';
 
 export const INACTIVE_AFTER_DAYS = 90;
 
@@ -18,13 +19,13 @@ export async function listInactiveCustomers(
   { agentCode, today }: { agentCode: string; today: Day },
   limit: number,
 ): Promise<InactiveCustomer[]> {
-  // One index probe for each customer: the customer index ends with the table's key, which starts with the date.
-  const lastPurchaseDate = sql<Day>`(select date from sales_lines
-    where customer_code = customers.code and amount > 0 order by date desc limit 1)`;
+  const { customerCode, date } = lastPurchases;
+  const isInactive = and(gt(date, ''), lte(date, addDays(today, -INACTIVE_AFTER_DAYS)));
   return db
-    .select({ code: customers.code, name: customers.name, lastPurchaseDate })
-    .from(customers)
-    .where(and(matchAgent(customers.agentCode, agentCode), lte(lastPurchaseDate, addDays(today, -INACTIVE_AFTER_DAYS))))
-    .orderBy(desc(lastPurchaseDate), customers.name)
+    .select({ code: customers.code, name: customers.name, lastPurchaseDate: date })
+    .from(lastPurchases)
+    .innerJoin(customers, eq(customers.code, customerCode))
+    .where(and(isInactive, matchAgent(customers.agentCode, agentCode)))
+    .orderBy(desc(date), customers.name)
     .limit(limit);
 }

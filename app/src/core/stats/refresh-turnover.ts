@@ -5,7 +5,7 @@ import { salesLines } from '../db/tables';
 import { selectChangedKeys, type Changes, type Refresh } from '../sync/changes';
 import { addMonths, getMonth, getMonthRange, type DateRange } from './periods';
 import { matchRange, rankingColumns } from './sales-filter';
-import { dailyTurnover, rankingRanges, rankings } from './tables';
+import { dailyTurnover, lastPurchases, rankingRanges, rankings } from './tables';
 
 /** The last 12 months as of today, and as of next month for a device that is offline when the month changes. */
 const listRankingRanges = (today: Day): DateRange[] =>
@@ -18,6 +18,10 @@ async function accumulateSales(db: Db, today: Day, condition: SQL, sign: '+' | '
   await db.run(sql`
     insert into daily_turnover (date, agent_code, amount)
     select date, agent_code, ${signedSum} from sales_lines where ${condition} group by 1, 2 ${addOnConflict}`);
+  // A maximum cannot be updated by difference, so the date is cleared here and `fillLastPurchases` looks it up.
+  await db.run(sql`
+    insert into last_purchases (customer_code, date)
+    select distinct customer_code, '' from sales_lines where ${condition} on conflict do update set date = ''`);
 
   for (const range of listRankingRanges(today)) {
     for (const [dimension, column] of Object.entries(rankingColumns)) {
@@ -39,10 +43,19 @@ async function accumulateChangedLines(db: Db, changes: Changes, sign: '+' | '-')
 }
 
 async function rebuildAggregates(db: Db, today: Day): Promise<void> {
-  for (const table of [dailyTurnover, rankings, rankingRanges]) await db.delete(table);
+  for (const table of [dailyTurnover, lastPurchases, rankings, rankingRanges]) await db.delete(table);
   const ranges = listRankingRanges(today).map(({ from, to }) => ({ firstDay: from, lastDay: to }));
   await db.insert(rankingRanges).values(ranges);
   await accumulateSales(db, today, sql`true`, '+');
+}
+
+/** One index probe for each customer: the customer index ends with the table's key, which starts with the date. */
+async function fillLastPurchases(db: Db): Promise<void> {
+  await db.run(sql`
+    update last_purchases set date = coalesce((
+      select date from sales_lines
+      where customer_code = last_purchases.customer_code and amount > 0 order by date desc limit 1), '')
+    where date = ''`);
 }
 
 async function needsRebuild(db: Db, changes: Changes): Promise<boolean> {
@@ -60,4 +73,5 @@ export const subtractChangedSales: Refresh = async (db, changes) => {
 export const refreshTurnover: Refresh = async (db, changes) => {
   if (await needsRebuild(db, changes)) await rebuildAggregates(db, changes.today);
   else await accumulateChangedLines(db, changes, '+');
+  await fillLastPurchases(db);
 };

@@ -21,3 +21,10 @@ export const rankings = sqliteTable(
     index('rankings_amount').on(table.firstDay, table.dimension, table.scope, table.amount),
   ],
 );
+
+/** The date of each customer's last sales line with a positive amount; '' if there is none. */
+export const lastPurchases = sqliteTable(
+  'last_purchases',
+  columnsOf({ customerCode: f.code, date: f.day }),
+  (table) => [primaryKey({ columns: [table.customerCode] }), index('last_purchases_date').on(table.date)],
+);
