@@ -127,6 +127,17 @@ describe('an ERP over HTTP', () => {
     expect(await listDirectoryFiles(getErpDirectory(tenant.context, tenant.company, 'tmp'))).toEqual([]);
   });
 
+  test('gets 400 for an upload that was cut off between two rows', async () => {
+    const { context, company, serverUrl } = await createCompany();
+    const authorization = `Bearer ${await createApiKey(context, company.id, 'ERP')}`;
+    const response = await fetch(`${serverUrl}/erp/batches`, {
+      method: 'POST',
+      headers: { authorization, 'content-type': 'multipart/form-data; boundary=b' },
+      body: '--b\r\nContent-Disposition: form-data; name="file"; filename="items.csv"\r\n\r\ncode,name\nA,Anchor\n',
+    });
+    expect(response.status).toBe(400);
+  });
+
   test('gets an order again until it acknowledges it', async () => {
     const tenant = await createCompanyWithOrder();
     const callErpApi = await connectErp(tenant);

@@ -60,6 +60,7 @@ test.each([
   ['vat_rate', '122', /out of range/],
   ['date', '03/04/2027', /ambiguous.*--date-order/],
   ['date', '2027-02-29', /not a date/],
+  ['date', '1900-01-01', /not a date/],
   ['barcode', '2.00123E+12', /spreadsheet has ruined/],
   ['country', 'Atlantis', /not a known country/],
   ['code', 'x'.repeat(101), /longer than 100/],

@@ -24,8 +24,7 @@ function getRelativePath(fileName: string): string {
   return segments.join('/');
 }
 
-/** Streams the files of a multipart request into `outputDirectory`. Throws a `BrokenFileError` past a limit. */
-export async function saveUploadedFiles(request: FastifyRequest, outputDirectory: string): Promise<void> {
+async function writeFileParts(request: FastifyRequest, outputDirectory: string): Promise<void> {
   const savedNames = new Set<string>();
   await mkdir(outputDirectory, { recursive: true });
   for await (const { filename, file } of request.files({ limits, preservePath: true, throwFileSizeLimit: false })) {
@@ -44,5 +43,19 @@ export async function saveUploadedFiles(request: FastifyRequest, outputDirectory
         en: 'The file is over the limit of 2 GB.',
         it: 'Il file supera il limite di 2 GB.',
       });
+  }
+}
+
+/** Streams the files of a multipart request into `outputDirectory`. Throws a `BrokenFileError` for a faulty upload. */
+export async function saveUploadedFiles(request: FastifyRequest, outputDirectory: string): Promise<void> {
+  try {
+    await writeFileParts(request, outputDirectory);
+  } catch (error) {
+    // Errors of the file system and of Fastify have a code. Those of the multipart parser have none.
+    if (!(error instanceof Error) || error instanceof BrokenFileError || 'code' in error) throw error;
+    throw new BrokenFileError('Upload', {
+      en: 'It was cut off or malformed. Send it again.',
+      it: 'È troncato o non valido. Ripetilo.',
+    });
   }
 }

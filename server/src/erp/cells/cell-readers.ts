@@ -107,7 +107,7 @@ const readChainCell: CellReader = (cell) => {
 
 const readIdCell: CellReader = (cell) => f.id.schema.safeParse(cell).data ?? cellMessages.notAnId(cell);
 
-export function createCellReader({ name, field }: FeedColumn, timeZone: string): CellReader {
+export function createCellReader({ name, field, required }: FeedColumn, timeZone: string): CellReader {
   if (name === 'country') return createWordReader(parseCountry, cellMessages.notACountry);
   if (name === 'type') return createWordReader(parseDocumentType, cellMessages.notADocumentType);
   if (name === 'status') return createWordReader(parseReplyStatus, cellMessages.notAReplyStatus);
@@ -117,7 +117,7 @@ export function createCellReader({ name, field }: FeedColumn, timeZone: string):
     case 'flag':
       return createWordReader(parseFlag, cellMessages.notAFlag);
     case 'day':
-      return createDayReader(timeZone);
+      return createDayReader(timeZone, required);
     case 'degrees':
       return createDegreesReader(field);
     case 'chain':

@@ -62,7 +62,7 @@ export function describeHold(hold: BatchHold, feedLabel: string = hold.feed): Me
     case 'prices':
       return {
         en: `It would move ${rowCount} of the ${totalCount} prices of ${feedLabel} by a factor of 5 or more.`,
-        it: `Cambierebbe di 5 volte o più ${rowCount} dei ${totalCount} prezzi di ${feedLabel}.`,
+        it: `Cambierebbe ${rowCount} dei ${totalCount} prezzi di ${feedLabel} di almeno 5 volte.`,
       };
   }
 }

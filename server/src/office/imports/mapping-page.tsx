@@ -5,7 +5,7 @@ import type { SheetMapping } from '../../erp/sheets/mapping';
 import { isWorkbook, type Sheet } from '../../erp/sheets/open-sheet';
 import { encodings } from '../../erp/sheets/read-csv';
 import type { SheetRow } from '../../erp/sheets/sheet-row';
-import { Actions, Button, Notice, Section } from '../kit/blocks';
+import { Button, Notice, Section } from '../kit/blocks';
 import { Checkbox, FieldGrid, Form, SelectField } from '../kit/form';
 import { Page } from '../kit/page';
 import { Table, type Column } from '../kit/table';
@@ -125,15 +125,13 @@ export function MappingPage({ action, mapping, missingColumns, ...inspected }: M
           </>
         )}
         <FormatSection {...inspected} mapping={mapping} />
+        <Button name="action" value="ignore">
+          {texts.ignore}
+        </Button>
         <div class="sticky-actions">
-          <Actions>
-            <Button variant="primary" name="action" value="save">
-              {texts.save}
-            </Button>
-            <Button name="action" value="ignore">
-              {texts.ignore}
-            </Button>
-          </Actions>
+          <Button variant="primary" name="action" value="save">
+            {texts.save}
+          </Button>
         </div>
       </Form>
     </Page>
