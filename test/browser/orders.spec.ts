@@ -13,8 +13,14 @@ async function chooseCustomer(page: Page, name = 'Rossi Srl') {
   await page.getByRole('dialog').getByRole('button', { name }).click();
 }
 
+async function addItem(page: Page, name: string) {
+  // The category chip loads after the rows and moves them down.
+  await expect(getButton(page, 'All categories')).toBeVisible();
+  await getButton(page, `Add: ${name}`).click();
+}
+
 async function reviewThreeValves(page: Page) {
-  await getButton(page, 'Add: Ball valve').click();
+  await addItem(page, 'Ball valve');
   await getButton(page, 'Increase: Ball valve').click({ clickCount: 2 });
   await getButton(page, /1 line · €24\.00/).click();
 }
@@ -80,7 +86,7 @@ test('acceptance 4: 3 × 8.00 less 5% gives a line total of 22.80', async ({ pag
 
 test('7 of a 6-pack is refused with the quantities that would pass', async ({ page, signIn }) => {
   await signIn('customer');
-  await getButton(page, 'Add: Olive oil').click();
+  await addItem(page, 'Olive oil');
   await getButton(page, 'Olive oil: 6').click();
   await getField(page, 'Quantity').fill('7');
   await page.keyboard.press('Enter');
@@ -151,7 +157,7 @@ test.describe('on a wide screen', () => {
 
   test('the draft is submitted from beside the catalog', async ({ page, signIn }) => {
     await signIn('agent');
-    await getButton(page, 'Add: Ball valve').click();
+    await addItem(page, 'Ball valve');
     await page.getByRole('dialog').getByRole('button', { name: 'Rossi Srl' }).click();
     await expect(page.getByRole('heading', { name: 'Draft · 1 line' })).toBeVisible();
     await getButton(page, 'Submit order').click();

@@ -5,21 +5,21 @@ import { sendDecision } from '../../../app/src/core/orders/decide-order';
 import { submitDraft } from '../../../app/src/core/orders/submit-draft';
 import { getRelativeDay } from '../../support/sample-feeds';
 import { unwrapResult } from '../../support/test-device';
-import { fillDraft, readOrder, readReview, useSharedServer, valve } from './order-fixtures';
+import { fillDraft, readOrder, readReview, useWholesalerFactory, valve } from './order-fixtures';
 
-const createCompany = useSharedServer();
+const createCompany = useWholesalerFactory();
 
 describe('credit', () => {
   const readCredit = (device, customerRef) => device.read((db) => readCreditStatus(db, device.account, customerRef));
 
   it('is known before the first line', async () => {
-    const agent = await (await createCompany()).signIn('agent');
+    const { agent } = await createCompany();
     expect(await readCredit(agent, 'C0042')).toMatchObject({ overdue: '60.00', blocked: false, overLimit: false });
     expect(await readCredit(agent, 'C0046')).toMatchObject({ overdue: null, blocked: true });
   });
 
   it('counts an order once, from the outbox and then from the mirror', async () => {
-    const agent = await (await createCompany()).signIn('agent');
+    const { agent } = await createCompany();
     await agent.submitOrder('C0045', [['TE-100', '20']]);
     const expected = { used: '146.40', limit: '100.00', overLimit: true };
     expect(await readCredit(agent, 'C0045')).toMatchObject(expected);
@@ -34,7 +34,7 @@ describe('credit', () => {
     'predicts the hold of the server with an invoice dated $invoiceOffset days after an earlier order',
     async ({ invoiceOffset, expectedHolds }) => {
       const company = await createCompany();
-      const agent = await company.signIn('agent');
+      const { agent } = company;
       await agent.submitOrder('C0045', [['TE-100', '10']]);
       const invoice = {
         type: 'invoice',
@@ -63,7 +63,7 @@ describe('credit', () => {
 describe('an exception', () => {
   async function createHeldOrder() {
     const company = await createCompany();
-    const agent = await company.signIn('agent');
+    const { agent } = company;
     const input = { unitPrice: '7.00', exceptionReason: 'Matches a competitor' };
     const { draftId: id } = unwrapResult(await setPrice(agent.account, valve, input));
     await submitDraft(agent.account, id);

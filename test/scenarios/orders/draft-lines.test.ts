@@ -22,17 +22,17 @@ import {
   readLines,
   readReview,
   rossi,
-  useSharedServer,
+  useWholesalerFactory,
   valve,
 } from './order-fixtures';
 
-const createCompany = useSharedServer();
+const createCompany = useWholesalerFactory();
 let agent: TestDevice;
 let customer: TestDevice;
 
 beforeAll(async () => {
   const company = await createCompany();
-  agent = await company.signIn('agent');
+  agent = company.agent;
   customer = await company.signIn('customer');
 });
 
@@ -165,7 +165,7 @@ describe('the stock warning', () => {
 
   it('is never shown in a company without a stock feed', async () => {
     const { stock, ...feeds } = wholesaleFeeds;
-    const device = await (await createCompany(feeds)).signIn('agent');
+    const { agent: device } = await createCompany(feeds);
     await setQuantity(device.account, valve, '500');
     expect(await readWarnings(device)).toEqual([null]);
   });

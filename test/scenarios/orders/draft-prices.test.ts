@@ -17,17 +17,17 @@ import {
   readLines,
   readOrder,
   readReview,
-  useSharedServer,
+  useWholesalerFactory,
   valve,
 } from './order-fixtures';
 
-const createCompany = useSharedServer();
+const createCompany = useWholesalerFactory();
 let agent: TestDevice;
 let customer: TestDevice;
 
 beforeAll(async () => {
   const company = await createCompany();
-  agent = await company.signIn('agent');
+  agent = company.agent;
   customer = await company.signIn('customer');
 });
 
@@ -164,7 +164,7 @@ describe('a draft moved to another customer', () => {
 describe('a draft whose price a pull has raised', () => {
   async function createOutdatedDraft(priceInput = {}) {
     const company = await createCompany();
-    const device = await company.signIn('agent');
+    const device = company.agent;
     const { draftId } = unwrapResult(await setPrice(device.account, valve, priceInput));
     await company.importFeeds(createReservedPrice('9.00'));
     await device.sync();

@@ -1,4 +1,3 @@
-import { afterAll, beforeAll } from 'vitest';
 import { addItems } from '../../../app/src/core/drafts/add-items';
 import { findCurrentDraftId } from '../../../app/src/core/drafts/read-draft';
 import { reviewDraft } from '../../../app/src/core/drafts/review-draft';
@@ -7,7 +6,7 @@ import { findOrder } from '../../../app/src/core/orders/find-order';
 import { listOrders } from '../../../app/src/core/orders/list-orders';
 import type { Feeds } from '../../support/feed-files';
 import { unwrapResult, type TestDevice } from '../../support/test-device';
-import { startTestEnvironment, type TestEnvironment } from '../../support/test-environment';
+import { useCompanyFactory } from '../../support/use-company-factory';
 import { wholesaleFeeds } from '../../support/wholesale-feeds';
 
 export const rossi = { customerRef: 'C0042' };
@@ -17,16 +16,10 @@ export const coffee = { ...rossi, itemCode: 'CF-250' };
 export const oil = { ...rossi, itemCode: 'OL-006' };
 export const pump = { ...rossi, itemCode: 'PM-900' };
 
-/** Starts one server for the test file, and returns a function that adds a wholesale company to it. */
-export function useSharedServer() {
-  let environment: TestEnvironment;
-  let companyCount = 0;
-  beforeAll(async () => {
-    environment = await startTestEnvironment({ feeds: {} });
-  });
-  afterAll(() => environment.stop());
-  return (feeds: Feeds = wholesaleFeeds) =>
-    environment.createCompany(`company${++companyCount}`, 'Wholesale Srl', feeds);
+/** `useCompanyFactory` with `wholesaleFeeds` as the default. */
+export function useWholesalerFactory() {
+  const createCompany = useCompanyFactory();
+  return (feeds: Feeds = wholesaleFeeds) => createCompany(feeds);
 }
 
 /** Returns the id of the customer's current draft. */

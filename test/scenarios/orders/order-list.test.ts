@@ -1,16 +1,16 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import { getRelativeDay } from '../../support/sample-feeds';
 import type { TestDevice } from '../../support/test-device';
-import { fillDraft, readOrderList, useSharedServer } from './order-fixtures';
+import { fillDraft, readOrderList, useWholesalerFactory } from './order-fixtures';
 
-const createCompany = useSharedServer();
+const createCompany = useWholesalerFactory();
 let agent: TestDevice;
 let customer: TestDevice;
 let idsByStatus: Record<string, string>;
 
 beforeAll(async () => {
   const company = await createCompany();
-  agent = await company.signIn('agent');
+  agent = company.agent;
   const accepted = await agent.submitOrder('C0042', [['VT-120', '1']]);
   const rejected = await agent.submitOrder('C0043', [['VT-120', '2']]);
   const sent = await agent.submitOrder('C0043', [['VT-120', '3']]);

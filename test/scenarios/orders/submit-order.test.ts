@@ -5,6 +5,7 @@ import { setPrice } from '../../../app/src/core/drafts/change-price';
 import { removeLine } from '../../../app/src/core/drafts/remove-line';
 import { duplicateOrder } from '../../../app/src/core/orders/duplicate-order';
 import { submitDraft } from '../../../app/src/core/orders/submit-draft';
+import { queueCustomer } from '../../support/customer-fixtures';
 import { getRelativeDay } from '../../support/sample-feeds';
 import { unwrapResult } from '../../support/test-device';
 import { wholesaleFeeds } from '../../support/wholesale-feeds';
@@ -17,15 +18,15 @@ import {
   readOrder,
   readOrderList,
   readReview,
-  useSharedServer,
+  useWholesalerFactory,
   valve,
 } from './order-fixtures';
 
-const createCompany = useSharedServer();
+const createCompany = useWholesalerFactory();
 
 async function createDraft(quantities: Record<string, string> = { 'VT-120': '3' }) {
   const company = await createCompany();
-  const agent = await company.signIn('agent');
+  const { agent } = company;
   return { company, agent, draftId: await fillDraft(agent, 'C0042', quantities) };
 }
 
@@ -113,6 +114,31 @@ describe('submit', () => {
     await submitDraft(agent.account, draftId);
     await agent.sync();
     expect(await readOrder(agent, draftId)).toMatchObject({ held: true, holds: [{ code: 'customer-moved' }] });
+  });
+});
+
+describe('an order for a pending customer', () => {
+  async function createPendingOrder() {
+    const company = await createCompany();
+    const customerId = await queueCustomer(company.agent);
+    return { ...company, customerId, orderId: await company.agent.submitOrder(customerId, [['VT-120', '1']]) };
+  }
+
+  it('stays queued while the upload of the customer fails', async () => {
+    const { agent, orderId } = await createPendingOrder();
+    agent.controls.interceptor = async (path, forward) =>
+      path === '/customers' ? new Response('', { status: 502 }) : forward();
+    await agent.sync();
+    expect(await readOrder(agent, orderId)).toMatchObject({ status: 'queued' });
+  });
+
+  it('is kept and says so when the customer is rejected', async () => {
+    const { agent, erp, customerId, orderId } = await createPendingOrder();
+    await agent.sync();
+    await erp.receiveCustomers();
+    await erp.rejectCustomer(customerId, 'Unknown address');
+    await agent.sync();
+    expect(await readOrder(agent, orderId)).toMatchObject({ status: 'sent', isCustomerRejected: true });
   });
 });
 

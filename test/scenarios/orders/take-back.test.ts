@@ -3,13 +3,13 @@ import { setPrice } from '../../../app/src/core/drafts/change-price';
 import { submitDraft } from '../../../app/src/core/orders/submit-draft';
 import { dismissRefusals, takeBackOrder } from '../../../app/src/core/orders/take-back-order';
 import { unwrapResult } from '../../support/test-device';
-import { createRefusal, readLines, readOrder, readOrderList, useSharedServer, valve } from './order-fixtures';
+import { createRefusal, readLines, readOrder, readOrderList, useWholesalerFactory, valve } from './order-fixtures';
 
-const createCompany = useSharedServer();
+const createCompany = useWholesalerFactory();
 
 async function createQueuedOrder() {
   const company = await createCompany();
-  const agent = await company.signIn('agent');
+  const { agent } = company;
   const { draftId } = unwrapResult(await setPrice(agent.account, valve, { unitPrice: '7.50' }));
   return { company, agent, orderId: unwrapResult(await submitDraft(agent.account, draftId)).id };
 }

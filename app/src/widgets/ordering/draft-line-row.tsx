@@ -88,6 +88,13 @@ export function DraftLineRow({ reviewed, isExpanded, onToggle, onOpenDialog }: D
           </Text>
         </Column>
         <Figure strong>{formats.money(line.total)}</Figure>
+        <IconButton
+          icon={isExpanded ? 'chevron-up' : 'ellipsis'}
+          label={t('actions', { name: line.name })}
+          disabled={isReadOnly}
+          style={styles.more}
+          onPress={onToggle}
+        />
       </Row>
       <Row wrap justify="flex-end">
         <Row style={styles.price}>
@@ -102,23 +109,15 @@ export function DraftLineRow({ reviewed, isExpanded, onToggle, onOpenDialog }: D
             <Badge tone="good" icon="gift" label={tOrder('freeGoods')} />
           )}
         </Row>
-        <Row>
-          <IconButton
-            icon={isExpanded ? 'chevron-up' : 'ellipsis'}
-            label={t('actions', { name: line.name })}
-            disabled={isReadOnly}
-            onPress={onToggle}
-          />
-          <Stepper
-            label={isSale ? line.name : `${line.name}, ${tOrder('freeGoods')}`}
-            value={formats.quantity(line.qty)}
-            decrementIcon={isSmallestQty ? 'trash' : 'minus'}
-            disabled={!isEditable}
-            onIncrement={() => stepLine(target, 1)}
-            onDecrement={() => stepLine(target, -1)}
-            onPressValue={() => onOpenDialog('quantity')}
-          />
-        </Row>
+        <Stepper
+          label={isSale ? line.name : `${line.name}, ${tOrder('freeGoods')}`}
+          value={formats.quantity(line.qty)}
+          decrementIcon={isSmallestQty ? 'trash' : 'minus'}
+          disabled={!isEditable}
+          onIncrement={() => stepLine(target, 1)}
+          onDecrement={() => stepLine(target, -1)}
+          onPressValue={() => onOpenDialog('quantity')}
+        />
       </Row>
       {isStaffView && <LineWarnings {...reviewed} />}
       {!!line.note && (
@@ -147,6 +146,8 @@ const useStyles = createStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.rule,
   },
+  // The negative margins keep the 48 pt target from making the row taller.
+  more: { margin: -space.md },
   price: { flexGrow: 1, flexShrink: 1 },
   actions: { columnGap: space.sm },
 }));
