@@ -37,7 +37,9 @@ beforeAll(async () => {
 afterAll(() => environment.stop());
 
 const listUsualItems = (device: TestDevice, customerRef = 'C0042') =>
-  device.read(async (db) => readUsualItems(db, device.account, (await findCustomer(db, customerRef))!));
+  device.read(async (db) =>
+    readUsualItems(db, device.account, (await findCustomer(db, customerRef))!, getRelativeDay(0)),
+  );
 
 const getItemDetail = (device: TestDevice, itemCode: string) =>
   device.read(async (db) => readItemDetail(db, saleTo(device.account, await findCustomer(db, 'C0042')), itemCode));

@@ -29,8 +29,8 @@ export function isReorderDue({ purchaseCount, firstDate, lastDate }: PurchaseSum
 }
 
 /** Returns the active items that `customer` has bought or ordered, the most frequent first. */
-export async function readUsualItems(db: Db, account: Account, customer: Buyer): Promise<UsualItem[]> {
-  const sale = saleTo(account, customer);
+export async function readUsualItems(db: Db, account: Account, customer: Buyer, today: Day): Promise<UsualItem[]> {
+  const sale = { ...saleTo(account, customer), today };
   const summariesByCode = await readPurchaseSummaries(db, account, customer);
   const itemCodes = [...summariesByCode]
     .sort(([, a], [, b]) => b.purchaseCount - a.purchaseCount || daysBetween(a.lastDate, b.lastDate))
@@ -41,6 +41,6 @@ export async function readUsualItems(db: Db, account: Account, customer: Buyer):
     const summary = summariesByCode.get(row.item.code);
     if (!summary || !row.item.active) return [];
     const reorderQty = summary.lastQty ? orderableQty(row.item, summary.lastQty) : smallestQty(row.item);
-    return { ...row, ...summary, reorderQty, isDue: isReorderDue(summary, sale.today) };
+    return { ...row, ...summary, reorderQty, isDue: isReorderDue(summary, today) };
   });
 }

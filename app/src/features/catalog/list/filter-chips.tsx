@@ -5,13 +5,15 @@ import { Chip, ChipRow, OptionSheet } from '../../../ui';
 import { catalogTexts } from '../texts';
 import type { FilterProps } from './use-catalog-filter';
 import { useCategoryChoice } from './use-category-choice';
+import { useSortChoice } from './use-sort-choice';
 
-/** `children`, the category choice, and a removable chip for each other active filter. */
+/** `children`, the category and sort choices, and a removable chip for each other active filter. */
 export function FilterChips({ filter, onChange, children }: FilterProps & { children?: ReactNode }) {
   const t = useTexts(catalogTexts);
   const formats = useFormats();
   const categoryChoice = useCategoryChoice({ filter, onChange });
-  const [isCategorySheetOpen, setCategorySheetOpen] = useState(false);
+  const sortChoice = useSortChoice({ filter, onChange });
+  const [openSheet, setOpenSheet] = useState<'category' | 'sort' | null>(null);
 
   function formatPriceRange(): string | null {
     const [min, max] = [filter.minPrice, filter.maxPrice].map((price) => price && formats.price(price));
@@ -36,19 +38,25 @@ export function FilterChips({ filter, onChange, children }: FilterProps & { chil
         {priceRange !== null && renderRemovableChip(priceRange, { minPrice: null, maxPrice: null })}
         {filter.inStockOnly && renderRemovableChip(t('inStock'), { inStockOnly: false })}
         {filter.promotionsOnly && renderRemovableChip(t('promotions'), { promotionsOnly: false })}
-        {filter.sort !== 'name' && renderRemovableChip(t(filter.sort), { sort: 'name' })}
         {children}
         {categoryChoice && (
           <Chip
             label={filter.category ?? t('allCategories')}
             selected={filter.category === null ? undefined : true}
             trailingIcon="chevron-down"
-            onPress={() => setCategorySheetOpen(true)}
+            onPress={() => setOpenSheet('category')}
           />
         )}
+        <Chip
+          icon="arrow-up-down"
+          label={t(filter.sort)}
+          accessibilityLabel={`${t('sortBy')}: ${t(filter.sort)}`}
+          onPress={() => setOpenSheet('sort')}
+        />
       </ChipRow>
-      {categoryChoice && isCategorySheetOpen && (
-        <OptionSheet {...categoryChoice} onClose={() => setCategorySheetOpen(false)} />
+      {openSheet === 'sort' && <OptionSheet {...sortChoice} onClose={() => setOpenSheet(null)} />}
+      {categoryChoice && openSheet === 'category' && (
+        <OptionSheet {...categoryChoice} onClose={() => setOpenSheet(null)} />
       )}
     </>
   );

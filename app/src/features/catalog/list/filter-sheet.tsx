@@ -2,7 +2,7 @@ import type { Sale } from '@aco/domain/pricing';
 import Big from 'big.js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { catalogSorts, defaultCatalogFilter } from '../../../core/catalog/catalog-filter';
+import { defaultCatalogFilter } from '../../../core/catalog/catalog-filter';
 import { hasPromotions } from '../../../core/catalog/filter-options';
 import { useProfile } from '../../../hooks/account';
 import { useQuery } from '../../../hooks/use-query';
@@ -12,6 +12,7 @@ import { DecimalField } from '../../../widgets/decimal-field';
 import { catalogTexts } from '../texts';
 import type { FilterProps } from './use-catalog-filter';
 import { useCategoryChoice } from './use-category-choice';
+import { useSortChoice } from './use-sort-choice';
 
 /** Each change applies at once. */
 export function FilterSheet({ sale, filter, onChange, onClose }: FilterProps & { sale: Sale; onClose: () => void }) {
@@ -19,6 +20,7 @@ export function FilterSheet({ sale, filter, onChange, onClose }: FilterProps & {
   const formats = useFormats();
   const { hasStock } = useProfile();
   const categoryChoice = useCategoryChoice({ filter, onChange });
+  const sortChoice = useSortChoice({ filter, onChange });
   const offersPromotions = useQuery((db) => hasPromotions(db, sale), [sale]) || filter.promotionsOnly;
   const [validity, setValidity] = useState({ minPrice: true, maxPrice: true });
   const isRangeInverted =
@@ -81,12 +83,7 @@ export function FilterSheet({ sale, filter, onChange, onClose }: FilterProps & {
           )}
         </Section>
       )}
-      <Select
-        label={t('sortBy')}
-        options={catalogSorts.map((sort) => ({ value: sort, label: t(sort) }))}
-        value={filter.sort}
-        onChange={(sort) => onChange({ sort })}
-      />
+      <Select {...sortChoice} />
     </Sheet>
   );
 }

@@ -7,7 +7,7 @@ import { useAccount, useToday } from '../../../hooks/account';
 import { useDraftQuantities } from '../../../hooks/use-draft-quantities';
 import { useQuery } from '../../../hooks/use-query';
 import { useTexts } from '../../../i18n';
-import { Button, Chip, ChipRow, Column, IconButton, LoadingState } from '../../../ui';
+import { Button, Chip, ChipRow, Column, IconButton, LoadingState, MIN_TARGET_SIZE } from '../../../ui';
 import { OrderingScreen } from '../ordering-screen';
 import { catalogTexts } from '../texts';
 import { useOpenItem } from '../use-open-item';
@@ -21,7 +21,7 @@ function UsualItemList({ customer, onOpenCatalog }: { customer: Buyer; onOpenCat
   const today = useToday();
   const openItem = useOpenItem();
   const [isDueOnly, setDueOnly] = useState(false);
-  const allRows = useQuery((db) => readUsualItems(db, account, customer), [account, customer, today]);
+  const allRows = useQuery((db) => readUsualItems(db, account, customer, today), [account, customer, today]);
   const draftQuantities = useDraftQuantities(allRows?.map(({ item }) => item.code) ?? []);
 
   // A new order for a customer with no purchases starts in the catalog.
@@ -61,6 +61,8 @@ function UsualItemList({ customer, onOpenCatalog }: { customer: Buyer; onOpenCat
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
+      // Keeps the rows in position when the last chip disappears.
+      ListHeaderComponentStyle={{ minHeight: MIN_TARGET_SIZE }}
       ListFooterComponent={footer}
       renderItem={({ item: row }) => (
         <UsualItemRow row={row} draftQty={draftQuantities.get(row.item.code)} onOpen={openItem} />
