@@ -1,3 +1,4 @@
+import { palettes } from '@aco/domain/palette';
 import type { ReactNode } from 'react';
 import { Pressable, Switch, View } from 'react-native';
 import { Icon } from './icon';
@@ -76,7 +77,7 @@ export interface SwitchRowProps {
 export function SwitchRow({ label, hint, icon, value, onChange, disabled }: SwitchRowProps) {
   const colors = useColors();
   // react-native-web colours the thumb of an enabled switch through its own `activeThumbColor` prop.
-  const thumbColors = { thumbColor: colors.surface, activeThumbColor: colors.surface };
+  const thumbColors = { thumbColor: palettes.light.surface, activeThumbColor: palettes.light.surface };
   const control = (
     <Switch
       aria-label={label}

@@ -29,10 +29,10 @@ export function buildPriceListPdf(job: ExportJob, selection: CatalogSelection): 
 
   return buildPdf(job, buildCatalogHeader(job, t('priceList'), selection), async (writer) => {
     const appendRow = startTable(writer, [
-      { title: t('code'), width: 80, style: textStyles.muted },
+      { title: t('code'), width: 80 },
       { title: t('item') },
-      { title: t('minQty'), width: 58, isFigure: true, style: textStyles.muted },
-      { title: t('vat'), width: 38, isFigure: true, style: textStyles.muted },
+      { title: t('minQty'), width: 58, isFigure: true },
+      { title: t('vat'), width: 38, isFigure: true },
       { title: padDecimals(t('netPrice')), width: 104, isFigure: true, style: textStyles.strong },
     ]);
     await forEachCatalogRow(job, selection, ({ item, price }) =>

@@ -9,7 +9,8 @@ const CHUNK_SIZE = 8_192;
 function toBinaryString(bytes: Uint8Array): string {
   let text = '';
   for (let offset = 0; offset < bytes.length; offset += CHUNK_SIZE) {
-    text += String.fromCharCode(...bytes.subarray(offset, offset + CHUNK_SIZE));
+    // Not a spread, which would run the iterator protocol for every byte.
+    text += Reflect.apply(String.fromCharCode, null, bytes.subarray(offset, offset + CHUNK_SIZE)) as string;
   }
   return text;
 }

@@ -41,6 +41,9 @@ export class PdfWriter {
     floatPrecision: 2,
   });
   y: number = contentArea.top;
+  /** Widths at font size 1, indexed by character code. jsPDF looks each one up in the font's tables at every call. */
+  private readonly characterWidths: Record<keyof PdfFonts, number[]> = { normal: [], bold: [] };
+  private textColor: keyof Palette | undefined;
 
   constructor(fonts: PdfFonts) {
     registerFonts(this.document, fonts);
@@ -59,7 +62,7 @@ export class PdfWriter {
     this.selectFont(style);
     return text.split(/\r\n?|\n/).flatMap((paragraph) => {
       const printable = toPrintableText(this.document, paragraph);
-      return this.document.getTextWidth(printable) <= width
+      return this.measureText(printable, style) <= width
         ? printable
         : (this.document.splitTextToSize(printable, width) as string[]);
     });
@@ -76,10 +79,13 @@ export class PdfWriter {
     const { document } = this;
     this.selectFont(style);
     const printable = toPrintableText(document, text);
-    const textWidth = document.getTextWidth(printable);
+    const textWidth = this.measureText(printable, style);
     if (textWidth > width) document.setFontSize((style.size * width) / textWidth);
     const offset = align === 'right' ? Math.max(width - textWidth, 0) : 0;
-    document.setTextColor(palettes.light[style.color ?? 'ink']).text(printable, x + offset, y + style.size * 1.05);
+    const { color = 'ink' } = style;
+    if (color !== this.textColor) document.setTextColor(palettes.light[color]);
+    this.textColor = color;
+    document.text(printable, x + offset, y + style.size * 1.05);
   }
 
   /** Draws wrapped text that ends in an ellipsis after `maxLines`, and returns the `y` below it. */
@@ -126,6 +132,18 @@ export class PdfWriter {
 
   fillBox({ x, y, width, height }: Box, color: keyof Palette): void {
     this.document.setFillColor(palettes.light[color]).roundedRect(x, y, width, height, 3, 3, 'F');
+  }
+
+  /** `style` must be the selected font's. */
+  private measureText(text: string, { size, bold }: TextStyle): number {
+    const widths = this.characterWidths[bold ? 'bold' : 'normal'];
+    let totalWidth = 0;
+    for (let index = 0; index < text.length; index++) {
+      const charCode = text.charCodeAt(index);
+      widths[charCode] ??= this.document.getStringUnitWidth(text.charAt(index));
+      totalWidth += widths[charCode];
+    }
+    return totalWidth * size;
   }
 
   private selectFont({ size, bold }: TextStyle): void {

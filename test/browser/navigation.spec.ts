@@ -1,0 +1,72 @@
+import { getRelativeDay, sampleFeeds } from '../support/sample-feeds';
+import { expect, test } from './support/fixtures';
+
+const salesLines = ['C0042', 'C0050'].map((customerCode) => ({
+  date: getRelativeDay(-3),
+  customer_code: customerCode,
+  item_code: 'VT-120',
+  qty: '1',
+  amount: '8.00',
+}));
+test.use({ environmentOptions: { feeds: { ...sampleFeeds, sales_lines: salesLines } } });
+
+const getCatalogItem = (page, name) => page.getByTestId('catalog-item').filter({ hasText: name });
+
+function failQueriesOnTable(page, tableName) {
+  return page.evaluate((name) => {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (message, ...args) {
+      if (JSON.stringify(message).includes(name)) throw new Error('Disk I/O error');
+      postMessage.call(this, message, ...args);
+    };
+  }, tableName);
+}
+
+test('acceptance 8: a customer user has no Stats, Map or purchase history, and only their own prices', async ({
+  page,
+  signIn,
+}) => {
+  await signIn('customer');
+
+  await expect(page.getByRole('tab')).toHaveText(['Catalog', 'Cart', 'My Orders', 'Account']);
+  await expect(getCatalogItem(page, 'VT-120')).toContainText('8.00');
+  // Another customer has a reserved price of 4.75 on this item.
+  await expect(getCatalogItem(page, 'TE-100')).toContainText('6.00');
+
+  await page.getByRole('button', { name: /^Ball valve/ }).click();
+  await expect(page.getByText('Brass body')).toBeVisible();
+  await expect(page.getByText('Purchase history')).toHaveCount(0);
+  await expect(page.getByText(/9\.10|Key accounts/)).toHaveCount(0);
+
+  await page.goto('/app/stats');
+  await expect(page.getByRole('tab', { name: 'Catalog', selected: true })).toBeVisible();
+});
+
+test('reload keeps the open screen, and Back leaves it', async ({ page, signIn }) => {
+  await signIn('agent');
+  await page.getByRole('button', { name: /^Ball valve/ }).click();
+  await expect(page).toHaveURL(/\/app\/item\?item=VT-120$/);
+
+  await page.reload();
+  await expect(page.getByText('Brass body')).toBeVisible();
+  await page.goBack();
+
+  await expect(page.getByRole('tab', { name: 'Catalog', selected: true })).toBeVisible();
+});
+
+test('an error on a screen shows a way back and keeps the draft', async ({ page, signIn, consoleErrors }) => {
+  await signIn('customer');
+  await page.getByRole('button', { name: 'Add: Ball valve' }).click();
+  await expect(page.getByRole('tab', { name: 'Cart, 1' })).toBeVisible();
+
+  await failQueriesOnTable(page, 'item_specs');
+  await page
+    .getByRole('button', { name: /^Ball valve/ })
+    .first()
+    .click();
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Cart, 1' })).toBeVisible();
+  expect(consoleErrors.splice(0)).toContainEqual(expect.stringContaining('item_specs'));
+});
