@@ -185,7 +185,8 @@ CREATE TABLE `new_customers` (
 	`status` text NOT NULL,
 	`erp_code` text NOT NULL,
 	`reason` text NOT NULL,
-	`replaces_id` text NOT NULL
+	`replaces_id` text NOT NULL,
+	`pin_precision` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `orders` (
@@ -299,9 +300,11 @@ CREATE TABLE `tours` (
 	`created_by` text NOT NULL,
 	`created_by_name` text NOT NULL,
 	`revision` integer NOT NULL,
-	`stops` text NOT NULL
+	`stops` text NOT NULL,
+	`deleted` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `tours_date` ON `tours` (`date`);--> statement-breakpoint
 CREATE TABLE `warehouses` (
 	`code` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL

@@ -267,12 +267,14 @@ CREATE TABLE "new_customers" (
 	"erp_code" text COLLATE "C" NOT NULL,
 	"reason" text COLLATE "C" NOT NULL,
 	"replaces_id" text COLLATE "C" NOT NULL,
+	"pin_precision" text COLLATE "C" NOT NULL,
 	"content_hash" text NOT NULL,
 	"export_state" text DEFAULT 'waiting' NOT NULL,
 	"export_target" text DEFAULT '' NOT NULL,
 	"exported_at" timestamp with time zone,
 	"answered_at" timestamp with time zone,
 	"received_at" timestamp with time zone NOT NULL,
+	"pin_placed_at" timestamp with time zone,
 	CONSTRAINT "new_customers_key" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
@@ -323,6 +325,7 @@ CREATE TABLE "pins" (
 	"lng" double precision NOT NULL,
 	"precision" text COLLATE "C" NOT NULL,
 	"placed_for" text NOT NULL,
+	"placed_at" timestamp with time zone,
 	CONSTRAINT "pins_key" PRIMARY KEY("company_id","customer_code")
 );
 --> statement-breakpoint
@@ -417,6 +420,7 @@ CREATE TABLE "tours" (
 	"created_by_name" text COLLATE "C" NOT NULL,
 	"revision" bigint NOT NULL,
 	"stops" jsonb NOT NULL,
+	"deleted" boolean NOT NULL,
 	CONSTRAINT "tours_key" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
@@ -476,6 +480,15 @@ CREATE TABLE "saved_mappings" (
 	"mapping" jsonb NOT NULL,
 	"saved_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "saved_mappings_company_id_key_pk" PRIMARY KEY("company_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "postcodes" (
+	"country" text NOT NULL,
+	"postcode" text NOT NULL,
+	"town" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	CONSTRAINT "postcodes_country_postcode_town_pk" PRIMARY KEY("country","postcode","town")
 );
 --> statement-breakpoint
 CREATE TABLE "mail_queue" (
