@@ -1,3 +1,5 @@
+import { createGazetteerGeocoder } from '@aco/server/adapters/gazetteer/gazetteer-geocoder';
+import { openPmtilesArchive } from '@aco/server/adapters/pmtiles-archive';
 import type { Context } from '@aco/server/context';
 import { createServer } from '@aco/server/create-server';
 import { openDatabase } from '@aco/server/db/connect';
@@ -19,14 +21,17 @@ interface DemoServerOptions {
 /** Starts the real server and jobs on loopback, with the stand-ins and the demo company. */
 export async function startDemoServer({ databaseUrl, dataDir, port, metroUrl }: DemoServerOptions) {
   const log = pino({ level: 'warn' });
+  const db = await openDatabase(databaseUrl, log);
   const context: Context = {
-    db: await openDatabase(databaseUrl, log),
+    db,
     dataDir,
     log,
     now: () => new Date(),
     publicUrl: `http://localhost:${port}`,
     mailer: fakeMailer,
     vatRegistry: fakeVatRegistry,
+    geocoder: createGazetteerGeocoder(db),
+    tileArchive: process.env.MAP_TILES ? await openPmtilesArchive(process.env.MAP_TILES) : null,
   };
   const server = await createServer(context);
   const { company, accounts } = await loadDemo(context);

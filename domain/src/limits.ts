@@ -1,6 +1,7 @@
 export const limits = {
   orderLines: 2_000,
   orderQty: 99_999,
+  tourStops: 200,
   discountSteps: 8,
   codeLength: 100,
   nameLength: 500,

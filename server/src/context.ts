@@ -1,7 +1,9 @@
 import type { Logger } from 'pino';
 import type { VatRegistry } from './customers/vat-registry';
 import type { Database } from './db/connect';
+import type { Geocoder } from './geo/geocoder';
 import type { Mailer } from './mail/mailer';
+import type { TileArchive } from './map/tile-archive';
 
 /** What the server works with. An entry point builds it, so that tests and `npm run dev` can hand in their own parts. */
 export interface Context {
@@ -15,4 +17,7 @@ export interface Context {
   /** Null when no SMTP server is configured. */
   mailer: Mailer | null;
   vatRegistry: VatRegistry;
+  geocoder: Geocoder;
+  /** Null when the map has no streets. */
+  tileArchive: TileArchive | null;
 }

@@ -12,6 +12,7 @@ import { importBatch } from '@aco/server/erp/import/import-batch';
 import { pino } from 'pino';
 import { fakeVatRegistry } from '../../dev/fake-vat-registry';
 import { dropDatabase, ensureDatabase } from '../../dev/local-postgres';
+import { fakeGeocoder } from './fake-geocoder';
 import { writeFeedFiles, type Feeds } from './feed-files';
 import { sampleFeeds } from './sample-feeds';
 import { createTestDevice, type TestDevice } from './test-device';
@@ -50,6 +51,8 @@ export async function startTestEnvironment({ feeds = sampleFeeds, ...options }: 
     publicUrl: 'https://orders.example',
     mailer: null,
     vatRegistry: fakeVatRegistry,
+    geocoder: fakeGeocoder,
+    tileArchive: null,
     ...options.context,
   };
   const server = await createServer(context, { appDirectory: options.appDirectory });

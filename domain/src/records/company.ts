@@ -3,6 +3,7 @@ import { address } from './customers';
 import * as f from './fields';
 
 export const roles = ['manager', 'agent', 'customer'] as const;
+export const staffRoles = ['manager', 'agent'] as const;
 
 /** Who uses the app. Admins work in the back office only. */
 export type Role = (typeof roles)[number];

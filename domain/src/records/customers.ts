@@ -42,11 +42,13 @@ export type Contact = f.RowOf<typeof contact>;
 export const shipTo = { customerCode: f.code, code: f.code, name: f.name, ...address, ...position };
 export type ShipTo = f.RowOf<typeof shipTo>;
 
+const pinPrecisions = ['town', 'postcode', 'exact'] as const;
+
 export const pin = {
   customerCode: f.code,
   lat: f.latitude,
   lng: f.longitude,
-  precision: f.oneOf(['town', 'postcode', 'exact']),
+  precision: f.oneOf(pinPrecisions),
 };
 export type Pin = f.RowOf<typeof pin>;
 
@@ -67,5 +69,7 @@ export const newCustomer = {
   reason: f.note,
   /** The id of the submission that this one corrects. */
   replacesId: f.code,
+  /** The precision of `lat` and `lng`. */
+  pinPrecision: f.oneOf(['', ...pinPrecisions]),
 };
 export type NewCustomer = f.RowOf<typeof newCustomer>;

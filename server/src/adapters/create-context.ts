@@ -5,6 +5,8 @@ import { openDatabase } from '../db/connect';
 import { createSettingError } from '../input-error';
 import { detectRestore } from '../restore/detect-restore';
 import type { Settings } from '../settings';
+import { createGazetteerGeocoder } from './gazetteer/gazetteer-geocoder';
+import { openPmtilesArchive } from './pmtiles-archive';
 import { createViesRegistry } from './vies-registry';
 
 async function prepareDataDirectory(path: string): Promise<void> {
@@ -17,6 +19,11 @@ export async function createContext(settings: Settings, log: Logger, mailer: Con
   await prepareDataDirectory(settings.DATA_DIR).catch((error: Error) => {
     throw createSettingError('DATA_DIR', error);
   });
+  const tileArchive = settings.MAP_TILES
+    ? await openPmtilesArchive(settings.MAP_TILES).catch((error: Error) => {
+        throw createSettingError('MAP_TILES', error);
+      })
+    : null;
   const db = await openDatabase(settings.DATABASE_URL, log).catch((error: Error) => {
     throw createSettingError('DATABASE_URL', error);
   });
@@ -28,6 +35,8 @@ export async function createContext(settings: Settings, log: Logger, mailer: Con
     publicUrl: settings.PUBLIC_URL,
     mailer,
     vatRegistry: createViesRegistry({ url: settings.VIES_URL, log }),
+    geocoder: createGazetteerGeocoder(db),
+    tileArchive,
   };
   await detectRestore(context);
   return context;

@@ -2,6 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import type { StoredCompany } from '../companies/tables';
 import type { Db } from '../db/connect';
 import { customers, newCustomers, orders } from '../db/tables';
+import { transferPin } from '../geo/save-pin';
 import { recheckWaitingOrders } from '../orders/recheck-waiting-orders';
 import { noteCustomerMoves } from '../pull/customer-moves';
 import { lockNewCustomer, matchNewCustomer, matchWaitingOrders, type StoredNewCustomer } from './find-new-customer';
@@ -71,6 +72,7 @@ export function answerNewCustomer(
       await insertCodedCustomer(transaction, submission, erpCode);
     }
     await updateSubmission({ status: 'synced', erpCode });
+    await transferPin(transaction, submission, erpCode);
     await transaction
       .update(orders)
       .set({ customerCode: erpCode })

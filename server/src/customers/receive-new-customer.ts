@@ -6,6 +6,7 @@ import type { Caller } from '../auth/caller';
 import type { Context } from '../context';
 import type { Db } from '../db/connect';
 import { newCustomers, orders } from '../db/tables';
+import { geocodeNewCustomer, getInheritedPin } from '../geo/new-customer-pin';
 import { mayOrderForNewCustomer } from '../orders/may-order-for';
 import { recheckWaitingOrders } from '../orders/recheck-waiting-orders';
 import { readErpVatNumbers } from './erp-vat-numbers';
@@ -43,15 +44,14 @@ async function cancelReplacedCustomer(db: Db, caller: Caller, id: string): Promi
 }
 
 /** Stores a submitted customer exactly once, as pending or rejected. A correction takes over the waiting orders. */
-export function receiveNewCustomer(
+export async function receiveNewCustomer(
   context: Context,
   caller: Caller,
   submitted: SubmittedCustomer,
 ): Promise<ReceiveCustomerResult> {
   const { company, user } = caller;
   const contentHash = hashContent(submitted, user.id);
-  // The only source of a new customer's coordinates: devices send none.
-  const position = { lat: null, lng: null };
+  const geocodedPin = await geocodeNewCustomer(context, submitted);
 
   return context.db.transaction(async (transaction): Promise<ReceiveCustomerResult> => {
     // Serializes the company's submissions, so that two with the same id or VAT number see each other.
@@ -67,7 +67,7 @@ export function receiveNewCustomer(
       .insert(newCustomers)
       .values({
         ...submitted,
-        ...position,
+        ...(getInheritedPin(replaced, submitted) ?? geocodedPin),
         companyId: company.id,
         agentCode: replaced?.agentCode ?? user.agentCode,
         createdBy: user.id,

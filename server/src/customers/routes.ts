@@ -1,12 +1,11 @@
 import { deleteCustomer, submitCustomer, vatLookup } from '@aco/domain/protocol/customers';
+import { staffRoles } from '@aco/domain/records/company';
 import type { Context } from '../context';
 import { HttpRefusal } from '../http/refusals';
 import { serveEndpoint } from '../http/serve-endpoint';
 import type { Server } from '../http/server-type';
 import { deleteNewCustomer } from './delete-new-customer';
 import { receiveNewCustomer } from './receive-new-customer';
-
-const staffRoles = ['manager', 'agent'] as const;
 
 export function registerCustomerRoutes(server: Server, context: Context): void {
   serveEndpoint(server, context, submitCustomer, staffRoles, async (caller, body) => {

@@ -60,8 +60,10 @@ export const pins = pgTable(
   'pins',
   {
     ...pulled('pins'),
-    /** The address that the pin was placed for. It survives imports while that stays the same. */
+    /** The address key of a manual pin, which survives imports while that stays the same. */
     placedFor: text().notNull(),
+    /** When a user set the pin. Null for one from the ERP or the geocoder, which imports recompute. */
+    placedAt: timestamp({ withTimezone: true }),
   },
   keysOf('pins'),
 );
@@ -81,7 +83,13 @@ const submitted = () => ({
 
 export const newCustomers = pgTable(
   'new_customers',
-  { ...pulled('newCustomers'), ...submitted(), receivedAt: timestamp({ withTimezone: true }).notNull() },
+  {
+    ...pulled('newCustomers'),
+    ...submitted(),
+    receivedAt: timestamp({ withTimezone: true }).notNull(),
+    /** When a user set the pin. */
+    pinPlacedAt: timestamp({ withTimezone: true }),
+  },
   keysOf('newCustomers'),
 );
 

@@ -30,7 +30,10 @@ export const receivables = sqliteTable('receivables', mirrored('receivables'), k
 export const documents = sqliteTable('documents', mirrored('documents'), keyOf('documents'));
 export const commissions = sqliteTable('commissions', mirrored('commissions'), keyOf('commissions'));
 export const newCustomers = sqliteTable('new_customers', mirrored('newCustomers'), keyOf('newCustomers'));
-export const tours = sqliteTable('tours', mirrored('tours'), keyOf('tours'));
+export const tours = sqliteTable('tours', mirrored('tours'), (table) => [
+  ...keyOf('tours')(table),
+  index('tours_date').on(table.date),
+]);
 
 export const salesLines = sqliteTable('sales_lines', mirrored('salesLines'), (table) => [
   ...keyOf('salesLines')(table),

@@ -2,6 +2,8 @@ import { eq, sql } from 'drizzle-orm';
 import { companies, type StoredCompany } from '../../companies/tables';
 import { rejectDuplicateCustomers } from '../../customers/reject-duplicate-customers';
 import type { Db } from '../../db/connect';
+import type { Geocoder } from '../../geo/geocoder';
+import { refreshPins } from '../../geo/refresh-pins';
 import { saveDocumentPdfs } from '../../media/document-pdfs';
 import { applyReplies } from './apply-replies';
 import { refreshDerivedRows } from './derived-rows';
@@ -14,7 +16,7 @@ import type { StagedBatch } from './stage-batch';
 
 /** Writes a staged batch in the caller's transaction, which the caller rolls back for a dry run or a held batch. */
 export async function publishBatch(
-  transaction: { db: Db; now: () => Date },
+  transaction: { db: Db; now: () => Date; geocoder: Geocoder },
   company: StoredCompany,
   batch: StagedBatch,
   onFeed: (feed: FeedCounts['feed']) => void,
@@ -41,6 +43,7 @@ export async function publishBatch(
     outcomes.filter((each) => each.added + each.changed + each.removed > 0).map((each) => each.feed),
   );
   await refreshDerivedRows(db, company.id, changedFeeds);
+  if (changedFeeds.has('customers')) await refreshPins(db, transaction.geocoder, company);
   await saveDocumentPdfs(db, company.id, batch.pdfHashesByName);
   await db.execute(sql`set local enable_nestloop = on`);
 

@@ -44,7 +44,7 @@ async function publishOrRollBack(
   if (batch.problems.refusesBatch || hasOnlyProblems) return outcome;
   try {
     await connection.transaction(async (db) => {
-      const written = await publishBatch({ db, now: context.now }, company, batch, (feed) =>
+      const written = await publishBatch({ ...context, db }, company, batch, (feed) =>
         onProgress?.({ phase: 'writing', feed }),
       );
       outcome = { ...written, status: written.holds.length > 0 && !confirm ? 'held' : 'published' };

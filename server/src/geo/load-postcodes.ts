@@ -1,0 +1,76 @@
+import { open } from 'node:fs/promises';
+import * as f from '@aco/domain/records/fields';
+import { eq } from 'drizzle-orm';
+import Papa from 'papaparse';
+import { z } from 'zod';
+import { companies } from '../companies/tables';
+import type { Context } from '../context';
+import { InputError } from '../input-error';
+import { getPostcodeKey, getTownKey } from './match-keys';
+import { refreshPins } from './refresh-pins';
+import { postcodes } from './tables';
+
+const INSERT_BATCH_SIZE = 2_000;
+
+const numberText = z.string().min(1).transform(Number);
+const postcodeRow = z.object({
+  country: z.string().regex(/^[A-Z]{2}$/),
+  postcode: f.code.schema.transform(getPostcodeKey).refine(Boolean),
+  town: f.name.schema.transform(getTownKey),
+  lat: numberText.pipe(f.latitude.schema),
+  lng: numberText.pipe(f.longitude.schema),
+});
+type PostcodeRow = z.output<typeof postcodeRow>;
+
+export interface PostcodeReport {
+  countries: string[];
+  rowCount: number;
+  skippedCount: number;
+}
+
+/** Reads GeoNames' tab-separated layout, or the same columns as CSV with a header. Yields null for an invalid line. */
+async function* readRows(path: string): AsyncGenerator<PostcodeRow | null> {
+  try {
+    for await (const line of (await open(path)).readLines()) {
+      if (!line.trim() || /^\W*country/i.test(line)) continue;
+      const cells = line.includes('\t') ? line.split('\t') : Papa.parse<string[]>(line, { delimiter: ',' }).data.flat();
+      const [country, postcode, town] = cells;
+      yield postcodeRow.safeParse({ country, postcode, town, lat: cells[9], lng: cells[10] }).data ?? null;
+    }
+  } catch (error) {
+    throw new InputError(`Cannot read ${path}: ${(error as Error).message}`, { cause: error });
+  }
+}
+
+/** Replaces the postcodes of each country in the file at `path`, then geocodes every company's customers again. */
+export async function loadPostcodes({ db, geocoder }: Context, path: string): Promise<PostcodeReport> {
+  const report: PostcodeReport = { countries: [], rowCount: 0, skippedCount: 0 };
+  await db.transaction(async (transaction) => {
+    const batch: PostcodeRow[] = [];
+    const flushBatch = () => transaction.insert(postcodes).values(batch.splice(0)).onConflictDoNothing();
+    for await (const row of readRows(path)) {
+      if (!row) {
+        report.skippedCount += 1;
+        continue;
+      }
+      if (!report.countries.includes(row.country)) {
+        report.countries.push(row.country);
+        await transaction.delete(postcodes).where(eq(postcodes.country, row.country));
+      }
+      report.rowCount += 1;
+      batch.push(row);
+      if (batch.length === INSERT_BATCH_SIZE) await flushBatch();
+    }
+    if (report.rowCount <= report.skippedCount) {
+      throw new InputError(
+        `${path} is not an unzipped GeoNames postal code file: expected country, postcode and town in columns 1 to 3, latitude and longitude in columns 10 and 11`,
+      );
+    }
+    if (batch.length > 0) await flushBatch();
+  });
+
+  for (const company of await db.select().from(companies)) {
+    await db.transaction((transaction) => refreshPins(transaction, geocoder, company));
+  }
+  return report;
+}
