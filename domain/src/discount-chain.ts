@@ -18,8 +18,12 @@ export function readChain(typed: string): TypedChain {
   return { ok: true, chain: steps.join('+') };
 }
 
+// big.js would parse a literal again on every call.
+const HUNDRED = Big(100);
+const HUNDREDTH = Big('0.01');
+
 export const lessPercent = (amount: Decimal | Big, percent: Decimal): Big =>
-  Big(amount).times(Big(100).minus(percent)).times('0.01');
+  HUNDRED.minus(percent).times(amount).times(HUNDREDTH);
 
 /** Exact: a chain is never flattened by rounding. */
 export const lessChain = (amount: Decimal | Big, chain: DiscountChain): Big =>

@@ -25,14 +25,19 @@ function followsPrice(line: CheckedLine, price: Price | null, { role }: Sale): b
     : netUnitPrice(line).eq(price.net);
 }
 
-/** What a person would have to approve about one line. */
-export function checkLine(line: CheckedLine, terms: CheckedTerms | undefined, sale: Sale): Hold[] {
+/** Returns the holds of one line. A caller that has already resolved the line's price passes it as `resolvedPrice`. */
+export function checkLine(
+  line: CheckedLine,
+  terms: CheckedTerms | undefined,
+  sale: Sale,
+  resolvedPrice?: Price | null,
+): Hold[] {
   const { itemCode } = line;
   if (!terms?.item.active) return [{ code: 'item-withdrawn', itemCode }];
   if (line.kind === 'free') return [];
 
   const holds: Hold[] = [];
-  const price = resolvePrice(terms, sale, line.qty);
+  const price = resolvedPrice ?? resolvePrice(terms, sale, line.qty);
   if (!followsPrice(line, price, sale)) holds.push({ code: 'price-changed', itemCode, allowed: price?.net });
   else if (isBelowFloor(line, price)) holds.push({ code: 'below-floor', itemCode, allowed: price?.floor });
 
@@ -64,8 +69,11 @@ export function checkLines(
   lines: readonly CheckedLine[],
   termsByItem: ReadonlyMap<string, CheckedTerms>,
   sale: Sale,
+  resolvedPrices: readonly (Price | null)[] = [],
 ): Hold[] {
-  const holds = lines.flatMap((line) => checkLine(line, termsByItem.get(line.itemCode), sale));
+  const holds = lines.flatMap((line, index) =>
+    checkLine(line, termsByItem.get(line.itemCode), sale, resolvedPrices[index]),
+  );
   const givenAway = new Set(lines.filter((line) => line.kind === 'free').map((line) => line.itemCode));
   for (const itemCode of givenAway) {
     const terms = termsByItem.get(itemCode);

@@ -2,7 +2,6 @@ import { getCompany } from '@aco/server/companies/get-company';
 import { orders } from '@aco/server/db/tables';
 import { eq, sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
-import { createApiClient } from '../support/api-client';
 import { queueCustomer } from '../support/customer-fixtures';
 import { createOfficeClient } from '../support/office-client';
 import { useApiCompanyFactory } from './orders/order-fixtures';

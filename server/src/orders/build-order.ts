@@ -1,7 +1,7 @@
 import { dayIn } from '@aco/domain/days';
 import { canonical } from '@aco/domain/decimal';
 import { orderTotals } from '@aco/domain/order-totals';
-import { resolvePrice, vatRateOf, type Sale } from '@aco/domain/pricing';
+import { resolvePrice, vatRateOf, type Price, type Sale } from '@aco/domain/pricing';
 import type { SubmittedOrder } from '@aco/domain/protocol/orders';
 import type { Order, OrderLine } from '@aco/domain/records/orders';
 import type { Caller } from '../auth/caller';
@@ -49,12 +49,16 @@ export const createEmptyOrder = (id: string, { user, company }: Caller, now: Dat
 });
 
 /** Fills in what `line` omits. Its quantity, price and discount are never changed. */
-function buildLine(line: SubmittedOrder['lines'][number], { itemTerms }: OrderTerms, sale: Sale): OrderLine {
+function buildLine(
+  line: SubmittedOrder['lines'][number],
+  price: Price | null | undefined,
+  { itemTerms }: OrderTerms,
+  sale: Sale,
+): OrderLine {
   const { itemCode, kind = 'sale', discount = '', note = '' } = line;
   const terms = itemTerms.get(itemCode);
   const unitPrice = canonical('price', line.unitPrice);
   const mayOverride = sale.role !== 'customer' && kind === 'sale';
-  const price = terms && resolvePrice(terms, sale, line.qty);
   const priceOverridden = mayOverride && (line.priceOverridden ?? unitPrice !== price?.unitPrice);
   const expectedDiscount = priceOverridden ? '' : (price?.discount ?? '');
   return {
@@ -72,19 +76,23 @@ function buildLine(line: SubmittedOrder['lines'][number], { itemTerms }: OrderTe
   };
 }
 
-/** Builds the order to store. Its author, status and totals are the server's own. */
+/** Builds the order to store. Its author, status and totals are the server's own. The check reuses `linePrices`. */
 export function buildOrder(
   submitted: SubmittedOrder,
   caller: Caller,
   terms: OrderTerms,
   sale: Sale & { customer: OrderCustomer },
   now: Date,
-): Order {
+): { order: Order; linePrices: (Price | null)[] } {
   const { user } = caller;
   const defaults = createEmptyOrder(submitted.id, caller, now);
-  const lines = submitted.lines.map((line) => buildLine(line, terms, sale));
+  const linePrices = submitted.lines.map(({ itemCode, qty }) => {
+    const itemTerms = terms.itemTerms.get(itemCode);
+    return itemTerms ? resolvePrice(itemTerms, sale, qty) : null;
+  });
+  const lines = submitted.lines.map((line, index) => buildLine(line, linePrices[index], terms, sale));
   const totals = orderTotals(lines);
-  return {
+  const order = {
     ...defaults,
     ...submitted,
     number: submitted.number || defaults.number,
@@ -96,4 +104,5 @@ export function buildOrder(
     lineCount: lines.length,
     lines,
   };
+  return { order, linePrices };
 }

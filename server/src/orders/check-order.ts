@@ -1,6 +1,6 @@
 import { sum } from '@aco/domain/decimal';
 import { checkCredit, checkLines } from '@aco/domain/order-check';
-import type { Sale } from '@aco/domain/pricing';
+import type { Price, Sale } from '@aco/domain/pricing';
 import type { Hold, Order } from '@aco/domain/records/orders';
 import type { OrderTerms } from './read-order-terms';
 
@@ -10,8 +10,8 @@ function checkCustomer(order: Order, { customer, credit }: OrderTerms): Hold[] {
 }
 
 /** Returns what a person must approve about `order`. */
-export function checkOrder(order: Order, terms: OrderTerms, sale: Sale): Hold[] {
-  const holds = [...checkCustomer(order, terms), ...checkLines(order.lines, terms.itemTerms, sale)];
+export function checkOrder(order: Order, terms: OrderTerms, sale: Sale, linePrices?: (Price | null)[]): Hold[] {
+  const holds = [...checkCustomer(order, terms), ...checkLines(order.lines, terms.itemTerms, sale, linePrices)];
   if (order.shipToCode && !terms.hasShipTo) holds.push({ code: 'ship-to-withdrawn' });
 
   const hasMoved = sale.role === 'agent' && terms.customer && terms.customer.agentCode !== order.agentCode;

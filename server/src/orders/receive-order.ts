@@ -56,11 +56,11 @@ async function storeOrder(context: Context, db: Db, submission: Submission): Pro
   const now = context.now();
   const customer = terms.customer ?? createUncodedCustomer(submitted.customerName || customerCode, fallbackPriceList);
   const sale = { company, customer, role: user.role, today: dayIn(company.timeZone, now) };
-  const unchecked = buildOrder(submitted, caller, terms, sale, now);
+  const { order: unchecked, linePrices } = buildOrder(submitted, caller, terms, sale, now);
   const totalsFit = [unchecked.totalNet, unchecked.totalVat].every((total) => money.schema.safeParse(total).success);
   if (!totalsFit) return { ok: false, error: 'total-too-large' };
 
-  const holds = checkOrder(unchecked, terms, sale);
+  const holds = checkOrder(unchecked, terms, sale, linePrices);
   const creditSequence = terms.credit?.nextSequence ?? null;
   const order = { ...unchecked, holds, held: holds.length > 0, companyId: company.id, contentHash, creditSequence };
   const predatesRestore = Boolean(firstTriedIn) && firstTriedIn !== terms.epoch;
