@@ -1,7 +1,7 @@
 import '../../../app/src/adapters/native/polyfills';
-import { cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native/pure';
+import { configure, fireEvent, render, screen } from '@testing-library/react-native/pure';
 import { createElement } from 'react';
-import { AppRegistry, Dimensions, Linking, UIManager } from 'react-native';
+import { AppRegistry, Dimensions, Linking, UIManager, View } from 'react-native';
 import { nativePlatform } from '../../../app/src/adapters/native/platform';
 import { startApp } from '../../../app/src/shell/start';
 import { setNetworkType } from './fake-network-module';
@@ -13,25 +13,35 @@ globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 // react-native-screens checks that its native view is linked.
 jest.mocked(UIManager.getViewManagerConfig).mockImplementation((name) => (name === 'RNSScreen' ? {} : undefined));
+// Jest has no layout engine, and lists and charts wait for their size.
+View.prototype.componentDidMount = function reportLayout() {
+  this.props.onLayout?.({ nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 844 } }, persist() {} });
+};
 
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+let mountedApp: ReturnType<typeof render> | undefined;
+
+function closeApp() {
+  mountedApp?.unmount();
+  mountedApp = undefined;
+}
 
 /** Mounts the root component that was registered last, as the OS does. */
 export function renderRootComponent() {
   const [, getComponent] = registerComponent.mock.lastCall;
-  render(createElement(getComponent()));
+  mountedApp = render(createElement(getComponent()));
 }
 
 /** Starts or restarts the app. Only what it has stored survives. */
-export function launchApp() {
-  cleanup();
-  startApp(nativePlatform);
+export function launchApp(platformOverrides: Partial<typeof nativePlatform> = {}) {
+  closeApp();
+  startApp({ ...nativePlatform, ...platformOverrides });
   renderRootComponent();
 }
 
 /** Closes the app and discards its session and database keys. */
 export function resetPhone() {
-  cleanup();
+  closeApp();
   keychain.clear();
   setNetworkType('WIFI');
 }

@@ -1,7 +1,24 @@
 // Hosts a test environment in plain Node, because Jest's React Native runtime cannot load the server.
+import { getRelativeDay, parseRows, sampleFeeds } from '../../support/sample-feeds';
 import { startTestEnvironment } from '../../support/test-environment';
 
-const environment = await startTestEnvironment();
+const invoiceDay = getRelativeDay(0);
+
+/** With one invoice, so that charts and history lists render their rows instead of an empty state. */
+const feeds = {
+  ...sampleFeeds,
+  documents: parseRows(`
+    type,number,date,customer_code,total
+    invoice,FT-3,${invoiceDay},C0042,97.60`),
+  sales_lines: parseRows(`
+    date,customer_code,item_code,qty,amount,doc_no
+    ${invoiceDay},C0042,EL-090,40,80.00,FT-3`),
+  commissions: parseRows(`
+    agent_code,doc_no,doc_date,base,rate,amount,customer_code
+    A1,FT-3,${invoiceDay},80.00,5,4.00,C0042`),
+};
+
+const environment = await startTestEnvironment({ feeds });
 const methods = { createUser: environment.createUser, ...environment.erp };
 
 process.on('message', async ({ method, args }) => process.send(await methods[method](...args)));

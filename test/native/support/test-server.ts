@@ -19,7 +19,7 @@ export function useTestServer() {
   });
 
   afterAll(async () => {
-    serverProcess.disconnect();
+    if (serverProcess.connected) serverProcess.disconnect();
     await exit;
   });
 
