@@ -62,9 +62,8 @@ export async function copyPart(
             options.problems.add({ file, row: row.number, column: getHeader(part, column), message });
           }
         }
-        text += `${partIndex}\t${row.number}\t${matchIndex}`;
-        for (const name of columnNames) text += `\t${encodeValue(parsed.values[name])}`;
-        text += '\n';
+        const encodedValues = columnNames.map((name) => encodeValue(parsed.values[name]));
+        text += `${partIndex}\t${row.number}\t${matchIndex}\t${encodedValues.join('\t')}\n`;
       }
       rowCount += rows.length;
       options.onRows(rows.length);

@@ -18,11 +18,15 @@ import { foldName } from './sheet-row';
 const findHeaderIndex = (sheet: Sheet, header: string) =>
   sheet.headers.findIndex((each) => each !== '' && foldName(each) === foldName(header));
 
-function createMissingColumnError({ file, headerRow }: Sheet, column: string): BrokenFileError {
+function createMissingColumnError({ file, headerRow, isDelimited }: Sheet, column: string): BrokenFileError {
   const message = {
     en: `The required column ${quoteValue(column)} is missing.`,
     it: `Manca la colonna obbligatoria ${quoteValue(column)}.`,
   };
+  if (!isDelimited) {
+    message.en += ' Only the first sheet is read, unless the mapping chooses another.';
+    message.it += ' Viene letto solo il primo foglio, se l’abbinamento non ne sceglie un altro.';
+  }
   return new BrokenFileError(file.name, message, { row: headerRow.number, column });
 }
 

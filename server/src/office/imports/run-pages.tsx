@@ -7,7 +7,7 @@ import { useFormats, useTexts } from '../page-state';
 import { IMPORTS_PATH, ImportsLayout } from './imports-layout';
 import { HoldNotice, ResultSections } from './result-sections';
 import { getRunPath, RunBadge, RunTable, type RunSummary } from './run-table';
-import { importTexts } from './texts';
+import { channelLabels, importTexts } from './texts';
 
 export function RunListPage({ rows, ...pagination }: ResultPage<RunSummary>) {
   const texts = useTexts(importTexts);
@@ -45,7 +45,7 @@ export function DecisionButtons({ path, publishLabel }: { path: string; publishL
 
 export function RunPage({ run, page }: { run: ImportRun; page: number }) {
   const texts = useTexts(importTexts);
-  const origin = [texts.channels[run.channel] ?? run.channel, run.actor].filter(Boolean).join(' · ');
+  const origin = [useTexts(channelLabels)[run.channel] ?? run.channel, run.actor].filter(Boolean).join(' · ');
   return (
     <Page
       title={texts.runTitle(useFormats().formatInstant(run.finishedAt))}

@@ -6,7 +6,7 @@ import { Badge, Hint } from '../kit/blocks';
 import { Table, type Column } from '../kit/table';
 import { useFormats, useTexts, type Tone } from '../page-state';
 import { IMPORTS_PATH } from './imports-layout';
-import { importTexts } from './texts';
+import { channelLabels, importTexts } from './texts';
 
 export type RunSummary = Omit<ImportRun, 'problems'>;
 
@@ -38,6 +38,7 @@ const summarizeFiles = (files: string[]) =>
 
 export function RunTable({ runs }: { runs: RunSummary[] }) {
   const texts = useTexts(importTexts);
+  const channels = useTexts(channelLabels);
   const { formatInstant, formatNumber } = useFormats();
   const columns: Column<RunSummary>[] = [
     {
@@ -49,7 +50,7 @@ export function RunTable({ runs }: { runs: RunSummary[] }) {
         </>
       ),
     },
-    { header: texts.channel, render: (run) => texts.channels[run.channel] ?? run.channel },
+    { header: texts.channel, render: (run) => channels[run.channel] ?? run.channel },
     { header: texts.status, render: (run) => <RunBadge run={run} /> },
     ...(['added', 'changed', 'removed'] as const).map((change) => ({
       header: texts[change],

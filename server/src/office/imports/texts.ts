@@ -1,5 +1,11 @@
 import { defineTexts } from '../../i18n/languages';
 
+/** A live connector's channel is shown by its own name. */
+export const channelLabels = defineTexts<Record<string, string>>({
+  en: { command: 'Command line', directory: 'ERP folder', office: 'Office', http: 'HTTP' },
+  it: { command: 'Riga di comando', directory: 'Cartella del gestionale', office: 'Ufficio', http: 'HTTP' },
+});
+
 export const importTexts = defineTexts({
   en: {
     title: 'Imports',
@@ -18,10 +24,6 @@ export const importTexts = defineTexts({
     noRuns: 'Nothing has been imported yet.',
     time: 'When',
     channel: 'From',
-    channels: { command: 'Command line', directory: 'ERP folder', office: 'Office', http: 'HTTP' } as Record<
-      string,
-      string
-    >,
     status: 'Result',
     statuses: {
       published: 'Published',
@@ -102,7 +104,6 @@ export const importTexts = defineTexts({
     noRuns: 'Non è stato ancora importato nulla.',
     time: 'Quando',
     channel: 'Da',
-    channels: { command: 'Riga di comando', directory: 'Cartella del gestionale', office: 'Ufficio', http: 'HTTP' },
     status: 'Esito',
     statuses: {
       published: 'Pubblicata',
