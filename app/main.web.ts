@@ -1,7 +1,6 @@
 import { browserPlatform } from './src/adapters/browser/platform';
+import { registerServiceWorker } from './src/adapters/browser/register-service-worker';
 import { startApp } from './src/shell/start';
 
 startApp(browserPlatform);
-
-// Written by scripts/build-web.ts. Without it the app still works offline, but cannot be reloaded.
-navigator.serviceWorker.register('/service-worker.js').catch(console.warn);
+registerServiceWorker().catch(console.warn);

@@ -7,15 +7,16 @@ import { build } from 'esbuild';
 import { exportApp } from '../app/scripts/export-app';
 
 const forbiddenPath = /^(dev|test|bench|node_modules\/@aco\/dev(-app)?)\//;
+// The Hermes compiler has no build for Linux on Arm.
+const bytecodeOptions = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 
 /** Returns the modules of every chunk, read from the source maps, as paths relative to the repository. */
 function listBundleModules(platform: string): string[] {
   const outputDirectory = mkdtempSync(join(tmpdir(), 'aco-bundle-'));
   try {
-    // The Hermes compiler has no build for Linux on Arm.
-    exportApp(outputDirectory, ['--platform', platform, '--source-maps', '--no-bytecode']);
+    exportApp(outputDirectory, ['--platform', platform, '--source-maps', ...bytecodeOptions]);
     return readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' })
-      .filter((path) => path.endsWith('.js.map'))
+      .filter((path) => /\.(js|hbc)\.map$/.test(path))
       .map((path) => JSON.parse(readFileSync(join(outputDirectory, path), 'utf8')) as { sources: string[] })
       .flatMap(({ sources }) => sources.map((source) => source.replace(/^\//, '')));
   } finally {

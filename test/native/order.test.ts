@@ -1,9 +1,10 @@
 import { fillField, launchApp, openLink, pressButton, renderRootComponent, resetPhone, signIn } from './support/phone';
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import DateTimePicker from '@react-native-community/datetimepicker';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native/pure';
 import { CameraView } from 'expo-camera';
 import { Platform } from 'react-native';
 import { fakeCameraModule } from './support/fake-camera-module';
+import { fakeDatePickerModule } from './support/fake-date-picker-module';
 import { setNetworkType } from './support/fake-network-module';
 import { useTestServer } from './support/test-server';
 
@@ -20,7 +21,7 @@ async function startAsAgent() {
 
 async function pickDate(label: string, date: Date) {
   if (Platform.OS === 'android') {
-    jest.spyOn(DateTimePickerAndroid, 'open').mockImplementationOnce(({ onValueChange }) => onValueChange({}, date));
+    fakeDatePickerModule.open.mockResolvedValueOnce({ action: 'dateSetAction', timestamp: date.getTime() });
     return pressButton(label);
   }
   await pressButton(label);

@@ -1,5 +1,7 @@
 // Replaces only what is Swift, Kotlin or C++ on a phone. The app's adapters and the libraries' JavaScript are real.
+import { NativeModules } from 'react-native';
 import { fakeCameraModule } from './fake-camera-module';
+import { fakeDatePickerModule } from './fake-date-picker-module';
 import { fakeFetchModule } from './fake-fetch-module';
 import { fakeNetworkModule } from './fake-network-module';
 import { fakeSecureStoreModule } from './fake-secure-store-module';
@@ -11,6 +13,13 @@ Object.assign(globalThis.expo.modules, {
   ExpoNetwork: fakeNetworkModule,
   ExpoSecureStore: fakeSecureStoreModule,
   ExpoSQLite: fakeSqliteModule,
+});
+
+Object.assign(NativeModules, {
+  RNCDatePicker: fakeDatePickerModule,
+  RNCTimePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
 });
 
 jest.mock('expo-crypto', () => {

@@ -1,0 +1,2 @@
+/** Android's date dialog. */
+export const fakeDatePickerModule = { open: jest.fn() };
