@@ -14,8 +14,8 @@ const getCatalogItem = (page, name) => page.getByTestId('catalog-item').filter({
 
 function failQueriesOnTable(page, tableName) {
   return page.evaluate((name) => {
-    const { postMessage } = Worker.prototype;
-    Worker.prototype.postMessage = function (message, ...args) {
+    const { postMessage } = MessagePort.prototype;
+    MessagePort.prototype.postMessage = function (message, ...args) {
       if (JSON.stringify(message).includes(name)) throw new Error('Disk I/O error');
       postMessage.call(this, message, ...args);
     };

@@ -1,6 +1,7 @@
 import { decimalKinds, type Decimal } from '@aco/domain/decimal';
 import { vatRateOf } from '@aco/domain/pricing';
 import { smallestQty } from '@aco/domain/quantities';
+import type { Item } from '@aco/domain/records/catalog';
 import { forEachCatalogRow, type CatalogSelection } from './catalog-selection';
 import type { ExportedFile, ExportJob } from './export-job';
 import { buildPdf } from './pdf/page-layout';
@@ -27,6 +28,18 @@ export function buildPriceListPdf(job: ExportJob, selection: CatalogSelection): 
     return padDecimals(text, /\d+$/.exec(text)?.[0].length);
   }
 
+  // Most items share these two cells, and decimal arithmetic is slow without a JIT.
+  const termCellsByKey = new Map<string, string[]>();
+  function getTermCells(item: Item): string[] {
+    const key = [item.minQty, item.qtyMultiple, item.packQty, item.vatRate, item.unit].join();
+    const cells = termCellsByKey.get(key) ?? [
+      formatQuantity(job, smallestQty(item), item.unit),
+      formats.percent(vatRateOf(item, selection.sale)),
+    ];
+    termCellsByKey.set(key, cells);
+    return cells;
+  }
+
   return buildPdf(job, buildCatalogHeader(job, t('priceList'), selection), async (writer) => {
     const appendRow = startTable(writer, [
       { title: t('code'), width: 80 },
@@ -39,8 +52,7 @@ export function buildPriceListPdf(job: ExportJob, selection: CatalogSelection): 
       appendRow([
         item.code,
         { text: item.name, note: describePromotion(job, price) },
-        formatQuantity(job, smallestQty(item), item.unit),
-        formats.percent(vatRateOf(item, selection.sale)),
+        ...getTermCells(item),
         price ? formatPrice(price.net) : priceOnRequest,
       ]),
     );

@@ -43,6 +43,7 @@ export class PdfWriter {
   y: number = contentArea.top;
   /** Widths at font size 1, indexed by character code. jsPDF looks each one up in the font's tables at every call. */
   private readonly characterWidths: Record<keyof PdfFonts, number[]> = { normal: [], bold: [] };
+  private selectedStyle: TextStyle | undefined;
   private textColor: keyof Palette | undefined;
 
   constructor(fonts: PdfFonts) {
@@ -80,7 +81,7 @@ export class PdfWriter {
     this.selectFont(style);
     const printable = toPrintableText(document, text);
     const textWidth = this.measureText(printable, style);
-    if (textWidth > width) document.setFontSize((style.size * width) / textWidth);
+    if (textWidth > width) this.selectFont({ ...style, size: (style.size * width) / textWidth });
     const offset = align === 'right' ? Math.max(width - textWidth, 0) : 0;
     const { color = 'ink' } = style;
     if (color !== this.textColor) document.setTextColor(palettes.light[color]);
@@ -124,10 +125,7 @@ export class PdfWriter {
   }
 
   drawRule({ x, y, width }: Omit<Box, 'height'>, color: keyof Palette = 'rule', thickness = 0.5): void {
-    this.document
-      .setDrawColor(palettes.light[color])
-      .setLineWidth(thickness)
-      .line(x, y, x + width, y);
+    this.document.setFillColor(palettes.light[color]).rect(x, y, width, thickness, 'F');
   }
 
   fillBox({ x, y, width, height }: Box, color: keyof Palette): void {
@@ -146,7 +144,9 @@ export class PdfWriter {
     return totalWidth * size;
   }
 
-  private selectFont({ size, bold }: TextStyle): void {
-    this.document.setFont(FONT_FAMILY, bold ? 'bold' : 'normal').setFontSize(size);
+  private selectFont(style: TextStyle): void {
+    if (style === this.selectedStyle) return;
+    this.selectedStyle = style;
+    this.document.setFont(FONT_FAMILY, style.bold ? 'bold' : 'normal').setFontSize(style.size);
   }
 }
