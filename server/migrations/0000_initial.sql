@@ -275,6 +275,7 @@ CREATE TABLE "new_customers" (
 	"answered_at" timestamp with time zone,
 	"received_at" timestamp with time zone NOT NULL,
 	"pin_placed_at" timestamp with time zone,
+	"restore_state" text,
 	CONSTRAINT "new_customers_key" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
@@ -520,7 +521,8 @@ CREATE TABLE "installation" (
 	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"secret" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"fingerprint" text NOT NULL,
-	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"restored_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "tombstones" (
