@@ -12,14 +12,17 @@ export default defineConfig(
   {
     files: ['{domain,server,app,dev}/**/*.{ts,tsx}'],
     extends: [tseslint.configs.recommendedTypeChecked],
-    languageOptions: { parserOptions: { projectService: true } },
+    languageOptions: {
+      parserOptions: { project: ['tsconfig.json', 'domain/tsconfig.json'], tsconfigRootDir: import.meta.dirname },
+    },
     rules: {
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: { attributes: false } }],
     },
   },
   {
-    files: ['app/**/*.{ts,tsx}', 'dev/app/**/*.{ts,tsx}'],
+    files: ['app/*.ts', 'app/src/**/*.{ts,tsx}', 'dev/app/*.ts'],
+    languageOptions: { parserOptions: { project: 'dev/app/tsconfig.json' } },
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
     settings: { 'react-hooks': { additionalEffectHooks: '^useQuery$' } },

@@ -3,6 +3,7 @@ import { NativeModules } from 'react-native';
 import { fakeCameraModule } from './fake-camera-module';
 import { fakeDatePickerModule } from './fake-date-picker-module';
 import { fakeFetchModule } from './fake-fetch-module';
+import { fakeMapLibreModules } from './fake-maplibre-modules';
 import { fakeNetworkModule } from './fake-network-module';
 import { fakeSecureStoreModule } from './fake-secure-store-module';
 import { fakeSqliteModule } from './fake-sqlite-module';
@@ -21,6 +22,8 @@ Object.assign(NativeModules, {
   RNCMaterialDatePicker: {},
   RNCMaterialTimePicker: {},
 });
+
+Object.assign(NativeModules, fakeMapLibreModules);
 
 jest.mock('expo-crypto', () => {
   const { randomBytes, randomUUID } = jest.requireActual('node:crypto');
