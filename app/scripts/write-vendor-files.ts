@@ -7,6 +7,9 @@ export async function writeVendorFiles(outputDirectory: string): Promise<void> {
     absWorkingDir: join(import.meta.dirname, '..'),
     entryPoints: {
       'sqlite-worker': './src/adapters/browser/sqlite-worker.ts',
+      'maplibre-gl': 'maplibre-gl',
+      'maplibre-gl-worker': 'maplibre-gl/dist/maplibre-gl-worker.mjs',
+      'maplibre-gl-style': 'maplibre-gl/dist/maplibre-gl.css',
       sqlite3: '@sqlite.org/sqlite-wasm/sqlite3.wasm',
       zxing_reader: 'zxing-wasm/reader/zxing_reader.wasm',
     },

@@ -1,6 +1,7 @@
 import type { Day } from '@aco/domain/days';
 import { createContext, use, type ComponentType } from 'react';
 import type { Device } from '../core/device';
+import type { MapEngine } from './map-engine';
 
 export interface SharedFile {
   /** As the person will see it, with its extension. */
@@ -52,6 +53,7 @@ export interface Platform {
   Scanner: ComponentType<ScannerProps>;
   /** A labelled field that opens the platform's own date picker. */
   DayInput: ComponentType<DayInputProps>;
+  map: MapEngine;
 }
 
 export const PlatformContext = createContext<Platform | null>(null);

@@ -1,4 +1,4 @@
-import { roles as allRoles } from '@aco/domain/records/company';
+import { roles as allRoles, staffRoles } from '@aco/domain/records/company';
 import { AccountScreen } from '../features/account/account-screen';
 import { CommissionsScreen } from '../features/stats/commissions-screen';
 import { StatsScreen } from '../features/stats/stats-screen';
@@ -19,13 +19,17 @@ import { FastEntryScreen } from '../features/catalog/fast-entry/fast-entry-scree
 import { ItemScreen } from '../features/catalog/item/item-screen';
 import { PresentationScreen } from '../features/catalog/presentation/presentation-screen';
 import { UsualItemsScreen } from '../features/catalog/usual-items/usual-items-screen';
+import { MapScreen } from '../features/map/map-screen';
+import { NewTourScreen } from '../features/tours/new-tour-screen';
+import { TourScreen } from '../features/tours/tour-screen';
+import { ToursScreen } from '../features/tours/tours-screen';
 import type { Routes, TabRoutes } from '../hooks/routes';
 import type { ScreenDefinition, TabDefinition } from './screen-definition';
 
-const staffRoles = ['manager', 'agent'] as const;
 const customerRoles = ['customer'] as const;
 
 export const tabScreens: { [Name in keyof TabRoutes]?: TabDefinition } = {
+  Map: { component: MapScreen, path: 'map', roles: staffRoles },
   Stats: { component: StatsScreen, path: 'stats', roles: staffRoles },
   Orders: { component: OrdersScreen, path: 'orders', roles: staffRoles, useBadge: useOrdersBadge },
   Cart: { component: CartScreen, path: 'cart', roles: customerRoles, useBadge: useCartBadge },
@@ -36,6 +40,9 @@ export const tabScreens: { [Name in keyof TabRoutes]?: TabDefinition } = {
 };
 
 export const stackScreens: { [Name in keyof Routes]?: ScreenDefinition } = {
+  Tours: { component: ToursScreen, path: 'tours', roles: staffRoles },
+  NewTour: { component: NewTourScreen, path: 'new-tour', roles: staffRoles },
+  Tour: { component: TourScreen, path: 'tour', roles: staffRoles },
   Commissions: { component: CommissionsScreen, path: 'commissions', roles: staffRoles },
   ChangePassword: { component: ChangePasswordScreen, path: 'change-password', roles: allRoles },
   RenewSession: { component: RenewSessionScreen, path: 'renew-session', roles: allRoles },

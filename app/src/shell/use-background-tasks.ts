@@ -2,10 +2,11 @@ import { useAtomValue } from 'jotai';
 import { useEffect } from 'react';
 import { pruneDocumentsOnChange } from '../core/documents/document-cache';
 import { startThumbnailPrefetch } from '../core/files/prefetch-thumbnails';
+import { startBaseMapRefresh } from '../core/map/base-map';
 import { keepInSync } from '../core/sync/keep-in-sync';
 import { accountAtom } from '../hooks/account';
 
-const backgroundTasks = [keepInSync, startThumbnailPrefetch, pruneDocumentsOnChange];
+const backgroundTasks = [keepInSync, startThumbnailPrefetch, pruneDocumentsOnChange, startBaseMapRefresh];
 
 /** Runs `backgroundTasks` for as long as an account is open. */
 export function useBackgroundTasks(): void {

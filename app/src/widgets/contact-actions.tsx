@@ -21,22 +21,25 @@ export interface ContactActionsProps {
   compact?: boolean;
 }
 
+/** Returns a function that hands a URL to another app, and says so if there is none. */
+export function useOpenUrl(): (url: string) => void {
+  const t = useTexts(texts);
+  const showToast = useToast();
+  return (url) => void Linking.openURL(url).catch(() => showToast({ message: t('noApp') }));
+}
+
 /** Call, Email and Navigate, each handed to the device's own app. */
 export function ContactActions(props: ContactActionsProps) {
   const { name, phone = '', email = '', address, exactPosition = null, compact } = props;
   const t = useTexts(texts);
   const styles = useStyles();
-  const showToast = useToast();
+  const openUrl = useOpenUrl();
   const navigationUrl = address && buildNavigationUrl(address, exactPosition, Platform.OS);
   const actions = [
     { icon: 'phone', label: t('call'), url: buildPhoneUrl(phone) },
     { icon: 'mail', label: t('email'), url: buildEmailUrl(email) },
     { icon: 'navigation', label: t('navigate'), url: navigationUrl },
   ] as const;
-
-  function openUrl(url: string) {
-    Linking.openURL(url).catch(() => showToast({ message: t('noApp') }));
-  }
 
   if (compact) {
     return (

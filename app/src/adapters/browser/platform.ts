@@ -6,6 +6,7 @@ import { acquireStorage, openDatabase } from './database';
 import { DayInput } from './day-input';
 import { files } from './files';
 import { getPosition } from './get-position';
+import { mapEngine } from './map-engine';
 import { network } from './network';
 import { readAsset } from './read-asset';
 import { Scanner } from './scanner';
@@ -38,4 +39,5 @@ export const browserPlatform: Platform = {
   signal: (outcome) => void navigator.vibrate?.(outcome === 'success' ? 30 : [60, 60, 60]),
   Scanner,
   DayInput,
+  map: mapEngine,
 };

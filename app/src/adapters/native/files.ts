@@ -7,7 +7,7 @@ import type { Files } from '../../core/device';
 const ROOT_DIRECTORY = 'files';
 
 const getFile = (path: string) => new File(Paths.document, ROOT_DIRECTORY, path);
-const getDirectory = (path: string) => new Directory(Paths.document, ROOT_DIRECTORY, path);
+export const getDirectory = (path: string) => new Directory(Paths.document, ROOT_DIRECTORY, path);
 
 export const files: Files = {
   async write(path, bytes) {

@@ -10,6 +10,7 @@ import { openDatabase } from './database';
 import { DayInput } from './day-input';
 import { files } from './files';
 import { getPosition } from './get-position';
+import { mapEngine } from './map-engine';
 import { network } from './network';
 import { readAsset } from './read-asset';
 import { Scanner } from './scanner';
@@ -43,4 +44,5 @@ export const nativePlatform: Platform = {
   signal: (outcome) => void notificationAsync(feedbackTypes[outcome]).catch(console.warn),
   Scanner,
   DayInput,
+  map: mapEngine,
 };

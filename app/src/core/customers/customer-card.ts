@@ -2,9 +2,10 @@ import type { Position } from '@aco/domain/contact-links';
 import { yearEarlier, yearOf, type Day } from '@aco/domain/days';
 import type { Decimal } from '@aco/domain/decimal';
 import type { Contact, ShipTo } from '@aco/domain/records/customers';
-import { and, between, eq, sql } from 'drizzle-orm';
+import { between, eq, sql } from 'drizzle-orm';
 import type { Db } from '../db/store';
-import { agents, contacts, pins, priceLists, salesLines, shipTos } from '../db/tables';
+import { agents, contacts, priceLists, salesLines, shipTos } from '../db/tables';
+import { getExactPosition, readPin } from '../map/pins';
 import { findCustomer, type Buyer, type CustomerRef } from './find-customer';
 import { findUncodedCustomer, type UncodedCustomer } from './uncoded-customers';
 
@@ -48,10 +49,6 @@ export async function readCustomerCard(db: Db, ref: CustomerRef): Promise<Custom
 
   const [priceList] = await db.select().from(priceLists).where(eq(priceLists.code, customer.priceList));
   const [agent] = await db.select().from(agents).where(eq(agents.code, customer.agentCode));
-  const [exactPosition = null] = await db
-    .select({ lat: pins.lat, lng: pins.lng })
-    .from(pins)
-    .where(and(eq(pins.customerCode, customer.ref), eq(pins.precision, 'exact')));
   return {
     customer,
     submission: customer.newCustomerId ? await findUncodedCustomer(db, customer.newCustomerId) : null,
@@ -59,6 +56,6 @@ export async function readCustomerCard(db: Db, ref: CustomerRef): Promise<Custom
     agentName: agent?.name || customer.agentCode,
     contacts: await db.select().from(contacts).where(eq(contacts.customerCode, customer.ref)).orderBy(contacts.name),
     shipTos: await db.select().from(shipTos).where(eq(shipTos.customerCode, customer.ref)).orderBy(shipTos.code),
-    exactPosition,
+    exactPosition: getExactPosition(await readPin(db, customer.ref)),
   };
 }

@@ -1,6 +1,8 @@
 import type { PullEnd } from '@aco/domain/protocol/pull';
 import { eq } from 'drizzle-orm';
 import type { Db } from '../db/store';
+import type { BaseMap } from '../map/base-map';
+import type { MapArea } from '../map/download-area';
 import { facts } from './tables';
 
 /** The single values that an account keeps. Times are by the device's clock, in milliseconds. */
@@ -21,6 +23,8 @@ export interface Facts {
   /** Incremented by each pull that changes pictures or attachments. */
   mediaRevision: number;
   prefetchedMediaRevision: number;
+  baseMap: BaseMap;
+  mapArea: MapArea;
 }
 
 export async function readFact<Name extends keyof Facts>(db: Db, name: Name): Promise<Facts[Name] | null> {

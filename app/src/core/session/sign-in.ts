@@ -69,7 +69,7 @@ export async function signOut({ store, api, device, folder }: Account): Promise<
     await stagePage(db, [pullLine('reset')], '');
     await applyStaged(db, dayIn('UTC', device.now()));
     await forgetCursor(db);
-    for (const fact of ['lastPull', 'orderSeries', 'activeCustomer', 'isPresenting'] as const)
+    for (const fact of ['lastPull', 'orderSeries', 'activeCustomer', 'isPresenting', 'baseMap', 'mapArea'] as const)
       await writeFact(db, fact, null);
   });
   await device.files.remove(folder);

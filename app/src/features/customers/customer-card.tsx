@@ -14,6 +14,7 @@ import { AddressesSection, ContactsSection, TermsSection } from './detail-sectio
 import { BalanceSections, DocumentsSection } from './ledger-sections';
 import { SubmissionNotice } from './submission-notice';
 import { TurnoverSection } from './turnover-section';
+import { VisitsSection } from './visits-section';
 
 const MAX_CARD_WIDTH = 1040;
 
@@ -61,6 +62,7 @@ export function CustomerCard({ customerRef, onDeleted }: { customerRef: Customer
         </Column>
         <Column gap="xl" style={styles.column}>
           {!submission && <TurnoverSection customerCode={code} />}
+          <VisitsSection customerRef={ref} />
           <TermsSection card={card} />
           <ContactsSection card={card} />
           <AddressesSection card={card} />

@@ -1,0 +1,60 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactNode } from 'react';
+import { BackHandler, Platform, ScrollView, View } from 'react-native';
+import { commonTexts, useTexts } from '../../i18n';
+import { Column, createStyles, IconButton, Row, space, Text } from '../../ui';
+
+interface MapPanelProps {
+  title: string;
+  subtitle: string;
+  /** Called by the close button and Android's Back. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A sheet that is not modal, so the map above it stays visible and usable. */
+export function MapPanel({ title, subtitle, onClose, children }: MapPanelProps) {
+  const t = useTexts(commonTexts);
+  const styles = useStyles();
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onClose();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onClose]),
+  );
+
+  return (
+    <View role="region" aria-label={title} aria-live="polite" style={styles.panel}>
+      <ScrollView>
+        <Row align="flex-start" style={styles.header}>
+          <Column fill style={styles.titles}>
+            <Text variant="heading" role="heading" aria-level={2}>
+              {title}
+            </Text>
+            {!!subtitle && (
+              <Text variant="small" color="muted">
+                {subtitle}
+              </Text>
+            )}
+          </Column>
+          <IconButton icon="x" label={t('close')} onPress={onClose} />
+        </Row>
+        <Column gap="sm" style={styles.content}>
+          {children}
+        </Column>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  panel: { maxHeight: '60%', borderTopWidth: 1, borderTopColor: colors.edge, backgroundColor: colors.surface },
+  header: { paddingLeft: space.lg, paddingRight: space.xs },
+  titles: { paddingVertical: space.md },
+  content: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+}));

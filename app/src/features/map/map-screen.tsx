@@ -1,0 +1,59 @@
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import type { CustomerRef } from '../../core/customers/find-customer';
+import { findMapCustomer, listUnpinnedRefs, readPinCollection } from '../../core/map/pins';
+import { useToday } from '../../hooks/account';
+import type { TabRoutes } from '../../hooks/routes';
+import { useCustomerSearch } from '../../hooks/use-customer-search';
+import { useQuery } from '../../hooks/use-query';
+import { useRouteParams } from '../../hooks/use-route-params';
+import { useTexts } from '../../i18n';
+import { IconButton, LoadingState, Screen, useBreakpoint } from '../../ui';
+import { CustomerPicker } from '../../widgets/customer-picker';
+import { useBaseMap } from '../../widgets/map/use-base-map';
+import { DownloadAreaButton } from './download-area-button';
+import { MapContent } from './map-content';
+import { mapTexts } from './texts';
+
+export function MapScreen() {
+  const t = useTexts(mapTexts);
+  const navigation = useNavigation<BottomTabNavigationProp<TabRoutes, 'Map'>>();
+  const today = useToday();
+  const baseMap = useBaseMap();
+  const search = useCustomerSearch();
+  const [isSearching, setSearching] = useState(false);
+  const showsList = useBreakpoint() === 'wide' || baseMap.isUnavailable;
+
+  const { overdueOnly } = search;
+  const selectedRef = useRouteParams<'Map'>()?.customer ?? '';
+  const selected = useQuery((db) => findMapCustomer(db, selectedRef, today), [selectedRef, today]);
+  const pins = useQuery((db) => readPinCollection(db, today, overdueOnly), [today, overdueOnly]);
+  const unpinnedRefs = useQuery((db) => listUnpinnedRefs(db), []);
+  const selectCustomer = useCallback((customer?: CustomerRef) => navigation.setParams({ customer }), [navigation]);
+
+  const actions = (
+    <>
+      {!showsList && <IconButton icon="search" label={t('search')} onPress={() => setSearching(true)} />}
+      {baseMap.hasStreets && !baseMap.isUnavailable && <DownloadAreaButton />}
+    </>
+  );
+  return (
+    <Screen title={t('title')} scroll={false} actions={actions}>
+      {pins && unpinnedRefs && selected !== undefined ? (
+        <MapContent
+          baseMap={baseMap}
+          pins={pins}
+          unpinnedRefs={unpinnedRefs}
+          selected={selected}
+          search={search}
+          showsList={showsList}
+          onSelect={selectCustomer}
+        />
+      ) : (
+        <LoadingState />
+      )}
+      {isSearching && <CustomerPicker onSelect={selectCustomer} onClose={() => setSearching(false)} />}
+    </Screen>
+  );
+}
