@@ -483,6 +483,18 @@ CREATE TABLE "saved_mappings" (
 	CONSTRAINT "saved_mappings_company_id_key_pk" PRIMARY KEY("company_id","key")
 );
 --> statement-breakpoint
+CREATE TABLE "tryton_connections" (
+	"company_id" integer PRIMARY KEY NOT NULL,
+	"url" text NOT NULL,
+	"database" text NOT NULL,
+	"username" text NOT NULL,
+	"password" text NOT NULL,
+	"customer_category" text NOT NULL,
+	"confirms_orders" boolean NOT NULL,
+	"imported_at" timestamp with time zone,
+	"export_issues" jsonb DEFAULT '[]'::jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "postcodes" (
 	"country" text NOT NULL,
 	"postcode" text NOT NULL,
