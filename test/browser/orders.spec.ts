@@ -179,3 +179,25 @@ test.describe('on a wide screen', () => {
     expect(await environment.erp.receiveOrderIds()).toEqual([orderId]);
   });
 });
+
+test('the notes of a duplicated 40-line order are one tap away', async ({ page, signIn, environment }) => {
+  const items = Array.from({ length: 40 }, (_, index) => ({
+    code: `X${index}`,
+    name: `Item ${index}`,
+    base_price: '1.00',
+  }));
+  await environment.importFeeds({ items }, { partial: true });
+  const agent = await environment.signIn('agent');
+  await agent.submitOrder(
+    'C0043',
+    items.map(({ code }) => [code, '1']),
+  );
+  await agent.sync();
+  await signIn('agent');
+  await page.getByRole('tab', { name: 'Orders' }).click();
+  await getButton(page, /40 lines/).click();
+  await getButton(page, 'Duplicate').click();
+
+  await getButton(page, 'Delivery and notes').click();
+  await expect(getField(page, 'Notes')).toBeInViewport();
+});

@@ -52,9 +52,11 @@ export async function readDraftSummaries(db: Db, { customerRef }: OrderFilter): 
   return rows.map((row) => ({ ...row, number: '', status: 'draft', held: false, error: '' }));
 }
 
-function matchStatus(status: DisplayStatus): SQL | undefined {
-  if (status !== 'held' && status !== 'sent') return sql`${orders.status} = ${status}`;
-  return and(eq(orders.status, 'sent'), eq(orders.held, status === 'held'));
+function matchStatus(status: DisplayStatus, customerRef?: CustomerRef): SQL | undefined {
+  // The unary plus stops SQLite from preferring the status index to the far more selective customer indexes.
+  const column = customerRef ? sql`+${orders.status}` : sql`${orders.status}`;
+  if (status !== 'held' && status !== 'sent') return eq(column, status);
+  return and(eq(column, 'sent'), eq(orders.held, status === 'held'));
 }
 
 async function readReceivedSummaries(
@@ -71,7 +73,7 @@ async function readReceivedSummaries(
       and(
         condition,
         isNotTakenBack,
-        filter.status ? matchStatus(filter.status) : undefined,
+        filter.status ? matchStatus(filter.status, filter.customerRef) : undefined,
         filter.customerRef ? matchCustomer(orders, filter.customerRef) : undefined,
         filter.from ? gte(date, filter.from) : undefined,
         filter.to ? lte(date, filter.to) : undefined,

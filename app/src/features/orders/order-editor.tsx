@@ -132,7 +132,12 @@ export function OrderEditor({ draft, onDeleted, onSubmitted }: OrderEditorProps)
       footer={lines.length > 0 && footer}
     >
       <ContentColumn>
-        <DraftLineList lines={lines} header={listHeader} footer={lines.length > 0 ? listFooter : undefined} />
+        <DraftLineList
+          ref={listRef}
+          lines={lines}
+          header={listHeader}
+          footer={lines.length > 0 ? listFooter : undefined}
+        />
       </ContentColumn>
     </Screen>
   );
