@@ -4,16 +4,17 @@ import { and, desc, eq, type SQL } from 'drizzle-orm';
 import type { StoredCompany } from '../companies/tables';
 import type { Context } from '../context';
 import { addMilliseconds, HOUR_MS } from '../durations';
+import { liveConnectors } from './connections/live-connectors';
 import { importRuns } from './import/tables';
 
 export interface ImportAlert {
-  kind: 'importRefused' | 'importHeld' | 'importStopped';
+  kind: 'importRefused' | 'importHeld' | 'importStopped' | 'exportBlocked';
   /** The same for repeats of one problem, such as a broken file that arrives every 15 minutes of one day. */
   incidentId: string;
   officePath: string;
 }
 
-/** Lists what is currently wrong with the company's imports. */
+/** Lists what is currently wrong with the company's imports and live connectors. */
 export async function listImportAlerts({ db, now }: Context, company: StoredCompany): Promise<ImportAlert[]> {
   const selectLatestRun = (condition?: SQL) =>
     db
@@ -38,5 +39,6 @@ export async function listImportAlerts({ db, now }: Context, company: StoredComp
   if (lastImportAt && lastImportAt < addMilliseconds(now(), -limits.staleAfterHours * HOUR_MS)) {
     alerts.push({ kind: 'importStopped', incidentId: lastImportAt.toISOString(), officePath: '/office/imports' });
   }
+  for (const connector of liveConnectors) alerts.push(...(await connector.listAlerts({ db, now }, company)));
   return alerts;
 }

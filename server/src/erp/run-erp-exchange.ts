@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import { withLock } from '../db/connect';
 import { addMilliseconds, DAY_MS } from '../durations';
 import { getExportChannel } from './connections/export-channel';
+import { liveConnectors } from './connections/live-connectors';
 import { getErpDirectory } from './erp-directories';
 import { exportToDirectory } from './export/export-to-directory';
 import { importInbox, type InboxOptions } from './import-inbox';
@@ -30,7 +31,10 @@ async function removeExpiredBatches(context: Context, company: StoredCompany): P
   await context.db.delete(importRuns).where(and(eq(importRuns.companyId, company.id), isExpired));
 }
 
-/** The scheduled run: imports from `erp/in`, then exports to `erp/out`. Returns one result for each imported batch. */
+/**
+ * The scheduled run: runs the live connectors, imports from `erp/in`, then exports to `erp/out`.
+ * Returns one result for each imported batch.
+ */
 export function runErpExchange(
   context: Context,
   company: StoredCompany,
@@ -39,7 +43,9 @@ export function runErpExchange(
   return withLock(context.db, `exchange:${company.id}`, async () => {
     try {
       await removeExpiredBatches(context, company);
-      return await importInbox(context, company, options);
+      const results: ImportResult[] = [];
+      for (const connector of liveConnectors) results.push(...(await connector.runExchange(context, company)));
+      return [...results, ...(await importInbox(context, company, options))];
     } finally {
       // A failed import must not keep orders from the ERP.
       if ((await getExportChannel(context.db, company.id)) === 'directory') {

@@ -50,6 +50,12 @@ export const mailTexts = defineTexts({
         'The last files would remove or reprice an unusual amount of data. The previous data stays until you decide.',
         link,
       ),
+    exportBlocked: (link: string) =>
+      createContent(
+        'Orders or customers need a person in your ERP',
+        'Your ERP could not take them as they were entered. They stay unanswered until someone looks at them.',
+        link,
+      ),
     importStopped: (link: string) =>
       createContent(
         'No data from your ERP for over a day',
@@ -93,6 +99,12 @@ export const mailTexts = defineTexts({
       createContent(
         'Un’importazione dal gestionale attende la tua decisione',
         'Gli ultimi file eliminerebbero o cambierebbero un numero insolito di dati. Restano i precedenti finché non decidi.',
+        link,
+      ),
+    exportBlocked: (link) =>
+      createContent(
+        'Ordini o clienti richiedono una persona nel gestionale',
+        'Il gestionale non ha potuto accettarli come sono stati inseriti. Restano senza risposta finché qualcuno non li esamina.',
         link,
       ),
     importStopped: (link) =>

@@ -5,6 +5,7 @@ import type { StoredCompany } from '../../companies/tables';
 import type { Context } from '../../context';
 import { getErpDirectory } from '../erp-directories';
 import { createSheetConnector, type ReadOptions } from '../sheets/sheet-connector';
+import { trytonSnapshotConnector } from '../tryton/import/snapshot';
 import type { BatchEntry, BatchFile, FileConnector } from './connector';
 import type { ImportResult } from './import-result';
 import { listBatchFiles } from './list-batch-files';
@@ -15,7 +16,11 @@ import { getHeldDirectory } from './run-log';
 export type ImportOptions = ReadOptions & RunOptions;
 
 /** A file goes to the first connector that accepts it. */
-const listFileConnectors = (options: ReadOptions): FileConnector[] => [mediaConnector, createSheetConnector(options)];
+const listFileConnectors = (options: ReadOptions): FileConnector[] => [
+  mediaConnector,
+  trytonSnapshotConnector,
+  createSheetConnector(options),
+];
 
 const messages = {
   noFiles: { en: 'There are no files to import.', it: 'Non ci sono file da importare.' },

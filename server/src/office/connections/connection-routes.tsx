@@ -10,16 +10,33 @@ import { consumeFlash, setFlash } from '../flash';
 import { idParams } from '../id-params';
 import { getTexts, redirectWithNotice, sendPage } from '../send-page';
 import { getAdmin, type Admin } from '../session';
-import { CONNECTIONS_PATH, ConnectionsPage, selectableChannels, type ConnectionState } from './connections-page';
+import {
+  builtInChannels,
+  CONNECTIONS_PATH,
+  ConnectionsPage,
+  listConnectorChannels,
+  type ConnectionState,
+  type ConnectorState,
+} from './connections-page';
+import { officeConnectors } from './connectors';
 import { connectionTexts } from './texts';
 
 const SECRET_COOKIE = 'office_api_key';
 
-const channelBody = z.object({ channel: z.enum(selectableChannels) });
+const channelBody = z.object({ channel: z.string() });
 const keyBody = z.object({ name: f.storableText(100).min(1), useForExport: z.string().optional() });
 
 export function registerConnectionPages(server: Server, context: Context): void {
   const { db } = context;
+  for (const connector of officeConnectors) connector.registerPages(server, context);
+
+  const readConnectorStates = (companyId: number): Promise<ConnectorState[]> =>
+    Promise.all(
+      officeConnectors.map(async (connector) => ({
+        connector,
+        isConfigured: (await connector.isConfigured?.(db, companyId)) ?? false,
+      })),
+    );
 
   async function changeExportChannel(admin: Admin, channel: string): Promise<void> {
     const details = describeChanges({ channel: await getExportChannel(db, admin.company.id) }, { channel });
@@ -31,6 +48,7 @@ export function registerConnectionPages(server: Server, context: Context): void 
   server.get('/connections', async (request, reply) => {
     const { company } = getAdmin(request);
     const state: ConnectionState = {
+      connectors: await readConnectorStates(company.id),
       exportChannel: await getExportChannel(db, company.id),
       inDirectory: getErpDirectory(context, company, 'in'),
       outDirectory: getErpDirectory(context, company, 'out'),
@@ -42,8 +60,14 @@ export function registerConnectionPages(server: Server, context: Context): void 
   });
 
   server.post('/connections/export-channel', { schema: { body: channelBody } }, async (request, reply) => {
-    await changeExportChannel(getAdmin(request), request.body.channel);
-    return redirectWithNotice(reply, CONNECTIONS_PATH, getTexts(request, connectionTexts).saved);
+    const admin = getAdmin(request);
+    const texts = getTexts(request, connectionTexts);
+    const connectorChannels = listConnectorChannels(await readConnectorStates(admin.company.id));
+    const channels = [...builtInChannels, ...connectorChannels.map((option) => option.value)];
+    if (!channels.includes(request.body.channel))
+      return redirectWithNotice(reply, CONNECTIONS_PATH, texts.channelUnavailable, 'bad');
+    await changeExportChannel(admin, request.body.channel);
+    return redirectWithNotice(reply, CONNECTIONS_PATH, texts.saved);
   });
 
   server.post('/connections/keys', { schema: { body: keyBody } }, async (request, reply) => {

@@ -1,16 +1,23 @@
 import type { ApiKey } from '../../erp/connections/tables';
 import { Badge, Button, DescriptionList, Section } from '../kit/blocks';
-import { Checkbox, CopyField, FieldGrid, Form, InputField, SelectField } from '../kit/form';
+import { Checkbox, CopyField, FieldGrid, Form, InputField, SelectField, type SelectOption } from '../kit/form';
 import { Page } from '../kit/page';
 import { Table, type Column } from '../kit/table';
-import { useFormats, useTexts } from '../page-state';
+import { useFormats, usePageState, useTexts } from '../page-state';
+import type { OfficeConnector } from './connectors';
 import { connectionTexts } from './texts';
 
 export const CONNECTIONS_PATH = '/office/connections';
 
-export const selectableChannels = ['directory', 'http'] as const;
+export const builtInChannels = ['directory', 'http'] as const;
+
+export interface ConnectorState {
+  connector: OfficeConnector;
+  isConfigured: boolean;
+}
 
 export interface ConnectionState {
+  connectors: ConnectorState[];
   exportChannel: string;
   inDirectory: string;
   outDirectory: string;
@@ -18,6 +25,33 @@ export interface ConnectionState {
   keys: ApiKey[];
   /** Set only on the first page after a key was created. */
   newSecret: string | null;
+}
+
+export const listConnectorChannels = (connectors: ConnectorState[]): SelectOption[] =>
+  connectors.flatMap(({ connector: { exportChannel, title }, isConfigured }) =>
+    exportChannel && isConfigured ? [{ value: exportChannel, label: title }] : [],
+  );
+
+function ConnectorSection({ connectors }: ConnectionState) {
+  const texts = useTexts(connectionTexts);
+  const { language } = usePageState();
+  const columns: Column<ConnectorState>[] = [
+    {
+      header: texts.connector,
+      render: ({ connector, isConfigured }) => (
+        <>
+          <a href={connector.officePath}>{connector.title}</a>{' '}
+          {isConfigured && <Badge tone="good">{texts.configured}</Badge>}
+        </>
+      ),
+    },
+    { header: texts.connectorSummary, render: ({ connector }) => connector.summary[language] },
+  ];
+  return (
+    <Section title={texts.connectorsTitle}>
+      <Table label={texts.connectorsTitle} columns={columns} rows={connectors} />
+    </Section>
+  );
 }
 
 function ApiKeySection({ keys, publicUrl, exportChannel }: ConnectionState) {
@@ -68,7 +102,10 @@ function ApiKeySection({ keys, publicUrl, exportChannel }: ConnectionState) {
 
 export function ConnectionsPage(state: ConnectionState) {
   const texts = useTexts(connectionTexts);
-  const channelOptions = selectableChannels.map((value) => ({ value, label: texts.channels[value] }));
+  const channelOptions = [
+    ...builtInChannels.map((value) => ({ value, label: texts.channels[value] })),
+    ...listConnectorChannels(state.connectors),
+  ];
   return (
     <Page title={texts.title} intro={texts.intro}>
       {state.newSecret && (
@@ -76,6 +113,7 @@ export function ConnectionsPage(state: ConnectionState) {
           <CopyField label={texts.newKey} value={state.newSecret} hint={texts.newKeyNotice} />
         </Section>
       )}
+      <ConnectorSection {...state} />
       <Section title={texts.exportTitle} intro={texts.exportIntro}>
         <Form action={`${CONNECTIONS_PATH}/export-channel`}>
           <div class="field-with-button">

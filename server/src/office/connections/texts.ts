@@ -4,6 +4,11 @@ export const connectionTexts = defineTexts({
   en: {
     title: 'ERP connection',
     intro: 'How your ERP sends its data and receives orders, without anyone uploading files.',
+    connectorsTitle: 'Ready-made connections',
+    connector: 'Connection',
+    connectorSummary: 'What it does',
+    configured: 'Configured',
+    channelUnavailable: 'Set up that connection before choosing it for orders.',
     exportTitle: 'Orders and new customers',
     exportIntro: 'Each goes to the ERP exactly once, so they take one way only.',
     channel: 'They reach the ERP',
@@ -38,6 +43,11 @@ export const connectionTexts = defineTexts({
   it: {
     title: 'Collegamento al gestionale',
     intro: 'Come il gestionale invia i dati e riceve gli ordini, senza che nessuno carichi file.',
+    connectorsTitle: 'Collegamenti pronti',
+    connector: 'Collegamento',
+    connectorSummary: 'Cosa fa',
+    configured: 'Configurato',
+    channelUnavailable: 'Configura quel collegamento prima di sceglierlo per gli ordini.',
     exportTitle: 'Ordini e nuovi clienti',
     exportIntro: 'Ognuno arriva al gestionale una sola volta, quindi seguono una sola strada.',
     channel: 'Arrivano al gestionale',

@@ -1,4 +1,4 @@
-import { desc, eq, getTableColumns } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns } from 'drizzle-orm';
 import type { Db } from '../../db/connect';
 import { sumCounts } from '../../erp/import/import-result';
 import { importRuns, type ImportRun } from '../../erp/import/tables';
@@ -14,12 +14,12 @@ const MAX_SHOWN_FILES = 3;
 
 export const getRunPath = (runId: string): string => `${IMPORTS_PATH}/runs/${runId}`;
 
-export function selectRunSummaries(db: Db, companyId: number) {
+export function selectRunSummaries(db: Db, companyId: number, channel?: string) {
   const { problems, ...columns } = getTableColumns(importRuns);
   return db
     .select(columns)
     .from(importRuns)
-    .where(eq(importRuns.companyId, companyId))
+    .where(and(eq(importRuns.companyId, companyId), channel ? eq(importRuns.channel, channel) : undefined))
     .orderBy(desc(importRuns.sequence));
 }
 

@@ -2,8 +2,14 @@ import { defineTexts } from '../../i18n/languages';
 
 /** A live connector's channel is shown by its own name. */
 export const channelLabels = defineTexts<Record<string, string>>({
-  en: { command: 'Command line', directory: 'ERP folder', office: 'Office', http: 'HTTP' },
-  it: { command: 'Riga di comando', directory: 'Cartella del gestionale', office: 'Ufficio', http: 'HTTP' },
+  en: { command: 'Command line', directory: 'ERP folder', office: 'Office', tryton: 'Tryton', http: 'HTTP' },
+  it: {
+    command: 'Riga di comando',
+    directory: 'Cartella del gestionale',
+    office: 'Ufficio',
+    tryton: 'Tryton',
+    http: 'HTTP',
+  },
 });
 
 export const importTexts = defineTexts({
