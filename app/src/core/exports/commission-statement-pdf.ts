@@ -1,9 +1,9 @@
+import { textStyles } from '@aco/domain/pdf/pdf-writer';
+import { startTable } from '@aco/domain/pdf/table';
+import { appendTotals } from '@aco/domain/pdf/totals';
 import { getCommissionStatement, type CommissionFilter } from '../stats/commission-statement';
 import type { ExportedFile, ExportJob } from './export-job';
 import { buildAsOfBlock, buildPdf } from './pdf/page-layout';
-import { textStyles } from './pdf/pdf-writer';
-import { startTable } from './pdf/table';
-import { appendTotals } from './pdf/totals';
 import { getExportTranslator } from './texts';
 
 export async function buildCommissionStatementPdf(job: ExportJob, filter: CommissionFilter): Promise<ExportedFile> {

@@ -1,3 +1,4 @@
+import type { PdfFonts } from '@aco/domain/pdf/fonts';
 import type { Formats } from '../../i18n/formats';
 import type { Account } from '../session/account';
 
@@ -6,9 +7,6 @@ export interface ExportedFile {
   mimeType: string;
   bytes: Uint8Array;
 }
-
-/** TrueType files. */
-export type PdfFonts = Record<'normal' | 'bold', Uint8Array>;
 
 export interface ExportJob {
   account: Account;

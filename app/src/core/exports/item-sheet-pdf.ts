@@ -1,12 +1,13 @@
+import { drawImage, type PdfImage } from '@aco/domain/pdf/images';
+import { contentArea, textStyles, type PdfWriter } from '@aco/domain/pdf/pdf-writer';
+import { startTable } from '@aco/domain/pdf/table';
+import { joinParts } from '@aco/domain/pdf/page-frame';
 import { vatRateOf } from '@aco/domain/pricing';
 import { smallestQty } from '@aco/domain/quantities';
 import { readItemDetail, type ItemDetail } from '../catalog/item-detail';
 import type { ExportSale } from './catalog-selection';
 import type { ExportedFile, ExportJob } from './export-job';
-import { drawImage, type PdfImage } from './pdf/images';
-import { buildPdf, joinParts } from './pdf/page-layout';
-import { contentArea, textStyles, type PdfWriter } from './pdf/pdf-writer';
-import { startTable } from './pdf/table';
+import { buildPdf } from './pdf/page-layout';
 import { buildPricesForBlock, describePromotion, formatQuantity } from './price-texts';
 import { getExportTranslator } from './texts';
 

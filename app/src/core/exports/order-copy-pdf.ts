@@ -1,13 +1,13 @@
+import { contentArea, textStyles, type PdfWriter } from '@aco/domain/pdf/pdf-writer';
+import { startTable } from '@aco/domain/pdf/table';
+import { appendTotals } from '@aco/domain/pdf/totals';
 import { formatAddress } from '@aco/domain/contact-links';
 import { lineTotal, orderTotals } from '@aco/domain/order-totals';
 import { findCustomer } from '../customers/find-customer';
 import type { OrderDetail } from '../orders/find-order';
 import type { ExportedFile, ExportJob } from './export-job';
 import { buildPdf, describeCustomer, type PdfHeader } from './pdf/page-layout';
-import { contentArea, textStyles, type PdfWriter } from './pdf/pdf-writer';
 import { drawSignature } from './pdf/signature';
-import { startTable } from './pdf/table';
-import { appendTotals } from './pdf/totals';
 import { formatQuantity } from './price-texts';
 import { getExportTranslator } from './texts';
 

@@ -1,10 +1,11 @@
+import { drawImage, type PdfImage } from '@aco/domain/pdf/images';
+import { contentArea, textStyles, type PdfWriter } from '@aco/domain/pdf/pdf-writer';
+import { joinParts } from '@aco/domain/pdf/page-frame';
 import { smallestQty } from '@aco/domain/quantities';
 import type { CatalogRow } from '../catalog/catalog-rows';
 import { forEachCatalogRow, type CatalogSelection } from './catalog-selection';
 import type { ExportedFile, ExportJob } from './export-job';
-import { drawImage, type PdfImage } from './pdf/images';
-import { buildPdf, joinParts } from './pdf/page-layout';
-import { contentArea, textStyles, type PdfWriter } from './pdf/pdf-writer';
+import { buildPdf } from './pdf/page-layout';
 import { buildCatalogHeader, describePromotion, formatQuantity } from './price-texts';
 import { getExportTranslator } from './texts';
 

@@ -1,3 +1,5 @@
+import { textStyles } from '@aco/domain/pdf/pdf-writer';
+import { startTable } from '@aco/domain/pdf/table';
 import { decimalKinds, type Decimal } from '@aco/domain/decimal';
 import { vatRateOf } from '@aco/domain/pricing';
 import { smallestQty } from '@aco/domain/quantities';
@@ -5,8 +7,6 @@ import type { Item } from '@aco/domain/records/catalog';
 import { forEachCatalogRow, type CatalogSelection } from './catalog-selection';
 import type { ExportedFile, ExportJob } from './export-job';
 import { buildPdf } from './pdf/page-layout';
-import { textStyles } from './pdf/pdf-writer';
-import { startTable } from './pdf/table';
 import { buildCatalogHeader, describePromotion, formatQuantity } from './price-texts';
 import { getExportTranslator } from './texts';
 

@@ -1,10 +1,10 @@
+import { textStyles } from '@aco/domain/pdf/pdf-writer';
+import { startTable, type TableCell } from '@aco/domain/pdf/table';
+import { appendTotals } from '@aco/domain/pdf/totals';
 import { findCustomer } from '../customers/find-customer';
 import { readStatement, type StatementRow } from '../documents/statement';
 import type { ExportedFile, ExportJob } from './export-job';
 import { buildAsOfBlock, buildPdf, describeCustomer } from './pdf/page-layout';
-import { textStyles } from './pdf/pdf-writer';
-import { startTable, type TableCell } from './pdf/table';
-import { appendTotals } from './pdf/totals';
 import { getExportTranslator } from './texts';
 
 export async function buildStatementPdf(job: ExportJob, customerCode: string): Promise<ExportedFile> {

@@ -1,5 +1,5 @@
+import type { Box, PdfWriter } from '@aco/domain/pdf/pdf-writer';
 import { palettes } from '@aco/domain/palette';
-import type { Box, PdfWriter } from './pdf-writer';
 
 /** Reads SVG path data made of absolute `M` and `L` commands. */
 function parsePoints(pathData: string) {

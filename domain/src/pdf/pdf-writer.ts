@@ -1,7 +1,6 @@
-import { palettes, type Palette } from '@aco/domain/palette';
 import { jsPDF } from 'jspdf';
-import type { PdfFonts } from '../export-job';
-import { FONT_FAMILY, registerFonts, toPrintableText } from './fonts';
+import { palettes, type Palette } from '../palette';
+import { FONT_FAMILY, registerFonts, toPrintableText, type PdfFonts } from './fonts';
 
 /** The content area of an A4 page, in points. */
 export const contentArea = { left: 42, right: 553, width: 511, top: 42, bottom: 784 } as const;

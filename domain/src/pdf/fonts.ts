@@ -1,5 +1,7 @@
 import type { jsPDF } from 'jspdf';
-import type { PdfFonts } from '../export-job';
+
+/** TrueType files. */
+export type PdfFonts = Record<'normal' | 'bold', Uint8Array>;
 
 export const FONT_FAMILY = 'NotoSans';
 
