@@ -61,6 +61,18 @@ test('a download that finishes after sign-out is not cached', async () => {
   expect(await getCachedUri(account, file)).toBeNull();
 });
 
+test('concurrent loads of a file share one download', async () => {
+  const agent = await environment.signIn('agent');
+  const file = await getAttachmentFile(agent);
+  const requestedPaths: string[] = [];
+  agent.controls.interceptor = (path, forward) => {
+    requestedPaths.push(path);
+    return forward();
+  };
+  await Promise.all([loadFile(agent.account, file), loadFile(agent.account, file)]);
+  expect(requestedPaths).toEqual([file.urlPath]);
+});
+
 test('thumbnails are prefetched after a pull', async () => {
   const agent = await environment.signIn('agent');
   onTestFinished(startThumbnailPrefetch(agent.account));

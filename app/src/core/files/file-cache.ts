@@ -28,8 +28,7 @@ export const getCachedUri = (account: Account, file: RemoteFile): Promise<string
 export const readCachedFile = (account: Account, file: RemoteFile): Promise<Uint8Array | null> =>
   account.device.files.read(getCachePath(account, file));
 
-/** Reads `file` from the cache, downloading and caching it on a miss. */
-export async function loadFile(account: Account, file: RemoteFile): Promise<Answer<Uint8Array>> {
+async function readOrDownloadFile(account: Account, file: RemoteFile): Promise<Answer<Uint8Array>> {
   const { device, api, store } = account;
   const cachedBytes = await readCachedFile(account, file);
   if (cachedBytes) return { ok: true, value: cachedBytes };
@@ -41,6 +40,18 @@ export async function loadFile(account: Account, file: RemoteFile): Promise<Answ
     await device.files.write(getCachePath(account, file), response.value).catch((error) => device.reportFault(error));
   }
   return response;
+}
+
+/** By cache path. A second write of a file would invalidate a URI that is already displayed. */
+const pendingLoads = new Map<string, Promise<Answer<Uint8Array>>>();
+
+/** Reads `file` from the cache, downloading and caching it on a miss. Concurrent calls share one download. */
+export function loadFile(account: Account, file: RemoteFile): Promise<Answer<Uint8Array>> {
+  const cachePath = getCachePath(account, file);
+  const load =
+    pendingLoads.get(cachePath) ?? readOrDownloadFile(account, file).finally(() => pendingLoads.delete(cachePath));
+  pendingLoads.set(cachePath, load);
+  return load;
 }
 
 /** Like `getCachedUri`, but downloads `file` on a miss. Returns null if the download fails. */

@@ -1,9 +1,8 @@
 import { readCatalogRows } from '../../../core/catalog/catalog-rows';
 import type { Buyer } from '../../../core/customers/find-customer';
-import { findCurrentDraftId, readLatestLines } from '../../../core/drafts/read-draft';
+import { findCurrentDraftId, readDraftQuantities, readLatestLines } from '../../../core/drafts/read-draft';
 import { saleTo } from '../../../core/prices/terms';
 import { useAccount } from '../../../hooks/account';
-import { useDraftQuantities } from '../../../hooks/use-draft-quantities';
 import { useQuery } from '../../../hooks/use-query';
 import { ItemRow } from '../list/item-row';
 import { useOpenItem } from '../use-open-item';
@@ -14,16 +13,19 @@ const LATEST_LINE_COUNT = 5;
 export function LatestItems({ customer }: { customer: Buyer }) {
   const account = useAccount();
   const openItem = useOpenItem();
-  const rows = useQuery(
+  const latest = useQuery(
     async (db) => {
       const draftId = await findCurrentDraftId(db, customer.ref);
       const lines = draftId ? await readLatestLines(db, draftId, LATEST_LINE_COUNT) : [];
-      return readCatalogRows(db, saleTo(account, customer), [...new Set(lines.map((line) => line.itemCode))]);
+      const itemCodes = [...new Set(lines.map((line) => line.itemCode))];
+      return {
+        rows: await readCatalogRows(db, saleTo(account, customer), itemCodes),
+        quantities: await readDraftQuantities(db, customer.ref, itemCodes),
+      };
     },
     [account, customer],
   );
-  const draftQuantities = useDraftQuantities(rows?.map(({ item }) => item.code) ?? []);
-  return rows?.map((row) => (
-    <ItemRow key={row.item.code} row={row} draftQty={draftQuantities.get(row.item.code)} onOpen={openItem} />
+  return latest?.rows.map((row) => (
+    <ItemRow key={row.item.code} row={row} draftQty={latest.quantities.get(row.item.code)} onOpen={openItem} />
   ));
 }

@@ -1,6 +1,6 @@
 import type { Sale } from '@aco/domain/pricing';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import type { CatalogFilter } from '../../../core/catalog/catalog-filter';
 import type { CatalogRow } from '../../../core/catalog/catalog-rows';
@@ -9,6 +9,7 @@ import { Column, LoadingState, space, useBreakpoint } from '../../../ui';
 import { ItemCard } from './item-card';
 import { ItemRow } from './item-row';
 import { useCatalogRows } from './use-catalog-rows';
+import { useListViewport } from './use-list-viewport';
 
 const MIN_CARD_WIDTH = 184;
 
@@ -28,7 +29,7 @@ export function ItemList({ sale, filter, header, renderEmptyState, selectedCode,
   const draftQuantities = useDraftQuantities(result?.rows.map(({ item }) => item.code) ?? []);
   const isGrid = useBreakpoint() !== 'compact';
   const { fontScale } = useWindowDimensions();
-  const [width, setWidth] = useState(0);
+  const { width, firstVisibleIndex, handleLayout, handleScroll } = useListViewport(listRef);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -37,14 +38,16 @@ export function ItemList({ sale, filter, header, renderEmptyState, selectedCode,
   const columnCount = isGrid ? Math.max(Math.floor(width / (MIN_CARD_WIDTH * Math.max(fontScale, 1))), 1) : 1;
   const Cell = isGrid ? ItemCard : ItemRow;
   return (
-    // A hidden screen reports a width of 0, which must not reflow the grid.
-    <Column fill onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
+    <Column fill onLayout={handleLayout}>
       {result && width > 0 ? (
         <FlashList
           // FlashList keeps stale row heights when the column count changes.
           key={columnCount}
           ref={listRef}
           data={result.rows}
+          initialScrollIndex={
+            firstVisibleIndex > 0 && firstVisibleIndex < result.rows.length ? firstVisibleIndex : undefined
+          }
           numColumns={columnCount}
           keyExtractor={({ item }) => item.code}
           keyboardShouldPersistTaps="handled"
@@ -55,6 +58,7 @@ export function ItemList({ sale, filter, header, renderEmptyState, selectedCode,
           ListEmptyComponent={renderEmptyState(result.filter)}
           onEndReached={loadNextPage}
           onEndReachedThreshold={1.5}
+          onScroll={handleScroll}
           onScrollBeginDrag={() => Keyboard.dismiss()}
           renderItem={({ item: row }) => (
             <Cell
