@@ -434,6 +434,17 @@ CREATE TABLE "warehouses" (
 	CONSTRAINT "warehouses_key" PRIMARY KEY("company_id","code")
 );
 --> statement-breakpoint
+CREATE TABLE "document_details" (
+	"company_id" integer NOT NULL,
+	"date" text COLLATE "C" NOT NULL,
+	"type" text COLLATE "C" NOT NULL,
+	"number" text COLLATE "C" NOT NULL,
+	"total" numeric(15, 2) NOT NULL,
+	"pdf" text COLLATE "C" NOT NULL,
+	"content" json NOT NULL,
+	CONSTRAINT "document_details_company_id_date_type_number_pk" PRIMARY KEY("company_id","date","type","number")
+);
+--> statement-breakpoint
 CREATE TABLE "api_keys" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"company_id" integer NOT NULL,
@@ -448,6 +459,19 @@ CREATE TABLE "api_keys" (
 CREATE TABLE "export_channels" (
 	"company_id" integer PRIMARY KEY NOT NULL,
 	"channel" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "easyfatt_image_names" (
+	"company_id" integer NOT NULL,
+	"item_code" text NOT NULL,
+	"file_name" text NOT NULL,
+	CONSTRAINT "easyfatt_image_names_company_id_item_code_pk" PRIMARY KEY("company_id","item_code")
+);
+--> statement-breakpoint
+CREATE TABLE "easyfatt_settings" (
+	"company_id" integer PRIMARY KEY NOT NULL,
+	"price_list_names" jsonb,
+	"api_key_id" uuid
 );
 --> statement-breakpoint
 CREATE TABLE "feed_states" (
@@ -592,6 +616,7 @@ CREATE INDEX "ship_tos_pull" ON "ship_tos" USING btree ("company_id","xid","cust
 CREATE INDEX "stock_pull" ON "stock" USING btree ("company_id","xid","item_code","warehouse_code");--> statement-breakpoint
 CREATE INDEX "tours_pull" ON "tours" USING btree ("company_id","xid","id");--> statement-breakpoint
 CREATE INDEX "warehouses_pull" ON "warehouses" USING btree ("company_id","xid","code");--> statement-breakpoint
+CREATE INDEX "easyfatt_image_names_file" ON "easyfatt_image_names" USING btree ("company_id","file_name");--> statement-breakpoint
 CREATE INDEX "import_runs_latest" ON "import_runs" USING btree ("company_id","sequence");--> statement-breakpoint
 CREATE INDEX "mail_queue_due" ON "mail_queue" USING btree ("next_attempt_at") WHERE next_attempt_at is not null;--> statement-breakpoint
 CREATE INDEX "customer_agents_pull" ON "customer_agents" USING btree ("company_id","xid");--> statement-breakpoint
