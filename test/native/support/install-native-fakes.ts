@@ -30,6 +30,12 @@ jest.mock('expo-crypto', () => {
   return { randomUUID, getRandomBytesAsync: async (byteCount: number) => randomBytes(byteCount) };
 });
 
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  getCurrentPositionAsync: async () => ({ coords: { latitude: 44.49, longitude: 11.34 } }),
+}));
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
 jest.mock(
