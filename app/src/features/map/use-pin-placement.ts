@@ -1,4 +1,5 @@
 import type { Position } from '@aco/domain/contact-links';
+import { getDistanceKm } from '@aco/domain/geo';
 import { useRef, useState } from 'react';
 import type { CustomerRef } from '../../core/customers/find-customer';
 import type { MapCustomer } from '../../core/map/pins';
@@ -12,10 +13,13 @@ import { mapTexts } from './texts';
 import { TOWN_ZOOM, type MapCameraState } from './use-map-camera';
 
 const STREET_ZOOM = 16;
+const MIN_MOVE_KM = 0.002;
 
 interface ActivePlacement {
   ref: CustomerRef;
   hint: 'adjustHint' | 'moveHint' | 'locationHint';
+  /** The map's initial centre if the user's position is unknown. Saving it would make a town centre an exact pin. */
+  unconfirmedCenter: Position | null;
 }
 
 export type PinPlacement = ReturnType<typeof usePinPlacement>;
@@ -40,12 +44,20 @@ export function usePinPlacement(customer: MapCustomer | null, baseMap: BaseMapSt
       cameraState.setCamera({ center, zoom: baseMap.hasStreets ? STREET_ZOOM : TOWN_ZOOM });
     }
     const locatedHint = baseMap.isUnavailable ? 'locationHint' : 'adjustHint';
-    setActive({ ref: customer.ref, hint: userPosition ? locatedHint : 'moveHint' });
+    setActive({
+      ref: customer.ref,
+      hint: userPosition ? locatedHint : 'moveHint',
+      unconfirmedCenter: userPosition ? null : positionRef.current,
+    });
   });
 
   const save = useAction(async () => {
-    if (!active || !positionRef.current) return showToast({ message: t('invalid-position') });
-    const result = await savePin(account, active.ref, positionRef.current);
+    if (!active) return;
+    const position = positionRef.current;
+    if (!position || (active.unconfirmedCenter && getDistanceKm(active.unconfirmedCenter, position) < MIN_MOVE_KM)) {
+      return showToast({ message: t('moveFirst') });
+    }
+    const result = await savePin(account, active.ref, position);
     showToast(result.ok ? { message: t('pinSaved') } : { message: t(result.error), tone: 'bad' });
     if (result.ok) setActive(null);
   });

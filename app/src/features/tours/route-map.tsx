@@ -19,7 +19,7 @@ function createRouteFeatures(stops: StopDetail[]): Feature[] {
     // Stops at one position share the marker of the first.
     const stacked = stops.filter((stop) => stop.pin?.lat === pin.lat && stop.pin.lng === pin.lng);
     const label = `${index + 1}${stacked.length > 1 ? '+' : ''}`;
-    return stacked[0]?.customer === customer ? [createPointFeature(pin, { customer, state, label })] : [];
+    return stacked[0]?.customer === customer ? [createPointFeature(pin, { customer, state, label, index })] : [];
   });
   const coordinates = stops.filter(isOnRoute).map(({ pin }) => [pin.lng, pin.lat]);
   const line: Feature = { type: 'Feature', geometry: { type: 'LineString', coordinates }, properties: {} };
@@ -41,6 +41,7 @@ function createRouteOverlay(stops: StopDetail[], colors: Palette): MapOverlay {
       },
       {
         id: 'route-stops',
+        layout: { 'circle-sort-key': ['-', 0, ['get', 'index']] },
         type: 'circle',
         source,
         filter: ['has', 'label'],
@@ -56,6 +57,7 @@ function createRouteOverlay(stops: StopDetail[], colors: Palette): MapOverlay {
         type: 'symbol',
         source,
         filter: ['has', 'label'],
+        // Where markers overlap, the earlier stop is on top and only its number is drawn.
         layout: { ...createMarkerText(['get', 'label']), 'text-allow-overlap': false, 'text-padding': 1 },
         paint: { 'text-color': colors.onAccent },
       },

@@ -23,7 +23,8 @@ export function TourScreen() {
   const styles = useStyles();
   const account = useAccount();
   const isReadOnly = useReadOnly();
-  const isCompact = useBreakpoint() === 'compact';
+  const breakpoint = useBreakpoint();
+  const isCompact = breakpoint === 'compact';
   const baseMap = useBaseMap();
   const [openStopRef, setOpenStopRef] = useState<CustomerRef | null>(null);
   const id = useRouteParams<'Tour'>()?.tour ?? '';
@@ -59,7 +60,13 @@ export function TourScreen() {
       <View style={[styles.body, !isCompact && styles.sideBySide]}>
         {bounds && !baseMap.isUnavailable && (
           <View style={isCompact ? styles.mapAbove : styles.mapBeside}>
-            <RouteMap baseMap={baseMap} stops={tour.stops} bounds={bounds} onOpenStop={setOpenStopRef} />
+            <RouteMap
+              key={breakpoint}
+              baseMap={baseMap}
+              stops={tour.stops}
+              bounds={bounds}
+              onOpenStop={setOpenStopRef}
+            />
           </View>
         )}
         <View style={styles.body}>

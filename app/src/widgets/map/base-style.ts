@@ -1,6 +1,6 @@
 import type { TileSet } from '@aco/domain/protocol/map';
 import { palettes } from '@aco/domain/palette';
-import type { LayerSpecification, StyleSpecification } from '@maplibre/maplibre-react-native';
+import type { FilterSpecification, LayerSpecification, StyleSpecification } from '@maplibre/maplibre-react-native';
 import { layers as createProtomapsLayers, namedFlavor } from '@protomaps/basemaps';
 import type { TileTemplate } from '../../hooks/map-engine';
 import { fontFamilies } from '../../ui';
@@ -15,20 +15,20 @@ export interface BaseStyleOptions {
 }
 
 const mapColors = {
-  light: { land: '#F5F4F0', water: '#CBDFEA', coast: '#A5C2D2', border: '#A9A497' },
-  dark: { land: '#20252C', water: '#0D1A24', coast: '#2F4756', border: '#5A6472' },
+  light: { land: '#EEF0E6', builtUp: '#E0DACB', water: '#CBDFEA', coast: '#A5C2D2', border: '#A9A497' },
+  dark: { land: '#1D2329', builtUp: '#2F363F', water: '#0D1A24', coast: '#2F4756', border: '#5A6472' },
 };
 
 /** Larger towns appear at lower zooms. The last tier is drawn on top, and so wins label collisions. */
 const townTiers = [
-  { minPopulation: 0, maxPopulation: 5_000, minzoom: 10, textSize: 11 },
+  { minPopulation: 0, maxPopulation: 5_000, minzoom: 9.5, textSize: 11 },
   { minPopulation: 5_000, maxPopulation: 20_000, minzoom: 8, textSize: 11 },
   { minPopulation: 20_000, maxPopulation: 100_000, minzoom: 6.5, textSize: 12 },
   { minPopulation: 100_000, maxPopulation: 1e9, minzoom: 3, textSize: 14, isMajor: true },
 ];
 
 function createOutlineLayers(scheme: Scheme): LayerSpecification[] {
-  const { land, water, coast, border } = mapColors[scheme];
+  const { land, builtUp, water, coast, border } = mapColors[scheme];
   const source = 'outline';
   return [
     { id: 'sea', type: 'background', paint: { 'background-color': water } },
@@ -41,6 +41,27 @@ function createOutlineLayers(scheme: Scheme): LayerSpecification[] {
       paint: { 'line-color': coast, 'line-width': 2.5 },
     },
     { id: 'land', type: 'fill', source, filter: ['==', ['get', 'kind'], 'land'], paint: { 'fill-color': land } },
+    {
+      id: 'built-up-areas',
+      type: 'circle',
+      source,
+      minzoom: 5,
+      filter: ['==', ['get', 'kind'], 'town'],
+      paint: {
+        'circle-color': builtUp,
+        'circle-blur': 0.4,
+        // The area is proportional to the population.
+        'circle-radius': [
+          'interpolate',
+          ['exponential', 2],
+          ['zoom'],
+          5,
+          ['*', 0.01, ['sqrt', ['get', 'population']]],
+          12,
+          ['*', 0.7, ['sqrt', ['get', 'population']]],
+        ],
+      },
+    },
     {
       id: 'borders',
       type: 'line',
@@ -72,26 +93,37 @@ function createStreetLayers(scheme: Scheme): LayerSpecification[] {
   return [...layers.filter(({ type }) => type !== 'background'), streetNames];
 }
 
-const createTownLayers = (scheme: Scheme): LayerSpecification[] =>
+const createTownFilter = (minPopulation: number, maxPopulation: number): FilterSpecification => [
+  'all',
+  ['==', ['get', 'kind'], 'town'],
+  ['>=', ['get', 'population'], minPopulation],
+  ['<', ['get', 'population'], maxPopulation],
+];
+
+const createTownDotLayers = (scheme: Scheme): LayerSpecification[] =>
+  townTiers.map(({ minPopulation, maxPopulation, minzoom, isMajor }) => ({
+    id: `town-dots-${minPopulation}`,
+    type: 'circle',
+    source: 'outline',
+    minzoom,
+    filter: createTownFilter(minPopulation, maxPopulation),
+    paint: { 'circle-radius': isMajor ? 3 : 1.5, 'circle-color': palettes[scheme].edge },
+  }));
+
+const createTownLabelLayers = (scheme: Scheme): LayerSpecification[] =>
   townTiers.map(({ minPopulation, maxPopulation, minzoom, textSize, isMajor }) => ({
     id: `towns-${minPopulation}`,
     type: 'symbol',
     source: 'outline',
     minzoom,
-    filter: [
-      'all',
-      ['==', ['get', 'kind'], 'town'],
-      ['>=', ['get', 'population'], minPopulation],
-      ['<', ['get', 'population'], maxPopulation],
-    ],
+    filter: createTownFilter(minPopulation, maxPopulation),
     layout: {
       'text-field': ['get', 'name'],
       'text-font': [isMajor ? fontFamilies.strong : fontFamilies.regular],
       'text-size': textSize,
       'text-padding': isMajor ? 1 : 4,
-      // Leaves room for the pin or cluster that usually stands on the town's centre.
-      'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
-      'text-radial-offset': isMajor ? 1.5 : 1.3,
+      // The first anchor is next to the town's dot. The others clear a pin or cluster that stands on it.
+      'text-variable-anchor-offset': ['top', [0, 0.5], 'bottom', [0, -1.6], 'left', [1.7, 0], 'right', [-1.7, 0]],
       'symbol-sort-key': ['-', 0, ['get', 'population']],
     },
     paint: {
@@ -121,8 +153,9 @@ export function createBaseStyle({ scheme, outlineUri, fontUris, streets }: BaseS
     },
     layers: [
       ...createOutlineLayers(scheme),
+      ...createTownDotLayers(scheme),
       ...(streets ? createStreetLayers(scheme) : []),
-      ...createTownLayers(scheme),
+      ...createTownLabelLayers(scheme),
     ],
   };
 }

@@ -1,0 +1,70 @@
+import type { Page } from '@playwright/test';
+import { mapFeeds } from '../support/map-fixtures';
+import { expect, expectAccessible, test } from './support/fixtures';
+
+// Playwright denies the location permission unless a test grants it.
+test.use({ environmentOptions: { feeds: mapFeeds } });
+
+const clickButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
+const getStops = (page: Page) => page.getByRole('button', { name: /^\d\. / });
+
+/** The sortable grid positions its rows itself, so their order in the document says nothing. */
+async function expectStopOrder(page: Page, names: string[]) {
+  for (const [index, name] of names.entries())
+    await expect(getStops(page).getByText(`${index + 1}. ${name}`)).toBeVisible();
+}
+
+test.beforeEach(async ({ page, signIn }) => {
+  await signIn('agent');
+  await page.getByRole('tab', { name: 'Map' }).click();
+  for (const name of ['Tours', 'New tour', 'Choose customers']) await clickButton(page, name);
+  for (const name of ['Bianchi', 'Gialli', 'Neri', 'Rossi']) await page.getByRole('checkbox', { name }).click();
+  await clickButton(page, 'Done (4)');
+  await clickButton(page, 'Create tour');
+});
+
+test('acceptance 9: without location a tour starts at the first chosen stop, and a visit survives a restart', async ({
+  page,
+}) => {
+  await expectStopOrder(page, ['Bianchi', 'Rossi', 'Gialli', 'Neri']);
+  await expectAccessible(page);
+  const firstStop = page.getByRole('button', { name: '1. Bianchi' });
+
+  await clickButton(page, 'Mark visited');
+  await expect(firstStop).toContainText('Visited');
+  await page.reload();
+
+  await expect(firstStop).toContainText('Visited');
+  await expect(page.getByText('Next: Rossi Srl')).toBeVisible();
+});
+
+test('Shorten route says how many kilometres it saves', async ({ page }) => {
+  await clickButton(page, 'Shorten route');
+
+  await expect(page.getByText(/^Saves 9\d\.\d km/)).toBeVisible();
+  await expectStopOrder(page, ['Bianchi', 'Neri', 'Rossi', 'Gialli']);
+});
+
+test('stops are reordered by dragging or by button', async ({ page }) => {
+  const handle = page.getByLabel('Drag to reorder: Bianchi');
+  await handle.hover();
+  const { x, y } = await handle.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + 20, y + 110, { steps: 20 });
+  await page.mouse.up();
+  await expectStopOrder(page, ['Rossi', 'Bianchi', 'Gialli', 'Neri']);
+
+  await clickButton(page, 'Move up: Gialli Spa');
+
+  await expectStopOrder(page, ['Rossi', 'Gialli', 'Bianchi', 'Neri']);
+});
+
+test('a visit note written offline shows on the customer’s card', async ({ page, goOffline }) => {
+  await clickButton(page, /^2\. Rossi/);
+  await goOffline();
+  await page.getByLabel('Visit note').fill('Wants the new price list');
+  await clickButton(page, 'Open card');
+
+  await expect(page.getByRole('heading', { name: 'Visits' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Wants the new price list' })).toBeVisible();
+});
