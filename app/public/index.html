@@ -28,6 +28,11 @@
       #root {
         display: flex;
       }
+      /* An inactive screen keeps its layout, because a virtualized list measured at zero height loses its position. */
+      [aria-hidden='true']:has(main) {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

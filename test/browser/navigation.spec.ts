@@ -70,3 +70,31 @@ test('an error on a screen shows a way back and keeps the draft', async ({ page,
   await expect(page.getByRole('tab', { name: 'Cart, 1' })).toBeVisible();
   expect(consoleErrors.splice(0)).toContainEqual(expect.stringContaining('item_specs'));
 });
+
+test.describe('a long catalog', () => {
+  const washers = Array.from({ length: 100 }, (_, index) => ({
+    ...sampleFeeds.items[1],
+    code: `W-${index}`,
+    name: `Washer ${index}`,
+  }));
+  test.use({ environmentOptions: { feeds: { ...sampleFeeds, items: [...sampleFeeds.items, ...washers] } } });
+
+  test('keeps its scroll position while another screen is open', async ({ page, signIn }) => {
+    await signIn('agent');
+    const distantItem = getCatalogItem(page, 'W-30');
+    await getCatalogItem(page, 'VT-120').hover();
+    await expect(async () => {
+      await page.mouse.wheel(0, 300);
+      await expect(distantItem).toBeAttached({ timeout: 200 });
+    }).toPass({ intervals: [0] });
+    await distantItem.scrollIntoViewIfNeeded();
+
+    await page.getByRole('button', { name: /^Account:/ }).click();
+    await page.getByRole('button', { name: 'Back' }).click();
+    await page.getByRole('tab', { name: 'Orders' }).click();
+    await expect(distantItem).toBeHidden();
+    await page.getByRole('tab', { name: 'Catalog' }).click();
+
+    await expect(distantItem).toBeInViewport();
+  });
+});

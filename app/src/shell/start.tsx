@@ -1,14 +1,11 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createStore, Provider } from 'jotai';
-import { enableScreens } from 'react-native-screens';
 import type { Platform } from '../hooks/platform';
 import { App } from './app';
 
 export function startApp(platform: Platform): void {
   void preventAutoHideAsync();
-  // Already the default on a phone. In a browser it takes inactive tabs out of the keyboard's focus order.
-  enableScreens();
   // Created outside the tree: Android remounts the root when it recreates the activity, and the account stays open.
   const atomStore = createStore();
   registerRootComponent(() => (
