@@ -32,4 +32,6 @@ await writePng('app/assets/icon.png', squareIcon, 1024);
 await writePng('app/assets/icon-foreground.png', createSvg(drawTag(0.62)), 1024);
 await writePng('app/assets/splash.png', roundedIcon, 512);
 await writePng('app/public/icon-512.png', squareIcon, 512);
+// Browsers request this path for any page without an icon link, and accept PNG data.
+await writePng('app/public/favicon.ico', roundedIcon, 48);
 await writeFile('app/public/icon.svg', roundedIcon);
