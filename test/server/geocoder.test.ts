@@ -25,6 +25,7 @@ test.each([
   [{ city: "FORLI'" }, 44.22, 12.04],
   [{ city: 'S.Lazzaro di Savena' }, 44.47, 11.41],
   [{ city: 'Bolzano/Bozen' }, 46.5, 11.35],
+  [{ city: 'Ora' }, 46.35, 11.3],
   [{ city: 'Reggio Emilia' }, 44.7, 10.63],
   [{ city: '20121 Milano MI' }, 45.46, 9.19],
   [{ city: 'Samone', province: 'TO' }, 45.45, 7.84],
@@ -72,6 +73,12 @@ describe('postcodes', () => {
     await loadLines([createLine('40010')]);
 
     expect(await geocodeLocality({ city: 'Sala Bolognese', postcode: '40010' })).toMatchObject({ precision: 'town' });
+  });
+
+  test('a postcode that GeoNames has far from its municipality is ignored', async () => {
+    await loadLines([createLine('40121', '45.51')]);
+
+    expect(await geocodeLocality({ city: 'Bologna', postcode: '40121' })).toMatchObject({ precision: 'town' });
   });
 
   test('a line with coordinates out of range is skipped', async () => {

@@ -2,7 +2,7 @@ import { getDistanceKm } from '@aco/domain/geo';
 import { and, eq, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../../db/connect';
-import type { GeocodedPosition, Geocoder, Locality } from '../../geo/geocoder';
+import type { GeocodedPosition, Geocoder, Locality, Town } from '../../geo/geocoder';
 import { getPostcodeKey, listTownKeys } from '../../geo/match-keys';
 import { postcodes } from '../../geo/tables';
 import { readTowns } from './read-towns';
@@ -10,9 +10,11 @@ import { createTownIndex, type TownIndex } from './town-index';
 
 const MAX_CACHED_COUNTRIES = 4;
 /** A town farther than this from the address's postcode is a namesake, or the postcode is mistyped. */
-const MAX_POSTCODE_DISTANCE_KM = 30;
+const MAX_POSTCODE_DISTANCE_KM = 15;
 
 type PostcodeRow = typeof postcodes.$inferSelect;
+
+const isNear = (row: PostcodeRow, town: Town) => getDistanceKm(row, town) <= MAX_POSTCODE_DISTANCE_KM;
 
 async function readPostcodeRows(db: Db, country: string, localities: Locality[]) {
   const keys = [...new Set(localities.map(({ postcode }) => getPostcodeKey(postcode)))];
@@ -30,11 +32,12 @@ async function readPostcodeRows(db: Db, country: string, localities: Locality[])
 function matchLocality(locality: Locality, index: TownIndex, postcodeRows: PostcodeRow[]): GeocodedPosition | null {
   const townKeys = listTownKeys(locality.city);
   const namedRow = postcodeRows.find((row) => townKeys.includes(row.town));
-  if (namedRow) return { lat: namedRow.lat, lng: namedRow.lng, precision: 'postcode' };
-
   const towns = index.findTowns(locality);
-  const town =
-    towns.find((each) => postcodeRows.some((row) => getDistanceKm(row, each) <= MAX_POSTCODE_DISTANCE_KM)) ?? towns[0];
+  // GeoNames estimates some postcodes' coordinates: Pantelleria's are 147 km from the island.
+  const isMisplaced = (row: PostcodeRow) => towns[0]?.isMunicipality && !towns.some((town) => isNear(row, town));
+  if (namedRow && !isMisplaced(namedRow)) return { lat: namedRow.lat, lng: namedRow.lng, precision: 'postcode' };
+
+  const town = towns.find((each) => postcodeRows.some((row) => isNear(row, each))) ?? towns[0];
   if (town) return { lat: town.lat, lng: town.lng, precision: 'town' };
 
   const [row] = postcodeRows;

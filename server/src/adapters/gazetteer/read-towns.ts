@@ -61,10 +61,11 @@ function applyItalianNames(rows: ReturnType<typeof parseLine>[]): void {
   for (const { municipalityCode, town } of ranked) {
     townsByCode.set(municipalityCode, [...(townsByCode.get(municipalityCode) ?? []), town]);
   }
-  for (const [index, { name }] of Object.entries(municipalities.CITIES_ATTRIBUTES)) {
+  for (const [index, attributes] of Object.entries(municipalities.CITIES_ATTRIBUTES)) {
+    const [name, ...translatedNames] = attributes.name.split('/');
     const towns = townsByCode.get(String(municipalities.default[index]).slice(-6)) ?? [];
     const seat = towns.find((town) => town.name === name) ?? towns[0];
-    if (seat) Object.assign(seat, { name, isMunicipality: true });
+    if (seat) Object.assign(seat, { name, otherNames: [...translatedNames, ...seat.otherNames], isMunicipality: true });
   }
 }
 
