@@ -14,7 +14,8 @@ class NativeStatement {
   statement: Sqlite.Statement;
   remainingRows = [];
 
-  async runAsync(_database, primitiveParameters, blobParameters) {
+  async runAsync(database: NativeDatabase, primitiveParameters, blobParameters) {
+    if (database.isKilled) return new Promise(() => {});
     const parameters = Object.values({ ...primitiveParameters, ...blobParameters }).map(convertParameter);
     if (this.statement.reader) this.remainingRows = this.statement.raw().all(parameters);
     else this.statement.run(parameters);
@@ -30,6 +31,7 @@ class NativeDatabase {
   path: string;
   options: object;
   engine: Sqlite.Database;
+  isKilled = false;
   executedSql: string[] = [];
   openStatements = new Set<NativeStatement>();
 
@@ -38,6 +40,9 @@ class NativeDatabase {
     this.options = options;
     this.engine = databases.get(path) ?? new Sqlite(':memory:');
     databases.set(path, this.engine);
+    // Reopening a file means that the app has restarted: the previous instance stops, and its transaction is lost.
+    for (const connection of connections) connection.isKilled ||= connection.path === path;
+    if (this.engine.inTransaction) this.engine.exec('rollback');
     connections.push(this);
   }
 
