@@ -14,7 +14,10 @@ CREATE INDEX `catalog_entries_code_key` ON `catalog_entries` (`code_key`);--> st
 CREATE INDEX `catalog_entries_category` ON `catalog_entries` (`category`);--> statement-breakpoint
 CREATE INDEX `catalog_entries_barcode_key` ON `catalog_entries` (`barcode_key`) WHERE barcode_key is not null;--> statement-breakpoint
 CREATE INDEX `catalog_entries_pack_barcode_key` ON `catalog_entries` (`pack_barcode_key`) WHERE pack_barcode_key is not null;--> statement-breakpoint
-CREATE TABLE `catalog_price_scope` (
+CREATE TABLE `catalog_price_scopes` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`cache_key` text NOT NULL,
+	`use_sequence` integer NOT NULL,
 	`customer_code` text,
 	`price_list` text,
 	`discount_class` text,
@@ -22,12 +25,14 @@ CREATE TABLE `catalog_price_scope` (
 );
 --> statement-breakpoint
 CREATE TABLE `catalog_prices` (
-	`entry_id` integer PRIMARY KEY NOT NULL,
+	`scope_id` integer NOT NULL,
+	`entry_id` integer NOT NULL,
 	`net` integer,
-	`is_promotion` integer NOT NULL
+	`is_promotion` integer NOT NULL,
+	PRIMARY KEY(`scope_id`, `entry_id`)
 );
 --> statement-breakpoint
-CREATE INDEX `catalog_prices_net` ON `catalog_prices` (`net`);--> statement-breakpoint
+CREATE INDEX `catalog_prices_net` ON `catalog_prices` (`scope_id`,`net`);--> statement-breakpoint
 CREATE TABLE `customer_forms` (
 	`replaces_id` text PRIMARY KEY NOT NULL,
 	`details` text NOT NULL
@@ -268,8 +273,8 @@ CREATE TABLE `sales_lines` (
 	PRIMARY KEY(`date`, `id`)
 );
 --> statement-breakpoint
-CREATE INDEX `sales_lines_customer` ON `sales_lines` (`customer_code`);--> statement-breakpoint
-CREATE INDEX `sales_lines_item` ON `sales_lines` (`item_code`,`date`);--> statement-breakpoint
+CREATE INDEX `sales_lines_customer` ON `sales_lines` (`customer_code`,`date`,`agent_code`,`amount`);--> statement-breakpoint
+CREATE INDEX `sales_lines_item` ON `sales_lines` (`item_code`,`date`,`agent_code`,`customer_code`,`amount`);--> statement-breakpoint
 CREATE TABLE `ship_tos` (
 	`customer_code` text NOT NULL,
 	`code` text NOT NULL,
