@@ -50,3 +50,8 @@ export async function ensureDatabase(name: string): Promise<string> {
 export async function dropDatabase(name: string): Promise<void> {
   await run(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
 }
+
+export async function listDatabases(prefix: string): Promise<string[]> {
+  const { rows } = await run('select datname from pg_database where starts_with(datname, $1)', [prefix]);
+  return rows.map((row: { datname: string }) => row.datname);
+}

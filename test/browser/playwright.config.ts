@@ -12,7 +12,7 @@ function findChromium(): string {
 export default defineConfig({
   testDir: '.',
   outputDir: '../../test-results',
-  globalSetup: './support/build-app.ts',
+  globalSetup: ['../support/global-setup.ts', './support/build-app.ts'],
   fullyParallel: true,
   workers: Math.min(availableParallelism(), 3),
   forbidOnly: true,

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -6,15 +5,14 @@ import { addUser } from '@aco/server/auth/add-user';
 import { addCompany } from '@aco/server/companies/add-company';
 import type { Context } from '@aco/server/context';
 import { createServer } from '@aco/server/create-server';
-import { openDatabase } from '@aco/server/db/connect';
 import { exportToDirectory } from '@aco/server/erp/export/export-to-directory';
 import { importBatch } from '@aco/server/erp/import/import-batch';
 import { pino } from 'pino';
 import { fakeVatRegistry } from '../../dev/fake-vat-registry';
-import { dropDatabase, ensureDatabase } from '../../dev/local-postgres';
 import { fakeGeocoder } from './fake-geocoder';
 import { writeFeedFiles, type Feeds } from './feed-files';
 import { sampleFeeds } from './sample-feeds';
+import { acquireTestDatabase } from './test-database';
 import { createTestDevice, type TestDevice } from './test-device';
 import { createTestErp } from './test-erp';
 
@@ -40,11 +38,10 @@ export interface TestEnvironmentOptions {
 export async function startTestEnvironment({ feeds = sampleFeeds, ...options }: TestEnvironmentOptions = {}) {
   const rootDirectory = mkdtempSync(join(tmpdir(), 'aco-test-'));
   const createDirectory = () => mkdtempSync(join(rootDirectory, 'directory-'));
-  const databaseName = `aco_test_${randomUUID().replaceAll('-', '')}`;
-  const databaseUrl = await ensureDatabase(databaseName);
   const log = options.context?.log ?? pino({ level: 'error' });
+  const database = await acquireTestDatabase(log);
   const context: Context = {
-    db: await openDatabase(databaseUrl, log),
+    db: database.db,
     dataDir: createDirectory(),
     log,
     now: () => new Date(),
@@ -109,8 +106,7 @@ export async function startTestEnvironment({ feeds = sampleFeeds, ...options }: 
     for (const device of devices) await device.close();
     server.server.closeAllConnections();
     await server.close();
-    await context.db.$client.end();
-    await dropDatabase(databaseName);
+    await database.release();
     rmSync(rootDirectory, { recursive: true, force: true });
   }
 
@@ -121,7 +117,7 @@ export async function startTestEnvironment({ feeds = sampleFeeds, ...options }: 
       context,
       server,
       serverUrl,
-      databaseUrl,
+      databaseUrl: database.url,
       createCompany,
       createDevice,
       createDirectory,
