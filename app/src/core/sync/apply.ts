@@ -7,8 +7,13 @@ import type { Db } from '../db/store';
 import { beforeApply, derived } from './derived';
 import { pullSteps } from './tables';
 
-// SQLite parses the rows itself: a phone runs JavaScript without a JIT, and each value would have to cross to native code.
-const rowsOf = (seq: number) => `json_each((select line from pull_steps where seq = ${seq}), '$[2]')`;
+/**
+ * A subquery of the rows of step `seq`. SQLite parses them itself: a phone runs JavaScript without a JIT, and each value
+ * would have to cross to native code. The OFFSET stops SQLite from inlining `jsonb`, so each row is parsed only once.
+ */
+const selectRows = (seq: number) => `(
+  select jsonb(value) as value from json_each((select line from pull_steps where seq = ${seq}), '$[2]')
+  limit -1 offset 0)`;
 
 const quoted = (name: string) => `"${snakeCase(name)}"`;
 
@@ -30,20 +35,20 @@ function put(record: RecordName, seq: number): string {
     .filter((name) => !key.includes(name))
     .map((name) => `${quoted(name)} = excluded.${quoted(name)}`);
   return `insert into ${quoted(record)} (${names.map(quoted).join()})
-    select ${valuesOf(record, names)} from ${rowsOf(seq)} where true
+    select ${valuesOf(record, names)} from ${selectRows(seq)} where true
     on conflict do ${updates.length > 0 ? `update set ${updates.join()}` : 'nothing'}`;
 }
 
 function remove(record: RecordName, seq: number): string {
   const { key } = recordType(record);
-  return `delete from ${quoted(record)} where (${key.map(quoted).join()}) in (select ${valuesOf(record, key)} from ${rowsOf(seq)})`;
+  return `delete from ${quoted(record)} where (${key.map(quoted).join()}) in (select ${valuesOf(record, key)} from ${selectRows(seq)})`;
 }
 
 const forget = (seq: number) =>
   recordNames.flatMap((record) => {
     const field = customerFieldOf(record);
     return field
-      ? `delete from ${quoted(record)} where ${quoted(field)} in (select value ->> 0 from ${rowsOf(seq)})`
+      ? `delete from ${quoted(record)} where ${quoted(field)} in (select value ->> 0 from ${selectRows(seq)})`
       : [];
   });
 
