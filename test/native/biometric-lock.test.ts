@@ -1,5 +1,6 @@
 import { fillField, launchApp, pressButton, resetPhone, signIn } from './support/phone';
-import { fireEvent, screen } from '@testing-library/react-native/pure';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native/pure';
+import { Switch } from 'react-native';
 import { useTestServer } from './support/test-server';
 
 const callServer = useTestServer();
@@ -14,8 +15,8 @@ beforeAll(async () => {
   user = await callServer('createUser', 'agent');
   await signIn(user);
   await pressButton(/^Account:/);
-  fireEvent(await screen.findByRole('switch', { name: 'Biometric unlock' }), 'valueChange', true);
-  await screen.findByRole('switch', { checked: true });
+  fireEvent(await screen.findByLabelText('Biometric unlock'), 'valueChange', true);
+  await waitFor(() => expect(screen.UNSAFE_getByType(Switch).props.value).toBe(true));
 });
 
 afterAll(resetPhone);
