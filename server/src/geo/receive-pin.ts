@@ -25,8 +25,8 @@ export function receivePin({ db, now }: Context, caller: Caller, submitted: Subm
     lat: submitted.lat,
     lng: submitted.lng,
     placedFor: getAddressKey(submitted.address),
-    // A timestamp in the future would block every later correction.
-    placedAt: new Date(Math.min(Date.parse(submitted.placedAt), now().getTime())),
+    // A timestamp in the future would block every later correction, and PostgreSQL has no year 0.
+    placedAt: new Date(Math.max(0, Math.min(Date.parse(submitted.placedAt), now().getTime()))),
   };
 
   return db.transaction(async (transaction) => {

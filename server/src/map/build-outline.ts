@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import type { Feature, FeatureCollection, Geometry, Position as Coordinates } from 'geojson';
+import { LRUCache } from 'lru-cache';
 import { feature, mesh, transform } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 import type { Geocoder, Town } from '../geo/geocoder';
@@ -13,6 +14,9 @@ const COARSE_POINT_STEP = 24;
 const MIN_RING_LENGTH = 5;
 
 type Atlas = Topology<{ countries: GeometryCollection }>;
+
+/** Decoding the atlas takes several hundred milliseconds, and the result depends only on the detailed cells. */
+const landFeatureCache = new LRUCache<string, Feature[]>({ max: 1 });
 
 const getCellIndex = (lng: number, lat: number) =>
   Math.floor(lng / CELL_DEGREES) * 360 + Math.floor(lat / CELL_DEGREES);
@@ -28,17 +32,20 @@ function unwrapLongitudes(line: Coordinates[]): Coordinates[] {
   });
 }
 
-/** Returns a function that keeps an arc's full detail only in the grid cells around `towns`. */
-function createArcSimplifier(towns: Town[]): (line: Coordinates[]) => Coordinates[] {
+/** The grid cells that contain one of `towns`, and their neighbours. */
+function findDetailedCells(towns: Town[]): Set<number> {
   const offsets = [-CELL_DEGREES, 0, CELL_DEGREES];
-  const detailedCells = new Set(
+  return new Set(
     towns.flatMap(({ lat, lng }) =>
       offsets.flatMap((east) => offsets.map((north) => getCellIndex(lng + east, lat + north))),
     ),
   );
-  const isKept = ([lng = 0, lat = 0]: Coordinates, index: number, line: Coordinates[]) =>
-    index % COARSE_POINT_STEP === 0 || index === line.length - 1 || detailedCells.has(getCellIndex(lng, lat));
-  return (line) => line.filter(isKept).map(roundCoordinates);
+}
+
+function simplifyArc(arc: Coordinates[], detailedCells: Set<number>): Coordinates[] {
+  const isKept = ([lng = 0, lat = 0]: Coordinates, index: number) =>
+    index % COARSE_POINT_STEP === 0 || index === arc.length - 1 || detailedCells.has(getCellIndex(lng, lat));
+  return arc.filter(isKept).map(roundCoordinates);
 }
 
 function listPolygons(geometry: Geometry): Coordinates[][][] {
@@ -55,31 +62,40 @@ async function listLargestTowns(geocoder: Geocoder, countries: string[]): Promis
   return towns;
 }
 
-/** The world's land and borders, detailed around `countries`, and their towns. Each feature has a `kind`. */
-export async function buildOutline(geocoder: Geocoder, countries: string[]): Promise<FeatureCollection> {
-  const towns = await listLargestTowns(geocoder, countries);
+async function buildLandFeatures(detailedCells: Set<number>): Promise<Feature[]> {
   const atlasPath = createRequire(import.meta.url).resolve('world-atlas/countries-10m.json');
   const { arcs, objects, transform: quantization } = JSON.parse(await readFile(atlasPath, 'utf8')) as Atlas;
 
-  // Neighbours share arcs, so simplifying the arcs leaves no gaps between countries.
   const decodePoint = transform(quantization ?? null);
-  const simplifyArc = createArcSimplifier(towns);
-  const simplifiedArcs = arcs.map((arc) => simplifyArc(arc.map((point, index) => decodePoint(point, index > 0))));
-  const atlas: Atlas = { type: 'Topology', objects, arcs: simplifiedArcs };
+  const decodeArc = (arc: Coordinates[]) => arc.map((point, index) => decodePoint(point, index > 0));
+  // Neighbours share arcs, so simplifying the arcs leaves no gaps between countries.
+  const atlas: Atlas = {
+    type: 'Topology',
+    objects,
+    arcs: arcs.map((arc) => simplifyArc(decodeArc(arc), detailedCells)),
+  };
 
   const polygons = feature(atlas, objects.countries)
     .features.flatMap(({ geometry }) => listPolygons(geometry))
     .map((rings) => rings.filter((ring) => ring.length >= MIN_RING_LENGTH).map(unwrapLongitudes))
     .filter((rings) => rings.length > 0);
   const borders = mesh(atlas, objects.countries, (first, second) => first !== second).coordinates;
-  return {
-    type: 'FeatureCollection',
-    features: [
-      ...polygons.map((coordinates) => createFeature({ type: 'Polygon', coordinates }, { kind: 'land' })),
-      ...borders.map((coordinates) => createFeature({ type: 'LineString', coordinates }, { kind: 'border' })),
-      ...towns.map(({ name, population, lat, lng }) =>
-        createFeature({ type: 'Point', coordinates: [lng, lat] }, { kind: 'town', name, population }),
-      ),
-    ],
-  };
+  return [
+    ...polygons.map((coordinates) => createFeature({ type: 'Polygon', coordinates }, { kind: 'land' })),
+    ...borders.map((coordinates) => createFeature({ type: 'LineString', coordinates }, { kind: 'border' })),
+  ];
+}
+
+/** The world's land and borders, detailed around `countries`, and their towns. Each feature has a `kind`. */
+export async function buildOutline(geocoder: Geocoder, countries: string[]): Promise<FeatureCollection> {
+  const towns = await listLargestTowns(geocoder, countries);
+  const detailedCells = findDetailedCells(towns);
+  const cacheKey = [...detailedCells].join();
+  const landFeatures = landFeatureCache.get(cacheKey) ?? (await buildLandFeatures(detailedCells));
+  landFeatureCache.set(cacheKey, landFeatures);
+
+  const townFeatures = towns.map(({ name, population, lat, lng }) =>
+    createFeature({ type: 'Point', coordinates: [lng, lat] }, { kind: 'town', name, population }),
+  );
+  return { type: 'FeatureCollection', features: [...landFeatures, ...townFeatures] };
 }

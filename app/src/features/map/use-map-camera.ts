@@ -5,7 +5,7 @@ import type { MapCamera } from '../../hooks/map-engine';
 import { usePlatform } from '../../hooks/platform';
 import { createFitCamera } from '../../widgets/map/map-canvas';
 
-export const TOWN_ZOOM = 11;
+export const TOWN_ZOOM = 10;
 export const CAMERA_DURATION_MS = 400;
 const REGION_ZOOM = 9;
 const NEARBY_DEGREES = 0.3;

@@ -15,8 +15,15 @@ export interface BaseStyleOptions {
 }
 
 const mapColors = {
-  light: { land: '#EEF0E6', builtUp: '#E0DACB', water: '#CBDFEA', coast: '#A5C2D2', border: '#A9A497' },
-  dark: { land: '#1D2329', builtUp: '#2F363F', water: '#0D1A24', coast: '#2F4756', border: '#5A6472' },
+  light: {
+    land: '#EEF0E6',
+    builtUp: '#E0DACB',
+    water: '#CBDFEA',
+    coast: '#A5C2D2',
+    border: '#A9A497',
+    road: '#FFFFFF',
+  },
+  dark: { land: '#1D2329', builtUp: '#2F363F', water: '#0D1A24', coast: '#2F4756', border: '#5A6472', road: '#454E5A' },
 };
 
 /** Larger towns appear at lower zooms. The last tier is drawn on top, and so wins label collisions. */
@@ -24,7 +31,8 @@ const townTiers = [
   { minPopulation: 0, maxPopulation: 5_000, minzoom: 9.5, textSize: 11 },
   { minPopulation: 5_000, maxPopulation: 20_000, minzoom: 8, textSize: 11 },
   { minPopulation: 20_000, maxPopulation: 100_000, minzoom: 6.5, textSize: 12 },
-  { minPopulation: 100_000, maxPopulation: 1e9, minzoom: 3, textSize: 14, isMajor: true },
+  { minPopulation: 100_000, maxPopulation: 300_000, minzoom: 5.5, textSize: 13, isMajor: true },
+  { minPopulation: 300_000, maxPopulation: 1e9, minzoom: 3, textSize: 14, isMajor: true },
 ];
 
 function createOutlineLayers(scheme: Scheme): LayerSpecification[] {
@@ -73,9 +81,16 @@ function createOutlineLayers(scheme: Scheme): LayerSpecification[] {
 }
 
 function createStreetLayers(scheme: Scheme): LayerSpecification[] {
-  const { land, water } = mapColors[scheme];
+  const { land, water, road } = mapColors[scheme];
+  const roads = { minor_a: road, minor_b: road, link: road, major: road, highway: road };
   // Without a `lang` the layers have no labels or icons, which would need Protomaps' fonts and sprites.
-  const layers = createProtomapsLayers('streets', { ...namedFlavor(scheme), earth: land, water, landcover: undefined });
+  const layers = createProtomapsLayers('streets', {
+    ...namedFlavor(scheme),
+    ...roads,
+    earth: land,
+    water,
+    landcover: undefined,
+  });
   const streetNames: LayerSpecification = {
     id: 'street-names',
     type: 'symbol',
