@@ -3,6 +3,7 @@ import { registerAuthRoutes } from './auth/routes';
 import type { Context } from './context';
 import { registerCustomerRoutes } from './customers/routes';
 import { registerDocumentRoutes } from './documents/routes';
+import { registerEasyfattRoutes } from './erp/easyfatt/http/routes';
 import { registerErpRoutes } from './erp/http/routes';
 import { registerHealthRoutes } from './http/health-routes';
 import type { Server } from './http/server-type';
@@ -24,6 +25,7 @@ export const routeRegistrars: ((server: Server, context: Context) => void | Prom
   registerMapRoutes,
   registerTourRoutes,
   registerErpRoutes,
+  registerEasyfattRoutes,
   registerOrderRoutes,
   registerPasswordRoutes,
   registerOfficeRoutes,

@@ -7,6 +7,7 @@ export type AuditAction =
   | 'customer-accepted'
   | 'customer-linked'
   | 'customer-rejected'
+  | 'customer-released'
   | 'user-created'
   | 'user-changed'
   | 'user-disabled'
@@ -20,6 +21,8 @@ export type AuditAction =
   | 'import-discarded'
   | 'mapping-changed'
   | 'connection-changed'
+  | 'export-confirmed'
+  | 'export-requeued'
   | 'api-key-created'
   | 'api-key-revoked';
 

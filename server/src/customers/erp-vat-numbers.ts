@@ -1,14 +1,26 @@
+import type { Customer } from '@aco/domain/records/customers';
 import { normalizeVatNumber } from '@aco/domain/vat-number';
 import { and, eq, ne } from 'drizzle-orm';
 import type { StoredCompany } from '../companies/tables';
 import type { Db } from '../db/connect';
 import { customers } from '../db/tables';
 
-/** The normalized VAT numbers of the company's coded customers, which are stored as the ERP spells them. */
-export async function readErpVatNumbers(db: Db, company: StoredCompany): Promise<Set<string>> {
+export type ErpCustomer = Pick<Customer, 'code' | 'agentCode'> & { source: string };
+
+/** The company's coded customers by normalized VAT number. They are stored as the ERP spells it. */
+export async function readErpCustomersByVat(db: Db, company: StoredCompany): Promise<Map<string, ErpCustomer[]>> {
+  const { code, agentCode, vatNumber, country, source } = customers;
   const rows = await db
-    .select({ vatNumber: customers.vatNumber, country: customers.country })
+    .select({ code, agentCode, vatNumber, country, source })
     .from(customers)
-    .where(and(eq(customers.companyId, company.id), ne(customers.vatNumber, '')));
-  return new Set(rows.map(({ vatNumber, country }) => normalizeVatNumber(vatNumber, country || company.country)));
+    .where(and(eq(customers.companyId, company.id), ne(vatNumber, '')));
+
+  const customersByVat = new Map<string, ErpCustomer[]>();
+  for (const row of rows) {
+    const key = normalizeVatNumber(row.vatNumber, row.country || company.country);
+    const group = customersByVat.get(key) ?? [];
+    group.push(row);
+    customersByVat.set(key, group);
+  }
+  return customersByVat;
 }

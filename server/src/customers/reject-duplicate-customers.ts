@@ -1,10 +1,13 @@
 import { rejectionReasons } from '@aco/domain/protocol/customers';
-import { and, eq, notInArray } from 'drizzle-orm';
+import { and, eq, ne, notInArray } from 'drizzle-orm';
 import type { StoredCompany } from '../companies/tables';
 import type { Db } from '../db/connect';
-import { newCustomers } from '../db/tables';
+import { newCustomers, orders } from '../db/tables';
+import { PROVISIONAL_SOURCE } from '../erp/import/connector';
 import { answerNewCustomer } from './answer-new-customer';
-import { readErpVatNumbers } from './erp-vat-numbers';
+import { readErpCustomersByVat } from './erp-vat-numbers';
+import { matchWaitingOrders } from './find-new-customer';
+import { linkRestoredCustomer } from './link-restored-customer';
 
 /**
  * Rejects the pending customers whose VAT number an import has given to a coded customer.
@@ -20,7 +23,7 @@ export async function rejectDuplicateCustomers(
     .from(newCustomers)
     .where(and(eq(newCustomers.companyId, company.id), eq(newCustomers.status, 'synced')));
   const pendingCustomers = await db
-    .select({ id: newCustomers.id, vatNumber: newCustomers.vatNumber })
+    .select()
     .from(newCustomers)
     .where(
       and(
@@ -31,8 +34,15 @@ export async function rejectDuplicateCustomers(
     );
   if (pendingCustomers.length === 0) return;
 
-  const erpVatNumbers = await readErpVatNumbers(db, company);
-  for (const { id } of pendingCustomers.filter(({ vatNumber }) => erpVatNumbers.has(vatNumber))) {
-    await answerNewCustomer({ db, now }, company, id, { status: 'rejected', reason: rejectionReasons.duplicateVat });
+  const erpCustomersByVat = await readErpCustomersByVat(db, company);
+  const rejection = { status: 'rejected', reason: rejectionReasons.duplicateVat } as const;
+  for (const customer of pendingCustomers) {
+    const duplicates = erpCustomersByVat.get(customer.vatNumber)?.filter(({ source }) => source !== PROVISIONAL_SOURCE);
+    if (!duplicates?.[0] || (await linkRestoredCustomer({ db, now }, company, customer, duplicates))) continue;
+    // An ERP that received an order without a customer code has created this customer from it.
+    const isExportedOrder = and(matchWaitingOrders(company.id, customer.id), ne(orders.exportState, 'waiting'));
+    const isCreatedFromOrder = duplicates.length === 1 && (await db.$count(orders, isExportedOrder)) > 0;
+    const link = { status: 'linked', erpCode: duplicates[0].code } as const;
+    await answerNewCustomer({ db, now }, company, customer.id, isCreatedFromOrder ? link : rejection);
   }
 }

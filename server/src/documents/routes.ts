@@ -7,11 +7,13 @@ import { getCaller, requireRoles } from '../http/require-roles';
 import { bearerSecurity } from '../http/serve-endpoint';
 import type { Server } from '../http/server-type';
 import { findDocumentPdfPath } from '../media/document-pdfs';
+import { buildCourtesyCopy } from './courtesy-copy';
 import { findVisibleDocument } from './find-visible-document';
+import { findDocumentDetail, readContentFromSales } from './read-document-content';
 
 export function registerDocumentRoutes(server: Server, context: Context): void {
   const schema = {
-    summary: "Download the PDF of one of the user's documents",
+    summary: "Download the PDF of one of the user's documents, or a courtesy copy if the ERP sent none",
     querystring: documentKey,
     security: bearerSecurity,
   };
@@ -21,10 +23,13 @@ export function registerDocumentRoutes(server: Server, context: Context): void {
     if (!document)
       return sendRefusal(reply, new HttpRefusal(404, 'document-not-found', 'No visible document has this key'));
 
-    const path = await findDocumentPdfPath(context, caller.company, document.pdf);
-    if (!path || !existsSync(path)) {
-      return sendRefusal(reply, new HttpRefusal(404, 'pdf-not-found', `Document ${document.number} has no stored PDF`));
+    reply.type('application/pdf').header('cache-control', 'no-store');
+    const detail = await findDocumentDetail(context.db, caller.company.id, document);
+    for (const pdfName of [document.pdf, detail?.pdf]) {
+      const path = pdfName && (await findDocumentPdfPath(context, caller.company, pdfName));
+      if (path && existsSync(path)) return reply.send(createReadStream(path));
     }
-    return reply.type('application/pdf').header('cache-control', 'no-store').send(createReadStream(path));
+    const content = detail?.content ?? (await readContentFromSales(context.db, caller.company.id, document));
+    return reply.send(await buildCourtesyCopy(context, caller, document, content));
   });
 }

@@ -6,7 +6,7 @@ import type { StoredCompany } from '../companies/tables';
 import type { Context } from '../context';
 import { getErpDirectory } from './erp-directories';
 import type { BatchFile } from './import/connector';
-import { importBatch } from './import/import-batch';
+import { importBatch, redactBatchDirectory } from './import/import-batch';
 import type { ImportResult } from './import/import-result';
 import { listDirectoryFiles } from './import/list-batch-files';
 import { runImport } from './import/run-import';
@@ -91,6 +91,7 @@ export async function importInbox(
       const problem = { file: `done/${name}`, row: null, column: null, message: abandonedMessage };
       results.push(await runImport(context, company, [{ kind: 'refusal', problem }], { channel: 'directory' }));
     }
+    await redactBatchDirectory(batchDirectory);
     await rm(join(batchDirectory, ATTEMPTS_FILE));
     await rename(batchDirectory, join(doneDirectory, name));
   }

@@ -5,17 +5,19 @@ import type { StoredCompany } from '../companies/tables';
 import type { Context } from '../context';
 import { addMilliseconds, HOUR_MS } from '../durations';
 import { liveConnectors } from './connections/live-connectors';
+import { listUnconfirmedExports } from './connections/unconfirmed-exports';
 import { importRuns } from './import/tables';
 
 export interface ImportAlert {
-  kind: 'importRefused' | 'importHeld' | 'importStopped' | 'exportBlocked';
+  kind: 'importRefused' | 'importHeld' | 'importStopped' | 'exportBlocked' | 'exportUnconfirmed';
   /** The same for repeats of one problem, such as a broken file that arrives every 15 minutes of one day. */
   incidentId: string;
   officePath: string;
 }
 
 /** Lists what is currently wrong with the company's imports and live connectors. */
-export async function listImportAlerts({ db, now }: Context, company: StoredCompany): Promise<ImportAlert[]> {
+export async function listImportAlerts(context: Context, company: StoredCompany): Promise<ImportAlert[]> {
+  const { db, now } = context;
   const selectLatestRun = (condition?: SQL) =>
     db
       .select({ id: importRuns.id, status: importRuns.status, finishedAt: importRuns.finishedAt })
@@ -38,6 +40,15 @@ export async function listImportAlerts({ db, now }: Context, company: StoredComp
   const { lastImportAt } = company;
   if (lastImportAt && lastImportAt < addMilliseconds(now(), -limits.staleAfterHours * HOUR_MS)) {
     alerts.push({ kind: 'importStopped', incidentId: lastImportAt.toISOString(), officePath: '/office/imports' });
+  }
+  const unconfirmed = await listUnconfirmedExports(context, company);
+  const latestUnconfirmed = [...unconfirmed.customers, ...unconfirmed.orders].at(-1);
+  if (latestUnconfirmed) {
+    alerts.push({
+      kind: 'exportUnconfirmed',
+      incidentId: latestUnconfirmed.id,
+      officePath: '/office/connections/unconfirmed',
+    });
   }
   for (const connector of liveConnectors) alerts.push(...(await connector.listAlerts({ db, now }, company)));
   return alerts;

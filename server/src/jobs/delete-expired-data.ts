@@ -5,6 +5,7 @@ import { companies } from '../companies/tables';
 import type { Context } from '../context';
 import { addMilliseconds, DAY_MS } from '../durations';
 import { mailQueue } from '../mail/tables';
+import { deleteUnusedMedia } from '../media/delete-unused-media';
 import { dropOldTombstones } from '../pull/delete-rows';
 import { deleteOldJournalEntries } from '../restore/journal';
 
@@ -18,5 +19,8 @@ export async function deleteExpiredData(context: Context): Promise<void> {
   await db.delete(signInFailures).where(lt(signInFailures.failedAt, addMilliseconds(now, -FAILURE_WINDOW_MS)));
   await db.delete(mailQueue).where(lt(mailQueue.createdAt, addMilliseconds(now, -MAIL_RETENTION_MS)));
   await dropOldTombstones(db);
-  for (const company of await db.select().from(companies)) await deleteOldJournalEntries(context, company);
+  for (const company of await db.select().from(companies)) {
+    await deleteOldJournalEntries(context, company);
+    await deleteUnusedMedia(context, company);
+  }
 }

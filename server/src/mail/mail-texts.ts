@@ -50,6 +50,12 @@ export const mailTexts = defineTexts({
         'The last files would remove or reprice an unusual amount of data. The previous data stays until you decide.',
         link,
       ),
+    exportUnconfirmed: (link: string) =>
+      createContent(
+        'Orders or customers may not have reached your ERP',
+        'They were handed over before the connection changed, and the ERP never confirmed them.',
+        link,
+      ),
     exportBlocked: (link: string) =>
       createContent(
         'Orders or customers need a person in your ERP',
@@ -99,6 +105,12 @@ export const mailTexts = defineTexts({
       createContent(
         'Un’importazione dal gestionale attende la tua decisione',
         'Gli ultimi file eliminerebbero o cambierebbero un numero insolito di dati. Restano i precedenti finché non decidi.',
+        link,
+      ),
+    exportUnconfirmed: (link) =>
+      createContent(
+        'Ordini o clienti potrebbero non essere arrivati al gestionale',
+        'Sono stati consegnati prima che il collegamento cambiasse, e il gestionale non li ha mai confermati.',
         link,
       ),
     exportBlocked: (link) =>

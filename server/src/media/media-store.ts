@@ -5,13 +5,17 @@ import { dirname, resolve } from 'node:path';
 import type { StoredCompany } from '../companies/tables';
 import type { Context } from '../context';
 
-export type MediaKind = 'thumbnails' | 'pictures' | 'attachments' | 'documents';
+export const mediaKinds = ['thumbnails', 'pictures', 'attachments', 'documents'] as const;
+export type MediaKind = (typeof mediaKinds)[number];
 
 /** The path of a file, or its bytes. */
 export type MediaContent = string | Buffer;
 
+export const getMediaDirectory = (context: Context, company: StoredCompany, kind: MediaKind): string =>
+  resolve(context.dataDir, company.code, 'media', kind);
+
 export function getMediaPath(context: Context, company: StoredCompany, kind: MediaKind, hash: string): string {
-  return resolve(context.dataDir, company.code, 'media', kind, hash.slice(0, 2), hash);
+  return resolve(getMediaDirectory(context, company, kind), hash.slice(0, 2), hash);
 }
 
 export const HASH_PATTERN = /^[0-9a-f]{32}$/;

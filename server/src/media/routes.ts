@@ -32,7 +32,6 @@ export function registerMediaRoutes(server: Server, context: Context): void {
       return reply
         .type(contentType)
         .header('content-length', (await stat(path)).size)
-        .header('cache-control', 'private, max-age=31536000, immutable')
         .send(createReadStream(path));
     });
   }

@@ -5,9 +5,14 @@ import type { Db } from '../../db/connect';
 import { apiKeys, type ApiKey } from './tables';
 
 /** Returns the secret, which is not stored and cannot be shown again. */
-export async function createApiKey({ db, now }: Context, companyId: number, name: string): Promise<string> {
+export async function createApiKey(
+  { db, now }: Context,
+  companyId: number,
+  name: string,
+  id?: string,
+): Promise<string> {
   const secret = `erp_${createSecret()}`;
-  await db.insert(apiKeys).values({ companyId, name, secretHash: hashSecret(secret), createdAt: now() });
+  await db.insert(apiKeys).values({ id, companyId, name, secretHash: hashSecret(secret), createdAt: now() });
   return secret;
 }
 

@@ -1,4 +1,4 @@
-import { and, eq, inArray, ne } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne, or, type SQL } from 'drizzle-orm';
 import type { StoredCompany } from '../../companies/tables';
 import type { Context } from '../../context';
 import { matchNewCustomer, type StoredNewCustomer } from '../../customers/find-new-customer';
@@ -22,9 +22,18 @@ const BATCH_SIZE = 100;
 
 export const countRecords = (batch: ExportBatch): number => batch.customers.length + batch.orders.length;
 
+const hasCustomerCode = ne(orders.customerCode, '');
+const isReleased = or(isNull(newCustomers.restoreState), eq(newCustomers.restoreState, 'released'));
+
 type StagedFields = Pick<StoredOrder, 'exportState' | 'exportTarget' | 'exportedAt'>;
 
-async function stageCustomers(context: Context, transaction: Db, company: StoredCompany, fields: StagedFields) {
+async function stageCustomers(
+  context: Context,
+  transaction: Db,
+  company: StoredCompany,
+  fields: StagedFields,
+  condition?: SQL,
+) {
   const waitingCustomers = await transaction
     .select()
     .from(newCustomers)
@@ -33,6 +42,8 @@ async function stageCustomers(context: Context, transaction: Db, company: Stored
         eq(newCustomers.companyId, company.id),
         eq(newCustomers.status, 'pending'),
         eq(newCustomers.exportState, 'waiting'),
+        isReleased,
+        condition,
       ),
     )
     .orderBy(newCustomers.receivedAt)
@@ -49,7 +60,18 @@ async function stageCustomers(context: Context, transaction: Db, company: Stored
   return stagedCustomers;
 }
 
-async function stageOrders(context: Context, transaction: Db, company: StoredCompany, fields: StagedFields) {
+interface OrderSelection {
+  condition: SQL | undefined;
+  limit: number;
+}
+
+async function stageOrders(
+  context: Context,
+  transaction: Db,
+  company: StoredCompany,
+  fields: StagedFields,
+  { condition, limit }: OrderSelection,
+) {
   const waitingOrders = await transaction
     .select()
     .from(orders)
@@ -59,11 +81,11 @@ async function stageOrders(context: Context, transaction: Db, company: StoredCom
         eq(orders.status, 'sent'),
         eq(orders.exportState, 'waiting'),
         eq(orders.held, false),
-        ne(orders.customerCode, ''),
+        condition,
       ),
     )
     .orderBy(orders.receivedAt)
-    .limit(BATCH_SIZE)
+    .limit(limit)
     .for('update', { skipLocked: true });
 
   // The journal is read for every order, because the restore of a disk snapshot goes undetected.
@@ -100,10 +122,44 @@ export async function stageWaiting(
     const fields: StagedFields = { exportState: 'staged', exportTarget: target, exportedAt: context.now() };
     const batch = {
       customers: await stageCustomers(context, transaction, company, fields),
-      orders: await stageOrders(context, transaction, company, fields),
+      orders: await stageOrders(context, transaction, company, fields, {
+        condition: hasCustomerCode,
+        limit: BATCH_SIZE,
+      }),
     };
     await beforeCommit?.(batch);
     return batch;
+  });
+}
+
+/**
+ * `stageWaiting` for an ERP that creates a new customer from its first order. Such an order does not wait for the
+ * customer's code, and a new customer is staged only together with an order.
+ */
+export async function stageOrdersWithCustomers(
+  context: Context,
+  company: StoredCompany,
+  target: string,
+  selection: OrderSelection,
+): Promise<ExportBatch> {
+  await detectRestore(context);
+  return context.db.transaction(async (transaction) => {
+    const fields: StagedFields = { exportState: 'staged', exportTarget: target, exportedAt: context.now() };
+    const pendingIds = transaction
+      .select({ id: newCustomers.id })
+      .from(newCustomers)
+      .where(and(eq(newCustomers.companyId, company.id), eq(newCustomers.status, 'pending'), isReleased));
+    const condition = and(selection.condition, or(hasCustomerCode, inArray(orders.newCustomerId, pendingIds)));
+    const stagedOrders = await stageOrders(context, transaction, company, fields, { ...selection, condition });
+    const customerIds = stagedOrders.map((order) => order.newCustomerId);
+    const customers = await stageCustomers(
+      context,
+      transaction,
+      company,
+      fields,
+      inArray(newCustomers.id, customerIds),
+    );
+    return { customers, orders: stagedOrders };
   });
 }
 

@@ -2,10 +2,11 @@ import type { RecordName } from '@aco/domain/records/all';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/connect';
 import { named } from '../../pull/record-sql';
+import { matchCountedSales } from './counted-sales';
 import { matchFeedState } from './feed-states';
 import { feeds } from './feeds';
 import type { Stage } from './stage';
-import { listColumns, matchColumns, matchDocument, matchSetAsideRows } from './stage-sql';
+import { listColumns, matchColumns, matchSetAsideRows } from './stage-sql';
 import { feedStates } from './tables';
 
 /** Writing a new table is much faster than updating every row of the old one. */
@@ -85,15 +86,25 @@ async function identifySalesLines(db: Db, companyId: number, stage: Stage): Prom
   );
 }
 
+/** Leaves in an add-only stage the rows, or documents, that no source has supplied. */
+async function dropSuppliedRows(
+  db: Db,
+  companyId: number,
+  { feed, source, table }: Stage,
+  record: RecordName,
+): Promise<void> {
+  const storedRows = sql`select * from ${named(record)} stored where company_id = ${companyId}`;
+  const isSupplied =
+    feed === 'sales_lines'
+      ? matchCountedSales(sql`select *, ${source}::text as source from ${table}`, storedRows)
+      : sql`exists (${storedRows} and ${matchColumns(feeds[feed].key, 'staged', 'stored')})`;
+  await db.execute(sql`delete from ${table} staged where ${isSupplied}`);
+}
+
 /** Turns the stage's rows into exactly the rows to store: with every column of the record, and none to be ignored. */
 export async function completeRows(db: Db, companyId: number, stage: Stage, record: RecordName): Promise<void> {
   const { feed } = stage;
-  if (stage.mode === 'add-only') {
-    const isSame = matchDocument(feed, 'staged', 'stored') ?? matchColumns(feeds[feed].key, 'staged', 'stored');
-    await db.execute(sql`
-      delete from ${stage.table} staged
-      where exists (select from ${named(record)} stored where company_id = ${companyId} and ${isSame})`);
-  }
+  if (stage.mode === 'add-only') await dropSuppliedRows(db, companyId, stage, record);
   if (feed === 'sales_lines') {
     await dropIncompleteDocuments(db, companyId, stage);
     await identifySalesLines(db, companyId, stage);

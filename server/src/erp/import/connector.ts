@@ -1,17 +1,24 @@
 import type { StoredCompany } from '../../companies/tables';
 import type { Context } from '../../context';
+import type { DocumentDetail } from '../../documents/tables';
 import type { MediaContent } from '../../media/media-store';
 import type { Cell, CellFormat } from '../cells/cell';
 import type { FeedName } from './feeds';
-import type { Message, Problem } from './problems';
+import type { BrokenFileError, Message, Problem } from './problems';
 
 /**
  * - `full`: the whole truth. Stored rows of the same source that it lacks are withdrawn.
  * - `partial`: adds and changes rows. Columns that it lacks keep their stored values.
  * - `add-only`: adds the rows, or documents, that no source has supplied yet.
- * - `delete`: withdraws the rows of the same source that match all of its columns.
+ * - `delete`: withdraws the rows of the same source that match all of its columns, unless the batch lists them.
  */
 export type WriteMode = 'full' | 'partial' | 'add-only' | 'delete';
+
+/**
+ * The source of rows that are inferred from documents. They give way when another source supplies the same customer,
+ * document or sale, so the order of arrival does not matter.
+ */
+export const PROVISIONAL_SOURCE = 'provisional';
 
 export interface FeedRow {
   number: number;
@@ -48,8 +55,15 @@ export type MediaEntry = { file: string; content: MediaContent } & (
   | { kind: 'document-pdf'; name: string }
 );
 
+/** What courtesy copies print. */
+export interface DocumentDetailsEntry {
+  kind: 'document-details';
+  details: DocumentDetail[];
+}
+
 /** A `problem` is reported and the batch goes on; a `refusal` keeps the whole batch from being published. */
-export type BatchEntry = FeedPart | MediaEntry | { kind: 'problem' | 'refusal'; problem: Problem };
+export type BatchEntry =
+  FeedPart | MediaEntry | DocumentDetailsEntry | { kind: 'problem' | 'refusal'; problem: Problem };
 
 export interface BatchFile {
   /** Relative to the directory or ZIP that it came in, with forward slashes. */
@@ -65,20 +79,28 @@ export interface FileConnector {
     context: Context,
     company: StoredCompany,
   ) => AsyncIterable<BatchEntry> | BatchEntry[];
+  /**
+   * Removes what must never be stored from the files of this format in `directory`, which the server is about to keep.
+   * Returns an error for each file that was cut at a fault.
+   */
+  redactDirectory?: (directory: string) => Promise<BrokenFileError[]>;
 }
 
 /** Values by feed column. Decimals have a point, days are `YYYY-MM-DD`, and flags are `yes` or `no`. */
 export type FeedRecord = Record<string, Cell | null | undefined>;
 
-/** Builds a part from records in memory. A large feed is yielded as many parts of a few thousand records. */
+/**
+ * Builds a part from records in memory. A large feed is yielded as many parts of a few thousand records.
+ * `rowNumbers` is the number of the first record, or that of each.
+ */
 export function createFeedPart(
   origin: Pick<FeedPart, 'feed' | 'source' | 'mode' | 'file'>,
   records: readonly FeedRecord[],
-  firstRowNumber = 1,
+  rowNumbers: number | readonly number[] = 1,
 ): FeedPart {
   const names = [...new Set(records.flatMap((record) => Object.keys(record)))];
   const rows = records.map((record, index) => ({
-    number: firstRowNumber + index,
+    number: typeof rowNumbers === 'number' ? rowNumbers + index : (rowNumbers[index] ?? 0),
     cells: names.map((name) => record[name] ?? ''),
   }));
   return {

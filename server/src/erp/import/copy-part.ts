@@ -13,7 +13,7 @@ const COPY_NULL = '\\N';
 const COPY_SPECIAL = /[\\\t\n\r]/;
 const COPY_ESCAPES: Record<string, string> = { '\\': '\\\\', '\t': '\\t', '\n': '\\n', '\r': '\\r' };
 
-function encodeValue(value: string | null | undefined): string {
+export function encodeCopyValue(value: string | null | undefined): string {
   if (typeof value !== 'string') return COPY_NULL;
   if (value === '' || !COPY_SPECIAL.test(value)) return value;
   return value.replace(new RegExp(COPY_SPECIAL, 'g'), (character) => COPY_ESCAPES[character] ?? character);
@@ -62,7 +62,7 @@ export async function copyPart(
             options.problems.add({ file, row: row.number, column: getHeader(part, column), message });
           }
         }
-        const encodedValues = columnNames.map((name) => encodeValue(parsed.values[name]));
+        const encodedValues = columnNames.map((name) => encodeCopyValue(parsed.values[name]));
         text += `${partIndex}\t${row.number}\t${matchIndex}\t${encodedValues.join('\t')}\n`;
       }
       rowCount += rows.length;

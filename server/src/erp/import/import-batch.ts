@@ -3,13 +3,16 @@ import { cp, readFile, rm, writeFile } from 'node:fs/promises';
 import { basename, join, resolve } from 'node:path';
 import type { StoredCompany } from '../../companies/tables';
 import type { Context } from '../../context';
+import { easyfattConnector } from '../easyfatt/connector';
 import { getErpDirectory } from '../erp-directories';
+import { fatturaPaConnector } from '../fatturapa/connector';
 import { createSheetConnector, type ReadOptions } from '../sheets/sheet-connector';
 import { trytonSnapshotConnector } from '../tryton/import/snapshot';
 import type { BatchEntry, BatchFile, FileConnector } from './connector';
 import type { ImportResult } from './import-result';
 import { listBatchFiles } from './list-batch-files';
 import { mediaConnector } from './media-connector';
+import type { BrokenFileError } from './problems';
 import { runImport, type RunOptions } from './run-import';
 import { getHeldDirectory } from './run-log';
 
@@ -20,7 +23,17 @@ const listFileConnectors = (options: ReadOptions): FileConnector[] => [
   mediaConnector,
   trytonSnapshotConnector,
   createSheetConnector(options),
+  easyfattConnector,
+  fatturaPaConnector,
 ];
+
+/** Must run on each directory of a batch's files that the server keeps. Returns an error for each file that was cut. */
+export async function redactBatchDirectory(directory: string): Promise<BrokenFileError[]> {
+  const errors: BrokenFileError[] = [];
+  for (const { redactDirectory } of listFileConnectors({}))
+    errors.push(...((await redactDirectory?.(directory)) ?? []));
+  return errors;
+}
 
 const messages = {
   noFiles: { en: 'There are no files to import.', it: 'Non ci sono file da importare.' },
@@ -71,6 +84,7 @@ async function keepHeldFiles(
     await cp(path, join(directory, copyPath), { recursive: true });
     manifest.paths.push(copyPath);
   }
+  await redactBatchDirectory(directory);
   await writeFile(join(directory, 'manifest.json'), JSON.stringify(manifest));
 }
 

@@ -6,10 +6,13 @@ import type { Geocoder } from '../../geo/geocoder';
 import { refreshPins } from '../../geo/refresh-pins';
 import { saveDocumentPdfs } from '../../media/document-pdfs';
 import { applyReplies } from './apply-replies';
+import { withdrawProvisionalSales } from './counted-sales';
 import { refreshDerivedRows } from './derived-rows';
+import { publishDocumentDetails } from './document-details';
 import { recordFeedArrivals, saveFingerprint } from './feed-states';
 import { feedNames, feeds, isSheetFeedName } from './feeds';
 import { sumCounts, type FeedCounts, type ImportResult } from './import-result';
+import { mergeProvisionalCustomers } from './merge-provisional-customers';
 import { publishStage, type StageOutcome } from './publish-stage';
 import { setAsideRows } from './set-aside-rows';
 import type { StagedBatch } from './stage-batch';
@@ -23,7 +26,9 @@ export async function publishBatch(
 ): Promise<Pick<ImportResult, 'feeds' | 'holds'>> {
   const { db, now } = transaction;
   const batchFeeds = feedNames.filter((feed) => batch.fingerprints.has(feed));
-  const stages = batchFeeds.flatMap((feed) => batch.stages.filter((stage) => stage.feed === feed));
+  // Deletions come last, since they spare the rows that the feed's other stages list.
+  const sortedStages = batch.stages.toSorted((a, b) => Number(a.mode === 'delete') - Number(b.mode === 'delete'));
+  const stages = batchFeeds.flatMap((feed) => sortedStages.filter((stage) => stage.feed === feed));
   const outcomes: (StageOutcome & FeedCounts)[] = [];
   await recordFeedArrivals(db, company.id, batchFeeds, now());
 
@@ -37,11 +42,19 @@ export async function publishBatch(
     onFeed(feed);
     await db.execute(sql`analyze ${stage.table}`);
     await setAsideRows(db, stage, batch.problems);
-    if (record) outcomes.push({ feed, ...(await publishStage(db, company.id, stage, record)) });
+    if (record) outcomes.push({ feed, ...(await publishStage(db, company.id, stage, record, stages)) });
   }
   const changedFeeds = new Set(
     outcomes.filter((each) => each.added + each.changed + each.removed > 0).map((each) => each.feed),
   );
+  const noChanges = { added: 0, changed: 0, holds: [] };
+  const mergedCount = batchFeeds.includes('customers') ? await mergeProvisionalCustomers(db, company) : 0;
+  outcomes.push({ ...noChanges, feed: 'customers', removed: mergedCount });
+  if (mergedCount > 0) changedFeeds.add('customers');
+  if (mergedCount > 0 || changedFeeds.has('sales_lines')) {
+    outcomes.push({ ...noChanges, feed: 'sales_lines', removed: await withdrawProvisionalSales(db, company.id) });
+  }
+  if (batch.hasDocumentDetails) await publishDocumentDetails(db);
   await refreshDerivedRows(db, company.id, changedFeeds);
   if (changedFeeds.has('customers')) await refreshPins(db, transaction.geocoder, company);
   await saveDocumentPdfs(db, company.id, batch.pdfHashesByName);

@@ -36,11 +36,18 @@ const createHolds = ({ feed, parts }: Stage, violations: Violation[]): BatchHold
   violations.map((violation) => ({ feed, file: parts[0]?.file ?? '', ...violation }));
 
 /** Writes the differences between a stage and its record's table. The caller rolls back if the holds stand. */
-export async function publishStage(db: Db, companyId: number, stage: Stage, record: RecordName): Promise<StageOutcome> {
+export async function publishStage(
+  db: Db,
+  companyId: number,
+  stage: Stage,
+  record: RecordName,
+  batchStages: Stage[],
+): Promise<StageOutcome> {
   const { feed, source, mode } = stage;
   const before = await countStoredRows(db, companyId, stage, record);
   if (mode === 'delete') {
-    const removed = await withdrawListedRows(db, companyId, stage, record);
+    const writtenStages = batchStages.filter((other) => other.feed === feed && other.mode !== 'delete');
+    const removed = await withdrawListedRows(db, companyId, stage, record, writtenStages);
     return { added: 0, changed: 0, removed, holds: createHolds(stage, checkWithdrawals(feed, removed, before.owned)) };
   }
   await completeRows(db, companyId, stage, record);

@@ -24,6 +24,8 @@ export interface RunOptions {
   /** For the log: how the batch arrived, and who sent it. */
   channel?: string;
   actor?: string;
+  /** Keeps the run out of the log, as for pictures that arrive one request at a time. */
+  skipLog?: boolean;
   onProgress?: (progress: ImportProgress) => void;
 }
 
@@ -83,7 +85,7 @@ export function runImport(
     const outcome = await publishOrRollBack(context, company, connection, batch, options);
     const report = { ...outcome, problems: batch.problems.listed, problemCount: batch.problems.count };
     const result = { ...report, ...sumCounts(outcome.feeds), runId: randomUUID() };
-    if (options.dryRun) return result;
+    if (options.dryRun || options.skipLog) return result;
 
     if (outcome.status !== 'refused') {
       if (confirmedRunId) await closeHeldRun(context, company, confirmedRunId, 'confirmed');

@@ -1,8 +1,9 @@
 import type { StoredCompany } from '../../companies/tables';
 import type { Context } from '../../context';
 import type { Connection } from '../../db/connect';
-import type { BatchEntry, FeedPart, WriteMode } from './connector';
+import type { BatchEntry, DocumentDetailsEntry, FeedPart, WriteMode } from './connector';
 import { copyPart } from './copy-part';
+import { stageDocumentDetails } from './document-details';
 import { isAlreadyPublished } from './feed-states';
 import type { FeedName } from './feeds';
 import { BrokenFileError, ProblemList } from './problems';
@@ -17,6 +18,7 @@ export interface StagedBatch {
   fullFeeds: Set<FeedName>;
   files: Set<string>;
   pdfHashesByName: Map<string, string>;
+  hasDocumentDetails: boolean;
   problems: ProblemList;
 }
 
@@ -39,6 +41,7 @@ export async function stageBatch(
     fullFeeds: new Set(),
     files: new Set(),
     pdfHashesByName: new Map(),
+    hasDocumentDetails: false,
     problems: new ProblemList(),
   };
   const { stages, fingerprints, problems } = batch;
@@ -74,11 +77,18 @@ export async function stageBatch(
     await copyPart(connection, stage, part, { timeZone: company.timeZone, problems, onRows });
   }
 
+  async function stageDetails({ details }: DocumentDetailsEntry): Promise<void> {
+    if (details.length === 0) return;
+    batch.hasDocumentDetails = true;
+    await stageDocumentDetails(connection, company.id, details);
+  }
+
   try {
     const onFile = (file: string) => reportRows(file, 1);
     for await (const entry of storeMedia(context, company, entries, batch.pdfHashesByName, onFile)) {
       // After a broken file the others are still read, so that one run reports everything that needs mending.
       if (entry.kind === 'rows') await stagePart(entry).catch(refuseBrokenFile);
+      else if (entry.kind === 'document-details') await stageDetails(entry);
       else if (entry.kind === 'refusal') problems.addRefusal(entry.problem);
       else problems.add(entry.problem);
     }

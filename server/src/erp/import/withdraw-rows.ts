@@ -3,6 +3,7 @@ import { snakeCase } from '@aco/domain/records/fields';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/connect';
 import { deleteRows } from '../../pull/delete-rows';
+import { PROVISIONAL_SOURCE } from './connector';
 import { feeds } from './feeds';
 import type { Stage } from './stage';
 import { matchColumns, matchDocument, matchSetAsideRows } from './stage-sql';
@@ -41,16 +42,32 @@ export async function withdrawReplacedDocuments(
   record: RecordName,
 ): Promise<number> {
   const isSameDocument = matchDocument(stage.feed, 'staged', snakeCase(record));
-  if (!isSameDocument) return 0;
-  // One document's lines may span several days, and a full file replaces only its own days.
-  const isReplaceable =
-    stage.feed === 'sales_lines' && stage.mode === 'full' ? sql`source <> ${stage.source}` : sql`true`;
-  const condition = sql`${isReplaceable} and ${existsInStage(stage, isSameDocument)} and ${matchUnlistedRows(stage, record)}`;
-  return deleteRows(db, companyId, record, condition);
+  if (!isSameDocument || stage.mode === 'add-only') return 0;
+  const conditions = [existsInStage(stage, isSameDocument), matchUnlistedRows(stage, record)];
+  if (stage.feed === 'sales_lines') {
+    // `withdrawProvisionalSales` decides on provisional lines.
+    conditions.push(sql`source <> ${PROVISIONAL_SOURCE}`);
+    // One document's lines may span several days, and a full file replaces only its own days.
+    if (stage.mode === 'full') conditions.push(sql`source <> ${stage.source}`);
+  }
+  return deleteRows(db, companyId, record, sql.join(conditions, sql` and `));
 }
 
-/** Applies a stage of explicit deletions. Each names stored rows by the columns that its part has. */
-export async function withdrawListedRows(db: Db, companyId: number, stage: Stage, record: RecordName): Promise<number> {
+/**
+ * Applies a stage of explicit deletions. Each names stored rows by the columns that its part has. Rows that one of
+ * `writtenStages` lists, good or bad, stay.
+ */
+export async function withdrawListedRows(
+  db: Db,
+  companyId: number,
+  stage: Stage,
+  record: RecordName,
+  writtenStages: Stage[],
+): Promise<number> {
+  const conditions = [
+    sql`source = ${stage.source}`,
+    ...writtenStages.map((written) => matchUnlistedRows(written, record)),
+  ];
   let removedCount = 0;
   for (const [index, { columnNames }] of stage.parts.entries()) {
     const isListed = sql`part_index = ${index} and ${matchColumns(columnNames, 'staged', snakeCase(record))}`;
@@ -58,7 +75,7 @@ export async function withdrawListedRows(db: Db, companyId: number, stage: Stage
       db,
       companyId,
       record,
-      sql`source = ${stage.source} and ${existsInStage(stage, isListed)}`,
+      sql.join([...conditions, existsInStage(stage, isListed)], sql` and `),
     );
   }
   return removedCount;

@@ -11,6 +11,7 @@ const MAX_ENTRY_COUNT = 500_000;
 export interface ZipArchive {
   /** The names of the files, without directories. */
   names: string[];
+  getUnpackedSize: (name: string) => number;
   readEntry: (name: string) => AsyncGenerator<Buffer>;
   close: () => void;
 }
@@ -64,5 +65,6 @@ export async function openZipArchive(file: BatchFile): Promise<ZipArchive> {
       throw createArchiveError(file, error);
     }
   }
-  return { names: [...entries.keys()].filter((name) => !name.endsWith('/')), readEntry, close };
+  const getUnpackedSize = (name: string) => entries.get(name)?.uncompressedSize ?? 0;
+  return { names: [...entries.keys()].filter((name) => !name.endsWith('/')), getUnpackedSize, readEntry, close };
 }

@@ -4,12 +4,16 @@ import type { Cell } from '../cells/cell';
 import type { BatchFile } from '../import/connector';
 import { BrokenFileError, quoteValue } from '../import/problems';
 import { openZipArchive } from '../import/zip-archive';
+import type { XmlHandlers } from '../xml/xml-parser';
 import type { SheetRow } from './sheet-row';
-import { createTextCollector, parseXmlPart, readWorkbook, type Workbook, type XmlHandlers } from './xlsx-parts';
+import { createTextCollector, parseXmlPart, readWorkbook, type Workbook } from './xlsx-parts';
 
 // exceljs's streaming reader decodes each chunk of a part separately, which corrupts accented letters at chunk edges.
 
 const MAX_DATE_SERIAL = 2_957_003;
+const MAX_ROW_BYTES = 2 * 1024 ** 2;
+
+const rowTooLongMessage = { en: 'A row is over the limit of 2 MB.', it: 'Una riga supera il limite di 2 MB.' };
 
 /** Returns what a number with the given format means to the person who sees it in the spreadsheet. */
 function createNumberConverter(numberFormat: string, uses1904Dates: boolean): (value: number) => Cell {
@@ -99,7 +103,12 @@ export async function* readXlsxRows(file: BatchFile, sheetName?: string): AsyncG
       sheet.partName,
       createSheetHandlers(workbook, (row) => rows.push(row)),
     );
-    while (!(await chunks.next()).done) yield rows.splice(0);
+    let openRowByteCount = 0;
+    for await (const byteCount of chunks) {
+      openRowByteCount = rows.length > 0 ? 0 : openRowByteCount + byteCount;
+      if (openRowByteCount > MAX_ROW_BYTES) throw new BrokenFileError(file.name, rowTooLongMessage);
+      yield rows.splice(0);
+    }
   } finally {
     archive.close();
   }

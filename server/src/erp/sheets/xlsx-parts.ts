@@ -1,46 +1,16 @@
-import { SaxesParser } from 'saxes';
 import type { BatchFile } from '../import/connector';
-import { BrokenFileError, quoteValue } from '../import/problems';
+import { BrokenFileError } from '../import/problems';
 import type { ZipArchive } from '../import/zip-archive';
+import { createXmlParser, type XmlHandlers } from '../xml/xml-parser';
+import { MAX_XML_BYTES } from '../xml/xml-source';
 
-const MAX_DEPTH = 64;
-
-export interface XmlHandlers {
-  onOpen?: (name: string, attributes: Record<string, string>) => void;
-  /** `text` is what the element contains after its last child. */
-  onClose?: (name: string, text: string) => void;
-}
-
-const removePrefix = (name: string) => name.slice(name.indexOf(':') + 1);
-
-/** Parses one XML part of a workbook, and yields after each chunk of it. */
+/** Parses one XML part of a workbook, and yields the byte count of each chunk after parsing it. */
 export async function* parseXmlPart(file: BatchFile, archive: ZipArchive, partName: string, handlers: XmlHandlers) {
-  const parser = new SaxesParser();
+  const parser = createXmlParser(file.name, handlers);
   const decoder = new TextDecoder();
-  let depth = 0;
-  let text = '';
-  parser.on('error', ({ message }) => {
-    throw new BrokenFileError(file.name, {
-      en: `The workbook is damaged: ${quoteValue(message)}.`,
-      it: `La cartella di lavoro è danneggiata: ${quoteValue(message)}.`,
-    });
-  });
-  parser.on('doctype', () => parser.fail('a DTD is not allowed'));
-  parser.on('text', (content) => (text += content));
-  parser.on('cdata', (content) => (text += content));
-  parser.on('opentag', ({ name, attributes }) => {
-    if ((depth += 1) > MAX_DEPTH) parser.fail(`elements are nested over ${MAX_DEPTH} deep`);
-    text = '';
-    handlers.onOpen?.(removePrefix(name), attributes);
-  });
-  parser.on('closetag', ({ name }) => {
-    depth -= 1;
-    handlers.onClose?.(removePrefix(name), text);
-    text = '';
-  });
   for await (const bytes of archive.readEntry(partName)) {
     parser.write(decoder.decode(bytes, { stream: true }));
-    yield;
+    yield bytes.length;
   }
   parser.close();
 }
@@ -90,6 +60,13 @@ export async function readWorkbook(file: BatchFile, archive: ZipArchive): Promis
   const workbook: Workbook = { sheets: [], sharedStrings: [], numberFormats: [], uses1904Dates: false };
   async function parsePart(partName: string, handlers: XmlHandlers): Promise<void> {
     if (!archive.names.includes(partName)) return;
+    // Unlike a sheet, these parts are kept in memory.
+    if (archive.getUnpackedSize(partName) > MAX_XML_BYTES) {
+      throw new BrokenFileError(file.name, {
+        en: 'The workbook’s text is over the limit of 200 MB. Save it as CSV.',
+        it: 'Il testo della cartella di lavoro supera il limite di 200 MB. Salvala come CSV.',
+      });
+    }
     const chunks = parseXmlPart(file, archive, partName, handlers);
     while (!(await chunks.next()).done);
   }

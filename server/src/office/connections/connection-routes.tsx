@@ -1,15 +1,16 @@
 import * as f from '@aco/domain/records/fields';
 import { z } from 'zod';
-import { describeChanges, recordAudit } from '../../audit/record-audit';
+import { recordAudit } from '../../audit/record-audit';
 import type { Context } from '../../context';
 import { createApiKey, listApiKeys, revokeApiKey } from '../../erp/connections/api-keys';
-import { getExportChannel, setExportChannel } from '../../erp/connections/export-channel';
+import { getExportChannel } from '../../erp/connections/export-channel';
 import { getErpDirectory } from '../../erp/erp-directories';
 import type { Server } from '../../http/server-type';
 import { consumeFlash, setFlash } from '../flash';
 import { idParams } from '../id-params';
 import { getTexts, redirectWithNotice, sendPage } from '../send-page';
-import { getAdmin, type Admin } from '../session';
+import { getAdmin } from '../session';
+import { changeExportChannel } from './change-export-channel';
 import {
   builtInChannels,
   CONNECTIONS_PATH,
@@ -20,6 +21,7 @@ import {
 } from './connections-page';
 import { officeConnectors } from './connectors';
 import { connectionTexts } from './texts';
+import { registerUnconfirmedPage } from './unconfirmed-page';
 
 const SECRET_COOKIE = 'office_api_key';
 
@@ -28,6 +30,7 @@ const keyBody = z.object({ name: f.storableText(100).min(1), useForExport: z.str
 
 export function registerConnectionPages(server: Server, context: Context): void {
   const { db } = context;
+  registerUnconfirmedPage(server, context);
   for (const connector of officeConnectors) connector.registerPages(server, context);
 
   const readConnectorStates = (companyId: number): Promise<ConnectorState[]> =>
@@ -37,13 +40,6 @@ export function registerConnectionPages(server: Server, context: Context): void 
         isConfigured: (await connector.isConfigured?.(db, companyId)) ?? false,
       })),
     );
-
-  async function changeExportChannel(admin: Admin, channel: string): Promise<void> {
-    const details = describeChanges({ channel: await getExportChannel(db, admin.company.id) }, { channel });
-    if (!details) return;
-    await setExportChannel(db, admin.company.id, channel);
-    await recordAudit(db, admin, { action: 'connection-changed', details });
-  }
 
   server.get('/connections', async (request, reply) => {
     const { company } = getAdmin(request);
@@ -66,7 +62,7 @@ export function registerConnectionPages(server: Server, context: Context): void 
     const channels = [...builtInChannels, ...connectorChannels.map((option) => option.value)];
     if (!channels.includes(request.body.channel))
       return redirectWithNotice(reply, CONNECTIONS_PATH, texts.channelUnavailable, 'bad');
-    await changeExportChannel(admin, request.body.channel);
+    await changeExportChannel(db, admin, request.body.channel);
     return redirectWithNotice(reply, CONNECTIONS_PATH, texts.saved);
   });
 
@@ -74,7 +70,7 @@ export function registerConnectionPages(server: Server, context: Context): void 
     const admin = getAdmin(request);
     const secret = await createApiKey(context, admin.company.id, request.body.name);
     await recordAudit(db, admin, { action: 'api-key-created', subjectName: request.body.name });
-    if (request.body.useForExport) await changeExportChannel(admin, 'http');
+    if (request.body.useForExport) await changeExportChannel(db, admin, 'http');
     return setFlash(reply, SECRET_COOKIE, secret, CONNECTIONS_PATH).redirect(CONNECTIONS_PATH, 303);
   });
 

@@ -1,5 +1,7 @@
 import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
+import { easyfattOfficeConnector } from '../../erp/easyfatt/office/easyfatt-routes';
+import { fatturaPaOfficeConnector } from '../../erp/fatturapa/office/fatturapa-page';
 import type { Message } from '../../erp/import/problems';
 import { trytonOfficeConnector } from '../../erp/tryton/office/tryton-routes';
 import type { Server } from '../../http/server-type';
@@ -17,4 +19,8 @@ export interface OfficeConnector {
   exportChannel?: string;
 }
 
-export const officeConnectors: OfficeConnector[] = [trytonOfficeConnector];
+export const officeConnectors: OfficeConnector[] = [
+  easyfattOfficeConnector,
+  fatturaPaOfficeConnector,
+  trytonOfficeConnector,
+];

@@ -54,6 +54,8 @@ function ProgressPage({ job }: { job: ImportJob }) {
 
 export function registerJobPages(server: Server): StartJob {
   const jobs = new LRUCache<string, ImportJob>({ max: 1_000 });
+  // Closing the database pool under a job could publish its rows without saving its mapping.
+  server.addHook('onClose', () => Promise.allSettled([...jobs.values()].map((job) => job.nextPath)));
 
   server.get('/imports/jobs/:id', { schema: { params: idParams } }, async (request, reply) => {
     const job = jobs.get(request.params.id);

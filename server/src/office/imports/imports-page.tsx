@@ -1,15 +1,15 @@
 import type { Context } from '../../context';
 import { listHeldRuns } from '../../erp/import/run-log';
 import type { Server } from '../../http/server-type';
-import { Button, ButtonLink, Section } from '../kit/blocks';
-import { Form, InputField } from '../kit/form';
+import { ButtonLink, Section } from '../kit/blocks';
 import { useFormats, useTexts } from '../page-state';
 import { sendPage } from '../send-page';
 import { getAdmin } from '../session';
-import { IMPORTS_PATH, ImportsLayout } from './imports-layout';
+import { ImportsLayout } from './imports-layout';
 import { HoldNotice } from './result-sections';
 import { getRunPath, RunTable, selectRunSummaries, type RunSummary } from './run-table';
 import { importTexts } from './texts';
+import { UploadForm } from './upload-form';
 
 const LATEST_RUN_COUNT = 5;
 
@@ -28,10 +28,7 @@ function ImportsPage({ heldRuns, latestRuns }: { heldRuns: RunSummary[]; latestR
         </Section>
       ))}
       <Section title={texts.uploadTitle} intro={texts.uploadIntro}>
-        <Form action={`${IMPORTS_PATH}/uploads`} multipart>
-          <InputField label={texts.files} hint={texts.filesHint} type="file" name="file" multiple required />
-          <Button variant="primary">{texts.upload}</Button>
-        </Form>
+        <UploadForm hint={texts.filesHint} isPrimary />
       </Section>
       {latestRuns.length > 0 && (
         <Section title={texts.latestRuns}>

@@ -2,11 +2,19 @@ import { defineTexts } from '../../i18n/languages';
 
 /** A live connector's channel is shown by its own name. */
 export const channelLabels = defineTexts<Record<string, string>>({
-  en: { command: 'Command line', directory: 'ERP folder', office: 'Office', tryton: 'Tryton', http: 'HTTP' },
+  en: {
+    command: 'Command line',
+    directory: 'ERP folder',
+    office: 'Office',
+    easyfatt: 'Easyfatt',
+    tryton: 'Tryton',
+    http: 'HTTP',
+  },
   it: {
     command: 'Riga di comando',
     directory: 'Cartella del gestionale',
     office: 'Ufficio',
+    easyfatt: 'Easyfatt',
     tryton: 'Tryton',
     http: 'HTTP',
   },
@@ -21,7 +29,7 @@ export const importTexts = defineTexts({
       'Items and customers are enough to start. You will see what would change before anything is published.',
     files: 'Files',
     filesHint:
-      'CSV or Excel files as your ERP saves them, pictures named after the item code, PDFs of documents, or a ZIP of these.',
+      'CSV or Excel files as your ERP saves them, e-invoices, Easyfatt-XML, pictures named after the item code, PDFs of documents, or a ZIP of these.',
     upload: 'Upload',
     uploadExpired: 'That upload is no longer here. Upload the files again.',
     heldTitle: 'Waiting for your decision',
@@ -69,7 +77,7 @@ export const importTexts = defineTexts({
     previewIntro: 'Nothing has changed yet. Publishing also saves the mappings, for later files with the same names.',
     fills: 'Fills',
     ignored: 'Ignored',
-    otherFiles: (count: string) => `Pictures, PDFs and other files: ${count}`,
+    otherFiles: (count: string) => `XML, pictures, PDFs and other files: ${count}`,
     mapping: 'Mapping',
     editMapping: 'Match columns',
     checking: 'Checking the files…',
@@ -101,7 +109,7 @@ export const importTexts = defineTexts({
     uploadIntro: 'Per iniziare bastano articoli e clienti. Vedrai cosa cambia prima di pubblicare.',
     files: 'File',
     filesHint:
-      'File CSV o Excel come li salva il gestionale, foto con il codice articolo come nome, PDF dei documenti, o uno ZIP che li contiene.',
+      'File CSV o Excel come li salva il gestionale, fatture elettroniche, Easyfatt-XML, foto con il codice articolo come nome, PDF dei documenti, o uno ZIP che li contiene.',
     upload: 'Carica',
     uploadExpired: 'Quel caricamento non è più disponibile. Carica di nuovo i file.',
     heldTitle: 'In attesa della tua decisione',
@@ -151,7 +159,7 @@ export const importTexts = defineTexts({
       'Nulla è ancora cambiato. Pubblicando salvi anche gli abbinamenti, per i prossimi file con lo stesso nome.',
     fills: 'Alimenta',
     ignored: 'Ignorato',
-    otherFiles: (count) => `Foto, PDF e altri file: ${count}`,
+    otherFiles: (count) => `XML, foto, PDF e altri file: ${count}`,
     mapping: 'Abbinamento',
     editMapping: 'Abbina le colonne',
     checking: 'Controllo dei file…',

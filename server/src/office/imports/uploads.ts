@@ -8,7 +8,7 @@ import type { Context } from '../../context';
 import { getErpDirectory } from '../../erp/erp-directories';
 import type { BatchFile } from '../../erp/import/connector';
 import type { FeedName } from '../../erp/import/feeds';
-import { importBatch } from '../../erp/import/import-batch';
+import { importBatch, redactBatchDirectory } from '../../erp/import/import-batch';
 import type { ImportResult } from '../../erp/import/import-result';
 import { listBatchFiles } from '../../erp/import/list-batch-files';
 import { parseMediaFile } from '../../erp/import/media-connector';
@@ -50,6 +50,8 @@ export async function receiveUpload(
   const directory = join(getErpDirectory(context, company, 'tmp'), id);
   try {
     await saveUploadedFiles(request, getFilesDirectory(directory));
+    const [redactionError] = await redactBatchDirectory(getFilesDirectory(directory));
+    if (redactionError) throw redactionError;
     const files = await listBatchFiles([getFilesDirectory(directory)], join(directory, 'unpacked'));
     const sheetFiles = files.filter((file) => isSheetFile(file) && !parseMediaFile(file));
     return {

@@ -19,6 +19,7 @@ export const overviewTexts = defineTexts({
     nothingToDecide: 'Nothing needs your attention.',
     alerts: {
       importRefused: 'The last import failed',
+      exportUnconfirmed: 'Orders or customers from an earlier connection are not confirmed',
       exportBlocked: 'Orders or customers need a person in the ERP',
       importHeld: 'An import is waiting for your decision',
       importStopped: 'No data has come from the ERP for over a day',
@@ -59,6 +60,7 @@ export const overviewTexts = defineTexts({
     nothingToDecide: 'Nulla richiede la tua attenzione.',
     alerts: {
       importRefused: 'L’ultima importazione non è riuscita',
+      exportUnconfirmed: 'Ordini o clienti di un collegamento precedente non sono confermati',
       exportBlocked: 'Ordini o clienti richiedono una persona nel gestionale',
       importHeld: 'Un’importazione attende la tua decisione',
       importStopped: 'Nessun dato dal gestionale da oltre un giorno',

@@ -1,0 +1,17 @@
+import type { FileConnector } from '../import/connector';
+import { CATALOG_ROOT, DOCUMENTS_ROOT, findEasyfattRoot } from './format';
+import { readCatalog } from './import/read-catalog';
+import { readDocuments } from './import/read-documents';
+import { redactDirectory } from './import/redact-files';
+import { readSettings } from './settings';
+
+export const easyfattConnector: FileConnector = {
+  acceptsFile: (file) => findEasyfattRoot(file) !== undefined,
+  async *readEntries(files, { db }, company) {
+    const selectFiles = (rootName: string) => files.filter((file) => findEasyfattRoot(file) === rootName);
+    const { priceListNames } = await readSettings(db, company.id);
+    for (const file of selectFiles(CATALOG_ROOT)) yield* readCatalog(file, priceListNames);
+    yield* readDocuments(selectFiles(DOCUMENTS_ROOT), db, company);
+  },
+  redactDirectory,
+};
