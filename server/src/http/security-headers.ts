@@ -26,4 +26,9 @@ export async function registerSecurityHeaders(server: Server): Promise<void> {
     },
     strictTransportSecurity: { includeSubDomains: false },
   });
+  // The HTTP cache of a browser or a phone outlives a sign-out. Routes that serve public files override this.
+  server.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
 }

@@ -34,11 +34,7 @@ export function sendPage(reply: FastifyReply, page: VNode, statusCode = 200): Fa
     admin,
   };
   const html = renderToString(<PageStateContext.Provider value={state}>{page}</PageStateContext.Provider>);
-  return reply
-    .code(statusCode)
-    .header('cache-control', 'no-store')
-    .type('text/html; charset=utf-8')
-    .send(`<!doctype html>${html}`);
+  return reply.code(statusCode).type('text/html; charset=utf-8').send(`<!doctype html>${html}`);
 }
 
 /** Ends a POST. The next page shows `text` once. */

@@ -23,7 +23,6 @@ export function registerPullRoutes(server: Server, context: Context): void {
       .headers({
         'content-type': 'application/x-ndjson; charset=utf-8',
         'content-encoding': 'gzip',
-        'cache-control': 'no-store',
         [headers.cursor]: page.cursor,
         [headers.progress]: page.progress,
       })

@@ -43,6 +43,11 @@ const either =
 const ownCustomerOnly: ForViewer = (viewer) =>
   sql`case when ${ofAgentsCustomers(viewer)} then customer_code else '' end`;
 
+/** An agent does not learn the credit status of a customer who has moved on. */
+const maskOthersCreditHolds: ForViewer = (viewer) =>
+  sql`case when customer_code = '' or ${ofAgentsCustomers(viewer)} then holds else jsonb_path_query_array(
+    holds, '$[*] ? (@.code != "customer-blocked" && @.code != "over-credit-limit")') end`;
+
 const everyone = { manager: all, agent: all, customer: all };
 const staff = { manager: all, agent: all, customer: none };
 const byCustomer = { manager: all, agent: { rows: ofAgentsCustomers }, customer: { rows: ofCustomer } };
@@ -87,7 +92,7 @@ const visibility: { [Name in RecordName]: Record<Role, Share<keyof FieldsOf<Name
   orders: {
     manager: all,
     // An order must stay visible to whoever took it, also when its customer has moved on.
-    agent: { rows: either(ofAuthor, ofAgentsCustomers) },
+    agent: { rows: either(ofAuthor, ofAgentsCustomers), masks: { holds: maskOthersCreditHolds } },
     customer: { rows: ofCustomer, masks: { holds: () => sql`'[]'::jsonb`, exceptionReason: () => sql`''` } },
   },
   newCustomers: { ...staff, agent: { rows: either(ofAuthor, ofAgent) } },

@@ -14,7 +14,10 @@ export interface Store {
   /** Runs the query now, and again after each commit to a table that it read. */
   watch<T>(query: Query<T>, onResult: (result: T) => void, onError: (error: unknown) => void): Unsubscribe;
   isOpen(): boolean;
-  /** No other write can follow `finalChange`. If it throws, the store stays open. */
+  /**
+   * No other write can follow `finalChange`, and the rows that it deletes are erased from the file.
+   * If it throws, the store stays open.
+   */
   close(finalChange?: Query<void>): Promise<void>;
 }
 
@@ -98,7 +101,11 @@ export function createStore(connection: SqlConnection): Store {
 
     close: (finalChange) =>
       turn(async () => {
-        if (finalChange) await transact(finalChange);
+        if (finalChange) {
+          await transact(finalChange);
+          // Deleted rows stay readable in free pages until a vacuum. It needs disk space, and must not prevent the close.
+          await connection.execute('vacuum', []).catch(() => undefined);
+        }
         isOpen = false;
         watchers.clear();
         await connection.close();

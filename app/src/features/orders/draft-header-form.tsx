@@ -79,6 +79,7 @@ export function DraftHeaderForm({ draft, shipTos }: { draft: Draft; shipTos: rea
       <TextField
         multiline
         label={t('notes')}
+        hint={t('notesHint')}
         maxLength={limits.noteLength}
         editable={!isReadOnly}
         value={notes}

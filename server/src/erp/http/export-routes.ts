@@ -78,7 +78,6 @@ export function registerExportRoutes(server: Server, context: Context): void {
     if ((await completeReceived(context, company, isAnswered)) < MAX_UNACKNOWLEDGED)
       await stageWaiting(context, company, CHANNEL);
     const { orders, customers } = await listStaged(context, company, CHANNEL);
-    reply.header('cache-control', 'no-store');
     return { orders: orders.map(buildOrderDocument), customers: customers.map(buildCustomerDocument) };
   });
 
