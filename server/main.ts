@@ -37,6 +37,8 @@ async function runServer(): Promise<void> {
     log.error({ timeoutMs: SHUTDOWN_TIMEOUT_MS }, 'Shutdown timed out; unfinished transactions roll back');
     process.exit(1);
   }, SHUTDOWN_TIMEOUT_MS).unref();
+  // close() ends only the connections that are idle at that moment, and a proxy keeps the others open after their response.
+  setInterval(() => server.server.closeIdleConnections(), 100).unref();
   await Promise.all([server.close(), jobs.stop()]);
   await context.db.$client.end();
 }

@@ -1,5 +1,3 @@
-import { ZodError } from 'zod';
-
 /** An operator's mistake in a setting or a command. Entry points print its message without a stack trace. */
 export class InputError extends Error {}
 
@@ -10,9 +8,6 @@ export function createSettingError(settingName: string, error: Error): InputErro
 
 /** Prints `error` and exits with status 1. */
 export function exitWithError(error: unknown): never {
-  if (error instanceof InputError) console.error(error.message);
-  else if (error instanceof ZodError)
-    console.error(error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`).join('\n'));
-  else console.error(error);
+  console.error(error instanceof InputError ? error.message : error);
   process.exit(1);
 }

@@ -4,6 +4,11 @@ import { InputError } from './input-error';
 
 const httpUrl = z.url({ protocol: /^https?$/, error: 'Expected an http:// or https:// URL' });
 
+/** What Fastify's `trustProxy` accepts, which excludes a range of all addresses. */
+const proxyAddress = z
+  .union([z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
+  .refine((address) => !address.endsWith('/0'));
+
 const environmentSchema = z.object({
   DATABASE_URL: z
     .string({ error: 'Required, such as postgres://USER:PASSWORD@localhost/orders' })
@@ -17,7 +22,13 @@ const environmentSchema = z.object({
   PUBLIC_URL: httpUrl
     .regex(/^https?:\/\/[^/?#]+\/?$/, 'Expected an origin without a path, such as https://orders.example.com')
     .optional(),
-  TRUSTED_PROXIES: z.string().default('loopback'),
+  TRUSTED_PROXIES: z
+    .string()
+    .refine(
+      (list) => list.split(',').every((entry) => proxyAddress.safeParse(entry.trim()).success),
+      'Expected comma-separated IP addresses or CIDR ranges, such as 10.0.0.5,172.16.0.0/12',
+    )
+    .default('loopback'),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Expected an smtp:// or smtps:// URL' }).optional(),
   MAIL_FROM: z.email('Expected an email address').optional(),
   VIES_URL: httpUrl.default('https://ec.europa.eu/taxation_customs/vies/rest-api/check-vat-number'),

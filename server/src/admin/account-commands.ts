@@ -1,10 +1,27 @@
 import { text } from 'node:stream/consumers';
-import type { Command } from 'commander';
+import { Option, type Command } from 'commander';
+import { ZodError } from 'zod';
 import type { UserInput } from '../auth/add-user';
 import type { CompanyInput } from '../companies/add-company';
+import { InputError } from '../input-error';
 import type { AdminCli } from './admin-cli';
 
 const readPassword = async () => (await text(process.stdin)).replace(/\r?\n$/, '');
+
+const optionNames: Record<string, string> = {
+  agentCode: 'agent',
+  customerCode: 'customer',
+  password: 'password-stdin',
+  timeZone: 'time-zone',
+  vatNumber: 'vat-number',
+};
+
+/** Rewords a validation error so that it names the command's options in place of the input's fields. */
+function throwWithOptionNames(error: unknown): never {
+  if (!(error instanceof ZodError)) throw error;
+  const lines = error.issues.map(({ path, message }) => `--${optionNames[path.join()] ?? path.join()}: ${message}`);
+  throw new InputError(lines.join('\n'));
+}
 
 export function registerAccountCommands(program: Command, cli: AdminCli): void {
   program
@@ -20,7 +37,7 @@ export function registerAccountCommands(program: Command, cli: AdminCli): void {
     .option('--time-zone <zone>', 'IANA time zone (default: Europe/Rome)')
     .action(async (options: CompanyInput) => {
       const { addCompany } = await import('../companies/add-company');
-      const company = await addCompany(await cli.getContext(), options);
+      const company = await addCompany(await cli.getContext(), options).catch(throwWithOptionNames);
       console.log(`Added company ${company.code}`);
     });
 
@@ -29,7 +46,7 @@ export function registerAccountCommands(program: Command, cli: AdminCli): void {
     .command('add')
     .description('add a user')
     .requiredOption('--email <email>', 'the address to sign in with')
-    .requiredOption('--role <role>', 'admin, manager, agent or customer')
+    .addOption(new Option('--role <role>').choices(['admin', 'manager', 'agent', 'customer']).makeOptionMandatory())
     .option('--name <name>', 'the display name (default: the email)')
     .option('--agent <code>', 'the ERP code of the agent')
     .option('--customer <code>', 'the ERP code of the customer')
@@ -38,7 +55,7 @@ export function registerAccountCommands(program: Command, cli: AdminCli): void {
     .action(async ({ agent, customer, ...options }: UserInput & { agent?: string; customer?: string }) => {
       const { addUser } = await import('../auth/add-user');
       const input = { ...options, agentCode: agent, customerCode: customer, password: await readPassword() };
-      const user = await addUser(await cli.getContext(), await cli.getCompany(), input);
+      const user = await addUser(await cli.getContext(), await cli.getCompany(), input).catch(throwWithOptionNames);
       console.log(`Added ${user.role} ${user.email}`);
     });
 

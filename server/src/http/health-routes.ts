@@ -1,13 +1,22 @@
+import { setTimeout } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { HttpRefusal, sendRefusal } from './refusals';
 import type { Server } from './server-type';
 
+const DATABASE_TIMEOUT_MS = 3_000;
+
+/** A query to a database that has become unreachable would wait for minutes. */
+async function rejectAfterTimeout(): Promise<never> {
+  await setTimeout(DATABASE_TIMEOUT_MS, undefined, { ref: false });
+  throw new Error(`The database did not answer within ${DATABASE_TIMEOUT_MS} ms`);
+}
+
 export function registerHealthRoutes(server: Server, { db }: Context): void {
   const schema = { summary: 'Answer 200 when the server can reach its database, else 503' };
   server.get('/health', { schema, logLevel: 'warn' }, async (request, reply) => {
     try {
-      await db.execute(sql`select from installation`);
+      await Promise.race([db.execute(sql`select from installation`), rejectAfterTimeout()]);
       return { status: 'ok' };
     } catch (error) {
       request.log.warn({ err: error }, 'Health check failed');

@@ -1,4 +1,4 @@
-import { Logger, run, type TaskList } from 'graphile-worker';
+import { Logger, run, type Job, type TaskList } from 'graphile-worker';
 import { z } from 'zod';
 import { getCompany } from '../companies/get-company';
 import { companies } from '../companies/tables';
@@ -33,16 +33,24 @@ const createTasks = (context: Context): TaskList => ({
   'delete-expired-data': () => deleteExpiredData(context),
 });
 
+const logLevels = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
+
+const createJobLogger = ({ log }: Context) =>
+  new Logger((scope) => (level, message, meta) => {
+    // The runner's message for a failed job quotes the error, which for a query includes its parameters.
+    if (meta?.failure) log.error({ task: (meta.job as Job).task_identifier, err: meta.error }, 'Job failed');
+    else log[logLevels[level]](scope, message);
+  });
+
 /** Starts the scheduled jobs. Each job runs once, however many servers share the database. */
 export async function startJobs(context: Context): Promise<{ stop: () => Promise<void> }> {
-  const logLevels = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
   const runner = await run({
     pgPool: context.db.$client,
     concurrency: 3,
     crontab,
     taskList: createTasks(context),
     noHandleSignals: true,
-    logger: new Logger((scope) => (level, message) => context.log[logLevels[level]](scope, message)),
+    logger: createJobLogger(context),
   });
   runner.promise.catch((error: unknown) => context.log.error({ err: error }, 'The job runner stopped'));
   return { stop: () => runner.stop() };
