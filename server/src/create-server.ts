@@ -7,6 +7,7 @@ import type { Context } from './context';
 import { registerBrowserApp } from './http/browser-app';
 import { registerOpenApi } from './http/openapi';
 import { handleApiError, HttpRefusal, sendRefusal } from './http/refusals';
+import { refuseLongArrays } from './http/refuse-long-arrays';
 import { RequestLogController } from './http/request-log';
 import { registerSecurityHeaders } from './http/security-headers';
 import type { Server } from './http/server-type';
@@ -49,6 +50,7 @@ export async function createServer(context: Context, options: ServerOptions = {}
   await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await registerOpenApi(server);
   server.addHook('onRequest', refuseOutdatedApp);
+  server.addHook('preValidation', refuseLongArrays);
   for (const registerRoutes of routeRegistrars) {
     await server.register(async (scope: Server) => registerRoutes(scope, context));
   }

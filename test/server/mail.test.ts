@@ -165,3 +165,14 @@ describe('import alerts', () => {
     expect(await listAlerts()).toEqual(['No data from your ERP for over a day']);
   });
 });
+
+test('a line break in a company’s name adds no header to its mail', async () => {
+  const { createUser } = await getEnvironment().createCompany('headers', 'Acme\r\nX-Injected: yes', {});
+  const { email } = await createUser('agent');
+  await post('/auth/request-reset', { email });
+  await expect.poll(() => inbox.listMessages(email), { timeout: 60_000 }).toHaveLength(1);
+
+  const [headerBlock] = inbox.listMessages(email)[0].split('\r\n\r\n');
+  // The inbox decodes encoded words, in which a line break is only text.
+  expect(headerBlock.replace(/=\?UTF-8\?[QB]\?.*?\?=/gs, '')).not.toMatch(/^X-Injected:/m);
+});

@@ -32,9 +32,9 @@ export async function createOfficeClient({
 
   const submitForm = (path: string, fields = {}) => request(path, new URLSearchParams({ _csrf: csrfToken, ...fields }));
 
-  function uploadFile(path: string, file: File) {
+  function uploadFile(path: string, ...files: File[]) {
     const form = new FormData();
-    form.set('file', file);
+    for (const file of files) form.append('file', file);
     return request(`${path}?_csrf=${encodeURIComponent(csrfToken)}`, form);
   }
 

@@ -46,13 +46,18 @@ async function writeFileParts(request: FastifyRequest, outputDirectory: string):
   }
 }
 
+/** The connection was lost, or one part's name is both a file and a directory of another part. */
+const CLIENT_ERROR_CODES = ['ERR_STREAM_PREMATURE_CLOSE', 'ECONNRESET', 'EEXIST', 'EISDIR', 'ENOTDIR'];
+
+/** Errors of the multipart parser have no code. */
+const isMalformedUpload = ({ code }: NodeJS.ErrnoException) => code === undefined || CLIENT_ERROR_CODES.includes(code);
+
 /** Streams the files of a multipart request into `outputDirectory`. Throws a `BrokenFileError` for a faulty upload. */
 export async function saveUploadedFiles(request: FastifyRequest, outputDirectory: string): Promise<void> {
   try {
     await writeFileParts(request, outputDirectory);
   } catch (error) {
-    // Errors of the file system and of Fastify have a code. Those of the multipart parser have none.
-    if (!(error instanceof Error) || error instanceof BrokenFileError || 'code' in error) throw error;
+    if (!(error instanceof Error) || error instanceof BrokenFileError || !isMalformedUpload(error)) throw error;
     throw new BrokenFileError('Upload', {
       en: 'It was cut off or malformed. Send it again.',
       it: 'È troncato o non valido. Ripetilo.',

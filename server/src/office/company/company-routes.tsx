@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { eq } from 'drizzle-orm';
-import type { FastifyReply } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { describeChanges, recordAudit } from '../../audit/record-audit';
 import { companySettings, type CompanySettings } from '../../companies/add-company';
@@ -57,6 +57,17 @@ async function saveAndRedirect({ db }: Context, reply: FastifyReply, changes: Pa
   return redirectWithNotice(reply, '/office/company', getTexts(reply.request, companyTexts).saved);
 }
 
+/** Returns null if the upload is missing, malformed, cut off or larger than `MAX_LOGO_BYTES`. */
+async function readLogoUpload(request: FastifyRequest): Promise<Buffer | null> {
+  try {
+    const upload = await request.file({ limits: { fileSize: MAX_LOGO_BYTES }, throwFileSizeLimit: false });
+    const content = await upload?.toBuffer();
+    return content && !upload?.file.truncated ? content : null;
+  } catch {
+    return null;
+  }
+}
+
 export function registerCompanyPage(server: Server, context: Context): void {
   server.get('/company', (request, reply) => sendCompanyPage(context, reply, getAdmin(request).company, []));
 
@@ -86,10 +97,8 @@ export function registerCompanyPage(server: Server, context: Context): void {
   });
 
   server.post('/company/logo', async (request, reply) => {
-    const upload = await request.file({ limits: { fileSize: MAX_LOGO_BYTES }, throwFileSizeLimit: false });
-    const content = await upload?.toBuffer();
-    const image =
-      content && !upload?.file.truncated ? await storeImage(context, getAdmin(request).company, content) : null;
+    const content = await readLogoUpload(request);
+    const image = content && (await storeImage(context, getAdmin(request).company, content));
     if (!image?.ok)
       return redirectWithNotice(reply, '/office/company', getTexts(request, companyTexts).invalidLogo, 'bad');
     return saveAndRedirect(context, reply, { logoHash: image.hash });
