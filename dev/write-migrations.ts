@@ -13,10 +13,10 @@ function generate(dialect: string, schema: string, out: string) {
   });
 }
 
-// Mirror tables with short rows are stored in their key's own tree, which halves the work of filling them.
+// Tables with short rows are stored in their key's own tree, which halves the work of filling them.
 // drizzle-kit cannot say so itself.
 const withLongRows: RecordName[] = ['items', 'customers', 'orders', 'newCustomers', 'tours'];
-const clustered = recordNames.filter((record) => !withLongRows.includes(record)).map(snakeCase);
+const clustered = [...recordNames.filter((record) => !withLongRows.includes(record)), 'catalogPrices'].map(snakeCase);
 const createsClustered = new RegExp(`^(CREATE TABLE \`(?:__new_)?(?:${clustered.join('|')})\`.*\\));$`, 's');
 
 const statementsIn = (file: string) =>

@@ -1,6 +1,7 @@
 import { foldText } from '@aco/domain/fold-text';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { catalogSorts } from '../../app/src/core/catalog/catalog-filter';
 import { listCategories } from '../../app/src/core/catalog/filter-options';
 import { createTestItem, openTestCatalog } from '../support/catalog-fixtures';
 
@@ -88,6 +89,30 @@ describe('filters', () => {
   test('sorts by code', async () => {
     const catalog = await openTestCatalog({ items });
     expect(await catalog.findCodes({ searchText: 'v', sort: 'code' })).toEqual(['AD-001', 'VI-008', 'VT-120']);
+  });
+});
+
+describe('common and rare words among 3,000 items', () => {
+  const items = Array.from({ length: 3_000 }, (_, index) => {
+    const name = `${index < 700 ? 'bolt' : 'washer'} ${index % 50 === 0 ? 'zinc' : 'steel'} ${1_000 + index}`;
+    return createTestItem(`C${9_000 - index}`, { name, basePrice: String(1 + Math.floor(index / 3)) });
+  });
+  const itemsBySort = {
+    name: items.toSorted((a, b) => a.name.localeCompare(b.name)),
+    code: items.toReversed(),
+    priceAscending: items.toSorted((a, b) => a.basePrice - b.basePrice || a.name.localeCompare(b.name)),
+    priceDescending: items.toSorted((a, b) => b.basePrice - a.basePrice || a.name.localeCompare(b.name)),
+  };
+
+  test.each(catalogSorts)('a page sorted by %s equals that of a scan of the items', async (sort) => {
+    const catalog = await openTestCatalog({ items });
+    for (const searchText of ['steel', 'washer', 'bolt', 'zinc', 'washer z', 'wa', 'zi bo', 'z', 'qq', 'wa qq', '77']) {
+      const expected = itemsBySort[sort]
+        .filter(({ name, code }) => searchText.split(' ').every((word) => `${name} ${code}`.includes(word)))
+        .map(({ code }) => code);
+      const actual = await catalog.findCodes({ searchText, sort }, {}, { offset: 5, limit: 40 });
+      expect(actual, searchText).toEqual(expected.slice(5, 45));
+    }
   });
 });
 

@@ -27,6 +27,9 @@ export const defaultCatalogFilter: CatalogFilter = {
 
 export const hasPriceRange = (filter: CatalogFilter): boolean => filter.minPrice !== null || filter.maxPrice !== null;
 
+export const sortsByPrice = ({ sort }: CatalogFilter): boolean =>
+  sort === 'priceAscending' || sort === 'priceDescending';
+
 /** Search text and sort order are not counted. */
 export const countActiveFilters = (filter: CatalogFilter): number =>
   [filter.category !== null, hasPriceRange(filter), filter.inStockOnly, filter.promotionsOnly].filter(Boolean).length;

@@ -2,9 +2,12 @@
 import { lessChain } from '@aco/domain/discount-chain';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/store';
-import type { catalogPriceScope } from './tables';
+import type { catalogPriceScopes } from './tables';
 
-export type PriceScope = typeof catalogPriceScope.$inferSelect;
+export type PriceScope = Pick<
+  typeof catalogPriceScopes.$inferSelect,
+  'customerCode' | 'priceList' | 'discountClass' | 'day'
+>;
 
 /** Compensates for floating-point error, so that a product that is exactly half a unit rounds up. */
 const ROUNDING_BIAS = 1 + 4 * Number.EPSILON;
@@ -33,9 +36,36 @@ const discountRank = sql`case
 const buildValidityCondition = ({ day }: PriceScope) =>
   sql`valid_from <= ${day} and (valid_to = '' or valid_to >= ${day})`;
 
+const buildReservedCondition = (scope: PriceScope) =>
+  sql`customer_code = ${scope.customerCode} and ${buildValidityCondition(scope)}`;
+
+const buildListCondition = (scope: PriceScope) =>
+  sql`price_list = ${scope.priceList} and ${buildValidityCondition(scope)}`;
+
 const buildDiscountCondition = (scope: PriceScope) => sql`${buildValidityCondition(scope)} and (
   (customer_code = ${scope.customerCode || null} and discount_class = '') or
   (customer_code = '' and discount_class = ${scope.discountClass}))`;
+
+/** Two scopes with the same key have the same prices, except for the items of `selectDifferingItemCodes`. */
+export async function readCacheKey(db: Db, scope: PriceScope): Promise<string> {
+  const generalDiscounts = await db.values(sql`
+    select category, ${discountRank}, discount from discounts
+    where ${buildDiscountCondition(scope)} and item_code = '' order by 1, 2`);
+  return JSON.stringify([scope.priceList, generalDiscounts]);
+}
+
+/** Builds a subquery of the items that have a price or discount row which applies in only one of two scopes. */
+export function selectDifferingItemCodes(first: PriceScope, second: PriceScope): SQL {
+  const selectDifference = (table: SQL, buildCondition: (scope: PriceScope) => SQL) => sql`
+    select item_code from ${table} where ${buildCondition(first)} and (${buildCondition(second)}) is not true
+    union select item_code from ${table} where ${buildCondition(second)} and (${buildCondition(first)}) is not true`;
+  const selections = [
+    selectDifference(sql`customer_prices`, buildReservedCondition),
+    selectDifference(sql`discounts`, buildDiscountCondition),
+  ];
+  if (first.day !== second.day) selections.push(selectDifference(sql`price_list_rows`, buildListCondition));
+  return sql`(${sql.join(selections, sql` union `)})`;
+}
 
 /** Returns a JSON object that maps each applicable discount chain to its multiplier. */
 async function readDiscountFactors(db: Db, scope: PriceScope): Promise<string> {
@@ -48,11 +78,10 @@ async function readDiscountFactors(db: Db, scope: PriceScope): Promise<string> {
 
 /** Builds a query of (entry_id, net, is_promotion) for each `entry` that meets `condition`. */
 export async function buildNetPriceQuery(db: Db, scope: PriceScope, condition: SQL): Promise<SQL> {
-  const isValid = buildValidityCondition(scope);
   return sql`
     with reserved as materialized (
       select item_code, price, valid_to, max(${validityRank}) from customer_prices
-      where customer_code = ${scope.customerCode} and ${isValid} group by item_code
+      where ${buildReservedCondition(scope)} group by item_code
     ), standing as materialized (
       select item_code, iif(item_code = '', category, '') as item_category, factors.value as factor, valid_to,
         max(${discountRank}) as rank
@@ -62,8 +91,8 @@ export async function buildNetPriceQuery(db: Db, scope: PriceScope, condition: S
       select entry.id, entry.code, item.category, coalesce(tier.price, item.base_price) as price, tier.valid_to,
         max(${tierRank})
       from catalog_entries entry cross join items item on item.code = entry.code
-      left join price_list_rows tier on tier.price_list = ${scope.priceList} and tier.item_code = entry.code
-        and ${isValid} and (tier.min_qty = ${scaledOne} or tier.min_qty <= ${smallestQty})
+      left join price_list_rows tier on tier.item_code = entry.code and ${buildListCondition(scope)}
+        and (tier.min_qty = ${scaledOne} or tier.min_qty <= ${smallestQty})
       where ${condition} group by entry.code
     ), priced as (
       select listed.id, coalesce(reserved.price, listed.price) as unit_price,

@@ -5,19 +5,8 @@ import { foldColumn } from './fold-column';
 /** The distance between entry ids after a rebuild, which leaves room to insert later items in name order. */
 const ID_SPACING = 2 ** 16;
 
-const indexedText = sql`name_key || ' ' || code_key`;
-
-/** Builds an FTS5 query that every entry containing all `words` matches. It is '' if no word has three characters. */
-export function buildTrigramQuery(words: readonly string[]): string {
-  const trigrams = new Set<string>();
-  for (const characters of words.map((word) => [...word]).filter(({ length }) => length >= 3)) {
-    for (let index = 0; index < characters.length; index += 3) {
-      const start = Math.min(index, characters.length - 3);
-      trigrams.add(`"${characters.slice(start, start + 3).join('')}"`);
-    }
-  }
-  return [...trigrams].join(' ');
-}
+/** With the trailing spaces every character starts a trigram, which is how shorter words are looked up. */
+const indexedText = sql`name_key || ' ' || code_key || '  '`;
 
 /** Spreads the staged items evenly over the ids that are free between their neighbours in name order. */
 const assignIds = sql`
@@ -67,6 +56,7 @@ export async function rebuildSearchIndex(db: Db): Promise<void> {
   await db.run(sql`
     create virtual table catalog_search
     using fts5(text, tokenize = 'trigram case_sensitive 1', content = '', detail = none, columnsize = 0)`);
+  await db.run(sql`create virtual table if not exists catalog_trigrams using fts5vocab(catalog_search, row)`);
   await insertEntries(db, sql`true`);
   await db.run(sql`insert into catalog_search (catalog_search) values ('optimize')`);
 }

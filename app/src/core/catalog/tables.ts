@@ -1,6 +1,6 @@
-// Derived from the mirror. The FTS5 table is created in search-index.ts, because drizzle cannot declare virtual tables.
+// Derived from the mirror. The FTS5 tables are created in search-index.ts, because drizzle cannot declare virtual tables.
 import { sql } from 'drizzle-orm';
-import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 /** One row per active item. */
 export const catalogEntries = sqliteTable(
@@ -31,20 +31,29 @@ export const catalogEntries = sqliteTable(
   ],
 );
 
-/** Every entry's net price for `catalogPriceScope`. Used to filter and sort, never to display. */
+/** Every entry's net price in each of `catalogPriceScopes`. Used to filter and sort, never to display. */
 export const catalogPrices = sqliteTable(
   'catalog_prices',
   {
-    entryId: integer().primaryKey(),
+    scopeId: integer().notNull(),
+    entryId: integer().notNull(),
     /** A scaled price, or null for "price on request". */
     net: integer(),
     isPromotion: integer({ mode: 'boolean' }).notNull(),
   },
-  (table) => [index('catalog_prices_net').on(table.net)],
+  (table) => [
+    primaryKey({ columns: [table.scopeId, table.entryId] }),
+    index('catalog_prices_net').on(table.scopeId, table.net),
+  ],
 );
 
-/** The cache key of `catalogPrices`: one row, or none while the cache is invalid. */
-export const catalogPriceScope = sqliteTable('catalog_price_scope', {
+/** The customers and days that `catalogPrices` holds prices for. */
+export const catalogPriceScopes = sqliteTable('catalog_price_scopes', {
+  id: integer().primaryKey(),
+  /** The price list and the discounts that name no item. Customers with the same key reuse one scope. */
+  cacheKey: text().notNull(),
+  /** Highest for the scope that was last switched to another customer or day. */
+  useSequence: integer().notNull(),
   /** The customer's columns are null for base prices. */
   customerCode: text(),
   priceList: text(),

@@ -37,8 +37,9 @@ export const tours = sqliteTable('tours', mirrored('tours'), (table) => [
 
 export const salesLines = sqliteTable('sales_lines', mirrored('salesLines'), (table) => [
   ...keyOf('salesLines')(table),
-  index('sales_lines_customer').on(table.customerCode),
-  index('sales_lines_item').on(table.itemCode, table.date),
+  // Both cover the rankings, which then need neither a sort nor a row lookup.
+  index('sales_lines_customer').on(table.customerCode, table.date, table.agentCode, table.amount),
+  index('sales_lines_item').on(table.itemCode, table.date, table.agentCode, table.customerCode, table.amount),
 ]);
 
 export const orders = sqliteTable('orders', mirrored('orders'), (table) => [

@@ -31,8 +31,7 @@ function selectPrecomputed(db: Db, dimension: RankingDimension, { from, agentCod
 }
 
 function selectFromSalesLines(db: Db, dimension: RankingDimension, filter: SalesFilter, limit: number) {
-  // The unary plus stops SQLite from grouping along the column's index, which costs a row lookup for every line.
-  const code = sql<string>`+${rankingColumns[dimension]}`;
+  const code = rankingColumns[dimension];
   const amount = sumMoney(salesLines.amount);
   return db
     .select({ code, amount })
