@@ -29,6 +29,24 @@ export async function withLock<T>(
   }
 }
 
+/**
+ * Replaces drizzle's `transaction` on a pool, which never releases a connection whose BEGIN fails.
+ * Each database restart could then shrink the pool, until no request got a connection.
+ */
+function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
+  const connections = new WeakMap<pg.PoolClient, Connection>();
+  return async (work, config) => {
+    const client = await pool.connect();
+    const connection = connections.get(client) ?? drizzle(client, { casing });
+    connections.set(client, connection);
+    try {
+      return await connection.transaction(work, config);
+    } finally {
+      client.release();
+    }
+  };
+}
+
 /** Connects and migrates. Close it with `db.$client.end()`. */
 export async function openDatabase(connectionString: string, log: Logger): Promise<Database> {
   const pool = new pg.Pool({ connectionString, max: 16, options: '-c jit=off' });
@@ -36,6 +54,7 @@ export async function openDatabase(connectionString: string, log: Logger): Promi
   const noteLoss = (err: Error) => log.warn({ reason: err.message }, 'Lost a database connection');
   pool.on('error', noteLoss).on('connect', (client) => client.on('error', noteLoss));
   const db = drizzle(pool, { casing });
+  db.transaction = createTransactionRunner(pool);
   await withLock(db, 'migrate', (connection) => migrate(connection, { migrationsFolder }));
   return db;
 }
