@@ -10,7 +10,7 @@ import { readCursor, writeCursor, type Cursor, type Place } from './cursor';
 import { fillPage, partsOf, windowStart } from './fill-page';
 import { planFirstDownload, progressAt, type FirstDownload } from './first-download';
 import { outlookOf, type Outlook } from './outlook';
-import type { Snapshot } from './snapshot';
+import { includesSnapshot, type Snapshot } from './snapshot';
 
 export interface Page {
   gzipped: Buffer;
@@ -37,12 +37,14 @@ export function createPull(context: Pick<Context, 'db' | 'now'>) {
     sizeCalculation: (page) => page.gzipped.length,
   });
 
-  async function firstDownloadPage(db: Db, { viewer, epoch, snapshot, end }: Outlook, { unfinished }: Cursor) {
+  async function readFirstDownloadPage(db: Db, { viewer, epoch, snapshot, end }: Outlook, { unfinished }: Cursor) {
     const planKey = JSON.stringify([epoch, viewer.companyId, end.lastImportAt]);
     const plan = firstDownloads.get(planKey) ?? (await planFirstDownload(db, viewer.companyId, snapshot));
     firstDownloads.set(planKey, plan, { noUpdateTTL: true });
 
-    const { until, place } = unfinished ?? { until: { ...plan.until, at: snapshot.at }, place: windowStart };
+    // A request that started after this one may have made the plan, with rows that this transaction cannot read.
+    const windowEnd = includesSnapshot(snapshot, plan.until) ? { ...plan.until, at: snapshot.at } : snapshot;
+    const { until, place } = unfinished ?? { until: windowEnd, place: windowStart };
     const pageKey = JSON.stringify([epoch, viewer.companyId, viewer.role, until.xmax, until.xip, place]);
     let page = sharedPages.get(pageKey);
     if (!page) {
@@ -71,7 +73,7 @@ export function createPull(context: Pick<Context, 'db' | 'now'>) {
         const { since } = cursor;
         const { gzipped, next, until, progress } = since
           ? await changesPage(db, outlook, since, cursor)
-          : await firstDownloadPage(db, outlook, cursor);
+          : await readFirstDownloadPage(db, outlook, cursor);
         const following = next ? { since, unfinished: { until, place: next } } : { since: until };
         return { gzipped, progress, cursor: writeCursor(following, outlook) };
       },

@@ -14,6 +14,10 @@ export function parseSnapshot(text: string, at: Date): Snapshot {
   return { xmax: Number(xmax), xip: xip ? xip.split(',').map(Number) : [], at: at.getTime() };
 }
 
+/** Whether `current` sees every transaction that `other` sees. */
+export const includesSnapshot = (current: Snapshot, other: Snapshot): boolean =>
+  other.xmax <= current.xmax && current.xip.every((xid) => xid >= other.xmax || other.xip.includes(xid));
+
 /** Rows whose last write the snapshot sees. */
 export const writtenBy = ({ xmax, xip }: Snapshot): SQL =>
   sql`(xid < ${xmax} and xid <> all(${sql.param(xip)}::bigint[]))`;
