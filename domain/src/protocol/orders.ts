@@ -57,9 +57,16 @@ export const submitOrder = {
 export const takeBackOrder = {
   path: '/orders/take-back',
   summary: 'Cancel an order id for ever, unless the order has gone to the ERP',
-  body: z.object({ id: f.id.schema }),
+  body: z.object({
+    id: f.id.schema,
+    /** The earliest epoch in which the server may have received the order. */
+    orderEpoch: f.code.schema.optional(),
+    /** Set when a take-back that the server has granted is offered again after a restore. */
+    wasGranted: z.boolean().optional(),
+  }),
   reply: z.object({ id: z.string(), takenBack: z.boolean() }),
 } satisfies Endpoint;
+export type TakeBackRequest = z.output<typeof takeBackOrder.body>;
 
 /** Repeating a decision is safe. Refused with `order-not-held` if another decision or a take-back came first. */
 export const decideOrder = {

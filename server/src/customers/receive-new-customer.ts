@@ -3,14 +3,18 @@ import { canAssignPriceList } from '@aco/domain/assignable-price-lists';
 import { rejectionReasons, type SubmittedCustomer } from '@aco/domain/protocol/customers';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Caller } from '../auth/caller';
+import type { StoredCompany } from '../companies/tables';
 import type { Context } from '../context';
 import type { Db } from '../db/connect';
 import { newCustomers, orders } from '../db/tables';
 import { geocodeNewCustomer, getInheritedPin } from '../geo/new-customer-pin';
 import { mayOrderForNewCustomer } from '../orders/may-order-for';
 import { recheckWaitingOrders } from '../orders/recheck-waiting-orders';
-import { readErpVatNumbers } from './erp-vat-numbers';
+import { isEarlierEpoch } from '../restore/epochs';
+import { reconcileCustomer } from '../restore/reconcile-customer';
+import { readErpCustomersByVat } from './erp-vat-numbers';
 import { lockNewCustomer, matchNewCustomer, matchWaitingOrders, type StoredNewCustomer } from './find-new-customer';
+import { linkRestoredCustomer } from './link-restored-customer';
 
 export type ReceiveCustomerResult = { ok: true; customer: StoredNewCustomer } | { ok: false; error: 'id-conflict' };
 
@@ -27,8 +31,8 @@ async function findRejectionReason(db: Db, { user, company }: Caller, submitted:
     eq(newCustomers.status, 'pending'),
     eq(newCustomers.vatNumber, submitted.vatNumber),
   );
-  const erpVatNumbers = await readErpVatNumbers(db, company);
-  if (erpVatNumbers.has(submitted.vatNumber) || (await db.$count(newCustomers, isPendingDuplicate)) > 0) {
+  const erpCustomersByVat = await readErpCustomersByVat(db, company);
+  if (erpCustomersByVat.has(submitted.vatNumber) || (await db.$count(newCustomers, isPendingDuplicate)) > 0) {
     return rejectionReasons.duplicateVat;
   }
   return canAssignPriceList(user.role, company, submitted.priceList) ? '' : rejectionReasons.priceListNotAllowed;
@@ -43,11 +47,25 @@ async function cancelReplacedCustomer(db: Db, caller: Caller, id: string): Promi
   return customer;
 }
 
+/** Settles a submission that predates a restore, and returns its updated row. */
+async function recoverCustomer(
+  context: Context,
+  db: Db,
+  company: StoredCompany,
+  stored: StoredNewCustomer,
+): Promise<StoredNewCustomer> {
+  const customer = await reconcileCustomer(context, db, company, stored);
+  const duplicates = (await readErpCustomersByVat(db, company)).get(customer.vatNumber) ?? [];
+  const erpCode = await linkRestoredCustomer({ db, now: context.now }, company, customer, duplicates);
+  return erpCode ? { ...customer, status: 'synced', erpCode } : customer;
+}
+
 /** Stores a submitted customer exactly once, as pending or rejected. A correction takes over the waiting orders. */
 export async function receiveNewCustomer(
   context: Context,
   caller: Caller,
   submitted: SubmittedCustomer,
+  firstTriedIn?: string,
 ): Promise<ReceiveCustomerResult> {
   const { company, user } = caller;
   const contentHash = hashContent(submitted, user.id);
@@ -88,6 +106,7 @@ export async function receiveNewCustomer(
         .where(matchWaitingOrders(company.id, replaced.id));
       await recheckWaitingOrders(transaction, company, customer.id);
     }
-    return { ok: true, customer };
+    if (!(await isEarlierEpoch(transaction, firstTriedIn))) return { ok: true, customer };
+    return { ok: true, customer: await recoverCustomer(context, transaction, company, customer) };
   });
 }

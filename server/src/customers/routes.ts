@@ -1,4 +1,5 @@
 import { deleteCustomer, submitCustomer, vatLookup } from '@aco/domain/protocol/customers';
+import { headers } from '@aco/domain/protocol/endpoint';
 import { staffRoles } from '@aco/domain/records/company';
 import type { Context } from '../context';
 import { HttpRefusal } from '../http/refusals';
@@ -8,8 +9,8 @@ import { deleteNewCustomer } from './delete-new-customer';
 import { receiveNewCustomer } from './receive-new-customer';
 
 export function registerCustomerRoutes(server: Server, context: Context): void {
-  serveEndpoint(server, context, submitCustomer, staffRoles, async (caller, body) => {
-    const result = await receiveNewCustomer(context, caller, body);
+  serveEndpoint(server, context, submitCustomer, staffRoles, async (caller, body, request) => {
+    const result = await receiveNewCustomer(context, caller, body, request.headers[headers.firstTriedIn]?.toString());
     if (!result.ok) return new HttpRefusal(409, result.error, `Customer ${body.id} exists with different content`);
     const { id, status, reason } = result.customer;
     return { id, status, reason };

@@ -89,6 +89,8 @@ export const newCustomers = pgTable(
     receivedAt: timestamp({ withTimezone: true }).notNull(),
     /** When a user set the pin. */
     pinPlacedAt: timestamp({ withTimezone: true }),
+    /** Null unless the submission predates a restore. While `held`, it may already be at the ERP and is not exported. */
+    restoreState: text({ enum: ['held', 'released'] }),
   },
   keysOf('newCustomers'),
 );

@@ -8,6 +8,7 @@ import type { Context } from '../context';
 import { resolveNewCustomer } from '../customers/find-new-customer';
 import type { Db } from '../db/connect';
 import { orders } from '../db/tables';
+import { wasRestoredRecently } from '../restore/epochs';
 import { reconcileOrder } from '../restore/reconcile-order';
 import { buildOrder, createUncodedCustomer } from './build-order';
 import { checkOrder } from './check-order';
@@ -15,7 +16,7 @@ import { matchOrder } from './find-order';
 import { insertOrder } from './insert-order';
 import { mayOrderForCustomer, mayOrderForNewCustomer } from './may-order-for';
 import { queueOrderMail } from './queue-order-mail';
-import { readOrderTerms } from './read-order-terms';
+import { readOrderTerms, type OrderTerms } from './read-order-terms';
 
 export type ReceiveOrderError = 'id-conflict' | 'customer-not-found' | 'total-too-large';
 export type ReceiveOrderResult = { ok: true; order: Order } | { ok: false; error: ReceiveOrderError };
@@ -36,22 +37,34 @@ const hashedFields = [...Object.keys(orderFields), ...Object.keys(orderLine)].so
 const hashContent = (submitted: SubmittedOrder, authorId: string) =>
   createHash('sha256').update(authorId).update(JSON.stringify(submitted, hashedFields)).digest('base64url');
 
+/**
+ * A restored database may lack a customer, or its assignment, that an order already at the ERP was accepted for.
+ * Refusing that order would show it as rejected, and invite its author to enter it again.
+ */
+async function mayHaveLostCustomer(context: Context, db: Db, { caller, firstTriedIn }: Submission): Promise<boolean> {
+  return caller.user.role !== 'customer' && (await wasRestoredRecently(db, firstTriedIn, context.now()));
+}
+
+/** Returns null if the caller may not order for the customer. */
+async function readPermittedTerms(context: Context, db: Db, submission: Submission): Promise<OrderTerms | null> {
+  const { caller, submitted, fallbackPriceList } = submission;
+  const { id: orderId, customerCode = '', shipToCode = '' } = submitted;
+  const itemCodes = submitted.lines.map((line) => line.itemCode);
+  const query = { companyId: caller.company.id, orderId, customerCode, fallbackPriceList, shipToCode, itemCodes };
+  const terms = await readOrderTerms(db, query);
+  if (submitted.newCustomerId || (await mayOrderForCustomer(db, caller, customerCode, terms.customer))) return terms;
+
+  if (!(await mayHaveLostCustomer(context, db, submission))) return null;
+  // Without the customer's terms, the stored order reveals nothing about another agent's customer.
+  return readOrderTerms(db, { ...query, customerCode: '' });
+}
+
 async function storeOrder(context: Context, db: Db, submission: Submission): Promise<ReceiveOrderResult> {
   const { caller, submitted, contentHash, firstTriedIn, fallbackPriceList } = submission;
   const { company, user } = caller;
-  const { customerCode = '', shipToCode = '' } = submitted;
-  const itemCodes = submitted.lines.map((line) => line.itemCode);
-  const terms = await readOrderTerms(db, {
-    companyId: company.id,
-    orderId: submitted.id,
-    customerCode,
-    fallbackPriceList,
-    shipToCode,
-    itemCodes,
-  });
-  if (!submitted.newCustomerId && !(await mayOrderForCustomer(db, caller, customerCode, terms.customer))) {
-    return { ok: false, error: 'customer-not-found' };
-  }
+  const { customerCode = '' } = submitted;
+  const terms = await readPermittedTerms(context, db, submission);
+  if (!terms) return { ok: false, error: 'customer-not-found' };
 
   const now = context.now();
   const customer = terms.customer ?? createUncodedCustomer(submitted.customerName || customerCode, fallbackPriceList);
@@ -80,6 +93,10 @@ function storeOrderForNewCustomer(context: Context, submission: Submission, id: 
   return context.db.transaction(async (transaction) => {
     const { caller } = submission;
     const customer = await resolveNewCustomer(transaction, caller.company.id, id);
+    // Another device may still offer the customer again.
+    if (!customer && (await mayHaveLostCustomer(context, transaction, submission))) {
+      return storeOrder(context, transaction, submission);
+    }
     if (!customer || !mayOrderForNewCustomer(caller, customer)) return { ok: false, error: 'customer-not-found' };
 
     const resolved = { newCustomerId: customer.id, customerCode: customer.erpCode, customerName: customer.name };

@@ -34,7 +34,7 @@ export async function recheckWaitingOrders(
         eq(orders.companyId, company.id),
         eq(orders.newCustomerId, newCustomerId),
         eq(orders.status, 'sent'),
-        eq(orders.exported, false),
+        eq(orders.exportState, 'waiting'),
       ),
     )
     .for('update', { of: orders });

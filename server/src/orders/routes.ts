@@ -36,9 +36,9 @@ export function registerOrderRoutes(server: Server, context: Context): void {
     return { id, status, heldReason: getHeldReason(result.order, caller.user.role), totalNet, totalVat };
   });
 
-  serveEndpoint(server, context, takeBackOrder, roles, async (caller, { id }) => ({
-    id,
-    takenBack: await cancelOrder(context, caller, id),
+  serveEndpoint(server, context, takeBackOrder, roles, async (caller, body) => ({
+    id: body.id,
+    takenBack: await cancelOrder(context, caller, body),
   }));
 
   serveEndpoint(server, context, decideOrder, ['manager'], async (caller, body) => {

@@ -11,6 +11,8 @@ export const installation = pgTable('installation', {
   /** Facts about the cluster and the tables that a restore changes. */
   fingerprint: text().notNull(),
   createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
+  /** When the last restore was detected. */
+  restoredAt: timestamp({ withTimezone: true }),
 });
 
 /** A deleted row's key, with the columns that decide who may hear of it. */

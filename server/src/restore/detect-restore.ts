@@ -3,8 +3,9 @@ import { companies, type StoredCompany } from '../companies/tables';
 import type { Context } from '../context';
 import { currentXid } from '../db/columns';
 import type { Db } from '../db/connect';
-import { orders } from '../db/tables';
+import { newCustomers, orders } from '../db/tables';
 import { installation } from '../pull/tables';
+import { reconcileCustomer } from './reconcile-customer';
 import { reconcileOrder } from './reconcile-order';
 import { counters } from './tables';
 
@@ -40,6 +41,15 @@ async function advanceCounters(transaction: Db, company: StoredCompany): Promise
     });
 }
 
+async function reconcilePendingCustomers(context: Context, transaction: Db, company: StoredCompany): Promise<void> {
+  const pendingCustomers = await transaction
+    .select()
+    .from(newCustomers)
+    .where(and(eq(newCustomers.companyId, company.id), eq(newCustomers.status, 'pending')))
+    .for('update');
+  for (const customer of pendingCustomers) await reconcileCustomer(context, transaction, company, customer);
+}
+
 async function reconcileUnexportedOrders(context: Context, transaction: Db, company: StoredCompany): Promise<void> {
   const unexportedOrders = await transaction
     .select()
@@ -55,13 +65,14 @@ export async function detectRestore(context: Context): Promise<void> {
     await transaction.insert(installation).values({ fingerprint }).onConflictDoNothing();
     const { rowCount } = await transaction
       .update(installation)
-      .set({ fingerprint, epoch: crypto.randomUUID() })
+      .set({ fingerprint, epoch: crypto.randomUUID(), restoredAt: context.now() })
       .where(ne(installation.fingerprint, fingerprint));
     if (!rowCount) return;
 
     await restampFutureRows(transaction);
     for (const company of await transaction.select().from(companies)) {
       await advanceCounters(transaction, company);
+      await reconcilePendingCustomers(context, transaction, company);
       await reconcileUnexportedOrders(context, transaction, company);
     }
     context.log.warn('The database was restored from a backup: starting a new epoch');

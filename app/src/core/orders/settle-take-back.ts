@@ -16,7 +16,9 @@ export async function settleTakeBack(db: Db, seq: number): Promise<void> {
 
   if (entry.reply?.takenBack) {
     await db.update(drafts).set({ pendingTakeBackId: '' }).where(isPendingDraft);
-    // A restored server must not be offered the cancelled order again.
+    // A restored server is offered the granted take-back again, and not the cancelled order.
+    const payload = { ...entry.payload, wasGranted: true };
+    await db.update(outbox).set({ payload }).where(eq(outbox.seq, seq));
     await db.delete(outbox).where(and(eq(outbox.kind, 'order'), eq(outbox.id, entry.id)));
     return;
   }

@@ -6,7 +6,7 @@ import { insertDraft, writeUnlessReadOnly } from '../drafts/edit-draft';
 import { replaceLines } from '../drafts/save-line';
 import { drafts } from '../drafts/tables';
 import type { Account } from '../session/account';
-import { enqueue } from '../sync/outbox';
+import { enqueue, entriesOf } from '../sync/outbox';
 import { outbox } from '../sync/tables';
 import { findOrder, type OrderDetail } from './find-order';
 import { pickHeader } from './order-header';
@@ -33,6 +33,12 @@ async function cancelLocally(db: Db, orderId: string): Promise<boolean> {
   return deleted.length > 0;
 }
 
+async function requestConsent(db: Db, account: Account, orderId: string): Promise<void> {
+  const [orderEntry] = await entriesOf(db, 'order', eq(outbox.id, orderId));
+  const orderEpoch = orderEntry?.firstTriedIn ?? account.profile().epoch;
+  await enqueue(db, { kind: 'takeBack', payload: { id: orderId, orderEpoch }, at: account.now() });
+}
+
 /** Turns an order into a draft with a new id, at its submitted prices. A repeated call does not queue a second request. */
 export function takeBackOrder(account: Account, orderId: string): Promise<DraftResult<TakeBack>> {
   return writeUnlessReadOnly<TakeBack>(account, async (db) => {
@@ -43,7 +49,7 @@ export function takeBackOrder(account: Account, orderId: string): Promise<DraftR
     if (!canTakeBack(order, account.userId)) return refuseWith('already-exported');
 
     const awaitsConsent = order.isReceived || !(await cancelLocally(db, orderId));
-    if (awaitsConsent) await enqueue(db, { kind: 'takeBack', payload: { id: orderId }, at: account.now() });
+    if (awaitsConsent) await requestConsent(db, account, orderId);
 
     const draftId = account.device.newId();
     await insertDraft(db, account, {

@@ -1,6 +1,7 @@
 import type { NewCustomerAnswer } from '../../customers/answer-new-customer';
 import type { StoredNewCustomer } from '../../customers/find-new-customer';
 import type { StoredOrder } from '../../orders/find-order';
+import { isHeldByRestore } from '../../restore/reconcile-customer';
 import { History, type AuditRow } from '../activity/history';
 import { Button, DescriptionList, Section } from '../kit/blocks';
 import { Form, InputField } from '../kit/form';
@@ -19,6 +20,15 @@ function AnswerForms({ customer, codeErrors }: { customer: StoredNewCustomer; co
   const action = `/office/customers/${customer.id}`;
   return (
     <div class="columns">
+      {isHeldByRestore(customer) && (
+        <Section title={texts.states.held} intro={texts.releaseIntro}>
+          <Form action={action}>
+            <Button name="status" value="released">
+              {texts.release}
+            </Button>
+          </Form>
+        </Section>
+      )}
       <Section title={texts.acceptTitle} intro={texts.acceptIntro}>
         <Form action={action}>
           <InputField label={texts.erpCode} name="erpCode" required {...codeErrors.accepted} />

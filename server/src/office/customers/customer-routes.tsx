@@ -8,6 +8,7 @@ import { answerNewCustomer, type NewCustomerAnswer } from '../../customers/answe
 import { lockNewCustomer, matchNewCustomer } from '../../customers/find-new-customer';
 import { newCustomers, orders } from '../../db/tables';
 import type { Server } from '../../http/server-type';
+import { releaseCustomer } from '../../restore/reconcile-customer';
 import { listAuditRows } from '../activity/history';
 import { sendNotFound } from '../error-page';
 import { idParams } from '../id-params';
@@ -21,6 +22,7 @@ import { customerTexts } from './texts';
 const answerForm = z.discriminatedUnion('status', [
   z.object({ status: z.enum(['accepted', 'linked']), erpCode: z.string().trim().pipe(f.code.schema) }),
   z.object({ status: z.literal('rejected'), reason: f.note.schema }),
+  z.object({ status: z.literal('released') }),
 ]);
 
 function answerByHand({ db, now }: Context, admin: Admin, id: string, answer: NewCustomerAnswer) {
@@ -90,6 +92,11 @@ export function registerCustomerPage(server: Server, context: Context): void {
     const { id } = request.params;
     const answer = request.body;
     const texts = getTexts(request, customerTexts);
+    if (answer.status === 'released') {
+      const isFound = await releaseCustomer(context.db, getAdmin(request), id);
+      return isFound ? redirectWithNotice(reply, `/office/customers/${id}`, texts.answerSaved) : sendNotFound(reply);
+    }
+
     const result = await answerByHand(context, getAdmin(request), id, answer);
     if (result.ok) return redirectWithNotice(reply, `/office/customers/${id}`, texts.answerSaved);
     if (result.error === 'not-found') return sendNotFound(reply);

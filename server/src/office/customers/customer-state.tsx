@@ -1,6 +1,7 @@
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import type { StoredNewCustomer } from '../../customers/find-new-customer';
 import { newCustomers, orders } from '../../db/tables';
+import { isHeldByRestore } from '../../restore/reconcile-customer';
 import { Badge } from '../kit/blocks';
 import { getAnswerCutoff } from '../orders/order-state';
 import { useTexts } from '../page-state';
@@ -20,6 +21,7 @@ export const customerFilters = {
 const stateTones = {
   pending: 'warn',
   overdue: 'bad',
+  held: 'bad',
   synced: 'good',
   rejected: 'neutral',
   cancelled: 'neutral',
@@ -27,6 +29,7 @@ const stateTones = {
 
 export function CustomerBadge({ customer, now }: { customer: StoredNewCustomer; now: Date }) {
   const isOverdue = customer.status === 'pending' && customer.receivedAt < getAnswerCutoff(now);
-  const state = isOverdue ? 'overdue' : customer.status;
+  const unheldState = isOverdue ? 'overdue' : customer.status;
+  const state = isHeldByRestore(customer) ? 'held' : unheldState;
   return <Badge tone={stateTones[state]}>{useTexts(customerTexts).states[state]}</Badge>;
 }

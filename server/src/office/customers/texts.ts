@@ -14,6 +14,7 @@ export const customerTexts = defineTexts({
     states: {
       pending: 'Pending',
       overdue: 'Unanswered for over a day',
+      held: 'Held after a restore',
       synced: 'Has a code',
       rejected: 'Rejected',
       cancelled: 'Corrected or deleted',
@@ -33,6 +34,8 @@ export const customerTexts = defineTexts({
     reason: 'Reason for rejection',
     reasonHint: 'The agent sees it and can correct the customer. Its orders are kept.',
     orders: 'Orders',
+    releaseIntro: 'The ERP may already have received this customer. Send it only if it has not.',
+    release: 'Send to the ERP',
     acceptTitle: 'Give it a code',
     acceptIntro: 'Once you have created this customer in the ERP.',
     accept: 'Save code',
@@ -64,6 +67,7 @@ export const customerTexts = defineTexts({
     states: {
       pending: 'In attesa',
       overdue: 'Senza risposta da oltre un giorno',
+      held: 'Trattenuto dopo un ripristino',
       synced: 'Ha un codice',
       rejected: 'Rifiutato',
       cancelled: 'Corretto o eliminato',
@@ -83,6 +87,8 @@ export const customerTexts = defineTexts({
     reason: 'Motivo del rifiuto',
     reasonHint: 'L’agente lo vede e può correggere il cliente. I suoi ordini vengono conservati.',
     orders: 'Ordini',
+    releaseIntro: 'Il gestionale potrebbe aver già ricevuto questo cliente. Invialo solo se non è così.',
+    release: 'Invia al gestionale',
     acceptTitle: 'Assegna un codice',
     acceptIntro: 'Dopo aver creato questo cliente nel gestionale.',
     accept: 'Salva codice',
