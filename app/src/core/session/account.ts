@@ -37,7 +37,12 @@ export async function openAccount(device: Device, session: SavedSession): Promis
   const status = createLiveStatus(await store.read(readSavedStatus));
   store.watch(readSavedStatus, status.update, (error) => device.reportFault(error));
 
-  const now = () => new Date(device.now().getTime() + status.get().clockOffset);
+  function estimateServerTime() {
+    const { clockOffset, lastPullAt } = status.get();
+    // Never before the last pull, even if the device's clock has been reset since.
+    return new Date(Math.max(device.now().getTime(), lastPullAt ?? 0) + clockOffset);
+  }
+
   function profile() {
     const known = status.get().profile;
     if (!known) throw new Error('The first download is not complete');
@@ -55,8 +60,8 @@ export async function openAccount(device: Device, session: SavedSession): Promis
     email,
     folder,
     profile,
-    now,
-    today: () => dayIn(profile().company.timeZone, now()),
+    now: estimateServerTime,
+    today: () => dayIn(profile().company.timeZone, estimateServerTime()),
     isReadOnly: () => isReadOnly(status.get(), device.now()),
     sync: createSync(device, store, api, status),
   };

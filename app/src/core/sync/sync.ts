@@ -33,7 +33,8 @@ export function createSync(device: Device, store: Store, api: Api, status: LiveS
   async function exchange(): Promise<Trouble | null> {
     if (!(await device.network.isOnline())) return 'offline';
     // Entries that have failed may each run into their timeout again, and fresh prices should not wait for that.
-    if ((await store.read(countOutbox)).failing > 0) await pull();
+    // A pull that cannot be stored, as on a full disk, must not block the upload; the second one reports it.
+    if ((await store.read(countOutbox)).failing > 0) await Promise.allSettled([pull()]);
 
     const stopped = await upload();
     if (stopped) return stopped;

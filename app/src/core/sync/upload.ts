@@ -37,16 +37,18 @@ function outcomeOf(entry: Row, answer: Answer<{ id: string }>): Partial<Row> {
 export async function uploadOutbox(store: Store, api: Api, epoch: string): Promise<Trouble | null> {
   const queued = await store.read((db) =>
     db
-      .select({ seq: outbox.seq, id: outbox.id, dependsOn: outbox.dependsOn })
+      .select({ seq: outbox.seq, kind: outbox.kind, id: outbox.id, dependsOn: outbox.dependsOn })
       .from(outbox)
       .where(eq(outbox.state, 'queued'))
       .orderBy(outbox.seq),
   );
   const heldBack = new Set<string>();
 
-  for (const { seq, id, dependsOn } of queued) {
+  for (const { seq, kind, id, dependsOn } of queued) {
     if (heldBack.has(dependsOn)) heldBack.add(id);
-    const entry = heldBack.has(id) ? undefined : await store.write((db) => begin(db, seq, epoch));
+    // The server can cancel an id before its order arrives, so an order that keeps failing can still be taken back.
+    const isBlocked = heldBack.has(id) && kind !== 'takeBack';
+    const entry = isBlocked ? undefined : await store.write((db) => begin(db, seq, epoch));
     if (!entry) continue;
 
     const answer = await post(api, entry);

@@ -20,7 +20,7 @@ export const detailTexts = defineTexts({
     heldTitle: 'Why it needs approval',
     approvedTitle: 'Approved',
     awaitsCustomer: 'It goes ahead once the new customer has been registered.',
-    customerRejectedTitle: 'The new customer was rejected',
+    customerRejectedTitle: 'The new customer was rejected or deleted',
     customerRejectedMessage:
       'The order is kept. Correct the customer, or ask the office to link the order to an existing one.',
     sentMessage: 'Received by the company, and not yet confirmed.',
@@ -65,7 +65,7 @@ export const detailTexts = defineTexts({
     heldTitle: 'Perché serve l’approvazione',
     approvedTitle: 'Approvato',
     awaitsCustomer: 'Procede appena il nuovo cliente viene registrato.',
-    customerRejectedTitle: 'Il nuovo cliente è stato rifiutato',
+    customerRejectedTitle: 'Il nuovo cliente è stato rifiutato o eliminato',
     customerRejectedMessage:
       'L’ordine è conservato. Correggi il cliente, o chiedi all’ufficio di collegare l’ordine a uno esistente.',
     sentMessage: 'Ricevuto dall’azienda, non ancora confermato.',
