@@ -42,6 +42,8 @@ export interface Platform {
   share(file: SharedFile): Promise<void>;
   /** Asks for permission if need be. Null if it is denied or there is no fix. */
   locate(): Promise<{ lat: number; lng: number } | null>;
+  /** Opens the app's page in the system settings, the only place to undo a denied permission. Null in a browser. */
+  openSettings: (() => void) | null;
   biometrics: {
     isAvailable(): Promise<boolean>;
     /** Falls back on the device's passcode. */

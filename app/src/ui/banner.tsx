@@ -4,6 +4,7 @@ import type { IconName } from './icons';
 import { Text } from './text';
 import { MIN_TARGET_SIZE, radius, space, toneColors, useColors, type Tone } from './theme';
 import { Touchable } from './touchable';
+import { useAnnouncement } from './use-announcement';
 
 export interface Action {
   label: string;
@@ -38,6 +39,7 @@ export function Banner({
 }: BannerProps) {
   const colors = useColors();
   const { foreground, background } = toneColors[tone];
+  useAnnouncement(tone === 'bad' ? message : undefined);
   return (
     <View
       role={tone === 'bad' ? 'alert' : 'status'}

@@ -1,10 +1,12 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { IconButton } from './button';
 import { Icon } from './icon';
 import { useKitLabels } from './kit-labels';
 import { Text } from './text';
+import { TextInput, type TextInputProps } from './text-input';
 import { createStyles, fontFamilies, MIN_TARGET_SIZE, radius, space, useColors } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 export interface FieldProps {
   label: string;
@@ -17,6 +19,7 @@ export interface FieldProps {
 /** The label above a control and the hint or error below it. */
 export function Field({ label, hint, error, style, children }: FieldProps & { children: ReactNode }) {
   const styles = useFieldStyles();
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       <Text variant="small" strong>
@@ -38,7 +41,6 @@ export function Field({ label, hint, error, style, children }: FieldProps & { ch
 }
 
 interface InputProps extends Omit<TextInputProps, 'style'> {
-  ref?: Ref<TextInput>;
   leading?: ReactNode;
   /** A unit, or a control such as an `IconButton`. */
   trailing?: ReactNode;

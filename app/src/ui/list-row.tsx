@@ -80,7 +80,8 @@ export function SwitchRow({ label, hint, icon, value, onChange, disabled }: Swit
   const thumbColors = { thumbColor: palettes.light.surface, activeThumbColor: palettes.light.surface };
   const control = (
     <Switch
-      aria-label={label}
+      // The native switch does not read `aria-label`.
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       disabled={disabled}

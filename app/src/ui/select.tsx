@@ -5,6 +5,7 @@ import { Icon } from './icon';
 import { useKitLabels } from './kit-labels';
 import { Divider } from './layout';
 import { ListRow } from './list-row';
+import { searchListProps } from './search-list-props';
 import type { ChoiceProps } from './segmented-control';
 import { Sheet } from './sheet';
 import { Text } from './text';
@@ -38,7 +39,7 @@ export function OptionSheet<Value extends string | number>({
       <FlatList
         data={matches}
         keyExtractor={(option) => String(option.value)}
-        keyboardShouldPersistTaps="handled"
+        {...searchListProps}
         ItemSeparatorComponent={Divider}
         renderItem={({ item: option }) => (
           <ListRow

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from './button';
 import { useKitLabels } from './kit-labels';
+import { SheetWindow } from './sheet-window';
 import { Text } from './text';
-import { createStyles, radius, space, useBreakpoint } from './theme';
+import { createStyles, radius, space, useBreakpoint, useIsShortWindow } from './theme';
+import { ToastHost } from './toast';
 
 export interface SheetProps {
   title: string;
@@ -25,28 +27,36 @@ export function Sheet({ title, onClose, footer, scroll = true, fullHeight, child
   const translate = useKitLabels();
   const insets = useSafeAreaInsets();
   const isCompact = useBreakpoint() === 'compact';
+  const isShort = useIsShortWindow();
+  const margin = isShort ? space.sm : space.xl;
+  // Above a landscape keyboard, a fixed header and footer would leave no room for the field.
+  const scrollsBars = scroll && isShort;
+
+  const headerBar = (
+    <View style={styles.header}>
+      <Text variant="heading" role="heading" aria-level={2} numberOfLines={3} style={styles.title}>
+        {title}
+      </Text>
+      <IconButton icon="x" label={translate('close')} onPress={onClose} />
+    </View>
+  );
+  const footerBar = !!footer && <View style={styles.footer}>{footer}</View>;
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <SheetWindow label={title} onRequestClose={onClose}>
       <View
         aria-hidden
         style={styles.backdrop}
         onStartShouldSetResponder={() => true}
         onResponderRelease={() => onClose()}
       />
-      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+      {/* The offset lets the keyboard cover the padding for the home indicator. */}
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.overlay}>
         <View
           style={[
             styles.overlay,
-            isCompact ? styles.alignBottom : styles.alignCenter,
-            { paddingTop: insets.top + space.xl },
+            isCompact ? styles.alignBottom : [styles.alignCenter, { paddingBottom: insets.bottom + margin }],
+            { paddingTop: insets.top + margin },
           ]}
         >
           <View
@@ -57,24 +67,22 @@ export function Sheet({ title, onClose, footer, scroll = true, fullHeight, child
               fullHeight && styles.fullHeight,
             ]}
           >
-            <View style={styles.header}>
-              <Text variant="heading" role="heading" aria-level={2} numberOfLines={3} style={styles.title}>
-                {title}
-              </Text>
-              <IconButton icon="x" label={translate('close')} onPress={onClose} />
-            </View>
+            {!scrollsBars && headerBar}
             {scroll ? (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                {children}
+              <ScrollView keyboardShouldPersistTaps="handled">
+                {scrollsBars && headerBar}
+                <View style={styles.content}>{children}</View>
+                {scrollsBars && footerBar}
               </ScrollView>
             ) : (
               children
             )}
-            {!!footer && <View style={styles.footer}>{footer}</View>}
+            {!scrollsBars && footerBar}
           </View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+      <ToastHost edge="top" />
+    </SheetWindow>
   );
 }
 

@@ -52,3 +52,6 @@ export function useBreakpoint(): Breakpoint {
   if (width >= 900) return 'wide';
   return width >= 600 ? 'medium' : 'compact';
 }
+
+/** True on a phone in landscape. */
+export const useIsShortWindow = (): boolean => useWindowDimensions().height < 500;

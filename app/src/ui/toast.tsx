@@ -1,5 +1,15 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import {
+  createContext,
+  use,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
+import { AccessibilityInfo, KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKitLabels } from './kit-labels';
 import { Text } from './text';
@@ -14,10 +24,21 @@ export interface Toast {
 
 const SHORT_DURATION_MS = 3_500;
 const LONG_DURATION_MS = 8_000;
-/** Clears the tab bar and a screen's footer. */
-const BOTTOM_OFFSET = 144;
+/** The toast stays above both. The keyboard covers only the tab bar. */
+const TAB_BAR_HEIGHT = 64;
+const FOOTER_HEIGHT = 80;
 
 const ToastContext = createContext<((toast: Toast) => void) | null>(null);
+
+interface ToastHostState {
+  toast: Toast | null;
+  hideToast: () => void;
+  /** The mounted hosts, the topmost last. */
+  hostIds: string[];
+  setHostIds: Dispatch<SetStateAction<string[]>>;
+}
+
+const ToastHostContext = createContext<ToastHostState | null>(null);
 
 /** Returns `showToast`. A new toast replaces the current one. */
 export function useToast(): (toast: Toast) => void {
@@ -27,10 +48,8 @@ export function useToast(): (toast: Toast) => void {
 }
 
 export function ToastProvider({ children }: { children: ReactNode }) {
-  const styles = useStyles();
-  const translate = useKitLabels();
-  const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
+  const [hostIds, setHostIds] = useState<string[]>([]);
 
   useEffect(() => {
     if (!toast) return;
@@ -39,36 +58,74 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  function handleUndo() {
-    setToast(null);
-    toast?.onUndo?.();
-  }
-
   return (
     <ToastContext value={setToast}>
-      {children}
-      <View role="status" style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-        {toast && (
-          <View style={[styles.toast, toast.tone && styles.bad]}>
-            <Text variant="small" color="canvas" style={styles.message}>
-              {toast.message}
-            </Text>
-            {toast.onUndo && (
-              <Touchable onPress={handleUndo} style={styles.undo}>
-                <Text variant="small" strong color="accentSoft">
-                  {translate('undo')}
-                </Text>
-              </Touchable>
-            )}
-          </View>
-        )}
-      </View>
+      <ToastHostContext value={{ toast, hideToast: () => setToast(null), hostIds, setHostIds }}>
+        {children}
+        <ToastHost edge="bottom" />
+      </ToastHostContext>
     </ToastContext>
   );
 }
 
+/** A sheet covers the app's host, so it has its own. Only the topmost host shows a toast, and only one newer than itself. */
+export function ToastHost({ edge }: { edge: 'top' | 'bottom' }) {
+  const state = use(ToastHostContext);
+  if (!state) throw new Error('ToastHost was rendered outside ToastProvider');
+  const { toast, hideToast, hostIds, setHostIds } = state;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const id = useId();
+  const [toastAtMount] = useState(toast);
+
+  useLayoutEffect(() => {
+    setHostIds((ids) => [...ids, id]);
+    return () => setHostIds((ids) => ids.filter((hostId) => hostId !== id));
+  }, [id, setHostIds]);
+
+  const isVisible = toast !== null && toast !== toastAtMount && hostIds.at(-1) === id;
+  const position =
+    edge === 'top'
+      ? { paddingTop: insets.top + space.sm }
+      : [styles.alignBottom, { paddingBottom: insets.bottom + TAB_BAR_HEIGHT + FOOTER_HEIGHT }];
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-TAB_BAR_HEIGHT} style={styles.overlay}>
+      <View role="status" style={[styles.host, position]}>
+        {isVisible && <ToastBar toast={toast} onHide={hideToast} />}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+function ToastBar({ toast: { message, tone, onUndo }, onHide }: { toast: Toast; onHide: () => void }) {
+  const styles = useStyles();
+  const translate = useKitLabels();
+
+  function handleUndo() {
+    onHide();
+    onUndo?.();
+  }
+
+  return (
+    <View style={[styles.toast, tone && styles.bad]}>
+      <Text variant="small" color="canvas" style={styles.message}>
+        {message}
+      </Text>
+      {onUndo && (
+        <Touchable onPress={handleUndo} style={styles.undo}>
+          <Text variant="small" strong color="accentSoft">
+            {translate('undo')}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
 const useStyles = createStyles((colors) => ({
-  host: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center', pointerEvents: 'box-none' },
+  overlay: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
+  host: { flex: 1, alignItems: 'center', paddingHorizontal: space.lg, pointerEvents: 'box-none' },
+  alignBottom: { justifyContent: 'flex-end' },
   toast: {
     width: '100%',
     maxWidth: 440,

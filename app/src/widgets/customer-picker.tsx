@@ -5,7 +5,18 @@ import type { CustomerRef } from '../core/customers/find-customer';
 import type { CustomerListRow } from '../core/customers/search-customers';
 import { useCustomerSearch } from '../hooks/use-customer-search';
 import { defineTexts, useTexts } from '../i18n';
-import { Button, Divider, EmptyState, Icon, ListRow, LoadingState, SearchField, Sheet, space } from '../ui';
+import {
+  Button,
+  Divider,
+  EmptyState,
+  Icon,
+  ListRow,
+  LoadingState,
+  SearchField,
+  searchListProps,
+  Sheet,
+  space,
+} from '../ui';
 import { CustomerStatusBadges } from './customer-status';
 
 const texts = defineTexts({
@@ -107,7 +118,7 @@ export function CustomerPicker(props: CustomerPickerProps) {
         }
         onEndReached={search.loadMore}
         maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
+        {...searchListProps}
       />
     </Sheet>
   );

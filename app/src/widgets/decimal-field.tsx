@@ -1,7 +1,7 @@
 import { canonical, type Decimal, type DecimalKind } from '@aco/domain/decimal';
 import { readTypedNumber } from '@aco/domain/typed-number';
 import { useState } from 'react';
-import { defineTexts, useFormats, useTexts } from '../i18n';
+import { commonTexts, defineTexts, useFormats, useTexts } from '../i18n';
 import { Chip, Column, Row, Text, TextField, type TextFieldProps } from '../ui';
 
 const texts = defineTexts({
@@ -27,6 +27,7 @@ export interface DecimalFieldProps extends Omit<TextFieldProps, 'value' | 'onCha
 /** Accepts a comma or a point in any language, and asks which was meant when the text also reads as thousands. */
 export function DecimalField({ kind, value, onChange, error, style, ...props }: DecimalFieldProps) {
   const t = useTexts(texts);
+  const translateCommon = useTexts(commonTexts);
   const formats = useFormats();
   const parseText = (input: string) => readTypedNumber(input, kind, formats.groupSeparator);
   const formatValue = (decimal: Decimal | null) => (decimal ? formats.editable(canonical(kind, decimal)) : '');
@@ -59,6 +60,8 @@ export function DecimalField({ kind, value, onChange, error, style, ...props }: 
     <Column style={style}>
       <TextField
         inputMode="decimal"
+        // The iPhone's decimal keypad has no return key. This adds one above it.
+        inputAccessoryViewButtonLabel={translateCommon('done')}
         selectTextOnFocus
         maxLength={24}
         {...props}

@@ -35,6 +35,7 @@ export const browserPlatform: Platform = {
   readAsset,
   share: shareFile,
   locate: getPosition,
+  openSettings: null,
   biometrics: { isAvailable: () => Promise.resolve(false), unlock: () => Promise.resolve(false) },
   signal: (outcome) => void navigator.vibrate?.(outcome === 'success' ? 30 : [60, 60, 60]),
   Scanner,

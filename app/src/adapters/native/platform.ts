@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { modelName, osName } from 'expo-device';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
+import { Linking } from 'react-native';
 import type { Device } from '../../core/device';
 import type { Platform } from '../../hooks/platform';
 import { subscribeToForeground } from '../subscribe-to-foreground';
@@ -40,6 +41,7 @@ export const nativePlatform: Platform = {
   readAsset,
   share: shareFile,
   locate: getPosition,
+  openSettings: () => void Linking.openSettings().catch(console.warn),
   biometrics,
   signal: (outcome) => void notificationAsync(feedbackTypes[outcome]).catch(console.warn),
   Scanner,

@@ -7,7 +7,18 @@ import type { CustomerListRow } from '../../core/customers/search-customers';
 import { useReadOnly } from '../../hooks/account';
 import { useCustomerSearch } from '../../hooks/use-customer-search';
 import { defineTexts, useTexts } from '../../i18n';
-import { Chip, ChipRow, Divider, EmptyState, IconButton, LoadingState, Screen, SearchField, space } from '../../ui';
+import {
+  Chip,
+  ChipRow,
+  Divider,
+  EmptyState,
+  IconButton,
+  LoadingState,
+  Screen,
+  SearchField,
+  searchListProps,
+  space,
+} from '../../ui';
 import { CustomerRow } from './customer-row';
 
 const texts = defineTexts({
@@ -104,7 +115,7 @@ export function CustomerList({ selectedRef, onOpen }: CustomerListProps) {
         ListEmptyComponent={renderEmptyState()}
         onEndReached={search.loadMore}
         maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
+        {...searchListProps}
       />
     </Screen>
   );

@@ -3,7 +3,7 @@ import { useRouteParams } from '../../hooks/use-route-params';
 import { CustomerCard } from './customer-card';
 
 export function CustomerScreen() {
-  const { customer } = useRouteParams<'Customer'>();
+  const customer = useRouteParams<'Customer'>()?.customer ?? '';
   const navigation = useNavigation();
   const openList = () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Customers' }));
   return <CustomerCard key={customer} customerRef={customer} onDeleted={openList} />;

@@ -7,7 +7,17 @@ import { listDocuments, type DocumentQuery, type ListedDocument } from '../../co
 import { useQuery } from '../../hooks/use-query';
 import { useRouteParams } from '../../hooks/use-route-params';
 import { defineTexts, useTexts } from '../../i18n';
-import { Chip, ChipRow, Divider, EmptyState, LoadingState, Screen, SearchField, space } from '../../ui';
+import {
+  Chip,
+  ChipRow,
+  Divider,
+  EmptyState,
+  LoadingState,
+  Screen,
+  SearchField,
+  searchListProps,
+  space,
+} from '../../ui';
 import { CustomerNotFound } from '../../widgets/customer-not-found';
 import { DocumentRow } from '../../widgets/ledger/document-row';
 import { ledgerTexts } from '../../widgets/ledger/ledger-texts';
@@ -42,7 +52,7 @@ const PAGE_SIZE = 50;
 const documentTypes = ['invoice', 'delivery_note', 'credit_note'] as const;
 
 export function DocumentsScreen() {
-  const { customer: customerCode } = useRouteParams<'Documents'>();
+  const customerCode = useRouteParams<'Documents'>()?.customer ?? '';
   const t = useTexts(texts);
   const translateLedger = useTexts(ledgerTexts);
   const listRef = useRef<FlashListRef<ListedDocument>>(null);
@@ -100,7 +110,7 @@ export function DocumentsScreen() {
           ListEmptyComponent={renderEmptyState()}
           onEndReached={() => documents?.length === limit && setLimit(limit * 2)}
           maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
+          {...searchListProps}
         />
       </CenteredColumn>
     </Screen>

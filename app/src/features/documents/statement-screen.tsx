@@ -14,7 +14,7 @@ import { ReceivableRow } from '../../widgets/ledger/receivable-row';
 import { CenteredColumn } from './centered-column';
 
 export function StatementScreen() {
-  const { customer: customerCode } = useRouteParams<'Statement'>();
+  const customerCode = useRouteParams<'Statement'>()?.customer ?? '';
   const t = useTexts(ledgerTexts);
   const today = useToday();
   const customer = useQuery((db) => findCustomer(db, customerCode), [customerCode]);

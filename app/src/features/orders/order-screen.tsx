@@ -7,7 +7,7 @@ import { OrderView } from './order-view';
 export function OrderScreen() {
   const navigation = useNavigation<NavigationProp<Routes, 'Order'>>();
   const goBack = useGoBack();
-  const { order: orderId } = useRouteParams<'Order'>();
+  const orderId = useRouteParams<'Order'>()?.order ?? '';
   return (
     <OrderView
       key={orderId}

@@ -1,16 +1,30 @@
 import { limits } from '@aco/domain/limits';
 import { useRef, useState } from 'react';
-import { View, type GestureResponderEvent } from 'react-native';
+import { View, type GestureResponderEvent, type LayoutChangeEvent } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { signDraft } from '../../core/drafts/change-details';
 import { useAccount } from '../../hooks/account';
 import { commonTexts, useTexts } from '../../i18n';
-import { Button, Column, createStyles, Field, radius, Sheet, useColors } from '../../ui';
+import {
+  Banner,
+  Button,
+  Column,
+  createStyles,
+  radius,
+  Row,
+  Sheet,
+  space,
+  Text,
+  useColors,
+  useIsShortWindow,
+} from '../../ui';
 import { useSheetCommand } from '../../widgets/ordering/use-draft-command';
 import { editorTexts } from './editor-texts';
 
 /** The coordinate space of a signature's path data, whatever the size of the pad. */
 const VIEW_BOX = { width: 600, height: 300 };
+const ASPECT_RATIO = VIEW_BOX.width / VIEW_BOX.height;
+const MAX_PAD_HEIGHT = 210;
 const MAX_PATH_LENGTH = limits.signatureLength - 'M600 300L600 300'.length;
 
 const clampCoordinate = (value: number, max: number) => Math.round(Math.min(Math.max(value, 0), max));
@@ -33,6 +47,8 @@ export function SignaturePad({ draftId, onClose }: { draftId: string; onClose: (
   const account = useAccount();
   const t = useTexts(editorTexts);
   const tCommon = useTexts(commonTexts);
+  const styles = useStyles();
+  const isShort = useIsShortWindow();
   const [path, setPath] = useState('');
   const [padWidth, setPadWidth] = useState(VIEW_BOX.width);
   const padOrigin = useRef({ x: 0, y: 0 });
@@ -58,38 +74,55 @@ export function SignaturePad({ draftId, onClose }: { draftId: string; onClose: (
     return true;
   }
 
+  function fitPad({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    setPadWidth(Math.min(layout.width, layout.height * ASPECT_RATIO));
+  }
+
+  const isFull = path.length > MAX_PATH_LENGTH;
   const buttons = (
-    <>
-      <Button variant="primary" label={tCommon('save')} disabled={!path} onPress={save.run} />
-      <Button variant="plain" label={tCommon('clear')} disabled={!path} onPress={() => setPath('')} />
-    </>
+    <Row gap="sm" wrap>
+      <Button label={tCommon('clear')} disabled={!path} style={styles.button} onPress={() => setPath('')} />
+      <Button variant="primary" label={tCommon('save')} disabled={!path} style={styles.button} onPress={save.run} />
+    </Row>
   );
   return (
     <Sheet title={t('signature')} scroll={false} onClose={onClose} footer={buttons}>
-      <Column padding="lg">
-        <Field
-          label={t('signatureArea')}
-          hint={t(path.length > MAX_PATH_LENGTH ? 'signatureFull' : 'signatureHint')}
-          error={save.errorText}
-        >
+      <Column gap="xs" style={styles.content}>
+        {!isShort && (
+          <Text variant="small" strong>
+            {t('signatureArea')}
+          </Text>
+        )}
+        <View onLayout={fitPad} style={styles.padArea}>
           <View
-            onLayout={({ nativeEvent }) => setPadWidth(nativeEvent.layout.width)}
             onStartShouldSetResponder={() => true}
             onResponderTerminationRequest={() => false}
             onResponderGrant={startStroke}
             onResponderMove={(event) => appendCommands(`L${getPoint(event)}`)}
+            style={[styles.pad, { maxWidth: padWidth }]}
           >
             <SignatureImage path={path} label={t('signatureArea')} />
           </View>
-        </Field>
+        </View>
+        {(isFull || !isShort) && (
+          <Text variant="small" color="muted">
+            {t(isFull ? 'signatureFull' : 'signatureHint')}
+          </Text>
+        )}
+        {!!save.errorText && <Banner tone="bad" message={save.errorText} />}
       </Column>
     </Sheet>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  // The sheet cannot scroll under a drawing finger, so in landscape the pad shrinks.
+  content: { flexShrink: 1, paddingHorizontal: space.lg, paddingBottom: space.md },
+  padArea: { height: MAX_PAD_HEIGHT, flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
+  pad: { width: '100%' },
+  button: { flexGrow: 1, flexBasis: 120 },
   image: {
-    aspectRatio: VIEW_BOX.width / VIEW_BOX.height,
+    aspectRatio: ASPECT_RATIO,
     pointerEvents: 'none',
     borderWidth: 1,
     borderColor: colors.edge,

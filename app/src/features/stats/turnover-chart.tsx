@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { getChartAxis } from '../../core/stats/chart-axis';
 import type { TurnoverPoint } from '../../core/stats/turnover';
 import { useFormats, useTexts } from '../../i18n';
-import { createStyles, Row, Text, typography, useColors } from '../../ui';
+import { Row, Text, typography, useColors } from '../../ui';
 import { texts } from './texts';
 
 const PLOT_HEIGHT = 168;
@@ -15,7 +15,8 @@ const MIN_PERIOD_LABEL_WIDTH = 34;
 function Bars({ points, plotWidth }: { points: TurnoverPoint[]; plotWidth: number }) {
   const colors = useColors();
   const formats = useFormats();
-  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const { fontFamily, fontSize } = typography.caption;
 
   const groupWidth = plotWidth / points.length;
   const barsPerGroup = points[0]?.previousAmount === null ? 1 : 2;
@@ -56,7 +57,8 @@ function Bars({ points, plotWidth }: { points: TurnoverPoint[]; plotWidth: numbe
       xAxisLabelsHeight={0}
       yAxisThickness={0}
       yAxisLabelWidth={AXIS_LABEL_WIDTH}
-      yAxisTextStyle={styles.axisLabel}
+      // The axis has a fixed width, and the library cannot turn font scaling off for its labels.
+      yAxisTextStyle={{ fontFamily, fontSize: fontSize / fontScale, color: colors.muted }}
       formatYLabel={formatAxisLabel}
       disablePress
       disableScroll
@@ -67,7 +69,6 @@ function Bars({ points, plotWidth }: { points: TurnoverPoint[]; plotWidth: numbe
 /** Drawn outside `BarChart`, which puts the label of a negative bar above the axis. */
 function PeriodLabels({ points, plotWidth }: { points: TurnoverPoint[]; plotWidth: number }) {
   const formats = useFormats();
-  const styles = useStyles();
   const isNarrow = plotWidth / points.length < MIN_PERIOD_LABEL_WIDTH;
 
   function formatLabel({ period, previousAmount }: TurnoverPoint): string {
@@ -96,7 +97,6 @@ function PeriodLabels({ points, plotWidth }: { points: TurnoverPoint[]; plotWidt
 
 export function TurnoverChart({ points }: { points: TurnoverPoint[] }) {
   const t = useTexts(texts);
-  const styles = useStyles();
   const [plotWidth, setPlotWidth] = useState(0);
   return (
     <View
@@ -112,9 +112,8 @@ export function TurnoverChart({ points }: { points: TurnoverPoint[] }) {
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   chart: { minHeight: PLOT_HEIGHT, overflow: 'hidden' },
-  axisLabel: { ...typography.caption, color: colors.muted },
   periodLabels: { marginLeft: AXIS_LABEL_WIDTH },
   periodLabel: { flex: 1 },
-}));
+});

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { createScanFilter } from '../../../core/catalog/scan-filter';
 import { usePlatform } from '../../../hooks/platform';
 import { commonTexts, useTexts } from '../../../i18n';
-import { Banner, radius, Text } from '../../../ui';
+import { Banner, Button, radius, Text } from '../../../ui';
 import { fastEntryTexts } from './texts';
 
 const CLOCK_TICK_MS = 200;
@@ -22,7 +22,7 @@ function useScanClock() {
 export function CameraEntry({ showsHint, onCode }: { showsHint: boolean; onCode: (code: string) => void }) {
   const t = useTexts(fastEntryTexts);
   const tCommon = useTexts(commonTexts);
-  const { Scanner } = usePlatform();
+  const { Scanner, openSettings } = usePlatform();
   const isFocused = useIsFocused();
   const { height } = useWindowDimensions();
   const timeMsRef = useScanClock();
@@ -35,7 +35,12 @@ export function CameraEntry({ showsHint, onCode }: { showsHint: boolean; onCode:
 
   if (failure) {
     const action = { label: tCommon('retry'), onPress: () => setFailure(null) };
-    return <Banner icon="camera" title={t(failure)} message={t('cameraUnavailableHint')} action={action} />;
+    return (
+      <>
+        <Banner icon="camera" title={t(failure)} message={t('cameraUnavailableHint')} action={action} />
+        {failure === 'denied' && openSettings && <Button label={t('openSettings')} onPress={openSettings} />}
+      </>
+    );
   }
   return (
     <>

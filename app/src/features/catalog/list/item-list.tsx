@@ -1,11 +1,11 @@
 import type { Sale } from '@aco/domain/pricing';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { CatalogFilter } from '../../../core/catalog/catalog-filter';
 import type { CatalogRow } from '../../../core/catalog/catalog-rows';
 import { useDraftQuantities } from '../../../hooks/use-draft-quantities';
-import { Column, LoadingState, space, useBreakpoint } from '../../../ui';
+import { Column, LoadingState, searchListProps, space, useBreakpoint, useIsShortWindow } from '../../../ui';
 import { ItemCard } from './item-card';
 import { ItemRow } from './item-row';
 import { useCatalogRows } from './use-catalog-rows';
@@ -22,12 +22,13 @@ export interface ItemListProps {
   onOpenItem: (itemCode: string) => void;
 }
 
-/** A list at the compact breakpoint and a picture grid above it. */
+/** A list on a phone, in either orientation, and a picture grid on a larger screen. */
 export function ItemList({ sale, filter, header, renderEmptyState, selectedCode, onOpenItem }: ItemListProps) {
   const listRef = useRef<FlashListRef<CatalogRow>>(null);
   const { result, loadNextPage } = useCatalogRows(sale, filter);
   const draftQuantities = useDraftQuantities(result?.rows.map(({ item }) => item.code) ?? []);
-  const isGrid = useBreakpoint() !== 'compact';
+  const isShort = useIsShortWindow();
+  const isGrid = useBreakpoint() !== 'compact' && !isShort;
   const { fontScale } = useWindowDimensions();
   const { width, firstVisibleIndex, handleLayout, handleScroll } = useListViewport(listRef);
 
@@ -50,7 +51,7 @@ export function ItemList({ sale, filter, header, renderEmptyState, selectedCode,
           }
           numColumns={columnCount}
           keyExtractor={({ item }) => item.code}
-          keyboardShouldPersistTaps="handled"
+          {...searchListProps}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={isGrid ? styles.grid : undefined}
           ListHeaderComponent={header}
@@ -59,7 +60,6 @@ export function ItemList({ sale, filter, header, renderEmptyState, selectedCode,
           onEndReached={loadNextPage}
           onEndReachedThreshold={1.5}
           onScroll={handleScroll}
-          onScrollBeginDrag={() => Keyboard.dismiss()}
           renderItem={({ item: row }) => (
             <Cell
               row={row}
