@@ -6,7 +6,17 @@ import { useToday } from '../../hooks/account';
 import type { useCustomerSearch } from '../../hooks/use-customer-search';
 import { useQuery } from '../../hooks/use-query';
 import { useTexts } from '../../i18n';
-import { Column, Divider, EmptyState, ListRow, LoadingState, SearchField, Sheet, space } from '../../ui';
+import {
+  Column,
+  Divider,
+  EmptyState,
+  ListRow,
+  LoadingState,
+  SearchField,
+  searchListProps,
+  Sheet,
+  space,
+} from '../../ui';
 import { OverdueBadge } from '../../widgets/customer-status';
 import { mapTexts } from './texts';
 
@@ -36,7 +46,7 @@ function CustomerRows({ rows, selectedRef, onSelect, onEndReached }: CustomerRow
       ListEmptyComponent={rows ? <EmptyState icon="users" title={t('noMatches')} /> : <LoadingState />}
       onEndReached={onEndReached}
       maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
+      {...searchListProps}
     />
   );
 }

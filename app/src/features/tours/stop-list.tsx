@@ -34,7 +34,7 @@ export function StopList({ tour, canEdit, header, footer, onOpenStop }: StopList
   }
 
   return (
-    <Animated.ScrollView ref={scrollableRef} contentContainerStyle={styles.content}>
+    <Animated.ScrollView ref={scrollableRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       {header}
       <Sortable.Grid
         data={tour.stops}
