@@ -13,6 +13,10 @@ export const decimalKinds = {
 
 export type DecimalKind = keyof typeof decimalKinds;
 
+// big.js would parse a literal again on every call.
+export const ZERO = Big(0);
+export const ONE = Big(1);
+
 export const isDecimalKind = (kind: string): kind is DecimalKind => kind in decimalKinds;
 
 /** The one spelling of a value, rounded half away from zero: `22.80`, `0.0345`, `3`, `22`. */
@@ -24,7 +28,7 @@ export function canonical(kind: DecimalKind, value: Decimal | Big): Decimal {
 }
 
 export const sum = (values: readonly (Decimal | Big)[]): Big =>
-  values.reduce<Big>((total, value) => total.plus(value), Big(0));
+  values.reduce<Big>((total, value) => total.plus(value), ZERO);
 
 /** SQLite has no decimal type, so it filters, sorts and sums these integers. */
 export const toScaled = (kind: DecimalKind, value: Decimal | Big): number =>

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { sum, type Decimal } from './decimal';
+import { sum, ZERO, type Decimal } from './decimal';
 import { netUnitPrice } from './order-totals';
 import { resolvePrice, vatRateOf, type ItemTerms, type Price, type PricedItem, type Sale } from './pricing';
 import { checkQty, orderableQty } from './quantities';
@@ -13,7 +13,7 @@ export type CheckedLine = Omit<OrderLine, 'name' | 'unit' | 'note'>;
 /** The typed price and the discount count together, unrounded. An item priced on request has no floor but zero. */
 export function isBelowFloor(line: Pick<OrderLine, 'unitPrice' | 'discount'>, price: Price | null): boolean {
   const net = netUnitPrice(line);
-  return net.lte(0) || net.lt(price?.floor ?? 0);
+  return net.lte(ZERO) || net.lt(price?.floor ?? ZERO);
 }
 
 function followsPrice(line: CheckedLine, price: Price | null, { role }: Sale): boolean {

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import type { Day } from './days';
-import { canonical, type Decimal } from './decimal';
+import { canonical, ONE, ZERO, type Decimal } from './decimal';
 import { lessChain, lessPercent, type DiscountChain } from './discount-chain';
 import { orderableQty, smallestQty, type Packing } from './quantities';
 import type { Item } from './records/catalog';
@@ -67,7 +67,7 @@ function sourceOf(terms: ItemTerms, sale: Sale, qty: Decimal): PriceSource {
 
   const tiers = tiersOf(terms, sale);
   // A tier from 1 also covers fractions.
-  const tier = tiers.find((row) => Big(row.minQty).lte(qty)) ?? tiers.find((row) => Big(row.minQty).eq(1));
+  const tier = tiers.find((row) => Big(row.minQty).lte(qty)) ?? tiers.find((row) => Big(row.minQty).eq(ONE));
   return tier ? { kind: 'list', row: tier } : { kind: 'base' };
 }
 
@@ -94,7 +94,7 @@ function standingDiscountOf({ item, discounts }: ItemTerms, { customer, today }:
 export function resolvePrice(terms: ItemTerms, sale: Sale, qty: Decimal = smallestQty(terms.item)): Price | null {
   const source = sourceOf(terms, sale, qty);
   const unitPrice = source.row?.price ?? terms.item.basePrice;
-  if (unitPrice === null || Big(unitPrice).lte(0)) return null;
+  if (unitPrice === null || Big(unitPrice).lte(ZERO)) return null;
 
   const standing = source.kind === 'reserved' ? null : standingDiscountOf(terms, sale);
   const discount = standing?.discount ?? '';

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { z } from 'zod';
+import { ZERO } from '../decimal';
 import { limits } from '../limits';
 import * as f from '../records/fields';
 import { order, orderHeader, orderLine } from '../records/orders';
@@ -12,12 +13,12 @@ const submittedLine = z
   .extend({
     itemCode: f.code.schema.refine(Boolean, 'Expected an item code'),
     qty: f.qty.schema.refine(
-      (qty) => Big(qty).gt(0) && Big(qty).lte(limits.orderQty),
+      (qty) => Big(qty).gt(ZERO) && Big(qty).lte(limits.orderQty),
       `Expected a quantity above 0 and at most ${limits.orderQty}`,
     ),
     unitPrice: f.price.schema,
   })
-  .refine((line) => (line.kind === 'free' ? Big(line.unitPrice).eq(0) : Big(line.unitPrice).gt(0)), {
+  .refine((line) => (line.kind === 'free' ? Big(line.unitPrice).eq(ZERO) : Big(line.unitPrice).gt(ZERO)), {
     path: ['unitPrice'],
     error: 'Expected a price above 0 on a sale line, and 0 on free goods',
   });

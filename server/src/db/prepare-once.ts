@@ -1,11 +1,12 @@
 import type { Db } from './connect';
 
-/** Memoizes `prepare` for each pool or transaction: building a statement costs drizzle more than running it. */
+/** Memoizes `prepare` for each pool or connection: building a statement costs drizzle more than running it. */
 export function prepareOnce<Statement>(prepare: (db: Db) => Statement): (db: Db) => Statement {
-  const statements = new WeakMap<Db, Statement>();
+  // Every transaction on one connection has the same session.
+  const statementsBySession = new WeakMap<object, Statement>();
   return (db) => {
-    const statement = statements.get(db) ?? prepare(db);
-    statements.set(db, statement);
+    const statement = statementsBySession.get(db._.session) ?? prepare(db);
+    statementsBySession.set(db._.session, statement);
     return statement;
   };
 }

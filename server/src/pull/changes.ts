@@ -1,9 +1,10 @@
 import { recordNames } from '@aco/domain/records/all';
-import { and, eq, gte, sql } from 'drizzle-orm';
+import { and, eq, gte, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/connect';
+import { prepareOnce } from '../db/prepare-once';
 import { named } from './record-sql';
 import { writtenBy, writtenSince, type Snapshot } from './snapshot';
-import { customerAgents, installation } from './tables';
+import { customerAgents } from './tables';
 import type { Viewer } from './visibility';
 
 /** What has happened since a snapshot, in outline. */
@@ -15,24 +16,32 @@ export interface Changes {
   moved: string[];
 }
 
-// Two index probes a table, so that a pull with nothing new costs the same at any size.
+// One index probe a table, and one more for each transaction that was in progress, so that a pull with nothing new
+// costs the same at any size. For `xid = any(…)`, PostgreSQL would scan a table that a single import wrote.
 const lowestXids = Object.fromEntries(
   [...recordNames, 'tombstones', 'customerAgents'].map((table) => {
-    const lowest = sql`select min(xid) from ${named(table)} where company_id = ${sql.placeholder('companyId')}`;
-    const either = sql<string | null>`least(
-      (${lowest} and xid >= ${sql.placeholder('xmax')}),
-      (${lowest} and xid = any(${sql.placeholder('xip')}::bigint[])))`;
-    return [table, either];
+    const selectLowestFrom = (bound: SQL) =>
+      sql`(select min(xid) from ${named(table)} where company_id = viewer_company and xid >= ${bound})`;
+    const lowestXid = sql<string | null>`least(
+      ${selectLowestFrom(sql`since_xmax`)},
+      (select min(open_xid) from unnest(since_xip) open_xid where open_xid = ${selectLowestFrom(sql`open_xid`)}))`;
+    return [table, lowestXid];
   }),
+);
+
+const prepareLowestXids = prepareOnce((db) =>
+  db
+    .select(lowestXids)
+    .from(
+      sql`(select ${sql.placeholder('companyId')}::int as viewer_company, ${sql.placeholder('xmax')}::bigint as since_xmax,
+        ${sql.placeholder('xip')}::bigint[] as since_xip) parameters`,
+    )
+    .prepare('lowest_xids'),
 );
 
 export async function changesBetween(db: Db, viewer: Viewer, since: Snapshot, until: Snapshot): Promise<Changes> {
   const { companyId, agentCode, role } = viewer;
-  const [lowestXid = {}] = await db
-    .select(lowestXids)
-    .from(installation)
-    .prepare('lowest_xids')
-    .execute({ companyId, ...since });
+  const [lowestXid = {}] = await prepareLowestXids(db).execute({ companyId, ...since });
   if (role !== 'agent' || !lowestXid.customerAgents) return { since, lowestXid, moved: [] };
 
   const moves = await db

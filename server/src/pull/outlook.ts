@@ -1,9 +1,10 @@
 import { profile } from '@aco/domain/protocol/auth';
 import type { PullEnd } from '@aco/domain/protocol/pull';
-import { and, eq, exists, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Caller } from '../auth/caller';
 import { companies } from '../companies/tables';
 import type { Db } from '../db/connect';
+import { prepareOnce } from '../db/prepare-once';
 import { customers, stock } from '../db/tables';
 import type { CursorKey } from './cursor';
 import { parseSnapshot, type Snapshot } from './snapshot';
@@ -17,19 +18,28 @@ export interface Outlook extends CursorKey {
 
 const hiddenFromCustomers = { maxDiscountPct: '0', assignablePriceLists: [] };
 
-export async function outlookOf(db: Db, { user, company: { id: companyId } }: Caller, now: Date): Promise<Outlook> {
-  const [row] = await db
+const prepareOutlook = prepareOnce((db) =>
+  db
     .select({
       installation,
       company: companies,
       priceList: customers.priceList,
       discountClass: customers.discountClass,
-      hasStock: exists(db.select().from(stock).where(eq(stock.companyId, companyId))).mapWith(Boolean),
+      // `min` makes this one index probe; for `exists`, PostgreSQL may scan other companies' rows first.
+      hasStock: sql<boolean>`(select min(xid) from ${stock} where company_id = ${sql.placeholder('companyId')}) is not null`,
       snapshot: sql<string>`pg_current_snapshot()::text`,
     })
     .from(installation)
-    .innerJoin(companies, eq(companies.id, companyId))
-    .leftJoin(customers, and(eq(customers.companyId, companyId), eq(customers.code, user.customerCode)));
+    .innerJoin(companies, eq(companies.id, sql.placeholder('companyId')))
+    .leftJoin(
+      customers,
+      and(eq(customers.companyId, sql.placeholder('companyId')), eq(customers.code, sql.placeholder('customerCode'))),
+    )
+    .prepare('pull_outlook'),
+);
+
+export async function outlookOf(db: Db, { user, company: { id: companyId } }: Caller, now: Date): Promise<Outlook> {
+  const [row] = await prepareOutlook(db).execute({ companyId, customerCode: user.customerCode });
   if (!row) throw new Error('The database has no installation row');
 
   const { id: userId, role, agentCode, customerCode } = user;
