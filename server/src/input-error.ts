@@ -6,8 +6,9 @@ export function createSettingError(settingName: string, error: Error): InputErro
   return new InputError(`Cannot use ${settingName}: ${message || code}`, { cause: error });
 }
 
-/** Prints `error` and exits with status 1. */
+/** Prints `error`, with a stack trace only if it may be a bug, and exits with status 1. */
 export function exitWithError(error: unknown): never {
-  console.error(error instanceof InputError ? error.message : error);
+  const isSystemError = error instanceof Error && 'syscall' in error;
+  console.error(error instanceof InputError || isSystemError ? error.message : error);
   process.exit(1);
 }

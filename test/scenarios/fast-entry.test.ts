@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { addEntryLines } from '../../app/src/core/catalog/fast-entry';
 import { createScanFilter, RESCAN_DELAY_MS } from '../../app/src/core/catalog/scan-filter';
@@ -58,6 +59,7 @@ describe('typed lines', () => {
     ['VT-1 2', { code: 'unknown-code', itemCode: 'VT-1' }],
     ['a11 2', { code: 'ambiguous-code', candidates: ['A-11', 'A1-1'] }],
     ['VT-12 three', { code: 'invalid-qty' }],
+    ['VT-12\t3\t8,00', { code: 'invalid-qty' }],
     ['VT-12 -3', { code: 'invalid-qty' }],
     ['VT-12 0', { code: 'qty-not-positive' }],
     ['VT-12 1.000', { code: 'ambiguous-qty', asDecimal: '1', asThousands: '1000' }],
@@ -105,4 +107,17 @@ describe('scans', () => {
     const isNewScan = createScanFilter();
     expect([isNewScan('A', 0), isNewScan('A', RESCAN_DELAY_MS)]).toEqual([true, true]);
   });
+});
+
+test('any pasted text gives one result for each line that is not blank', async () => {
+  const fragment = fc.constantFrom('VT-12', 'TUBE 20', '18000000000016', '99999', '\0', '😀', ...'012,.;*x%"\' \t\n');
+  const property = fc.asyncProperty(fc.string({ unit: fragment }), async (text) => {
+    const expectedLines = text
+      .split('\n')
+      .map((line) => line.trim())
+      .filter(Boolean);
+    const results = await addEntryLines(agent.account, 'C0043', text, '.');
+    expect(results.map((result) => result.text)).toEqual(expectedLines);
+  });
+  await fc.assert(property, { seed: 1, numRuns: 100 });
 });

@@ -114,6 +114,13 @@ describe('the command line', () => {
     expect(readdirSync(join(directory, 'orders'))).toEqual([`${id}.json`]);
   });
 
+  test('export reports an unusable directory in one line', () => {
+    expect(runAdmin('export package.json --company acme')).toMatchObject({
+      status: 1,
+      stderr: expect.stringMatching(/^.*package\.json.*\n$/),
+    });
+  });
+
   test('company add and user add create an account that can sign in', async () => {
     runAdmin('company add --code beta --name Beta --time-zone Europe/Paris');
     runAdmin(

@@ -74,6 +74,15 @@ describe('orders and new customers', () => {
     expect((await office.getPage('/office/orders')).html).toContain('Unanswered for over a day');
   });
 
+  test('an order that the ERP has not collected for a day needs attention', async () => {
+    const { office, agent, context } = await createCompany();
+    const { id } = await agent.postOrder();
+    expect((await office.getPage('/office')).html).not.toContain('have not reached the ERP');
+
+    await context.db.update(orders).set({ receivedAt: '2026-01-01T00:00:00.000Z' }).where(eq(orders.id, id));
+    expect((await office.getPage('/office')).html).toContain('have not reached the ERP');
+  });
+
   test('a rejection is refused if the order was exported after the page loaded', async () => {
     const { office, agent, erp, getOrder } = await createCompany();
     const { id } = await agent.postOrder();

@@ -5,7 +5,9 @@ import type { Endpoint } from './endpoint';
 
 export const MIN_PASSWORD_LENGTH = 8;
 
-export const newPassword = f.storableText(limits.nameLength).min(MIN_PASSWORD_LENGTH);
+export const newPassword = f
+  .storableText(limits.nameLength)
+  .min(MIN_PASSWORD_LENGTH, `Expected at least ${MIN_PASSWORD_LENGTH} characters`);
 
 /** The app paths that invitation and reset links open, each followed by `?token=…`. */
 export const passwordLinkPaths = { invitation: '/invitation', reset: '/reset-password' } as const;

@@ -95,11 +95,13 @@ test('a deletion is sent only to those who could see the row', async () => {
   ]);
 });
 
+const moveFirstCustomer = ({ feeds, importFeeds }: PlantedCompany) =>
+  importFeeds({ customers: updateRows(feeds.customers as FeedRow[], { code: 'C1' }, { agent_code: 'A2' }) });
+
 test('of a customer who moved, an agent keeps only their own orders and turnover', async () => {
   const planted = await plantCompany(getPlanted().environment, 'moving', 4);
   const device = await createSyncedDevice(planted, 'agent');
-  const customers = updateRows(planted.feeds.customers as FeedRow[], { code: 'C1' }, { agent_code: 'A2' });
-  await planted.importFeeds({ customers });
+  await moveFirstCustomer(planted);
   await device.sync();
 
   const customerMarkers = planted.markers.filter(({ name }) => name.startsWith('C1 '));
@@ -110,6 +112,16 @@ test('of a customer who moved, an agent keeps only their own orders and turnover
     'moving C1 order number',
     'moving C1 exception reason',
   ]);
+});
+
+test('an agent is not told the credit status of a customer who moved', async () => {
+  const { second } = getPlanted();
+  const device = await createSyncedDevice(second, 'agent');
+  expect(await readTables(device)).toContain('over-credit-limit');
+
+  await moveFirstCustomer(second);
+  await device.sync();
+  expect(await readTables(device)).not.toContain('over-credit-limit');
 });
 
 describe('an export that a manager makes for a customer', () => {

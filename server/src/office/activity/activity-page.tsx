@@ -10,6 +10,7 @@ import { Table, type Column } from '../kit/table';
 import { useFormats, useTexts } from '../page-state';
 import { sendPage } from '../send-page';
 import { getAdmin } from '../session';
+import { AuditDetails } from './audit-details';
 import type { AuditRow } from './history';
 import { activityTexts } from './texts';
 
@@ -26,7 +27,7 @@ function ActivityPage({ result }: { result: ResultPage<AuditRow> }) {
         </>
       ),
     },
-    { header: texts.details, render: (row) => row.details },
+    { header: texts.details, render: (row) => <AuditDetails row={row} /> },
     { header: texts.who, render: (row) => row.actorEmail },
     { header: texts.when, numeric: true, render: (row) => formatInstant(row.createdAt) },
   ];

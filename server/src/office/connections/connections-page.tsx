@@ -1,5 +1,5 @@
 import type { ApiKey } from '../../erp/connections/tables';
-import { Badge, Button, DescriptionList, Section } from '../kit/blocks';
+import { Badge, Button, DescriptionList, Hint, Section } from '../kit/blocks';
 import { Checkbox, CopyField, FieldGrid, Form, InputField, SelectField, type SelectOption } from '../kit/form';
 import { Page } from '../kit/page';
 import { Table, type Column } from '../kit/table';
@@ -42,10 +42,10 @@ function ConnectorSection({ connectors }: ConnectionState) {
         <>
           <a href={connector.officePath}>{connector.title}</a>{' '}
           {isConfigured && <Badge tone="good">{texts.configured}</Badge>}
+          <Hint>{connector.summary[language]}</Hint>
         </>
       ),
     },
-    { header: texts.connectorSummary, render: ({ connector }) => connector.summary[language] },
   ];
   return (
     <Section title={texts.connectorsTitle}>

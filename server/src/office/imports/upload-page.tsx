@@ -29,7 +29,10 @@ export function UploadPage({ upload, sheets, preview, page }: UploadPageProps) {
   const publishLabel = { published: texts.publish, held: texts.publishAnyway, refused: undefined }[preview.status];
   const columns: Column<UploadedSheet>[] = [
     { header: texts.file, render: ({ name }) => name },
-    { header: texts.fills, render: ({ feeds }) => feeds?.map((feed) => labels[feed]).join(', ') || texts.ignored },
+    {
+      header: texts.fills,
+      render: ({ feeds }) => [...new Set(feeds)].map((feed) => labels[feed]).join(', ') || texts.ignored,
+    },
     { header: texts.mapping, render: ({ index }) => <a href={getMappingPath(upload, index)}>{texts.editMapping}</a> },
   ];
   return (

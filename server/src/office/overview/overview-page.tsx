@@ -15,6 +15,7 @@ const stepNames = ['company', 'imports', 'accounts', 'connections'] as const;
 const decisionLinks = [
   { name: 'heldOrders', href: '/office/orders?filter=held', tone: 'bad' },
   { name: 'overdueOrders', href: '/office/orders?filter=unanswered', tone: 'bad' },
+  { name: 'uncollectedOrders', href: '/office/orders?filter=waiting', tone: 'bad' },
   { name: 'blockedCustomers', href: '/office/customers?filter=blocked', tone: 'bad' },
   { name: 'pendingCustomers', href: '/office/customers?filter=pending', tone: 'warn' },
 ] as const;

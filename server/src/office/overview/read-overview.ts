@@ -1,8 +1,9 @@
-import { and, eq, isNotNull, ne, type SQL } from 'drizzle-orm';
+import { and, eq, lt, ne, type SQL } from 'drizzle-orm';
 import { users } from '../../auth/tables';
 import type { StoredCompany } from '../../companies/tables';
 import type { Context } from '../../context';
 import { newCustomers, orders } from '../../db/tables';
+import { addMilliseconds, DAY_MS } from '../../durations';
 import { feedNames } from '../../erp/import/feeds';
 import { feedStates } from '../../erp/import/tables';
 import { listImportAlerts } from '../../erp/list-import-alerts';
@@ -14,6 +15,7 @@ export type Overview = Awaited<ReturnType<typeof readOverview>>;
 export async function readOverview(context: Context, company: StoredCompany) {
   const { db } = context;
   const now = context.now();
+  const dayAgo = addMilliseconds(now, -DAY_MS);
   const countOrders = (condition?: SQL) => db.$count(orders, and(eq(orders.companyId, company.id), condition));
   const countCustomers = (condition?: SQL) =>
     db.$count(newCustomers, and(eq(newCustomers.companyId, company.id), condition));
@@ -26,7 +28,7 @@ export async function readOverview(context: Context, company: StoredCompany) {
   const [exportedOrder] = await db
     .select({ id: orders.id })
     .from(orders)
-    .where(and(eq(orders.companyId, company.id), isNotNull(orders.exportNumber)))
+    .where(and(eq(orders.companyId, company.id), eq(orders.exported, true)))
     .limit(1);
 
   return {
@@ -43,6 +45,7 @@ export async function readOverview(context: Context, company: StoredCompany) {
       heldOrders: await countOrders(orderFilters.held),
       overdueOrders: await countOrders(matchOverdueOrders(now)),
       waitingOrders: await countOrders(orderFilters.waiting),
+      uncollectedOrders: await countOrders(and(orderFilters.waiting, lt(orders.receivedAt, dayAgo.toISOString()))),
       pendingCustomers: await countCustomers(customerFilters.pending),
       blockedCustomers: await countCustomers(customerFilters.blocked),
     },

@@ -1,0 +1,54 @@
+import { createPasswordLinkByEmail } from '@aco/server/auth/passwords';
+import { saveMapping } from '@aco/server/erp/sheets/saved-mappings';
+import AxeBuilder from '@axe-core/playwright';
+import { plantCompany } from '../support/routes/plant-company';
+import { encodeRequest } from '../support/routes/route-client';
+import { buildRouteTable } from '../support/routes/route-table';
+import type { TestEnvironment } from '../support/test-environment';
+import { expect, submitSignInForm, test } from './support/fixtures';
+
+/** These serve files or JSON, or redirect to another page. */
+const NON_PAGE_ROUTE = /\/(assets|logo|templates|customer-suggestions|jobs|set-password)/;
+
+/** Returns an admin's credentials and the URL of every office page in the route table, each with content. */
+async function preparePages(environment: TestEnvironment) {
+  const { company, targets, callers, getCredentials } = await plantCompany(environment, 'planted', 1);
+  const credentials = getCredentials('admin');
+  const mappingTarget = { feed: 'warehouses' as const, columns: { code: { header: 'Code', negate: false } } };
+  await saveMapping(environment.context, company.id, 'warehouses', { targets: [mappingTarget] });
+  const passwordLink = new URL(await createPasswordLinkByEmail(environment.context, credentials.email));
+  const urls = buildRouteTable(targets)
+    .filter(({ route }) => route.startsWith('GET /office') && !NON_PAGE_ROUTE.test(route))
+    .map(({ route, input }) => encodeRequest(route, input, callers.admin).url);
+  return { credentials, urls: [...urls, '/office/imports/mappings', passwordLink.pathname + passwordLink.search] };
+}
+
+for (const [width, colorScheme, locale] of [
+  [360, 'dark', 'it-IT'],
+  [1280, 'light', 'en-GB'],
+] as const) {
+  test.describe(`at ${width} pixels, ${colorScheme}, ${locale}`, () => {
+    test.use({ viewport: { width, height: 800 }, colorScheme, locale, environmentOptions: { feeds: {} } });
+
+    test('every office page fits its width and passes axe', async ({ page, environment, consoleErrors }) => {
+      test.slow();
+      const { credentials, urls } = await preparePages(environment);
+      await page.goto('/office');
+      await submitSignInForm(page, credentials);
+      await page.waitForURL('/office');
+
+      for (const url of urls) {
+        await page.goto(url);
+        expect.soft(await page.evaluate('document.documentElement.scrollWidth'), url).toBe(width);
+        const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+        expect
+          .soft(
+            violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
+            url,
+          )
+          .toEqual([]);
+      }
+      expect(consoleErrors.splice(0)).toEqual([expect.stringMatching(/404.*\/office\/unknown/)]);
+    });
+  });
+}
