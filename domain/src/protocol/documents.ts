@@ -4,6 +4,9 @@ import { erpDocument } from '../records/ledger';
 
 export const DOCUMENT_PDF_PATH = '/documents/pdf';
 
+/** The `Keywords` entry of a courtesy copy's PDF metadata, which jsPDF writes just before the cross-reference table. */
+export const COURTESY_COPY_KEYWORD = 'aco-courtesy-copy';
+
 /** Sent as the query string, because document numbers and customer codes may contain slashes. */
 export const documentKey = z
   .object(f.shapeOf(erpDocument))

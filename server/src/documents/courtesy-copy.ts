@@ -5,6 +5,7 @@ import { formatAddress } from '@aco/domain/contact-links';
 import type { PdfImage } from '@aco/domain/pdf/images';
 import { drawFooters, drawInfoBlocks, drawLetterhead, joinParts, type PageFrame } from '@aco/domain/pdf/page-frame';
 import { contentArea, PdfWriter, textStyles } from '@aco/domain/pdf/pdf-writer';
+import { COURTESY_COPY_KEYWORD } from '@aco/domain/protocol/documents';
 import type { ErpDocument } from '@aco/domain/records/ledger';
 import { and, eq } from 'drizzle-orm';
 import type { Caller } from '../auth/caller';
@@ -75,6 +76,7 @@ export async function buildCourtesyCopy(
   };
 
   const writer = new PdfWriter({ normal: await readFont('400Regular'), bold: await readFont('600SemiBold') });
+  writer.document.setProperties({ keywords: COURTESY_COPY_KEYWORD });
   drawLetterhead(writer, frame, await readLogo(context, company));
   appendDisclaimer(writer, texts.disclaimer);
   drawInfoBlocks(writer, [

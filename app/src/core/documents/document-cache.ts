@@ -1,8 +1,8 @@
-import { buildDocumentPdfPath } from '@aco/domain/protocol/documents';
+import { buildDocumentPdfPath, COURTESY_COPY_KEYWORD } from '@aco/domain/protocol/documents';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../db/store';
 import type { Unsubscribe } from '../device';
-import { getCachedUri, loadFile, pruneCache } from '../files/file-cache';
+import { downloadFile, getCachedUri, loadFile, pruneCache } from '../files/file-cache';
 import type { Account } from '../session/account';
 import type { Answer } from '../session/http';
 import type { Refresh } from '../sync/changes';
@@ -17,11 +17,22 @@ const isCurrent = sql`exists (select 1 from documents d
     cached_documents.customer_code, cached_documents.date, cached_documents.type,
     cached_documents.number, cached_documents.total, cached_documents.pdf))`;
 
+/** Holds the metadata and the cross-reference table of a PDF of up to 150 pages. */
+const PDF_TAIL_BYTES = 8_192;
+
+const isCourtesyCopy = (bytes: Uint8Array) =>
+  String.fromCharCode(...bytes.subarray(-PDF_TAIL_BYTES)).includes(COURTESY_COPY_KEYWORD);
+
 /** Reads the PDF from the cache, or downloads and caches it. Only the server decides whether a document has one. */
 export async function loadDocumentPdf(account: Account, document: ListedDocument): Promise<Answer<Uint8Array>> {
   const fileName = document.fileName ?? `${account.device.newId()}.pdf`;
   const file = { urlPath: buildDocumentPdfPath(document), directory: CACHE_DIRECTORY, fileName };
   const response = await loadFile(account, file);
+  if (document.fileName && response.ok && isCourtesyCopy(response.value)) {
+    // The original may have arrived since, which does not change the document's row.
+    const latest = await downloadFile(account, file);
+    if (latest.ok) return latest;
+  }
   if (!document.fileName && (await getCachedUri(account, file))) {
     await account.store.write((db) =>
       db

@@ -29,10 +29,13 @@ export const readCachedFile = (account: Account, file: RemoteFile): Promise<Uint
   account.device.files.read(getCachePath(account, file));
 
 async function readOrDownloadFile(account: Account, file: RemoteFile): Promise<Answer<Uint8Array>> {
-  const { device, api, store } = account;
   const cachedBytes = await readCachedFile(account, file);
-  if (cachedBytes) return { ok: true, value: cachedBytes };
+  return cachedBytes ? { ok: true, value: cachedBytes } : downloadFile(account, file);
+}
 
+/** Downloads `file` and caches it, replacing any cached copy. */
+export async function downloadFile(account: Account, file: RemoteFile): Promise<Answer<Uint8Array>> {
+  const { device, api, store } = account;
   const response = await api.download(file.urlPath);
   // Sign-out closes the store and clears the cache; a download that finishes later must not repopulate it.
   if (response.ok && store.isOpen()) {

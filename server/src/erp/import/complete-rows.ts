@@ -1,19 +1,12 @@
 import type { RecordName } from '@aco/domain/records/all';
-import { sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Db } from '../../db/connect';
 import { named } from '../../pull/record-sql';
+import { completeSalesLines } from './complete-sales-lines';
 import { matchCountedSales } from './counted-sales';
-import { matchFeedState } from './feed-states';
 import { feeds } from './feeds';
-import type { Stage } from './stage';
-import { listColumns, matchColumns, matchSetAsideRows } from './stage-sql';
-import { feedStates } from './tables';
-
-/** Writing a new table is much faster than updating every row of the old one. */
-async function replaceStagedRows(db: Db, { table }: Stage, query: SQL): Promise<void> {
-  await db.execute(sql`create temporary table completed as ${query}`);
-  await db.execute(sql`drop table ${table}; alter table completed rename to ${table}; analyze ${table}`);
-}
+import { replaceStagedRows, type Stage } from './stage';
+import { listColumns, matchColumns } from './stage-sql';
 
 /** A partial file changes only the columns that it has. */
 async function keepMissingColumns(db: Db, companyId: number, stage: Stage, record: RecordName): Promise<void> {
@@ -52,40 +45,6 @@ async function numberItemSpecs(db: Db, companyId: number, stage: Stage): Promise
   );
 }
 
-/** Lines have no key, so a stored document or day with a bad line in the file cannot be updated line by line. */
-async function dropIncompleteDocuments(db: Db, companyId: number, stage: Stage): Promise<void> {
-  for (const [index, hasBadLine] of matchSetAsideRows(stage, 'staged').entries()) {
-    const scope = stage.matchColumnSets[index]?.includes('doc_no') ? ['year', 'doc_no'] : ['date'];
-    if (stage.mode !== 'full' && !scope.includes('doc_no')) scope.push('doc_no');
-    await db.execute(sql`
-      delete from ${stage.table} staged where ${hasBadLine} and exists (
-        select from sales_lines stored where company_id = ${companyId} and ${matchColumns(scope, 'staged', 'stored')})`);
-  }
-}
-
-/**
- * The id is a salted hash of what the line is about, without its figures. So the same line has the same id in every
- * export, in any order, and a line without an agent keeps the one that it was first credited to.
- */
-async function identifySalesLines(db: Db, companyId: number, stage: Stage): Promise<void> {
-  const identity = listColumns(['date', 'doc_no', 'customer_code', 'item_code', 'agent_code']);
-  const salt = sql`(select salt::text from ${feedStates} where ${matchFeedState(companyId, 'sales_lines')})`;
-  await replaceStagedRows(
-    db,
-    stage,
-    sql`
-    select ${listColumns(['date', 'id', 'customer_code', 'doc_no', 'item_code', 'qty', 'unit_price', 'discount', 'amount'], 'line')},
-      coalesce(nullif(line.agent_code, ''), stored.agent_code, customers.agent_code, '') as agent_code
-    from (
-      select *, ${Number.MAX_SAFE_INTEGER}::bigint & hashtextextended(concat_ws(chr(31), ${salt}, ${stage.source}::text, ${identity},
-        row_number() over (partition by ${identity} order by amount, qty, unit_price, discount)), 0) as id
-      from ${stage.table}
-    ) line
-    left join sales_lines stored on stored.company_id = ${companyId} and ${matchColumns(['date', 'id'], 'line', 'stored')}
-    left join customers on customers.company_id = ${companyId} and customers.code = line.customer_code`,
-  );
-}
-
 /** Leaves in an add-only stage the rows, or documents, that no source has supplied. */
 async function dropSuppliedRows(
   db: Db,
@@ -106,8 +65,7 @@ export async function completeRows(db: Db, companyId: number, stage: Stage, reco
   const { feed } = stage;
   if (stage.mode === 'add-only') await dropSuppliedRows(db, companyId, stage, record);
   if (feed === 'sales_lines') {
-    await dropIncompleteDocuments(db, companyId, stage);
-    await identifySalesLines(db, companyId, stage);
+    await completeSalesLines(db, companyId, stage);
   } else if (feed === 'item_specs') {
     await numberItemSpecs(db, companyId, stage);
   } else {

@@ -18,7 +18,9 @@ export function createRowReader(part: FeedPart, timeZone: string): RowReader {
   const { columns } = feeds[part.feed];
   const isDeletion = part.mode === 'delete';
   const applyRule = isDeletion ? undefined : rowRules[part.feed];
-  const defaults: RowValues = Object.fromEntries(columns.map((column) => [column.name, column.defaultValue]));
+  const defaults: RowValues = Object.fromEntries(
+    columns.map((column) => [column.name, isDeletion && column.required ? null : column.defaultValue]),
+  );
   const readers = columns
     .filter((column) => column.name in part.columns || (column.required && !isDeletion))
     .map((column) => {

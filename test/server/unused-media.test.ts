@@ -1,0 +1,57 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { DAY_MS } from '@aco/server/durations';
+import { deleteUnusedMedia } from '@aco/server/media/delete-unused-media';
+import { hashContent } from '@aco/server/media/media-store';
+import { storeImage } from '@aco/server/media/store-image';
+import { expect, test } from 'vitest';
+import { createPng, useImportCompanies } from '../support/import-fixtures';
+
+const createCompany = useImportCompanies();
+
+/** Returns the distinct hashes that remain after a clean-up `dayCount` days from now. */
+async function listRemainingHashes({ context, company }, dayCount: number) {
+  await deleteUnusedMedia({ ...context, now: () => new Date(Date.now() + dayCount * DAY_MS) }, company);
+  const entries = readdirSync(join(context.dataDir, company.code, 'media'), { recursive: true, withFileTypes: true });
+  return [...new Set(entries.filter((entry) => entry.isFile()).map((entry) => entry.name))];
+}
+
+test.each(['images/I1.png', 'attachments/I1/sheet.png', 'documents/2027/1.pdf'])(
+  'only the current %s remains',
+  async (name) => {
+    const documents = [
+      {
+        type: 'invoice',
+        number: '1',
+        date: '2027-01-05',
+        customer_code: 'C1',
+        total: '1',
+        pdf: 'documents\\2027\\1.pdf',
+      },
+    ];
+    const currentContent = await createPng(9, 9);
+    const tenant = await createCompany({ documents, [name]: await createPng(8, 8) });
+    await tenant.importFeeds({ [name]: currentContent });
+
+    expect(await listRemainingHashes(tenant, 15)).toEqual([await hashContent(currentContent)]);
+  },
+);
+
+test.each([
+  [13, 1],
+  [15, 0],
+])('after %i days, %i PDF that no document names remains', async (dayCount, expectedCount) => {
+  const tenant = await createCompany({ 'documents/1.pdf': '%PDF-1.4' });
+
+  expect(await listRemainingHashes(tenant, dayCount)).toHaveLength(expectedCount);
+});
+
+test('the logo remains', async () => {
+  const tenant = await createCompany();
+  const logo = await createPng(8, 8);
+  const hash = await hashContent(logo);
+  await storeImage(tenant.context, tenant.company, logo);
+  await tenant.context.db.$client.query('update companies set logo_hash = $1 where id = $2', [hash, tenant.company.id]);
+
+  expect(await listRemainingHashes(tenant, 15)).toEqual([hash]);
+});
