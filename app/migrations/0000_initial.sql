@@ -259,6 +259,7 @@ CREATE TABLE `receivables` (
 	PRIMARY KEY(`customer_code`, `doc_date`, `doc_no`, `due_date`)
 );
 --> statement-breakpoint
+CREATE INDEX `receivables_open` ON `receivables` (`customer_code`,`due_date`,`amount`,`paid`) WHERE amount <> paid;--> statement-breakpoint
 CREATE TABLE `sales_lines` (
 	`date` text NOT NULL,
 	`id` integer NOT NULL,
