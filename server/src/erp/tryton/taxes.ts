@@ -1,6 +1,6 @@
 import type { Decimal } from '@aco/domain/decimal';
 import { z } from 'zod';
-import { decimalValue, encodeDecimal } from './rpc/values';
+import { decimalValue, encodeDecimal, idRecord } from './rpc/values';
 import type { TrytonSession } from './session';
 
 export interface TaxedProduct {
@@ -21,6 +21,11 @@ export interface Taxes {
 
 export type TaxResolver = (product: TaxedProduct, party?: TaxedParty) => Promise<Taxes>;
 
+/** How `on_change` reports the records that it added to a Many2Many field: as pairs of an index and a record. */
+const addedIds = z
+  .object({ add: z.array(z.tuple([z.int(), idRecord])) })
+  .transform(({ add }) => add.map(([, { id }]) => id));
+
 /** Large enough that rounding the tax to cents does not affect the rate. */
 const SAMPLE_PRICE = '1000000';
 
@@ -34,7 +39,7 @@ async function computeTaxes(
   const [{ taxes }] = await client.call(
     'sale.line.on_change',
     [{ product: productId, sale }, ['product']],
-    z.tuple([z.object({ taxes: z.array(z.int()).default([]) })]),
+    z.tuple([z.object({ taxes: addedIds.default([]) })]),
   );
   const line = { type: 'line', quantity: 1, unit_price: encodeDecimal(SAMPLE_PRICE), taxes };
   const [{ tax_amount: taxAmount }] = await client.call(

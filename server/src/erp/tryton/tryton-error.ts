@@ -28,8 +28,8 @@ const describers = {
     it: `Attiva questi moduli in Tryton: ${modules}.`,
   }),
   'missing-access': (models: string) => ({
-    en: `The Tryton user has no access to ${models}. Add it to the groups Sales and Account.`,
-    it: `L’utente Tryton non ha accesso a ${models}. Aggiungilo ai gruppi Vendite e Contabilità.`,
+    en: `The Tryton user has no access to ${models}. Add it to the groups Sales, Account and Commission Administration.`,
+    it: `L’utente Tryton non ha accesso a ${models}. Aggiungilo ai gruppi Sales, Account (Conto) e Commission Administration.`,
   }),
   'missing-company': () => ({
     en: 'The Tryton user has no current company. Choose one in its preferences.',
@@ -58,7 +58,7 @@ export class TrytonError extends Error {
   readonly description: Message;
 
   constructor(code: TrytonErrorCode, detail = '') {
-    super(`Tryton call failed: ${code}`);
+    super(`Tryton call failed with ${code}: ${detail}`);
     this.code = code;
     this.detail = detail.slice(0, MAX_DETAIL_LENGTH).replace(/[\p{Cc}\p{Cs}]/gu, ' ');
     this.description = describers[code](this.detail);

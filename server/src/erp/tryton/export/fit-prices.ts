@@ -24,6 +24,7 @@ export interface FittedLine<Line extends PricedLine = PricedLine> {
 
 /** Fitting the VAT keeps a unit price closer than this to the agreed net price. */
 const MAX_PRICE_DEVIATION = '0.005';
+const MAX_SPLIT_UNITS = 5;
 
 const roundAsTryton = (amount: Big) => amount.round(2, Big.roundHalfEven);
 const getExactAmount = ({ quantity, price }: LinePart) => quantity.times(price);
@@ -81,15 +82,15 @@ function adjustPricesForVat<Line extends PricedLine>(lines: FittedLine<Line>[], 
   return getVatError().eq(0) ? adjustedLines : null;
 }
 
-/** One price step on a large quantity changes the line total, whereas on a single unit it does not. */
-function splitOffOneUnit<Line extends PricedLine>({ line, parts }: FittedLine<Line>): FittedLine<Line> {
-  const splitParts = parts.flatMap(({ quantity, price }) =>
-    quantity.gt(1)
-      ? [
-          { quantity: Big(1), price },
-          { quantity: quantity.minus(1), price },
-        ]
-      : [{ quantity, price }],
+/** One price step on a large quantity changes the line total, whereas on a few units it does not. */
+function splitOffUnits<Line extends PricedLine>(
+  { line, parts }: FittedLine<Line>,
+  unitCount: number,
+): FittedLine<Line> {
+  const splitParts = parts.flatMap((part) =>
+    part.quantity.gt(unitCount)
+      ? [Big(unitCount), part.quantity.minus(unitCount)].map((quantity) => ({ ...part, quantity }))
+      : [part],
   );
   return { line, parts: matchesLineTotal(line, splitParts) ? splitParts : parts };
 }
@@ -103,10 +104,14 @@ function mergeEqualPrices<Line extends PricedLine>({ line, parts }: FittedLine<L
   return { line, parts: matchesLineTotal(line, mergedParts) ? mergedParts : parts };
 }
 
-const fitVat = <Line extends PricedLine>(lines: FittedLine<Line>[], vatRate: string, priceStep: Big) =>
-  adjustPricesForVat(lines, vatRate, priceStep) ??
-  adjustPricesForVat(lines.map(splitOffOneUnit), vatRate, priceStep)?.map(mergeEqualPrices) ??
-  lines;
+function fitVat<Line extends PricedLine>(lines: FittedLine<Line>[], vatRate: string, priceStep: Big) {
+  let fittedLines = adjustPricesForVat(lines, vatRate, priceStep);
+  for (let unitCount = 1; !fittedLines && unitCount <= MAX_SPLIT_UNITS; unitCount += 1) {
+    const splitLines = lines.map((line) => splitOffUnits(line, unitCount));
+    fittedLines = adjustPricesForVat(splitLines, vatRate, priceStep);
+  }
+  return fittedLines?.map(mergeEqualPrices) ?? lines;
+}
 
 /** Returns the lines in their given order. The fit can fail, so the caller compares the totals that Tryton computes. */
 export function fitPrices<Line extends PricedLine>(lines: readonly Line[], priceDigits: number): FittedLine<Line>[] {

@@ -6,7 +6,7 @@ export const trytonTexts = defineTexts({
       'Reads the catalog, prices, stock and accounts from Tryton every 15 minutes, and sends it orders and new customers.',
     settings: 'Settings',
     settingsIntro:
-      'Use a Tryton user of its own, in the groups Sales and Account. Once saved, all orders go to Tryton.',
+      'Use a Tryton user of its own, in the groups Sales, Account and Commission Administration. Once saved, all orders go to Tryton.',
     fields: {
       url: {
         label: 'Address',
@@ -38,7 +38,6 @@ export const trytonTexts = defineTexts({
     latestRuns: 'Latest runs',
     issues: 'Needs a person in Tryton',
     subject: 'Order or customer',
-    cause: 'What happened',
     totals: (net: string, vat: string) => `${net} + VAT ${vat}`,
     totalsDiffer: (saleNumber: string, expected: string, actual: string) =>
       `The buyer saw ${expected}, but Tryton would invoice ${actual}. Correct, confirm or cancel quotation ${saleNumber} in Tryton.`,
@@ -54,7 +53,7 @@ export const trytonTexts = defineTexts({
       'Legge catalogo, prezzi, giacenze e contabilità da Tryton ogni 15 minuti, e gli invia ordini e nuovi clienti.',
     settings: 'Impostazioni',
     settingsIntro:
-      'Usa un utente Tryton dedicato, nei gruppi Vendite e Contabilità. Dopo il salvataggio, tutti gli ordini vanno a Tryton.',
+      'Usa un utente Tryton dedicato, nei gruppi Sales, Account (Conto) e Commission Administration. Dopo il salvataggio, tutti gli ordini vanno a Tryton.',
     fields: {
       url: {
         label: 'Indirizzo',
@@ -86,7 +85,6 @@ export const trytonTexts = defineTexts({
     latestRuns: 'Ultime esecuzioni',
     issues: 'Serve una persona in Tryton',
     subject: 'Ordine o cliente',
-    cause: 'Cosa è successo',
     totals: (net, vat) => `${net} + IVA ${vat}`,
     totalsDiffer: (saleNumber, expected, actual) =>
       `Il cliente ha visto ${expected}, ma Tryton fatturerebbe ${actual}. Correggi, conferma o annulla il preventivo ${saleNumber} in Tryton.`,

@@ -1,10 +1,10 @@
 import { CONNECTIONS_PATH } from '../../../office/connections/connections-page';
 import { connectionTexts } from '../../../office/connections/texts';
 import { RunTable, type RunSummary } from '../../../office/imports/run-table';
-import { Button, Notice, Section } from '../../../office/kit/blocks';
+import { Button, Hint, Notice, Section } from '../../../office/kit/blocks';
 import { Checkbox, FieldGrid, Form, InputField } from '../../../office/kit/form';
 import { Page } from '../../../office/kit/page';
-import { Table, type Column } from '../../../office/kit/table';
+import { Table } from '../../../office/kit/table';
 import { useFormats, useTexts } from '../../../office/page-state';
 import { TRYTON_OFFICE_PATH } from '../connections';
 import type { ExportIssue, IssueCause, NetAndVat } from '../tables';
@@ -40,13 +40,15 @@ function IssueSection({ issues }: TrytonPageProps) {
     }
   }
 
-  const columns: Column<ExportIssue>[] = [
-    { header: texts.subject, render: ({ kind, id, label }) => <a href={`/office/${kind}/${id}`}>{label}</a> },
-    { header: texts.cause, render: ({ cause }) => describeCause(cause) },
-  ];
+  const renderIssue = ({ kind, id, label, cause }: ExportIssue) => (
+    <>
+      <a href={`/office/${kind}/${id}`}>{label}</a>
+      <Hint>{describeCause(cause)}</Hint>
+    </>
+  );
   return (
     <Section title={texts.issues}>
-      <Table label={texts.issues} columns={columns} rows={issues} />
+      <Table label={texts.issues} columns={[{ header: texts.subject, render: renderIssue }]} rows={issues} />
     </Section>
   );
 }
