@@ -1,5 +1,6 @@
 // The mirror: only a pull writes these tables, and they can be emptied and pulled again at any time.
 import { recordType, records, type FieldsOf, type RecordName } from '@aco/domain/records/all';
+import { sql } from 'drizzle-orm';
 import { index, primaryKey, sqliteTable, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { columnsOf } from './columns';
 
@@ -26,13 +27,20 @@ export const customers = sqliteTable('customers', mirrored('customers'), keyOf('
 export const contacts = sqliteTable('contacts', mirrored('contacts'), keyOf('contacts'));
 export const shipTos = sqliteTable('ship_tos', mirrored('shipTos'), keyOf('shipTos'));
 export const pins = sqliteTable('pins', mirrored('pins'), keyOf('pins'));
-export const receivables = sqliteTable('receivables', mirrored('receivables'), keyOf('receivables'));
 export const documents = sqliteTable('documents', mirrored('documents'), keyOf('documents'));
 export const commissions = sqliteTable('commissions', mirrored('commissions'), keyOf('commissions'));
 export const newCustomers = sqliteTable('new_customers', mirrored('newCustomers'), keyOf('newCustomers'));
 export const tours = sqliteTable('tours', mirrored('tours'), (table) => [
   ...keyOf('tours')(table),
   index('tours_date').on(table.date),
+]);
+
+export const receivables = sqliteTable('receivables', mirrored('receivables'), (table) => [
+  ...keyOf('receivables')(table),
+  // Most receivables are settled. SQLite uses this index only for a query that repeats its condition.
+  index('receivables_open')
+    .on(table.customerCode, table.dueDate, table.amount, table.paid)
+    .where(sql`amount <> paid`),
 ]);
 
 export const salesLines = sqliteTable('sales_lines', mirrored('salesLines'), (table) => [

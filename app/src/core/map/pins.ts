@@ -39,8 +39,9 @@ const currentPins = sql`(
   union all select id, lat, lng, pin_precision from new_customers
     where lat is not null and id not in (select ref from local_pins))`;
 
+// The redundant `amount <> paid` selects the partial index.
 const selectOverdueCodes = (today: Day) =>
-  sql`select customer_code from receivables where due_date < ${today} and amount > 0 and paid < amount`;
+  sql`select customer_code from receivables where due_date < ${today} and amount > 0 and paid < amount and amount <> paid`;
 
 /** Navigation uses a pin only if it is exact. */
 export const getExactPosition = (pin: CustomerPin | null): Position | null =>

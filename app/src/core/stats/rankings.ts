@@ -3,7 +3,15 @@ import { and, desc, eq, ne, sql } from 'drizzle-orm';
 import { among } from '../db/among';
 import type { Db } from '../db/store';
 import { customers, items, salesLines } from '../db/tables';
-import { matchSalesLines, rankingColumns, sumMoney, type RankingDimension, type SalesFilter } from './sales-filter';
+import {
+  matchAgent,
+  matchCategory,
+  matchRange,
+  rankingColumns,
+  sumMoney,
+  type RankingDimension,
+  type SalesFilter,
+} from './sales-filter';
 import { rankingRanges, rankings } from './tables';
 
 export interface RankingRow {
@@ -33,10 +41,14 @@ function selectPrecomputed(db: Db, dimension: RankingDimension, { from, agentCod
 function selectFromSalesLines(db: Db, dimension: RankingDimension, filter: SalesFilter, limit: number) {
   const code = rankingColumns[dimension];
   const amount = sumMoney(salesLines.amount);
+  // The unary plus makes SQLite group along the covering index of `code`, instead of sorting the lines of the range.
+  const date = filter.category ? salesLines.date : sql`+${salesLines.date}`;
   return db
     .select({ code, amount })
     .from(salesLines)
-    .where(matchSalesLines(filter))
+    .where(
+      and(matchRange(date, filter), matchAgent(salesLines.agentCode, filter.agentCode), matchCategory(filter.category)),
+    )
     .groupBy(code)
     .having(sql`${amount} <> 0`)
     .orderBy(desc(amount), code)

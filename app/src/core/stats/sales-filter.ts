@@ -11,7 +11,7 @@ export interface SalesFilter extends DateRange {
 export const rankingColumns = { customer: salesLines.customerCode, item: salesLines.itemCode };
 export type RankingDimension = keyof typeof rankingColumns;
 
-export const matchRange = (date: Column, { from, to }: DateRange): SQL | undefined =>
+export const matchRange = (date: SQLWrapper, { from, to }: DateRange): SQL | undefined =>
   and(from ? gte(date, from) : undefined, to ? lte(date, to) : undefined);
 
 export const matchAgent = (column: Column, agentCode: string): SQL | undefined =>
@@ -19,12 +19,5 @@ export const matchAgent = (column: Column, agentCode: string): SQL | undefined =
 
 export const matchCategory = (category: string): SQL | undefined =>
   category ? sql`${salesLines.itemCode} in (select code from items where category = ${category})` : undefined;
-
-export const matchSalesLines = (filter: SalesFilter): SQL | undefined =>
-  and(
-    matchRange(salesLines.date, filter),
-    matchAgent(salesLines.agentCode, filter.agentCode),
-    matchCategory(filter.category),
-  );
 
 export const sumMoney = (amount: SQLWrapper) => sql`coalesce(sum(${amount}), 0)`.mapWith(salesLines.amount);
