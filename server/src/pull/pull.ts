@@ -2,6 +2,7 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { pullLine } from '@aco/domain/protocol/pull';
 import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
 import type { Caller } from '../auth/caller';
 import type { Context } from '../context';
 import type { Db } from '../db/connect';
@@ -25,6 +26,9 @@ interface Packed {
 
 const SHARED_FOR_MS = 10 * 60_000;
 const SHARED_BYTES = 64 * 1024 * 1024;
+
+/** Leaves most of the connection pool to orders when every device pulls an import at once. */
+const MAX_CONCURRENT_PAGES = 4;
 
 const pack = (text: string) => promisify(gzip)(text, { level: 3 });
 
@@ -65,7 +69,7 @@ export function createPull(context: Pick<Context, 'db' | 'now'>) {
     return { gzipped: await pack(text + lastLine), next, until, progress: 1 };
   }
 
-  return (caller: Caller, cursorText: string | null): Promise<Page> =>
+  const readPage = (caller: Caller, cursorText: string | null): Promise<Page> =>
     context.db.transaction(
       async (db) => {
         const outlook = await outlookOf(db, caller, context.now());
@@ -79,4 +83,7 @@ export function createPull(context: Pick<Context, 'db' | 'now'>) {
       },
       { isolationLevel: 'repeatable read', accessMode: 'read only' },
     );
+
+  const limitConcurrency = pLimit(MAX_CONCURRENT_PAGES);
+  return (caller: Caller, cursorText: string | null) => limitConcurrency(readPage, caller, cursorText);
 }
