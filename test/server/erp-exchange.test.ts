@@ -27,6 +27,21 @@ async function createCompanyWithOrder() {
   return { ...tenant, orderId: order.id };
 }
 
+describe('a second acceptance of an order', () => {
+  test('supplies the ERP number that the first lacked', async () => {
+    const { erp, orderId, readColumns } = await createCompanyWithOrder();
+    await erp.acceptOrder(orderId, '');
+    await erp.acceptOrder(orderId, 'SO-2');
+    expect(await readColumns('order_replies', 'erp_number')).toEqual(['SO-2']);
+  });
+
+  test('is reported if it has another ERP number', async () => {
+    const { erp, orderId } = await createCompanyWithOrder();
+    await erp.acceptOrder(orderId, 'SO-1');
+    expect(await erp.acceptOrder(orderId, 'SO-2')).toMatchObject({ changed: 0, problems: [{ row: 2 }] });
+  });
+});
+
 describe('the ERP directory', () => {
   const listFileNames = async (directory) =>
     (await listDirectoryFiles(directory)).map(({ name }) => name.split('/').at(-1));

@@ -6,7 +6,7 @@ import { describe, expect, test } from 'vitest';
 
 const seed = 20270104;
 const columns = sheetFeedNames.flatMap((feed) => feeds[feed].columns);
-const readCell = (columnName, cell, format?) =>
+const readCell = (columnName, cell, format = {}) =>
   createCellReader(
     columns.find(({ name }) => name === columnName),
     'Europe/Rome',
@@ -28,6 +28,7 @@ test.each([
   ['on_hand', "'-1.0", '-1'],
   ['on_hand', '5.55e-17', '0'],
   ['vat_rate', '22%', '22'],
+  ['vat_rate', '0', '0'],
   ['vat_rate', '22.000', '22'],
   ['lat', '45.464', '45.464'],
   ['date', '31/01/2027', '2027-01-31'],
@@ -39,6 +40,8 @@ test.each([
   ['date', '2027-03-31T22:30:00Z', '2027-04-01'],
   ['date', '46418', '2027-01-31'],
   ['valid_to', '30/12/1899', ''],
+  ['valid_to', '0000-00-00 00:00:00', ''],
+  ['valid_to', '/  /', ''],
   ['active', 'Sì', 'yes'],
   ['active', 'FALSE', 'no'],
   ['discount', '35 + 10,5%', '35+10.5'],
@@ -57,6 +60,7 @@ test.each([
   ['price', '22%', /not a number/],
   ['price', 'NaN', /not a number/],
   ['price', '999999999.9999999', /out of range/],
+  ['vat_rate', '0.22', /Write 22 for 22%/],
   ['vat_rate', '122', /out of range/],
   ['date', '03/04/2027', /ambiguous.*--date-order/],
   ['date', '2027-02-29', /not a date/],

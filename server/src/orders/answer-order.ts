@@ -11,8 +11,9 @@ export type OrderAnswerResult =
 
 /** A cumulative reply file repeats old answers, including the acceptance of an order that the ERP later cancelled. */
 const isRepeatedAnswer = (order: StoredOrder, answer: OrderAnswer) =>
-  order.status === answer.status ||
-  (answer.status === 'accepted' && order.erpNumber !== '' && order.erpNumber === answer.erpNumber);
+  answer.status === 'accepted' && answer.erpNumber
+    ? order.erpNumber === answer.erpNumber
+    : order.status === answer.status;
 
 /** The ERP can know a held order only if it was exported before a restore. */
 const isAwaitingApproval = ({ held, holds }: StoredOrder) =>
@@ -29,6 +30,10 @@ export function answerOrder(
     const order = await lockOrder(transaction, company.id, id.toLowerCase());
     if (!order) return { ok: false, error: 'not-found' };
     if (isRepeatedAnswer(order, answer)) return { ok: true, changed: false };
+    if (answer.status === 'accepted' && order.status === 'accepted' && order.erpNumber === '') {
+      await updateOrder(transaction, order, { erpNumber: answer.erpNumber });
+      return { ok: true, changed: true };
+    }
     if (!canMove(order.status, answer.status)) return { ok: false, error: 'already-answered' };
     if (answer.status === 'accepted' && isAwaitingApproval(order)) return { ok: false, error: 'order-held' };
 

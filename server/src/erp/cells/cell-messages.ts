@@ -24,6 +24,14 @@ export const cellMessages = {
     'è ambigua: dalla colonna non si capisce se viene prima il giorno o il mese. ' +
       'Indica il formato delle date nell’abbinamento del file, o con --date-order.',
   ),
+  wrongDateOrder: describeValue(
+    'has its day and month in another order than the rest of the column.',
+    'ha giorno e mese in un ordine diverso dal resto della colonna.',
+  ),
+  fractionalVatRate: describeValue(
+    'is not a VAT percentage. Write 22 for 22%, not 0.22.',
+    'non è un’aliquota IVA in percentuale. Scrivi 22 per il 22%, non 0,22.',
+  ),
   notAFlag: describeValue('is neither yes nor no.', 'non è né sì né no.'),
   notAChain: describeValue(
     'is not a discount: write percentages below 100 joined by +, such as 35+10.',

@@ -14,7 +14,7 @@ import { parseCountry, parseDocumentType, parseFlag, parseReplyStatus, type Voca
 
 export type CellProblem = Message & { isAmbiguous?: true };
 
-/** Converts a trimmed, non-empty cell to the text that PostgreSQL stores. */
+/** Converts a trimmed, non-empty cell to its stored text. `format` is undefined until the column has been scanned. */
 export type CellReader = (cell: Cell, format: CellFormat | undefined) => string | CellProblem;
 
 export const numberUnits = { money: 'currency', price: 'currency', percent: 'percent', qty: 'none' } as const;
@@ -48,6 +48,18 @@ function createDecimalReader(kind: DecimalKind, isSigned: boolean): CellReader {
   };
 }
 
+/** Below every VAT rate in percent, and above every VAT rate written as a fraction of 1. */
+const MIN_VAT_PERCENT = 0.3;
+
+function createVatRateReader(): CellReader {
+  const readPercent = createDecimalReader('percent', false);
+  return (cell, format) => {
+    const rate = readPercent(cell, format);
+    const isFraction = typeof rate === 'string' && Number(rate) > 0 && Number(rate) < MIN_VAT_PERCENT;
+    return isFraction && !String(cell).includes('%') ? cellMessages.fractionalVatRate(cell) : rate;
+  };
+}
+
 function createDegreesReader(field: f.Field): CellReader {
   return (cell) => {
     const decimal = parseNumber(String(cell), 'none')[getOnlyMark(String(cell))];
@@ -58,6 +70,8 @@ function createDegreesReader(field: f.Field): CellReader {
 
 /** What ERPs on SQL Server or Delphi write for "no date". */
 const PLACEHOLDER_DAYS = ['1753-01-01', '1899-12-30', '1900-01-01'];
+/** The same from MySQL, an AS/400 or an empty input mask: `0000-00-00`, `0`, `  /  /  `. */
+const ZERO_DATE = /^[0\s/.:-]+$/;
 
 function createDayReader(timeZone: string, isRequired: boolean): CellReader {
   const cache = new LRUCache<string, Readings<DateOrder>>({
@@ -65,13 +79,18 @@ function createDayReader(timeZone: string, isRequired: boolean): CellReader {
     memoMethod: (text) => parseDay(text, timeZone),
   });
   return (cell, format) => {
-    const { 'day-first': dayFirst, 'month-first': monthFirst } = cache.get(String(cell)) ?? cache.memo(String(cell));
+    const text = String(cell);
+    const readings = cache.get(text) ?? cache.memo(text);
+    const { 'day-first': dayFirst, 'month-first': monthFirst } = readings;
     const day = dayFirst ?? monthFirst;
+    if (day ? PLACEHOLDER_DAYS.includes(day) : ZERO_DATE.test(text))
+      return isRequired ? cellMessages.notADay(cell) : '';
     if (!day) return cellMessages.notADay(cell);
-    if (PLACEHOLDER_DAYS.includes(day)) return isRequired ? cellMessages.notADay(cell) : '';
-    if (!monthFirst || monthFirst === day) return day;
-    if (!format?.dateOrder) return { ...cellMessages.ambiguousDay(cell), isAmbiguous: true };
-    return format.dateOrder === 'day-first' ? day : monthFirst;
+    if (dayFirst === monthFirst) return day;
+    // Even a cell with one reading needs the column's order: `01/13/2027` among day-first dates is a typing error.
+    if (format?.dateOrder) return readings[format.dateOrder] ?? cellMessages.wrongDateOrder(cell);
+    const hasOneReading = dayFirst === null || monthFirst === null;
+    return format && hasOneReading ? day : { ...cellMessages.ambiguousDay(cell), isAmbiguous: true };
   };
 }
 
@@ -111,6 +130,7 @@ export function createCellReader({ name, field, required }: FeedColumn, timeZone
   if (name === 'country') return createWordReader(parseCountry, cellMessages.notACountry);
   if (name === 'type') return createWordReader(parseDocumentType, cellMessages.notADocumentType);
   if (name === 'status') return createWordReader(parseReplyStatus, cellMessages.notAReplyStatus);
+  if (name === 'vat_rate') return createVatRateReader();
   if (field === f.id) return readIdCell;
   if (isDecimalKind(field.kind)) return createDecimalReader(field.kind, SIGNED_COLUMNS.includes(name));
   switch (field.kind) {

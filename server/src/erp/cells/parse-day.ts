@@ -36,22 +36,26 @@ function buildDay(yearText: string, monthText: string, dayText: string): Day | n
   return date.getUTCMonth() === monthIndex ? date.toISOString().slice(0, 10) : null;
 }
 
-const inEitherOrder = (day: Day | null): Readings<DateOrder> => ({ 'day-first': day, 'month-first': day });
+const createEqualReadings = (day: Day | null): Readings<DateOrder> => ({ 'day-first': day, 'month-first': day });
 
 /** Reads a date, a timestamp or a spreadsheet's serial number under each order of day and month. */
 export function parseDay(text: string, timeZone: string): Readings<DateOrder> {
-  if (text.length > MAX_LENGTH) return inEitherOrder(null);
-  if (/^[2-7]\d{4}([.,]\d+)?$/.test(text)) return inEitherOrder(addDays(SPREADSHEET_EPOCH, parseInt(text, 10)));
+  if (text.length > MAX_LENGTH) return createEqualReadings(null);
+  if (/^[2-7]\d{4}([.,]\d+)?$/.test(text)) return createEqualReadings(addDays(SPREADSHEET_EPOCH, parseInt(text, 10)));
 
   const dateText = text.replace(/\s/g, ' ').replace(TIME_SUFFIX, '');
   const parts = /^((?:19|20|99)\d\d)(\d\d)(\d\d)$/.exec(dateText)?.slice(1) ?? dateText.split(/[-/., ]+/);
-  if (parts.length !== 3) return inEitherOrder(null);
+  if (parts.length !== 3) return createEqualReadings(null);
   const [first = '', second = '', third = ''] = parts;
   if (!/^\d{4}$/.test(first)) {
-    return { 'day-first': buildDay(third, second, first), 'month-first': buildDay(third, first, second) };
+    const [dayFirst, monthFirst] = [buildDay(third, second, first), buildDay(third, first, second)];
+    const hasMonthName = /\D/.test(first + second);
+    return hasMonthName
+      ? createEqualReadings(dayFirst ?? monthFirst)
+      : { 'day-first': dayFirst, 'month-first': monthFirst };
   }
 
   const day = buildDay(first, second, third);
   const instant = day && UTC_INSTANT.test(text) ? Date.parse(text.replace(/\+.*/, 'Z')) : NaN;
-  return inEitherOrder(Number.isNaN(instant) ? day : dayIn(timeZone, new Date(instant)));
+  return createEqualReadings(Number.isNaN(instant) ? day : dayIn(timeZone, new Date(instant)));
 }

@@ -39,7 +39,8 @@ export async function applyReplies(
 ): Promise<StageOutcome> {
   // Some ERPs send all their replies each time. Skipping the applied ones here avoids locking every past order.
   const isApplied = sql`exists (
-    select from orders where company_id = ${company.id} and orders.id = reply.id and orders.status = reply.status)`;
+    select from orders where company_id = ${company.id} and orders.id = reply.id and orders.status = reply.status
+      and reply.code in ('', orders.erp_number))`;
   const { rows } = await transaction.db.execute<Reply>(sql`
     select * from ${stage.table} reply (part_index, row_number, match_index, id, status, code, reason)
     where not ${isApplied} order by part_index, row_number`);

@@ -7,7 +7,7 @@ import type { FeedName } from './feeds';
 import type { BrokenFileError, Message, Problem } from './problems';
 
 /**
- * - `full`: the whole truth. Stored rows of the same source that it lacks are withdrawn.
+ * - `full`: a complete snapshot. Stored rows of the same source that it lacks are withdrawn.
  * - `partial`: adds and changes rows. Columns that it lacks keep their stored values.
  * - `add-only`: adds the rows, or documents, that no source has supplied yet.
  * - `delete`: withdraws the rows of the same source that match all of its columns, unless the batch lists them.
@@ -15,7 +15,7 @@ import type { BrokenFileError, Message, Problem } from './problems';
 export type WriteMode = 'full' | 'partial' | 'add-only' | 'delete';
 
 /**
- * The source of rows that are inferred from documents. They give way when another source supplies the same customer,
+ * The source of rows that are inferred from documents. They are replaced when another source supplies the same customer,
  * document or sale, so the order of arrival does not matter.
  */
 export const PROVISIONAL_SOURCE = 'provisional';
@@ -39,6 +39,8 @@ export interface FeedPart {
   mode: WriteMode;
   /** Names the origin in problems and in the log. */
   file: string;
+  /** Orders the batch's files from oldest to newest. Sales lines that a newer file repeats are counted once. */
+  fileIndex?: number;
   columns: Record<string, ColumnSource>;
   chunks: AsyncIterable<FeedRow[]> | Iterable<FeedRow[]>;
   /** Called at the first ambiguous cell, such as `1.234`. Returns the format of each feed column. */

@@ -37,8 +37,8 @@ export async function copyPart(
   part: FeedPart,
   options: CopyOptions,
 ): Promise<void> {
-  const { file, mode } = part;
-  const partIndex = stage.parts.push({ file, mode, columnNames: Object.keys(part.columns) }) - 1;
+  const { file, fileIndex = 0, mode } = part;
+  const partIndex = stage.parts.push({ file, fileIndex, mode, columnNames: Object.keys(part.columns) }) - 1;
   const columnNames = feeds[part.feed].columns.map((column) => column.name);
   const readRow = createRowReader(part, options.timeZone);
   let formats: Record<string, CellFormat> | undefined;

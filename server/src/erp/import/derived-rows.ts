@@ -29,15 +29,10 @@ async function refreshItemsInStock(db: Db, companyId: number): Promise<void> {
       select from items_in_stock where company_id = ${companyId} and item_code = available.item_code)`);
 }
 
-/** Everything that follows from a change of the customers. */
-async function refreshCustomerDependents(db: Db, companyId: number): Promise<void> {
-  await noteCustomerMoves(db, companyId);
-}
-
 /** Updates the rows that no feed supplies but that follow from the feeds in `changedFeeds`. */
 export async function refreshDerivedRows(db: Db, companyId: number, changedFeeds: Set<FeedName>): Promise<void> {
   const hasChanged = (...names: FeedName[]) => names.some((name) => changedFeeds.has(name));
-  if (hasChanged('customers')) await refreshCustomerDependents(db, companyId);
+  if (hasChanged('customers')) await noteCustomerMoves(db, companyId);
   if (hasChanged('stock')) await refreshItemsInStock(db, companyId);
   if (hasChanged('stock', 'warehouses')) {
     const codesQuery = sql`select distinct warehouse_code as code from stock where company_id = ${companyId}`;

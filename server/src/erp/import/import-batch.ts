@@ -81,7 +81,7 @@ async function keepHeldFiles(
   const manifest: HeldManifest = { partial, format, mappings, paths: [] };
   for (const [index, path] of paths.entries()) {
     const copyPath = join(String(index), basename(resolve(path)));
-    await cp(path, join(directory, copyPath), { recursive: true });
+    await cp(path, join(directory, copyPath), { recursive: true, preserveTimestamps: true });
     manifest.paths.push(copyPath);
   }
   await redactBatchDirectory(directory);

@@ -10,12 +10,17 @@ import { openZipArchive } from './zip-archive';
 /** Hidden files, what operating systems and Excel leave behind, and transfers in progress. */
 const IGNORED_NAME = /(^|\/)(\.[^/]|~\$|__MACOSX\/|thumbs\.db$|desktop\.ini$)|\.(tmp|part|filepart|crdownload)$/i;
 
+const README_NAME = /(^|\/)(read_?me|leggimi)(\.(txt|md|pdf))?$/i;
+
+const isIgnored = (name: string) =>
+  IGNORED_NAME.test(name) || (README_NAME.test(name) && !parseMediaFile({ name, path: '' }));
+
 /** Lists regular files recursively. Symbolic links are not followed, since they could lead out of `directory`. */
 export async function listDirectoryFiles(directory: string, namePrefix = ''): Promise<BatchFile[]> {
   const groups: BatchFile[][] = [];
   for (const entry of await readdir(directory, { withFileTypes: true })) {
     const file = { name: namePrefix + entry.name.normalize(), path: join(directory, entry.name) };
-    if (IGNORED_NAME.test(file.name)) continue;
+    if (isIgnored(file.name)) continue;
     if (entry.isDirectory()) groups.push(await listDirectoryFiles(file.path, `${file.name}/`));
     else if (entry.isFile()) groups.push([file]);
   }
@@ -28,7 +33,7 @@ async function unpackZip(file: BatchFile, outputDirectory: string): Promise<Batc
   try {
     await mkdir(outputDirectory, { recursive: true });
     const files: BatchFile[] = [];
-    for (const name of archive.names.filter((each) => !IGNORED_NAME.test(each))) {
+    for (const name of archive.names.filter((each) => !isIgnored(each))) {
       const path = join(outputDirectory, randomUUID());
       await writeFile(path, archive.readEntry(name));
       files.push({ name: name.normalize().replace(/\p{Cc}/gu, ''), path });

@@ -41,7 +41,7 @@ export async function closeHeldRun(
   return Boolean(rowCount);
 }
 
-/** Once a newer batch has the whole truth of the feeds that a run was held for, confirming it would bring old data back. */
+/** Once a newer batch has full files of the feeds that a run was held for, confirming it would bring old data back. */
 export async function supersedeHeldRuns(
   context: Context,
   company: StoredCompany,

@@ -5,6 +5,8 @@ import { MAX_LISTED_PROBLEMS, quoteValue, type ProblemList } from './problems';
 import { registerMatchColumns, type Stage } from './stage';
 import { listColumns } from './stage-sql';
 
+const MAX_NAMED_FILES = 5;
+
 /** Of rows that share a key, one is kept if they agree. If they disagree, all are marked as bad and reported. */
 async function resolveDuplicates(db: Db, stage: Stage, problems: ProblemList): Promise<void> {
   const { key, columns } = feeds[stage.feed];
@@ -24,16 +26,18 @@ async function resolveDuplicates(db: Db, stage: Stage, problems: ProblemList): P
     ) numbered where staged.ctid = numbered.ctid and copy_number > 1`);
 
   const conflicts = sql`
-    select staged.*, staged.ctid as row_id, count(*) over (partition by ${keyList}) as twin_count
+    select staged.*, staged.ctid as row_id, count(*) over (partition by ${keyList}) as key_count
     from ${table} staged where match_index is null`;
   const { rows } = await db.execute<{ part_index: number; row_number: number; key: string; total: string }>(sql`
     select part_index, row_number, concat_ws(' ', ${keyList}) as key, count(*) over () as total
-    from (${conflicts}) staged where twin_count > 1 order by part_index, row_number limit ${MAX_LISTED_PROBLEMS}`);
+    from (${conflicts}) staged where key_count > 1 order by part_index, row_number limit ${MAX_LISTED_PROBLEMS}`);
   if (!rows[0]) return;
 
   await db.execute(sql`
     update ${table} staged set match_index = ${registerMatchColumns(stage, key)}
-    from (${conflicts}) twin where twin_count > 1 and staged.ctid = twin.row_id`);
+    from (${conflicts}) duplicate where key_count > 1 and staged.ctid = duplicate.row_id`);
+  const files = [...new Map(stage.parts.map(({ fileIndex, file }) => [fileIndex, quoteValue(file)])).values()];
+  const location = files.length > 1 ? ` in ${files.slice(0, MAX_NAMED_FILES).join(', ')}` : '';
   for (const row of rows) {
     const value = `${quoteValue(row.key.trim())} (${key.join(', ')})`;
     problems.add({
@@ -41,8 +45,8 @@ async function resolveDuplicates(db: Db, stage: Stage, problems: ProblemList): P
       row: row.row_number,
       column: key.includes('number') ? 'number' : (key[0] ?? null),
       message: {
-        en: `Another row has the same key ${value} with different values.`,
-        it: `Un’altra riga ha la stessa chiave ${value} con valori diversi.`,
+        en: `Another row${location} has the same key ${value} with different values.`,
+        it: `Un’altra riga${location} ha la stessa chiave ${value} con valori diversi.`,
       },
     });
   }

@@ -14,7 +14,7 @@ export interface StagedBatch {
   stages: Stage[];
   /** Every feed in the batch, skipped ones included, with the fingerprint that all of its parts share, if any. */
   fingerprints: Map<FeedName, string | undefined>;
-  /** The feeds that the batch has the whole truth of. */
+  /** The feeds that have a part in `full` mode. */
   fullFeeds: Set<FeedName>;
   files: Set<string>;
   pdfHashesByName: Map<string, string>;
@@ -86,7 +86,7 @@ export async function stageBatch(
   try {
     const onFile = (file: string) => reportRows(file, 1);
     for await (const entry of storeMedia(context, company, entries, batch.pdfHashesByName, onFile)) {
-      // After a broken file the others are still read, so that one run reports everything that needs mending.
+      // After a broken file the others are still read, so that one run reports every problem.
       if (entry.kind === 'rows') await stagePart(entry).catch(refuseBrokenFile);
       else if (entry.kind === 'document-details') await stageDetails(entry);
       else if (entry.kind === 'refusal') problems.addRefusal(entry.problem);

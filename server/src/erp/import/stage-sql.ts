@@ -1,5 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/connect';
+import type { WriteMode } from './connector';
 import type { FeedName } from './feeds';
 import type { Stage } from './stage';
 
@@ -23,6 +24,13 @@ export function matchDocument(feed: FeedName, left: string, right: string): SQL 
   // A sales line has no document type, and an unrelated credit note may share an invoice's number.
   return sql`${matchColumns(['year', 'doc_no'], left, right)} and ${listColumns(['doc_no'], left)} <> ''
     and (${matchColumns(['date'], left, right)} or ${matchColumns(['customer_code'], left, right)})`;
+}
+
+/** Whether the staged row `alias` comes from a part with this `mode`. */
+export function matchPartMode(stage: Stage, mode: WriteMode, alias: string): SQL {
+  const partIndexes = stage.parts.flatMap((part, index) => (part.mode === mode ? index : []));
+  if (partIndexes.length === stage.parts.length) return sql`true`;
+  return sql`${listColumns(['part_index'], alias)} = any(${sql.param(partIndexes)}::integer[])`;
 }
 
 /** One `exists` for each set of match columns, which PostgreSQL can hash where a single `or` would loop. */

@@ -16,7 +16,7 @@ export interface Stage {
   /** The same for rows that were set aside. Their `match_index` points into `matchColumnSets`. */
   setAsideTable: SQL;
   matchColumnSets: string[][];
-  parts: { file: string; mode: WriteMode; columnNames: string[] }[];
+  parts: { file: string; fileIndex: number; mode: WriteMode; columnNames: string[] }[];
 }
 
 export async function createStage(db: Db, { feed, source, mode }: FeedPart, stageIndex: number): Promise<Stage> {
@@ -33,4 +33,10 @@ export async function createStage(db: Db, { feed, source, mode }: FeedPart, stag
 export function registerMatchColumns({ matchColumnSets }: Stage, columns: string[]): number {
   const index = matchColumnSets.findIndex((existing) => existing.join() === columns.join());
   return index >= 0 ? index : matchColumnSets.push(columns) - 1;
+}
+
+/** Writing a new table is much faster than updating every row of the old one. */
+export async function replaceStagedRows(db: Db, { table }: Stage, query: SQL): Promise<void> {
+  await db.execute(sql`create temporary table completed as ${query}`);
+  await db.execute(sql`drop table ${table}; alter table completed rename to ${table}; analyze ${table}`);
 }

@@ -6,7 +6,7 @@ import { deleteRows } from '../../pull/delete-rows';
 import { PROVISIONAL_SOURCE } from './connector';
 import { feeds } from './feeds';
 import type { Stage } from './stage';
-import { matchColumns, matchDocument, matchSetAsideRows } from './stage-sql';
+import { matchColumns, matchDocument, matchPartMode, matchSetAsideRows } from './stage-sql';
 
 const existsInStage = (stage: Stage, condition: SQL) =>
   sql`exists (select from ${stage.table} staged where ${condition})`;
@@ -25,7 +25,8 @@ function matchUnlistedRows(stage: Stage, record: RecordName): SQL {
 export function withdrawUnlistedRows(db: Db, companyId: number, stage: Stage, record: RecordName): Promise<number> {
   const { dayColumn } = feeds[stage.feed];
   const day = dayColumn && sql.identifier(dayColumn);
-  const isCovered = day ? sql`${day} in (select distinct ${day} from ${stage.table})` : sql`true`;
+  const fullRows = sql`${stage.table} staged where ${matchPartMode(stage, 'full', 'staged')}`;
+  const isCovered = day ? sql`${day} in (select distinct ${day} from ${fullRows})` : sql`true`;
   return deleteRows(
     db,
     companyId,
@@ -33,6 +34,16 @@ export function withdrawUnlistedRows(db: Db, companyId: number, stage: Stage, re
     sql`source = ${stage.source} and ${isCovered} and ${matchUnlistedRows(stage, record)}`,
   );
 }
+
+/** Whether a stored line is of an invoice or credit note that only shares its number with a staged one of another date. */
+const matchOtherDocumentType = (companyId: number, stage: Stage) => sql`exists (
+  select from (
+    select own.customer_code, own."date", number as doc_no
+    from documents own join documents other using (company_id, customer_code, number)
+    where company_id = ${companyId} and ${matchColumns(['year'], 'own', 'other')}
+      and own."type" <> other."type" and 'delivery_note' not in (own."type", other."type")
+    except select customer_code, "date", doc_no from ${stage.table}
+  ) kept where ${matchColumns(['customer_code', 'date', 'doc_no'], 'kept', 'sales_lines')})`;
 
 /** Withdraws the earlier version of each staged document, whichever source supplied it, so that none counts twice. */
 export async function withdrawReplacedDocuments(
@@ -43,14 +54,23 @@ export async function withdrawReplacedDocuments(
 ): Promise<number> {
   const isSameDocument = matchDocument(stage.feed, 'staged', snakeCase(record));
   if (!isSameDocument || stage.mode === 'add-only') return 0;
-  const conditions = [existsInStage(stage, isSameDocument), matchUnlistedRows(stage, record)];
-  if (stage.feed === 'sales_lines') {
-    // `withdrawProvisionalSales` decides on provisional lines.
-    conditions.push(sql`source <> ${PROVISIONAL_SOURCE}`);
-    // One document's lines may span several days, and a full file replaces only its own days.
-    if (stage.mode === 'full') conditions.push(sql`source <> ${stage.source}`);
-  }
-  return deleteRows(db, companyId, record, sql.join(conditions, sql` and `));
+  const withdrawMatches = (condition: SQL) =>
+    deleteRows(db, companyId, record, sql`${existsInStage(stage, condition)} and ${matchUnlistedRows(stage, record)}`);
+  if (stage.feed !== 'sales_lines') return withdrawMatches(isSameDocument);
+
+  // `withdrawProvisionalSales` decides on provisional lines.
+  const isFinal = sql`source <> ${PROVISIONAL_SOURCE}`;
+  const hasOtherSource = sql`source <> ${stage.source}`;
+  // One document's lines may span several days, and a full file replaces only its own days.
+  const isReplaceable = sql`(${hasOtherSource} or ${matchPartMode(stage, 'partial', 'staged')})`;
+  // Without a document number, only its values identify a sale in an export that was saved under a new name.
+  const isSameSale = sql`${matchColumns(['date', 'customer_code', 'item_code', 'amount'], 'staged', 'sales_lines')}
+    and '' in (staged.doc_no, sales_lines.doc_no)`;
+  return (
+    (await withdrawMatches(
+      sql`${isSameDocument} and ${isFinal} and ${isReplaceable} and not ${matchOtherDocumentType(companyId, stage)}`,
+    )) + (await withdrawMatches(sql`${isSameSale} and ${isFinal} and ${hasOtherSource}`))
+  );
 }
 
 /**

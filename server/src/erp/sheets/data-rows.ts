@@ -1,13 +1,10 @@
-import type { Cell } from '../cells/cell';
 import { trimCell } from '../cells/cell-readers';
 import type { FeedRow } from '../import/connector';
 import { BrokenFileError } from '../import/problems';
+import type { ColumnIndexes } from './column-indexes';
 import type { Sheet } from './open-sheet';
 import { isBlank, type SheetRow } from './sheet-row';
-
-const TOTAL_LABEL = /^\s*(grand |sub-?)?(total[eis]?|tot\.|sum|somma)( generale| complessivo)?\s*:?\s*$/i;
-
-const isTotalLabel = (cell: Cell | undefined) => typeof cell === 'string' && TOTAL_LABEL.test(cell);
+import { isTotalsRow } from './totals-row';
 
 const badQuotesMessage = {
   en: 'A quote is misplaced. Inside a quoted text, a quote must be written twice.',
@@ -15,37 +12,50 @@ const badQuotesMessage = {
 };
 
 const describeCellCount = (actual: number, expected: number) => ({
-  en: `The row has ${actual} columns where the header has ${expected}. A text with a separator or line break in it needs quotes.`,
-  it: `La riga ha ${actual} colonne, l’intestazione ${expected}. Un testo con un separatore o un a capo va tra virgolette.`,
+  en: `The row has ${actual} columns where the header has ${expected}. A value with a separator or line break in it needs quotes.`,
+  it: `La riga ha ${actual} colonne, l’intestazione ${expected}. Un valore con un separatore o un a capo va tra virgolette.`,
 });
 
-/** Some ERPs end the header, or every row, or both, with a separator. */
-function getAllowedCellCounts({ headers, sampleRows }: Sheet): { minimum: number; maximum: number } {
+/** An unquoted `4,20` in each row of a comma-separated file makes all rows longer than the header alike. */
+function hasSplitDecimals({ delimiter, sampleRows }: Sheet, index: number): boolean {
+  if (delimiter !== ',' || sampleRows.some(({ cells }) => /[.,]/.test(String(cells[index])))) return false;
+  const splitRows = sampleRows.filter(({ cells }) => /^-?\d+,\d+$/.test(cells.slice(index, index + 2).join()));
+  return splitRows.length * 2 > sampleRows.length;
+}
+
+/** Some ERPs end the header, or every row, or both, with a separator, or leave the last column unnamed. */
+function getRowShape(
+  sheet: Sheet,
+  { money }: ColumnIndexes,
+): { minimum: number; maximum: number; hasUnnamedData: boolean } {
+  const { headers, sampleRows } = sheet;
+  const minimum = headers.findLastIndex(Boolean) + 1;
+  if (money.some((index) => hasSplitDecimals(sheet, index))) {
+    return { minimum, maximum: headers.length, hasUnnamedData: false };
+  }
+
   const longerRows = sampleRows.filter(({ cells }) => cells.length === headers.length + 1 && isBlank(cells.at(-1)));
   const hasTrailingSeparator = longerRows.length > 0 && longerRows.length >= sampleRows.length * 0.9;
-  const minimum = headers.findLastIndex(Boolean) + 1;
-  return { minimum, maximum: headers.length + (hasTrailingSeparator ? 1 : 0) };
+  const hasUnnamedData = sampleRows.filter(({ cells }) => !isBlank(cells[minimum])).length * 2 > sampleRows.length;
+  return { minimum, maximum: headers.length + (hasTrailingSeparator ? 1 : 0), hasUnnamedData };
 }
 
 /**
- * Streams the rows that hold data: no titles, repeated headers, empty rows or totals. `identifyingIndexes` are the
- * columns that name a row, so that an item which happens to be called "Total" is not taken for a totals row. If there
- * are `contentIndexes`, a row with nothing in those columns counts as empty.
+ * Streams the rows that hold data: no titles, repeated headers, empty rows or totals. If there are
+ * `contentIndexes`, a row with nothing in those columns counts as empty.
  */
 export async function* readDataRows(
   sheet: Sheet,
-  identifyingIndexes: number[],
+  columnIndexes: ColumnIndexes,
   contentIndexes: number[],
 ): AsyncGenerator<FeedRow[]> {
-  const { file, headerRow, isDelimited } = sheet;
-  const { minimum, maximum } = getAllowedCellCounts(sheet);
-  const hasUnnamedData =
-    sheet.sampleRows.filter(({ cells }) => !isBlank(cells[minimum])).length * 2 > sheet.sampleRows.length;
+  const { file, headerRow, delimiter } = sheet;
+  const { minimum, maximum, hasUnnamedData } = getRowShape(sheet, columnIndexes);
+  const headerCells = headerRow.cells.map(trimCell);
 
   function isDataRow({ number, cells }: SheetRow): boolean {
-    if (number <= headerRow.number || headerRow.cells.every((header, index) => cells[index] === header)) return false;
-    if (identifyingIndexes.some((index) => !isBlank(cells[index]) && !isTotalLabel(cells[index]))) return true;
-    return !cells.every(isBlank) && !cells.some(isTotalLabel);
+    const isHeader = headerCells.every((header, index) => trimCell(cells[index]) === header);
+    return number > headerRow.number && !isHeader && !cells.every(isBlank) && !isTotalsRow(cells, columnIndexes);
   }
 
   function checkAlignment(row: SheetRow): FeedRow {
@@ -68,7 +78,7 @@ export async function* readDataRows(
 
   for await (const chunk of sheet.readRows()) {
     const rows = chunk.filter(isDataRow);
-    const checkedRows: FeedRow[] = isDelimited ? rows.map(checkAlignment) : rows;
+    const checkedRows: FeedRow[] = delimiter ? rows.map(checkAlignment) : rows;
     yield contentIndexes.length > 0 ? checkedRows.filter(hasContent) : checkedRows;
   }
 }

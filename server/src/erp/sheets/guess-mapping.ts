@@ -41,7 +41,7 @@ export function openUnmappedSheet(file: BatchFile, format: SheetFormat): Promise
   const knownNames = sheetFeedNames.flatMap((feed) =>
     feeds[feed].columns.flatMap(({ name }) => listSynonyms(feed, name)),
   );
-  return openSheet(file, format, new Set(knownNames));
+  return openSheet(file, format, { known: knownNames, required: [] });
 }
 
 /** The non-empty sample cells under `header`. */
@@ -54,9 +54,9 @@ export function listSampleValues(sheet: Sheet, header: string): string[] {
 function rateSamples(sheet: Sheet, header: string, column: FeedColumn): number {
   const values = listSampleValues(sheet, header);
   const readCell = createCellReader(column, 'UTC');
-  const readable = values.filter(
-    (value) => typeof readCell(value, { decimalMark: 'point', dateOrder: 'day-first' }) === 'string',
-  );
+  const readable = values
+    .map((value) => readCell(value, undefined))
+    .filter((result) => typeof result === 'string' || result.isAmbiguous);
   if (readable.length < values.length / 2) return 0;
   if (values.length === 0) return column.required && sheet.sampleRows.length > 0 ? 0 : 1;
   if (!column.required || values.length < sheet.sampleRows.length * 0.95) return 2;

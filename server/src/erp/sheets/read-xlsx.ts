@@ -3,14 +3,16 @@ import Big from 'big.js';
 import type { Cell } from '../cells/cell';
 import type { BatchFile } from '../import/connector';
 import { BrokenFileError, quoteValue } from '../import/problems';
-import { openZipArchive } from '../import/zip-archive';
+import { openZipArchive, type ZipArchive } from '../import/zip-archive';
 import type { XmlHandlers } from '../xml/xml-parser';
+import type { Sample } from './find-header';
 import type { SheetRow } from './sheet-row';
 import { createTextCollector, parseXmlPart, readWorkbook, type Workbook } from './xlsx-parts';
 
 // exceljs's streaming reader decodes each chunk of a part separately, which corrupts accented letters at chunk edges.
 
 const MAX_DATE_SERIAL = 2_957_003;
+const MAX_SAMPLED_SHEETS = 20;
 const MAX_ROW_BYTES = 2 * 1024 ** 2;
 
 const rowTooLongMessage = { en: 'A row is over the limit of 2 MB.', it: 'Una riga supera il limite di 2 MB.' };
@@ -83,32 +85,54 @@ export async function listSheetNames(file: BatchFile): Promise<string[]> {
   return sheets.map((sheet) => sheet.name);
 }
 
+/** Returns the sheet called `sheetName`, or all visible sheets if there is no `sheetName`. Throws if there are none. */
+function selectSheets(file: BatchFile, workbook: Workbook, sheetName?: string): Workbook['sheets'] {
+  const sheets = workbook.sheets.filter(({ name }) => !sheetName || name === sheetName);
+  if (sheets.length > 0) return sheets;
+  const name = sheetName ? ` ${quoteValue(sheetName)}` : '';
+  throw new BrokenFileError(file.name, {
+    en: `The workbook has no sheet${name}.`,
+    it: `Nel file manca il foglio${name}.`,
+  });
+}
+
+async function* readSheetPart(file: BatchFile, archive: ZipArchive, workbook: Workbook, partName: string) {
+  const rows: SheetRow[] = [];
+  const handlers = createSheetHandlers(workbook, (row) => rows.push(row));
+  let openRowByteCount = 0;
+  for await (const byteCount of parseXmlPart(file, archive, partName, handlers)) {
+    openRowByteCount = rows.length > 0 ? 0 : openRowByteCount + byteCount;
+    if (openRowByteCount > MAX_ROW_BYTES) throw new BrokenFileError(file.name, rowTooLongMessage);
+    yield rows.splice(0);
+  }
+}
+
+/** Reads the first `rowCount` rows of the sheet called `sheetName`, or else of each visible sheet. */
+export async function readXlsxSamples(file: BatchFile, rowCount: number, sheetName?: string): Promise<Sample[]> {
+  const archive = await openZipArchive(file);
+  try {
+    const workbook = await readWorkbook(file, archive);
+    const samples: Sample[] = [];
+    for (const { name, partName } of selectSheets(file, workbook, sheetName).slice(0, MAX_SAMPLED_SHEETS)) {
+      const rows: SheetRow[] = [];
+      for await (const chunk of readSheetPart(file, archive, workbook, partName)) {
+        if (rows.push(...chunk) >= rowCount) break;
+      }
+      samples.push({ sheetName: name, rows: rows.slice(0, rowCount) });
+    }
+    return samples;
+  } finally {
+    archive.close();
+  }
+}
+
 /** Streams the sheet called `sheetName`, or else the first visible one, in chunks of rows. */
 export async function* readXlsxRows(file: BatchFile, sheetName?: string): AsyncGenerator<SheetRow[]> {
   const archive = await openZipArchive(file);
   try {
     const workbook = await readWorkbook(file, archive);
-    const sheet = workbook.sheets.find(({ name }) => !sheetName || name === sheetName);
-    if (!sheet) {
-      const name = sheetName ? ` ${quoteValue(sheetName)}` : '';
-      throw new BrokenFileError(file.name, {
-        en: `The workbook has no sheet${name}.`,
-        it: `Nel file manca il foglio${name}.`,
-      });
-    }
-    const rows: SheetRow[] = [];
-    const chunks = parseXmlPart(
-      file,
-      archive,
-      sheet.partName,
-      createSheetHandlers(workbook, (row) => rows.push(row)),
-    );
-    let openRowByteCount = 0;
-    for await (const byteCount of chunks) {
-      openRowByteCount = rows.length > 0 ? 0 : openRowByteCount + byteCount;
-      if (openRowByteCount > MAX_ROW_BYTES) throw new BrokenFileError(file.name, rowTooLongMessage);
-      yield rows.splice(0);
-    }
+    const [sheet] = selectSheets(file, workbook, sheetName);
+    if (sheet) yield* readSheetPart(file, archive, workbook, sheet.partName);
   } finally {
     archive.close();
   }

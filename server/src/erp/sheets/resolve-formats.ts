@@ -1,58 +1,66 @@
 import { isDecimalKind } from '@aco/domain/decimal';
-import type { CellFormat, DateOrder, DecimalMark, Readings } from '../cells/cell';
+import type { FieldKind } from '@aco/domain/records/fields';
+import { LRUCache } from 'lru-cache';
+import { dateOrders, decimalMarks, type CellFormat } from '../cells/cell';
 import { numberUnits, trimCell } from '../cells/cell-readers';
 import { parseDay } from '../cells/parse-day';
 import { parseNumber } from '../cells/parse-number';
 import type { FeedPart } from '../import/connector';
 import { feeds } from '../import/feeds';
 
-/** A cell that is valid in only one format is evidence for that format. */
-function collectEvidence<Format extends string>(evidence: Set<Format>, readings: Readings<Format>): void {
-  const [format, ...others] = (Object.keys(readings) as Format[]).filter((each) => readings[each] !== null);
-  if (format && others.length === 0) evidence.add(format);
+/** A few mistyped dates are reported, and do not make the rest of their column ambiguous. */
+const MIN_DATE_ORDER_SHARE = 0.9;
+
+/** Returns the format of a text that is valid in exactly one, or else an empty string. */
+function findOnlyFormat(text: string, kind: FieldKind): string {
+  const readings = isDecimalKind(kind) ? parseNumber(text, numberUnits[kind]) : parseDay(text, 'UTC');
+  const [format = '', ...others] = Object.entries(readings).flatMap(([name, value]) => (value === null ? [] : name));
+  return others.length === 0 ? format : '';
 }
 
-const chooseFormat = <Format>(evidence: Set<Format>, declared?: Format) =>
-  evidence.size === 1 ? [...evidence][0] : declared;
+/** Returns the one of `formats` that has at least `minShare` of their `cellCounts`. */
+function chooseFormat<Format extends string>(
+  formats: readonly Format[],
+  cellCounts: Map<string, number>,
+  minShare: number,
+): Format | undefined {
+  const totalCount = formats.reduce((total, format) => total + (cellCounts.get(format) ?? 0), 0);
+  return formats.find((format) => totalCount > 0 && (cellCounts.get(format) ?? 0) >= totalCount * minShare);
+}
 
-/** Reads whole columns to settle their formats. Where a column shows neither format, or both, `declared` decides. */
+/** Scans whole columns for their formats. Where a column shows neither format, or both, `declared` decides. */
 export async function resolveFormats(
   { feed, columns, chunks }: Pick<FeedPart, 'feed' | 'columns' | 'chunks'>,
   declared: CellFormat,
 ): Promise<Record<string, CellFormat>> {
-  const surveys = feeds[feed].columns
+  const scans = feeds[feed].columns
     .filter(({ field }) => field.kind === 'day' || isDecimalKind(field.kind))
-    .map(({ name, field }) => {
+    .map(({ name, field: { kind } }) => {
       const source = columns[name];
       const index = source && 'index' in source ? source.index : -1;
-      return {
-        name,
-        kind: field.kind,
-        index,
-        marks: new Set<DecimalMark>(),
-        orders: new Set<DateOrder>(),
-        seen: new Set<string>(),
-      };
+      const cache = new LRUCache<string, string>({ max: 4096, memoMethod: (text) => findOnlyFormat(text, kind) });
+      return { name, kind, index, cache, cellCounts: new Map<string, number>() };
     });
 
   for await (const rows of chunks) {
-    for (const { kind, index, marks, orders, seen } of surveys.filter((survey) => survey.index >= 0)) {
+    for (const { kind, index, cache, cellCounts } of scans.filter((scan) => scan.index >= 0)) {
       for (const { cells } of rows) {
         const cell = trimCell(cells[index]);
         if (typeof cell !== 'string' || cell === '') continue;
-        // Numbers of the same shape give the same evidence, and a column has few shapes and few distinct days.
+        // Numbers of the same shape have the same format, and a column has few shapes and few distinct days.
         const shape = kind === 'day' ? cell : cell.replace(/[2-9]/g, '1');
-        if (seen.has(shape)) continue;
-        if (seen.size < 10_000 && shape.length < 30) seen.add(shape);
-        if (isDecimalKind(kind)) collectEvidence(marks, parseNumber(cell, numberUnits[kind]));
-        else collectEvidence(orders, parseDay(cell, 'UTC'));
+        const format = cache.get(shape) ?? cache.memo(shape);
+        if (format) cellCounts.set(format, (cellCounts.get(format) ?? 0) + 1);
       }
     }
   }
   return Object.fromEntries(
-    surveys.map(({ name, marks, orders }) => [
+    scans.map(({ name, cellCounts }) => [
       name,
-      { decimalMark: chooseFormat(marks, declared.decimalMark), dateOrder: chooseFormat(orders, declared.dateOrder) },
+      {
+        decimalMark: chooseFormat(decimalMarks, cellCounts, 1) ?? declared.decimalMark,
+        dateOrder: chooseFormat(dateOrders, cellCounts, MIN_DATE_ORDER_SHARE) ?? declared.dateOrder,
+      },
     ]),
   );
 }

@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import { hashContent } from '../../media/media-store';
 import type { BatchFile, FeedPart, FileConnector } from '../import/connector';
 import type { FeedName } from '../import/feeds';
@@ -22,6 +23,11 @@ export interface ReadOptions {
   mappings?: [key: string, mapping: SheetMapping][];
 }
 
+const sortOldestFirst = (files: BatchFile[]) =>
+  files
+    .map((file) => ({ ...file, modifiedMs: statSync(file.path).mtimeMs }))
+    .sort((a, b) => a.modifiedMs - b.modifiedMs);
+
 /** Reads CSV files and workbooks. */
 export function createSheetConnector({ partial, format, mappings }: ReadOptions): FileConnector {
   return {
@@ -30,7 +36,7 @@ export function createSheetConnector({ partial, format, mappings }: ReadOptions)
       const mappingsByKey = await readMappingsByKey(db, company.id, mappings);
       const parts: FeedPart[] = [];
       const inputsByFeed = new Map<FeedName, string>();
-      for (const file of files) {
+      for (const [fileIndex, file] of sortOldestFirst(files).entries()) {
         const mapping = mappingsByKey.get(getMappingKey(file.name));
         if (mapping?.targets.length === 0) continue;
         try {
@@ -42,7 +48,7 @@ export function createSheetConnector({ partial, format, mappings }: ReadOptions)
           for (const { feed, source, mode } of fileParts) {
             inputsByFeed.set(feed, [inputsByFeed.get(feed), source, mode, input].join());
           }
-          parts.push(...fileParts);
+          parts.push(...fileParts.map((part) => ({ ...part, fileIndex })));
         } catch (error) {
           if (!(error instanceof BrokenFileError)) throw error;
           yield { kind: 'refusal', problem: error.problem };

@@ -1,7 +1,7 @@
-import { isDecimalKind } from '@aco/domain/decimal';
 import type { BatchFile, ColumnSource, FeedPart } from '../import/connector';
 import { feeds, type SheetFeedName } from '../import/feeds';
 import { BrokenFileError, quoteValue } from '../import/problems';
+import { groupColumnIndexes } from './column-indexes';
 import { readDataRows } from './data-rows';
 import {
   findNamedFeed,
@@ -18,15 +18,11 @@ import { foldName } from './sheet-row';
 const findHeaderIndex = (sheet: Sheet, header: string) =>
   sheet.headers.findIndex((each) => each !== '' && foldName(each) === foldName(header));
 
-function createMissingColumnError({ file, headerRow, isDelimited }: Sheet, column: string): BrokenFileError {
+function createMissingColumnError({ file, headerRow }: Sheet, column: string): BrokenFileError {
   const message = {
     en: `The required column ${quoteValue(column)} is missing.`,
     it: `Manca la colonna obbligatoria ${quoteValue(column)}.`,
   };
-  if (!isDelimited) {
-    message.en += ' Only the first sheet is read, unless the mapping chooses another.';
-    message.it += ' Viene letto solo il primo foglio, se l’abbinamento non ne sceglie un altro.';
-  }
   return new BrokenFileError(file.name, message, { row: headerRow.number, column });
 }
 
@@ -62,8 +58,7 @@ function listExclusiveIndexes(sheet: Sheet, { targets }: SheetMapping, target: M
 function createSheetPart(sheet: Sheet, mapping: SheetMapping, target: MappingTarget): FeedPart {
   const { feed } = target;
   const columns: Record<string, ColumnSource> = {};
-  const identifyingIndexes: number[] = [];
-  for (const { name, required, field } of feeds[feed].columns) {
+  for (const { name } of feeds[feed].columns) {
     const mapped = target.columns[name];
     if (!mapped) continue;
     if ('value' in mapped) {
@@ -74,11 +69,11 @@ function createSheetPart(sheet: Sheet, mapping: SheetMapping, target: MappingTar
     const index = findHeaderIndex(sheet, mapped.header);
     if (index < 0) throw createMissingColumnError(sheet, mapped.header);
     columns[name] = { ...mapped, index };
-    if (required && !isDecimalKind(field.kind)) identifyingIndexes.push(index);
   }
   if (feed === 'sales_lines' && mapping.partial && !columns.doc_no) throw createMissingColumnError(sheet, 'doc_no');
 
-  const readRows = () => readDataRows(sheet, identifyingIndexes, listExclusiveIndexes(sheet, mapping, target));
+  const columnIndexes = groupColumnIndexes({ feed, columns });
+  const readRows = () => readDataRows(sheet, columnIndexes, listExclusiveIndexes(sheet, mapping, target));
   return {
     kind: 'rows',
     feed,
@@ -107,12 +102,17 @@ export async function openSheetParts(
     partial: defaults.partial || mapping?.partial || isPartialFileName(file.name),
   };
   if (mapping) {
-    const sheet = await openSheet(file, settings, new Set(mapping.targets.flatMap(listHeaders).map(foldName)));
+    const headers = mapping.targets.flatMap(listHeaders);
+    const sheet = await openSheet(file, settings, { known: headers, required: headers });
     return mapping.targets.map((target) => createSheetPart(sheet, { ...mapping, ...settings }, target));
   }
   const feed = findNamedFeed(file.name);
   if (!feed) return [];
-  const sheet = await openSheet(file, settings, new Set(feeds[feed].columns.map(({ name }) => foldName(name))));
+  const { columns } = feeds[feed];
+  const sheet = await openSheet(file, settings, {
+    known: columns.map(({ name }) => name),
+    required: columns.filter(({ required }) => required).map(({ name }) => name),
+  });
   const target = createStandardTarget(sheet, feed);
   return [createSheetPart(sheet, { ...settings, targets: [target] }, target)];
 }

@@ -13,5 +13,8 @@ export interface SheetRow {
 /** A header or file name without regard to case, accents, spacing and punctuation. */
 export const foldName = (name: Cell): string => foldText(String(name).slice(0, 200)).replaceAll(' ', '');
 
+/** DOS programs end a text file with this character. */
+const END_OF_FILE = '\x1a';
+
 export const isBlank = (cell: Cell | undefined): boolean =>
-  cell === undefined || (typeof cell === 'string' && cell.trim() === '');
+  cell === undefined || cell === END_OF_FILE || (typeof cell === 'string' && cell.trim() === '');

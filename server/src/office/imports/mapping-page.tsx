@@ -44,8 +44,8 @@ function SampleSection({ sheet }: { sheet: Sheet }) {
 function FormatSection({ file, sheetNames, mapping }: InspectedFile & { mapping: SheetMapping }) {
   const texts = useTexts(mappingTexts);
   const undeclared = { value: '', label: texts.undeclared };
-  // The first sheet is not saved by name, which may differ in each export.
-  const sheetOptions = sheetNames.map((label, index) => ({ value: index === 0 ? '' : label, label }));
+  // By default no sheet name is saved, since it may differ in each export.
+  const sheetOptions = [{ value: '', label: texts.anySheet }, ...sheetNames.map((value) => ({ value, label: value }))];
   return (
     <Section title={texts.formatTitle} intro={texts.formatIntro}>
       <FieldGrid>
@@ -70,7 +70,7 @@ function FormatSection({ file, sheetNames, mapping }: InspectedFile & { mapping:
             options={encodings.map((value) => ({ value, label: value }))}
           />
         )}
-        {sheetOptions.length > 1 && (
+        {sheetNames.length > 1 && (
           <SelectField label={texts.sheetName} name="sheetName" value={mapping.sheetName} options={sheetOptions} />
         )}
       </FieldGrid>

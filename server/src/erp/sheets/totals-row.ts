@@ -1,0 +1,24 @@
+import type { Cell } from '../cells/cell';
+import type { ColumnIndexes } from './column-indexes';
+import { isBlank } from './sheet-row';
+
+const TOTAL_LABEL = /^\s*(grand |sub-?)?(total[eis]?|tot\.|sum|somma)( generale| complessivo)?\s*:?\s*$/i;
+const ROW_COUNT = /^\s*\d+( (items|customers|rows|records|articoli|clienti|righe))?\s*$/i;
+
+const isTotalLabel = (cell: Cell | undefined) => typeof cell === 'string' && TOTAL_LABEL.test(cell);
+
+/** Distinguishes a row of sums, labelled or not, from a data row such as an item that is called "Total". */
+export function isTotalsRow(cells: Cell[], { requiredText, optionalText, name }: ColumnIndexes): boolean {
+  const isBlankAt = (index: number) => isBlank(cells[index]);
+  const isLabelAt = (index: number) => isTotalLabel(cells[index]);
+  const isCountAt = (index: number) => name.includes(index) && ROW_COUNT.test(String(cells[index]));
+  if (!requiredText.every((index) => isBlankAt(index) || isLabelAt(index) || isCountAt(index))) return false;
+
+  // A totals row has one label: the customer TOTAL, named "Total", has two.
+  if (requiredText.length > 0 && requiredText.every(isLabelAt)) {
+    return requiredText.length === 1 && optionalText.every(isBlankAt);
+  }
+  if (cells.some(isTotalLabel)) return true;
+  // With one required text column, an unlabelled sum looks like a row without its code, which must be reported.
+  return requiredText.length > 1 && requiredText.every(isBlankAt) && optionalText.every(isBlankAt);
+}
