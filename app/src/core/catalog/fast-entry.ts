@@ -63,16 +63,26 @@ async function parseCode(db: Db, line: string): Promise<Result<ItemAddition>> {
   return fail(matches.length > 0 ? { code: 'invalid-qty' } : { code: 'unknown-code', itemCode: line });
 }
 
+/** A code may itself contain a separator. Punctuation must match here, or `VT-12 3` would mean `VT-123`. */
+async function findLiteralMatches(db: Db, text: string): Promise<ExactMatch[]> {
+  const matches = await findExactMatches(db, text);
+  return matches.filter(({ itemCode }) => itemCode.toUpperCase() === text.toUpperCase());
+}
+
+/** Whether `text` is an item's code followed by a number, as before the last cell of `VT-12;3;8,00`. */
+async function isCodeWithNumber(db: Db, text: string): Promise<boolean> {
+  const [, code = ''] = codeAndQtyPattern.exec(text) ?? [];
+  return (await findExactMatches(db, code)).length > 0 && (await findLiteralMatches(db, text)).length === 0;
+}
+
 async function parseLine(db: Db, line: string, groupSeparator: string): Promise<Result<ItemAddition>> {
   if (line.length > MAX_LINE_LENGTH) return fail({ code: 'unknown-code', itemCode: line.slice(0, limits.codeLength) });
-  // A code may itself contain a separator. Punctuation must match here, or `VT-12 3` would mean `VT-123`.
-  const lineMatches = (await findExactMatches(db, line)).filter(
-    ({ itemCode }) => itemCode.toUpperCase() === line.toUpperCase(),
-  );
+  const lineMatches = await findLiteralMatches(db, line);
   if (lineMatches.length > 0) return createAddition(db, lineMatches, line);
 
   const [, code, qtyText] = codeAndQtyPattern.exec(line) ?? [];
   if (!code || !qtyText) return parseCode(db, line);
+  if (await isCodeWithNumber(db, code)) return fail({ code: 'invalid-qty' });
   const qty = readTypedNumber(qtyText, 'qty', groupSeparator);
   if (qty.reads === 'ambiguous')
     return fail({ code: 'ambiguous-qty', asDecimal: qty.asDecimal, asThousands: qty.asThousands });
