@@ -43,7 +43,8 @@ test('a first download that a later one overtakes misses no row', async () => {
         isFirstRequest = false;
         await db.execute(sql`select pg_current_snapshot()`);
         await context.db.insert(itemImages).values({ companyId: company.id, itemCode: 'VT-120', hash: 'late-image' });
-        await readPage(caller, null);
+        // Another role shares the window, but not the cached pages.
+        await readPage({ ...caller, user: { ...caller.user, role: 'manager' } }, null);
       }
       return work(db);
     }, config);

@@ -38,7 +38,7 @@ async function searchUncodedCustomers(db: Db, words: string[]): Promise<Customer
   return (await listUncodedCustomers(db))
     .map((customer) => ({ ...customer, ...noErpData, ref: customer.id }))
     .filter((customer) => words.every((word) => buildSearchText(customer).includes(word)))
-    .sort((first, second) => first.name.localeCompare(second.name));
+    .sort((first, second) => first.name.localeCompare(second.name) || first.ref.localeCompare(second.ref));
 }
 
 async function searchCodedCustomers(db: Db, words: string[], query: CustomerQuery): Promise<CustomerListRow[]> {
