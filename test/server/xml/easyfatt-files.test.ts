@@ -146,6 +146,13 @@ describe('a documents file', () => {
     ]);
   });
 
+  test('keeps the sale of an invoice whose number a later credit note repeats', async () => {
+    const { importFeeds, readColumns } = await createCompany(buildFiles({}));
+    await importFeeds(buildFiles({ DocumentType: 'N', Date: '2027-03-01' }));
+
+    expect(await readColumns('sales_lines', 'amount')).toEqual(['75.60', '-75.60']);
+  });
+
   test('adds the customer of an order', async () => {
     const { readColumns } = await createCompany(buildFiles({ DocumentType: 'C' }));
 

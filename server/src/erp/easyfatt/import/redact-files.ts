@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, rename, rm, stat, utimes, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { BatchFile } from '../../import/connector';
 import { listDirectoryFiles } from '../../import/list-batch-files';
@@ -40,6 +40,9 @@ async function* serializeRedacted(file: BatchFile): AsyncGenerator<string> {
 async function redactXmlFile(file: BatchFile, errors: BrokenFileError[]): Promise<void> {
   const temporaryPath = createTemporaryPath(file.path);
   await writeFile(temporaryPath, serializeRedacted(file)).catch((error: unknown) => collectError(error, errors));
+  // The modification time decides between overlapping exports.
+  const { atime, mtime } = await stat(file.path);
+  await utimes(temporaryPath, atime, mtime);
   await rename(temporaryPath, file.path);
 }
 
