@@ -48,6 +48,7 @@ describe('orders', () => {
   test('the invoice of an order comes back as instalments that add up to 22.80 + 5.02', async () => {
     const { admin, listSales, runExchange, selectRows } = environment;
     const [sale] = await listSales(await exportOrder({ discount: '5' }), ['invoices']);
+    await admin.write('account.invoice', sale.invoices[0], { accounting_date: encodeDay(environment.seed.today) });
     await admin.call('account.invoice.post', sale.invoices);
     await runExchange();
     const receivables = await selectRows(tables.receivables, eq(tables.receivables.customerCode, 'C0042'));

@@ -6,7 +6,7 @@ import { encodeDay, encodeDecimal } from '@aco/server/erp/tryton/rpc/values';
 import { eq, like } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { startConnectedEnvironment, type ConnectedEnvironment } from './support/connected-environment';
-import { postInvoice } from './support/seed-transactions';
+import { payCommission, postInvoice } from './support/seed-transactions';
 
 let environment: ConnectedEnvironment;
 beforeAll(async () => {
@@ -167,6 +167,17 @@ describe('ledger', () => {
     await postInvoice(admin, seed, { customerCode: 'BASE', quantity: 10, day, currency });
     await runExchange();
     expect(await selectRows(tables.salesLines, eq(tables.salesLines.date, day))).toMatchObject([{ amount: '50.00' }]);
+  });
+
+  test('a commission is paid once the agent’s invoice is', async () => {
+    const { admin, seed, runExchange, selectRows } = environment;
+    const day = getRelativeDay(-80);
+    await postInvoice(admin, seed, { customerCode: 'BASE', quantity: 10, day });
+    await payCommission(admin, seed, day);
+    await runExchange();
+    expect(await selectRows(tables.commissions, eq(tables.commissions.docDate, day))).toMatchObject([
+      { amount: '5.00', paid: true },
+    ]);
   });
 
   test('a cancelled invoice is withdrawn, even as the only one of its day', async () => {

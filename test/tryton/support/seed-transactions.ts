@@ -9,6 +9,8 @@ export async function postInvoice(admin: AdminClient, seed, { customerCode, quan
     party: seed.parties[customerCode],
     invoice_address: await admin.getId('party.address', 'party.code', customerCode),
     invoice_date: encodeDay(day),
+    // Tryton numbers invoices only in the order of their accounting dates.
+    accounting_date: encodeDay(seed.today),
     // Tryton warns of an instalment that is due in the past.
     payment_term_date: encodeDay(addDays(seed.today, 1)),
     account: seed.accounts.receivable,
@@ -43,6 +45,32 @@ async function bookPayment(admin: AdminClient, { accounts, parties, today }, amo
     ['party', '!=', null],
   ]);
   return line.id;
+}
+
+/** Has the agent invoice the commission of `day`, and pays that invoice. */
+export async function payCommission(admin: AdminClient, { accounts, today }, day: string) {
+  const domain = [['date', '=', encodeDay(day)]];
+  await admin.call('commission.invoice', [(await admin.search('commission', domain))[0].id]);
+  const [commission] = await admin.search('commission', domain, ['invoice_line.invoice']);
+  const invoiceId = commission['invoice_line.'].invoice;
+  await admin.write('account.invoice', invoiceId, {
+    invoice_date: encodeDay(today),
+    payment_term_date: encodeDay(addDays(today, 1)),
+  });
+  await admin.call('account.invoice.post', [invoiceId]);
+
+  const [invoice] = await admin.search('account.invoice', [['id', '=', invoiceId]], ['party', 'total_amount']);
+  const lines = [
+    { account: accounts.payable, party: invoice.party, debit: invoice.total_amount },
+    { account: accounts.cash, credit: invoice.total_amount },
+  ];
+  const journal = await admin.getId('account.journal', 'type', 'cash');
+  await admin.create('account.move', { journal, date: encodeDay(today), lines: [['create', lines]] });
+  const payableLines = await admin.search('account.move.line', [['account', '=', accounts.payable]]);
+  await admin.create('account.move.reconciliation', {
+    date: encodeDay(today),
+    lines: [['add', payableLines.map((line) => line.id)]],
+  });
 }
 
 async function seedLedger(admin: AdminClient, seed) {

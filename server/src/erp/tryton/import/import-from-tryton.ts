@@ -5,6 +5,7 @@ import { dayIn, type Day } from '@aco/domain/days';
 import { getErpDirectory } from '../../erp-directories';
 import { importBatch } from '../../import/import-batch';
 import type { ImportResult } from '../../import/import-result';
+import { readAgentIndex } from '../agents';
 import { TRYTON, updateTrytonConnection } from '../connections';
 import type { Exchange } from '../exchange';
 import { readPriceListVariants } from './price-list-variants';
@@ -16,10 +17,9 @@ import { readReceivables } from './read-receivables';
 import { readStock } from './read-stock';
 import { SNAPSHOT_FILE_NAME, writeSnapshot, type SnapshotEntry } from './snapshot';
 
-async function* readFeeds(
-  { session, connection, agentIndex, resolveTaxes }: Exchange,
-  today: Day,
-): AsyncGenerator<SnapshotEntry> {
+async function* readFeeds({ session, connection, resolveTaxes }: Exchange, today: Day): AsyncGenerator<SnapshotEntry> {
+  // Read again, because the export has given agents to new customers.
+  const agentIndex = await readAgentIndex(session, today);
   // Partial, so that yearly targets, which Tryton does not have, can come from a file.
   const agentRecords = agentIndex.agents.map(({ 'party.': { code, name, email, phone } }) => ({
     code,
