@@ -16,7 +16,7 @@ import {
   type RowSource,
   type SearchCriteria,
 } from './search-query';
-import { buildTrigramQuery, hasManyHits } from './trigram-query';
+import { buildShortWordQuery, buildTrigramQuery, hasManyHits } from './trigram-query';
 
 export const MAX_SEARCH_LENGTH = 200;
 
@@ -59,15 +59,22 @@ async function selectMatchingCodes(
     return rows.flat();
   }
 
+  const isSortCheap = async (query: string) => criteria.sort === 'name' || !(await hasManyHits(db, query));
+
+  // SQLite has no statistics about words, so the plan is chosen here.
   if (words.length === 0) return selectPage(scanAllRows(criteria));
-  // SQLite has no statistics about words, so the plan is chosen here: from the most common words to the rarest.
+  const trigramQuery = buildTrigramQuery(words);
+  if (trigramQuery && (await isSortCheap(trigramQuery))) return selectPage(sortHits(criteria, trigramQuery));
+
+  // Common words fill the page from the first rows in sort order.
   const firstCodes = await selectPage(scanFirstRows(criteria, (offset + limit) * SCANNED_ROWS_PER_RESULT));
   if (firstCodes.length === limit) return firstCodes;
+  if (trigramQuery) return selectPage(scanForHits(criteria, trigramQuery));
 
-  const trigramQuery = await buildTrigramQuery(db, words);
-  if (!trigramQuery) return selectPage(scanAllRows(criteria));
-  const isSortCostly = criteria.sort !== 'name' && (await hasManyHits(db, trigramQuery));
-  return selectPage(isSortCostly ? scanForHits(criteria, trigramQuery) : sortHits(criteria, trigramQuery));
+  const shortWordQuery = await buildShortWordQuery(db, words);
+  if (!shortWordQuery) return selectPage(scanAllRows(criteria));
+  const buildSource = (await isSortCheap(shortWordQuery)) ? sortHits : scanForHits;
+  return selectPage(buildSource(criteria, shortWordQuery));
 }
 
 /** Returns the codes of the active items that match `filter`: exact code or barcode matches, then `filter.sort` order. */

@@ -28,14 +28,16 @@ async function expandShortWord(db: Db, shortWord: string): Promise<string> {
   return `(${trigrams.flat().map(quoteTerm).join(' OR ') || '"???"'})`;
 }
 
-/** Builds an FTS5 query that every entry containing all the folded `words` matches, or '' if the index cannot help. */
-export async function buildTrigramQuery(db: Db, words: readonly string[]): Promise<string> {
-  const clauses = [...new Set(words.flatMap(listCoveringTrigrams))].map(quoteTerm);
-  if (clauses.length === 0) {
-    const maxLength = Math.max(...words.map((word) => word.length));
-    const longestWords = new Set(words.filter((word) => word.length === maxLength));
-    for (const word of longestWords) clauses.push(await expandShortWord(db, word));
-  }
+/** Builds an FTS5 query that every entry containing all the folded `words` matches; '' if none has three characters. */
+export function buildTrigramQuery(words: readonly string[]): string {
+  return [...new Set(words.flatMap(listCoveringTrigrams))].map(quoteTerm).join(' AND ');
+}
+
+/** The same for `words` of one or two characters; '' if they are too common for the index to help. */
+export async function buildShortWordQuery(db: Db, words: readonly string[]): Promise<string> {
+  const maxLength = Math.max(...words.map((word) => word.length));
+  const clauses: string[] = [];
+  for (const word of new Set(words)) if (word.length === maxLength) clauses.push(await expandShortWord(db, word));
   return clauses.filter(Boolean).join(' AND ');
 }
 
