@@ -54,6 +54,12 @@ export function Stepper({
 }
 
 const useStyles = createStyles((colors) => ({
-  stepper: { flexDirection: 'row', borderRadius: radius.md, backgroundColor: colors.accentSoft },
-  value: { flexGrow: 1, minWidth: MIN_TARGET_SIZE, justifyContent: 'center' },
+  // No `flexGrow` on the value: on a phone, a growing child widens a content-sized row to all the available space.
+  stepper: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    borderRadius: radius.md,
+    backgroundColor: colors.accentSoft,
+  },
+  value: { minWidth: MIN_TARGET_SIZE, justifyContent: 'center' },
 }));
