@@ -11,9 +11,10 @@ import { readCreditStatus } from '../orders/credit-status';
 import { getCustomerRef } from '../orders/match-customer';
 import { saleTo } from '../prices/terms';
 import type { Account } from '../session/account';
+import { checkDraftLines, type LineCheckCache } from './check-draft-lines';
 import { findDraft, readDraftLines } from './read-draft';
-import { repriceLines, type LineChange } from './reprice-lines';
-import { reviewLines, type ReviewedLine } from './review-lines';
+import type { LineChange } from './reprice-lines';
+import type { ReviewedLine } from './review-lines';
 import type { Draft } from './tables';
 
 export interface ContentReview {
@@ -39,11 +40,13 @@ export async function reviewContent(
   db: Db,
   account: Account,
   draft: Pick<Draft, 'id' | 'customerCode' | 'newCustomerId' | 'shipToCode'>,
+  cache: LineCheckCache = new Map(),
 ): Promise<ContentReview> {
   const customer = await findCustomer(db, getCustomerRef(draft));
   const sale = saleTo(account, customer);
   const lines = await readDraftLines(db, draft.id);
-  const { reviewed, termsByItem } = await reviewLines(db, account, sale, lines);
+  const checks = await checkDraftLines(db, account, sale, lines, cache);
+  const reviewed = checks.map((check) => check.reviewed);
   const totals = orderTotals(lines);
   const content = { customer, lines: reviewed, totals };
   if (!customer) return { ...content, shipTos: [], holds: [{ code: 'customer-withdrawn' }], outdated: [] };
@@ -56,8 +59,7 @@ export async function reviewContent(
   const credit = await readCreditStatus(db, account, customer.ref);
   if (credit) holds.push(...checkCredit(customer, sum([credit.used, totals.gross]).toFixed()));
 
-  const { changes } = repriceLines(lines, { termsByItem, sale, keepOverrides: true });
-  return { ...content, shipTos: addresses, holds, outdated: changes };
+  return { ...content, shipTos: addresses, holds, outdated: checks.flatMap((check) => check.outdated) };
 }
 
 export async function reviewDraft(db: Db, account: Account, draftId: string): Promise<DraftReview | null> {

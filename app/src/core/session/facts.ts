@@ -20,6 +20,8 @@ export interface Facts {
   activeCustomer: string;
   /** Set while the app shows only the active customer's catalog. */
   isPresenting: true;
+  /** Incremented by each pull that changes any row. */
+  mirrorRevision: number;
   /** Incremented by each pull that changes pictures or attachments. */
   mediaRevision: number;
   prefetchedMediaRevision: number;

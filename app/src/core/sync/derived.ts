@@ -4,6 +4,7 @@ import { refreshMediaRevision } from '../files/media-revision';
 import { refreshTurnover, subtractChangedSales } from '../stats/refresh-turnover';
 import { refreshCachedDocuments } from '../documents/document-cache';
 import type { Refresh } from './changes';
+import { refreshMirrorRevision } from './mirror-revision';
 
 /** Runs while the mirror still has its old rows, for aggregates that are updated by difference. */
 export const beforeApply: Refresh[] = [subtractChangedSales];
@@ -12,6 +13,7 @@ export const beforeApply: Refresh[] = [subtractChangedSales];
 export const derived: Refresh[] = [
   refreshTurnover,
   refreshCatalog,
+  refreshMirrorRevision,
   refreshMediaRevision,
   refreshCachedDocuments,
   refreshCustomerSearch,
