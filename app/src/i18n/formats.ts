@@ -36,6 +36,7 @@ export function createFormats({ language, tag }: Locale, currency: string) {
     formatDigits(canonical(kind, value), prefix, suffix);
   const createDayFormatter = (options: Intl.DateTimeFormatOptions): ((day: Day) => string) =>
     createDateFormatter(tag, { ...options, timeZone: 'UTC' });
+  const formatQuantity = createDecimalFormatter('qty');
   const formatNumber = (value: number, fractionDigits = 0) => formatDigits(value.toFixed(fractionDigits));
 
   return {
@@ -50,7 +51,9 @@ export function createFormats({ language, tag }: Locale, currency: string) {
     price: createDecimalFormatter('price', currencyPrefix, currencySuffix),
     /** `0.0345` */
     priceAmount: createDecimalFormatter('price'),
-    quantity: createDecimalFormatter('qty'),
+    quantity: formatQuantity,
+    /** `12 pcs`, or `12` if `unit` is empty. */
+    unitQuantity: (qty: DecimalInput, unit: string) => `${formatQuantity(qty)} ${unit}`.trim(),
     /** `22%` for `22` */
     percent: createDecimalFormatter('percent', '', '%'),
     /** `35+2.5%` for a discount chain, and '' for none. */

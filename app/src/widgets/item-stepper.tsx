@@ -9,6 +9,7 @@ import { useActiveCustomerRef, useChooseCustomer } from '../hooks/active-custome
 import { defineTexts, useFormats, useTexts } from '../i18n';
 import { Button, Column, Stepper, Text } from '../ui';
 import { CustomerPicker } from './customer-picker';
+import { orderTexts } from './ordering/order-texts';
 import { QuantitySheet } from './ordering/quantity-sheet';
 import { useDraftCommand } from './ordering/use-draft-command';
 import { useLineCommands } from './ordering/use-line-commands';
@@ -17,8 +18,8 @@ import { useStaffView } from './ordering/use-staff-view';
 import { PriceEdit } from './price-edit';
 
 const texts = defineTexts({
-  en: { add: 'Add', addQty: 'Add {{qty}}', chooseCustomer: 'Who is this order for?' },
-  it: { add: 'Aggiungi', addQty: 'Aggiungi {{qty}}', chooseCustomer: 'Per chi è questo ordine?' },
+  en: { add: 'Add', addQty: 'Add {{qty}}' },
+  it: { add: 'Aggiungi', addQty: 'Aggiungi {{qty}}' },
 });
 
 export interface ItemStepperProps {
@@ -34,6 +35,7 @@ export interface ItemStepperProps {
 export function ItemStepper({ item, qty, priceOnRequest, firstQty }: ItemStepperProps) {
   const account = useAccount();
   const t = useTexts(texts);
+  const tOrder = useTexts(orderTexts);
   const formats = useFormats();
   const getPackText = usePackText();
   const runCommand = useDraftCommand();
@@ -99,7 +101,7 @@ export function ItemStepper({ item, qty, priceOnRequest, firstQty }: ItemStepper
         </Text>
       )}
       {dialogKind === 'customer' && (
-        <CustomerPicker title={t('chooseCustomer')} onSelect={handleSelectCustomer} onClose={closeDialog} />
+        <CustomerPicker title={tOrder('askCustomer')} onSelect={handleSelectCustomer} onClose={closeDialog} />
       )}
       {dialogKind === 'price' && target && <PriceEdit target={target} onClose={closeDialog} />}
       {dialogKind === 'quantity' && target && !!qty && (

@@ -125,7 +125,7 @@ function PriceForm({ target, pricing, onClose }: PriceEditProps & { pricing: Lin
       <Column>
         <Row accessible gap="md" justify="space-between" wrap>
           <Text color="muted">
-            {formats.quantity(line.qty)} {line.unit} ×{' '}
+            {formats.unitQuantity(line.qty, line.unit)} ×{' '}
             {preview.ok ? formats.price(netUnitPrice(preview.value.line)) : '–'}
           </Text>
           <Figure variant="heading">{preview.ok ? formats.money(lineTotal(preview.value.line)) : '–'}</Figure>

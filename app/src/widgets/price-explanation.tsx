@@ -19,9 +19,6 @@ const texts = defineTexts({
     reserved: 'Reserved price',
     list: 'Price list {{priceList}}',
     base: 'Base price',
-    onRequest: 'Price on request',
-    fromQty: 'From {{qty}}',
-    until: 'Promotion until {{day}}',
     customerDiscount: 'Customer discount',
     classDiscount: 'Discount class {{discountClass}}',
     onItem: 'On this item',
@@ -30,16 +27,12 @@ const texts = defineTexts({
     typedPrice: 'Price typed on this line',
     typedDiscount: 'Discount typed on this line',
     earlierPrice: 'Price when the line was added',
-    nextBreak: 'From {{qty}}: {{price}} each',
     orderQty: 'Order {{qty}}',
   },
   it: {
     reserved: 'Prezzo riservato',
     list: 'Listino {{priceList}}',
     base: 'Prezzo base',
-    onRequest: 'Prezzo su richiesta',
-    fromQty: 'Da {{qty}}',
-    until: 'Promozione fino al {{day}}',
     customerDiscount: 'Sconto cliente',
     classDiscount: 'Classe sconto {{discountClass}}',
     onItem: 'Su questo articolo',
@@ -48,7 +41,6 @@ const texts = defineTexts({
     typedPrice: 'Prezzo inserito su questa riga',
     typedDiscount: 'Sconto inserito su questa riga',
     earlierPrice: 'Prezzo all’inserimento della riga',
-    nextBreak: 'Da {{qty}}: {{price}} l’uno',
     orderQty: 'Ordina {{qty}}',
   },
 });
@@ -61,12 +53,12 @@ function PriceSteps({ line, price }: { line: LinePricing['line']; price: Price |
   const lineKey = line.priceOverridden ? 'typedPrice' : line.discountOverridden ? 'typedDiscount' : 'earlierPrice';
 
   const appendValidity = (scope: string, row: Validity | undefined) =>
-    [scope, row?.validTo && t('until', { day: formats.day(row.validTo) })].filter(Boolean).join(' · ');
+    [scope, row?.validTo && tOrder('promotionUntil', { date: formats.day(row.validTo) })].filter(Boolean).join(' · ');
 
   function renderSource({ source, unitPrice }: Price) {
     const tier = source.kind === 'list' ? source.row : null;
     const scope =
-      tier && Big(tier.minQty).gt(1) ? t('fromQty', { qty: `${formats.quantity(tier.minQty)} ${line.unit}` }) : '';
+      tier && Big(tier.minQty).gt(1) ? tOrder('fromQty', { qty: formats.unitQuantity(tier.minQty, line.unit) }) : '';
     const title = t(source.kind, { priceList: tier?.priceList ?? '' });
     return <ListRow title={title} subtitle={appendValidity(scope, source.row)} trailing={formats.price(unitPrice)} />;
   }
@@ -85,7 +77,7 @@ function PriceSteps({ line, price }: { line: LinePricing['line']; price: Price |
 
   return (
     <Section title={line.name}>
-      {price ? renderSource(price) : <ListRow title={t('onRequest')} />}
+      {price ? renderSource(price) : <ListRow title={tOrder('priceOnRequest')} />}
       {price?.standing && renderStandingDiscount(price.standing)}
       {price?.standing && (
         <ListRow title={tOrder('netPrice')} trailing={<Figure strong>{formats.price(price.net)}</Figure>} />
@@ -115,7 +107,7 @@ export function PriceExplanation({ target, onClose }: { target: LineTarget; onCl
   function renderNextBreak({ line, terms, sale }: LinePricing) {
     const next = nextBreak(terms, sale, line.qty);
     if (!next) return null;
-    const qty = `${formats.quantity(next.qty)} ${line.unit}`.trim();
+    const qty = formats.unitQuantity(next.qty, line.unit);
     // A typed price or discount would stay, so the larger quantity would not give the price shown.
     const isOverridden = line.priceOverridden || line.discountOverridden;
     const action = isOverridden ? undefined : { label: t('orderQty', { qty }), onPress: () => order.run(next.qty) };
@@ -123,7 +115,7 @@ export function PriceExplanation({ target, onClose }: { target: LineTarget; onCl
       <Banner
         tone="accent"
         icon="trending-down"
-        message={t('nextBreak', { qty, price: formats.price(next.price.net) })}
+        message={tOrder('nextBreak', { qty, price: formats.price(next.price.net) })}
         action={action}
       />
     );

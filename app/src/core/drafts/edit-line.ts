@@ -6,7 +6,7 @@ import { readTerms } from '../prices/terms';
 import type { Account } from '../session/account';
 import { refuseWith, type DraftResult } from './draft-result';
 import { editDraft, type DraftContext, type DraftTarget } from './edit-draft';
-import { readItemLines } from './read-draft';
+import { findSaleLine } from './read-draft';
 import { draftLines, type DraftLine } from './tables';
 
 /** A stored line, or the sale line of an item, which need not be in the draft yet. */
@@ -20,10 +20,7 @@ export interface LineContext extends DraftContext {
 export const toLineTarget = (line: DraftLine): LineTarget => ({ draftId: line.draftId, lineId: line.id });
 
 export async function findLine(db: Db, draftId: string, target: LineTarget): Promise<DraftLine | null> {
-  if ('itemCode' in target) {
-    const lines = await readItemLines(db, draftId, [target.itemCode]);
-    return lines.filter((line) => line.kind === 'sale').at(-1) ?? null;
-  }
+  if ('itemCode' in target) return findSaleLine(db, draftId, target.itemCode);
   const [line] = await db
     .select()
     .from(draftLines)

@@ -86,3 +86,9 @@ export async function readItemLines(db: Db, draftId: string, itemCodes: readonly
   // With ORDER BY, SQLite would scan the whole draft by id instead of using the item index.
   return lines.sort((a, b) => a.id - b.id);
 }
+
+/** The line that an item's stepper edits: its last sale line. */
+export async function findSaleLine(db: Db, draftId: string, itemCode: string): Promise<DraftLine | null> {
+  const lines = await readItemLines(db, draftId, [itemCode]);
+  return lines.filter((line) => line.kind === 'sale').at(-1) ?? null;
+}

@@ -8,7 +8,7 @@ import { readItemDetail, type ItemDetail } from '../catalog/item-detail';
 import type { ExportSale } from './catalog-selection';
 import type { ExportedFile, ExportJob } from './export-job';
 import { buildPdf } from './pdf/page-layout';
-import { buildPricesForBlock, describePromotion, formatQuantity } from './price-texts';
+import { buildPricesForBlock, describePromotion } from './price-texts';
 import { getExportTranslator } from './texts';
 
 const PICTURE_SIZE = 170;
@@ -78,19 +78,19 @@ export async function buildItemSheetPdf(job: ExportJob, sale: ExportSale, itemCo
     }
     if (priceTiers.some(({ qty }) => qty !== smallestQty(item))) {
       const tiers = priceTiers.map(({ qty, price }) => ({
-        label: t('fromQty', { quantity: formatQuantity(job, qty, item.unit) }),
+        label: t('fromQty', { quantity: job.formats.unitQuantity(qty, item.unit) }),
         value: formats.price(price.net),
       }));
       appendProperties(writer, t('netPrice'), tiers);
     }
     appendProperties(writer, t('technicalSheet'), specs);
     appendProperties(writer, t('details'), [
-      { label: t('minQty'), value: formatQuantity(job, smallestQty(item), item.unit) },
+      { label: t('minQty'), value: job.formats.unitQuantity(smallestQty(item), item.unit) },
       {
         label: t('pack'),
         value:
           item.packQty && item.packQty !== '0'
-            ? joinParts([item.packName, formatQuantity(job, item.packQty, item.unit)])
+            ? joinParts([item.packName, job.formats.unitQuantity(item.packQty, item.unit)])
             : '',
       },
       { label: t('vat'), value: formats.percent(vatRateOf(item, sale)) },

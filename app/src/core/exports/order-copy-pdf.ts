@@ -8,7 +8,6 @@ import type { OrderDetail } from '../orders/find-order';
 import type { ExportedFile, ExportJob } from './export-job';
 import { buildPdf, describeCustomer, type PdfHeader } from './pdf/page-layout';
 import { drawSignature } from './pdf/signature';
-import { formatQuantity } from './price-texts';
 import { getExportTranslator } from './texts';
 
 /** The fields of an order or draft that the buyer may see: no holds and no exception reason. */
@@ -72,7 +71,7 @@ async function appendLines(writer: PdfWriter, job: ExportJob, { lines }: OrderCo
     appendRow([
       line.itemCode,
       { text: line.name, note: line.note },
-      formatQuantity(job, line.qty, line.unit),
+      job.formats.unitQuantity(line.qty, line.unit),
       line.kind === 'free' ? t('freeGoods') : formats.priceAmount(line.unitPrice),
       formats.discount(line.discount),
       formats.percent(line.vatRate),

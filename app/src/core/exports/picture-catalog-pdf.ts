@@ -6,7 +6,7 @@ import type { CatalogRow } from '../catalog/catalog-rows';
 import { forEachCatalogRow, type CatalogSelection } from './catalog-selection';
 import type { ExportedFile, ExportJob } from './export-job';
 import { buildPdf } from './pdf/page-layout';
-import { buildCatalogHeader, describePromotion, formatQuantity } from './price-texts';
+import { buildCatalogHeader, describePromotion } from './price-texts';
 import { getExportTranslator } from './texts';
 
 const COLUMN_COUNT = 4;
@@ -25,7 +25,7 @@ function drawTile(writer: PdfWriter, job: ExportJob, x: number, { item, price }:
   let y = writer.drawText(item.name, { ...column, y: pictureBox.y + PICTURE_HEIGHT + 6 }, textStyles.strong, 3);
   const minQty = smallestQty(item);
   writer.drawLine(
-    joinParts([item.code, minQty !== '1' && `${t('minQty')} ${formatQuantity(job, minQty, item.unit)}`]),
+    joinParts([item.code, minQty !== '1' && `${t('minQty')} ${job.formats.unitQuantity(minQty, item.unit)}`]),
     { ...column, y },
     textStyles.note,
   );

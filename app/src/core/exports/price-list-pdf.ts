@@ -7,7 +7,7 @@ import type { Item } from '@aco/domain/records/catalog';
 import { forEachCatalogRow, type CatalogSelection } from './catalog-selection';
 import type { ExportedFile, ExportJob } from './export-job';
 import { buildPdf } from './pdf/page-layout';
-import { buildCatalogHeader, describePromotion, formatQuantity } from './price-texts';
+import { buildCatalogHeader, describePromotion } from './price-texts';
 import { getExportTranslator } from './texts';
 
 /** As wide as a digit. */
@@ -33,7 +33,7 @@ export function buildPriceListPdf(job: ExportJob, selection: CatalogSelection): 
   function getTermCells(item: Item): string[] {
     const key = [item.minQty, item.qtyMultiple, item.packQty, item.vatRate, item.unit].join();
     const cells = termCellsByKey.get(key) ?? [
-      formatQuantity(job, smallestQty(item), item.unit),
+      job.formats.unitQuantity(smallestQty(item), item.unit),
       formats.percent(vatRateOf(item, selection.sale)),
     ];
     termCellsByKey.set(key, cells);

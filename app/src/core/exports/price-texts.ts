@@ -1,13 +1,9 @@
 import { joinParts, type InfoBlock } from '@aco/domain/pdf/page-frame';
-import type { Decimal } from '@aco/domain/decimal';
 import type { Price } from '@aco/domain/pricing';
 import type { CatalogSelection, ExportSale } from './catalog-selection';
 import type { ExportJob } from './export-job';
 import { describeCustomer, type PdfHeader } from './pdf/page-layout';
 import { getExportTranslator } from './texts';
-
-export const formatQuantity = ({ formats }: ExportJob, qty: Decimal, unit: string): string =>
-  `${formats.quantity(qty)} ${unit}`.trim();
 
 /** '' unless `price` is a promotion. */
 export const describePromotion = (job: ExportJob, price: Price | null): string =>

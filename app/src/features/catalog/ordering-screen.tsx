@@ -7,10 +7,11 @@ import { CustomerBar } from '../../widgets/customer-bar';
 import { CustomerPicker } from '../../widgets/customer-picker';
 import { DraftBar } from '../../widgets/draft-bar';
 import { DraftPane } from '../../widgets/draft-pane';
+import { orderTexts } from '../../widgets/ordering/order-texts';
 
 const texts = defineTexts({
-  en: { noCustomer: 'Who is this order for?', chooseCustomer: 'Choose a customer' },
-  it: { noCustomer: 'Per chi è questo ordine?', chooseCustomer: 'Scegli un cliente' },
+  en: { chooseCustomer: 'Choose a customer' },
+  it: { chooseCustomer: 'Scegli un cliente' },
 });
 
 interface OrderingScreenProps {
@@ -22,6 +23,7 @@ interface OrderingScreenProps {
 /** The frame of a screen that adds to the active customer's draft. It asks for a customer while there is none. */
 export function OrderingScreen({ title, actions, renderContent }: OrderingScreenProps) {
   const t = useTexts(texts);
+  const tOrder = useTexts(orderTexts);
   const customer = useActiveCustomer();
   const chooseCustomer = useChooseCustomer();
   const isWide = useBreakpoint() === 'wide';
@@ -35,7 +37,7 @@ export function OrderingScreen({ title, actions, renderContent }: OrderingScreen
         {customer === null && (
           <EmptyState
             icon="store"
-            title={t('noCustomer')}
+            title={tOrder('askCustomer')}
             action={{ label: t('chooseCustomer'), onPress: () => setPickerOpen(true) }}
           />
         )}

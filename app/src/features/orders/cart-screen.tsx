@@ -30,7 +30,7 @@ export function CartScreen() {
   const openCatalog = { label: t('openCatalog'), onPress: () => navigation.navigate('Tabs', { screen: 'Catalog' }) };
   return (
     <Screen title={tOrder('cart')} scroll={false}>
-      <DraftShortcuts />
+      {!!customerRef && <DraftShortcuts customerRef={customerRef} />}
       <Divider />
       {draft === undefined ? (
         <LoadingState />

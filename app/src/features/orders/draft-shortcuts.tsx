@@ -1,18 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
+import type { CustomerRef } from '../../core/customers/find-customer';
 import { useTexts } from '../../i18n';
 import { Chip, ChipRow } from '../../ui';
+import { orderTexts } from '../../widgets/ordering/order-texts';
+import { UsualItemsChip } from '../../widgets/ordering/usual-items-chip';
 import { editorTexts } from './editor-texts';
 
 export interface DraftShortcutsProps {
+  customerRef: CustomerRef;
   /** Makes the edited draft the one that the next screen adds to. */
   beforeNavigate?: () => void;
   /** Scrolls to the fields under the lines. */
   onShowDetails?: () => void;
 }
 
-export function DraftShortcuts({ beforeNavigate, onShowDetails }: DraftShortcutsProps) {
+export function DraftShortcuts({ customerRef, beforeNavigate, onShowDetails }: DraftShortcutsProps) {
   const navigation = useNavigation();
   const t = useTexts(editorTexts);
+  const tOrder = useTexts(orderTexts);
 
   function openScreen(screen: 'Catalog' | 'UsualItems' | 'FastEntry') {
     beforeNavigate?.();
@@ -24,8 +29,8 @@ export function DraftShortcuts({ beforeNavigate, onShowDetails }: DraftShortcuts
     <ChipRow>
       <Chip icon="plus" label={t('addItems')} onPress={() => openScreen('Catalog')} />
       {onShowDetails && <Chip icon="truck" label={t('deliveryAndNotes')} onPress={onShowDetails} />}
-      <Chip icon="repeat" label={t('usualItems')} onPress={() => openScreen('UsualItems')} />
-      <Chip icon="scan-barcode" label={t('fastEntry')} onPress={() => openScreen('FastEntry')} />
+      <UsualItemsChip customerRef={customerRef} onPress={() => openScreen('UsualItems')} />
+      <Chip icon="scan-barcode" label={tOrder('fastEntry')} onPress={() => openScreen('FastEntry')} />
     </ChipRow>
   );
 }

@@ -4,9 +4,6 @@ export const editorTexts = defineTexts({
   en: {
     addItems: 'Add items',
     deliveryAndNotes: 'Delivery and notes',
-    usualItems: 'Usual items',
-    fastEntry: 'Scan or type codes',
-    emptyTitle: 'No items yet',
     emptyCart: 'Your cart is empty',
     emptyMessage: 'Add items from the catalog.',
     openCatalog: 'Open the catalog',
@@ -41,9 +38,6 @@ export const editorTexts = defineTexts({
   it: {
     addItems: 'Aggiungi articoli',
     deliveryAndNotes: 'Consegna e note',
-    usualItems: 'Articoli abituali',
-    fastEntry: 'Scansiona o digita codici',
-    emptyTitle: 'Ancora nessun articolo',
     emptyCart: 'Il carrello è vuoto',
     emptyMessage: 'Aggiungi articoli dal catalogo.',
     openCatalog: 'Apri il catalogo',

@@ -86,13 +86,17 @@ export function OrderEditor({ draft, onDeleted, onSubmitted }: OrderEditorProps)
     <>
       <DraftNotices draft={draft} customer={customer} outdated={review.outdated} />
       {customer && (
-        <DraftShortcuts beforeNavigate={activateDraft} onShowDetails={lines.length > 0 ? scrollToDetails : undefined} />
+        <DraftShortcuts
+          customerRef={customerRef}
+          beforeNavigate={activateDraft}
+          onShowDetails={lines.length > 0 ? scrollToDetails : undefined}
+        />
       )}
       <Divider />
       {lines.length === 0 && (
         <EmptyState
           icon="shopping-cart"
-          title={t(isStaffView ? 'emptyTitle' : 'emptyCart')}
+          title={isStaffView ? tOrder('noItems') : t('emptyCart')}
           message={t('emptyMessage')}
         />
       )}

@@ -9,7 +9,7 @@ import { orderTexts } from '../../widgets/ordering/order-texts';
 export function OrderLineRow({ line }: { line: OrderLine }) {
   const t = useTexts(orderTexts);
   const formats = useFormats();
-  const quantity = `${formats.quantity(line.qty)} ${line.unit}`.trim();
+  const quantity = formats.unitQuantity(line.qty, line.unit);
   return (
     <Row accessible gap="md" align="flex-start" style={styles.row}>
       <Column fill gap="xs">

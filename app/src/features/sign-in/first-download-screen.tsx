@@ -10,8 +10,8 @@ import { signInTexts } from './texts';
 
 export function FirstDownloadScreen() {
   const t = useTexts(signInTexts);
-  const translateCommon = useTexts(commonTexts);
-  const translateTrouble = useTexts(troubleTexts);
+  const tCommon = useTexts(commonTexts);
+  const tTrouble = useTexts(troubleTexts);
   const colors = useColors();
   const progress = useStatus((status) => status.progress);
   const trouble = useStatus((status) => status.trouble);
@@ -41,11 +41,11 @@ export function FirstDownloadScreen() {
       </Column>
       {isPaused && (
         <>
-          <Banner tone="warn" message={trouble === 'storage-failed' ? t('storageFailed') : translateTrouble(trouble)} />
+          <Banner tone="warn" message={trouble === 'storage-failed' ? t('storageFailed') : tTrouble(trouble)} />
           {trouble === 'signed-out' ? (
             <SignInForm />
           ) : (
-            <Button variant="primary" label={translateCommon('retry')} onPress={retry.run} />
+            <Button variant="primary" label={tCommon('retry')} onPress={retry.run} />
           )}
         </>
       )}

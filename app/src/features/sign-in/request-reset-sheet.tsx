@@ -12,15 +12,15 @@ import { signInTexts } from './texts';
 
 export function RequestResetSheet({ defaultValues, onClose }: { defaultValues: AccountValues; onClose: () => void }) {
   const t = useTexts(signInTexts);
-  const translateTrouble = useTexts(troubleTexts);
+  const tTrouble = useTexts(troubleTexts);
   const { device } = usePlatform();
   const [outcome, setOutcome] = useState<BannerProps | null>(null);
 
   async function requestLink({ serverUrl, email }: AccountValues): Promise<BannerProps> {
-    const answer = await send(device.network, serverUrl, jsonRequest(requestPasswordReset, { email }));
-    if (!answer.ok)
-      return { tone: 'bad', message: translateTrouble(answer.why === 'refused' ? 'unreachable' : answer.why) };
-    if (!answer.value.mailEnabled) return { tone: 'warn', message: t('mailDisabled') };
+    const response = await send(device.network, serverUrl, jsonRequest(requestPasswordReset, { email }));
+    if (!response.ok)
+      return { tone: 'bad', message: tTrouble(response.why === 'refused' ? 'unreachable' : response.why) };
+    if (!response.value.mailEnabled) return { tone: 'warn', message: t('mailDisabled') };
     return { tone: 'good', message: t('linkSent', { email }) };
   }
 

@@ -39,8 +39,8 @@ export function ResetPasswordScreen() {
 /** A browser opens the link itself. On a phone it is pasted, which also supplies the server address. */
 function SetPasswordForm() {
   const t = useTexts(signInTexts);
-  const translateCommon = useTexts(commonTexts);
-  const translateTrouble = useTexts(troubleTexts);
+  const tCommon = useTexts(commonTexts);
+  const tTrouble = useTexts(troubleTexts);
   const platform = usePlatform();
   const goBack = useGoBack();
   const signIn = useSignIn();
@@ -52,14 +52,14 @@ function SetPasswordForm() {
 
   async function savePassword({ link, password }: { link: PasswordLink; password: string }) {
     const { serverUrl } = link;
-    const answer = await send(
+    const response = await send(
       platform.device.network,
       serverUrl,
       jsonRequest(setPassword, { token: link.token, password }),
     );
-    if (!answer.ok) return setErrorMessage(answer.why === 'refused' ? t('linkExpired') : translateTrouble(answer.why));
+    if (!response.ok) return setErrorMessage(response.why === 'refused' ? t('linkExpired') : tTrouble(response.why));
 
-    const signInFailure = await signIn({ serverUrl, email: answer.value.email, password });
+    const signInFailure = await signIn({ serverUrl, email: response.value.email, password });
     if (signInFailure) showToast({ message: t('passwordSaved') });
     goBack();
   }
@@ -103,7 +103,7 @@ function SetPasswordForm() {
       />
       {!!errorMessage && <Banner tone="bad" message={errorMessage} />}
       <Button variant="primary" label={t('savePassword')} loading={submit.isRunning} onPress={submit.run} />
-      <Button variant="plain" label={openAccount ? translateCommon('cancel') : t('backToSignIn')} onPress={goBack} />
+      <Button variant="plain" label={openAccount ? tCommon('cancel') : t('backToSignIn')} onPress={goBack} />
     </>
   );
 }

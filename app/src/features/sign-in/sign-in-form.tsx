@@ -17,7 +17,7 @@ import { signInTexts } from './texts';
 /** While an account is open, it asks only for that account's password. */
 export function SignInForm({ onSignedIn }: { onSignedIn?: () => void }) {
   const t = useTexts(signInTexts);
-  const translateTrouble = useTexts(troubleTexts);
+  const tTrouble = useTexts(troubleTexts);
   const signIn = useSignIn();
   const openAccount = useAtomValue(accountAtom);
   const lastValues = useLastAccountValues();
@@ -50,10 +50,7 @@ export function SignInForm({ onSignedIn }: { onSignedIn?: () => void }) {
         onSubmitEditing={() => submit.run()}
       />
       {failure && (
-        <Banner
-          tone="bad"
-          message={failure === 'wrong-credentials' ? t('wrongCredentials') : translateTrouble(failure)}
-        />
+        <Banner tone="bad" message={failure === 'wrong-credentials' ? t('wrongCredentials') : tTrouble(failure)} />
       )}
       <Button variant="primary" label={t('signIn')} loading={submit.isRunning} onPress={submit.run} />
       <Button variant="plain" label={t('forgotPassword')} onPress={() => setResetOpen(true)} />

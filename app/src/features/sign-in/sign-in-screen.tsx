@@ -25,12 +25,12 @@ export function SignInScreen() {
 /** Signs the same user in again after the session has ended, keeping the downloaded data. */
 export function RenewSessionScreen() {
   const t = useTexts(signInTexts);
-  const translateCommon = useTexts(commonTexts);
+  const tCommon = useTexts(commonTexts);
   const navigation = useNavigation();
   return (
     <AuthPage title={t('renewTitle')} intro={t('renewIntro')}>
       <SignInForm onSignedIn={() => navigation.goBack()} />
-      <Button label={translateCommon('cancel')} onPress={() => navigation.goBack()} />
+      <Button label={tCommon('cancel')} onPress={() => navigation.goBack()} />
     </AuthPage>
   );
 }

@@ -1,5 +1,4 @@
 import { stepQty } from '@aco/domain/quantities';
-import Big from 'big.js';
 import { toLineTarget } from '../../core/drafts/edit-line';
 import { getPacking } from '../../core/drafts/price-line';
 import type { ReviewedLine } from '../../core/drafts/review-lines';
@@ -8,6 +7,7 @@ import { defineTexts, useFormats, useTexts } from '../../i18n';
 import { Badge, Chip, Column, createStyles, Figure, IconButton, Row, space, Stepper, Text } from '../../ui';
 import { formatLinePrice } from './format-line-price';
 import { orderTexts } from './order-texts';
+import { StockWarning } from './stock-warning';
 import { useHoldText } from './use-hold-text';
 import { useLineCommands } from './use-line-commands';
 import { usePackText } from './use-pack-text';
@@ -21,8 +21,6 @@ const texts = defineTexts({
     explainPrice: 'Price of {{name}}: {{price}}',
     actions: 'More: {{name}}',
     remove: 'Remove',
-    lowStock: 'Only {{available}} available',
-    outOfStock: 'Out of stock',
     typedPrice: 'Typed price',
   },
   it: {
@@ -30,8 +28,6 @@ const texts = defineTexts({
     explainPrice: 'Prezzo di {{name}}: {{price}}',
     actions: 'Altro: {{name}}',
     remove: 'Rimuovi',
-    lowStock: 'Disponibili solo {{available}}',
-    outOfStock: 'Esaurito',
     typedPrice: 'Prezzo manuale',
   },
 });
@@ -44,15 +40,15 @@ export interface DraftLineRowProps {
 }
 
 function LineWarnings({ holds, stockWarning }: ReviewedLine) {
-  const t = useTexts(texts);
-  const formats = useFormats();
   const getHoldText = useHoldText();
-  const labels = holds.map((hold) => getHoldText(hold));
-  if (stockWarning) {
-    const { available } = stockWarning;
-    labels.push(Big(available).gt(0) ? t('lowStock', { available: formats.quantity(available) }) : t('outOfStock'));
-  }
-  return labels.map((label) => <Badge key={label} tone="warn" icon="triangle-alert" label={label} />);
+  return (
+    <>
+      {holds.map((hold) => (
+        <Badge key={hold.code} tone="warn" icon="triangle-alert" label={getHoldText(hold)} />
+      ))}
+      {stockWarning && <StockWarning availableQty={stockWarning.available} />}
+    </>
+  );
 }
 
 export function DraftLineRow({ reviewed, isExpanded, onToggle, onOpenDialog }: DraftLineRowProps) {

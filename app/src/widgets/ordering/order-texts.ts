@@ -1,6 +1,6 @@
 import { defineTexts } from '../../i18n';
 
-/** The words that several order widgets and screens share. */
+/** The texts that several order widgets and screens share. */
 export const orderTexts = defineTexts({
   en: {
     lines_one: '{{count}} line',
@@ -9,10 +9,18 @@ export const orderTexts = defineTexts({
     cart: 'Cart',
     reviewOrder: 'Review order',
     newOrder: 'New order',
+    askCustomer: 'Who is this order for?',
+    noItems: 'No items yet',
+    usualItems: 'Usual items',
+    fastEntry: 'Scan or type codes',
+    outOfStock: 'Out of stock',
+    priceOnRequest: 'Price on request',
+    promotionUntil: 'Promotion until {{date}}',
+    fromQty: 'From {{qty}}',
+    nextBreak: 'From {{qty}}: {{price}} each',
     quantity: 'Quantity',
     unitPrice: 'Unit price',
     netPrice: 'Net price',
-    lineTotal: 'Line total',
     freeGoods: 'Free goods',
     lineNote: 'Line note',
     whyPrice: 'Why this price?',
@@ -31,10 +39,18 @@ export const orderTexts = defineTexts({
     cart: 'Carrello',
     reviewOrder: 'Rivedi ordine',
     newOrder: 'Nuovo ordine',
+    askCustomer: 'Per chi è questo ordine?',
+    noItems: 'Ancora nessun articolo',
+    usualItems: 'Articoli abituali',
+    fastEntry: 'Scansiona o scrivi i codici',
+    outOfStock: 'Esaurito',
+    priceOnRequest: 'Prezzo su richiesta',
+    promotionUntil: 'Promozione fino al {{date}}',
+    fromQty: 'Da {{qty}}',
+    nextBreak: 'Da {{qty}}: {{price}} l’uno',
     quantity: 'Quantità',
     unitPrice: 'Prezzo unitario',
     netPrice: 'Prezzo netto',
-    lineTotal: 'Totale riga',
     freeGoods: 'Omaggio',
     lineNote: 'Nota di riga',
     whyPrice: 'Perché questo prezzo?',

@@ -66,7 +66,7 @@ export function QuantitySheet({ target, item, initialQty, onClose }: QuantityShe
           {getSuggestions(save.problem).map((suggestion) => (
             <Chip
               key={suggestion}
-              label={getPackText(item, suggestion) || `${formats.quantity(suggestion)} ${item.unit}`}
+              label={getPackText(item, suggestion) || formats.unitQuantity(suggestion, item.unit)}
               onPress={() => save.run(suggestion)}
             />
           ))}

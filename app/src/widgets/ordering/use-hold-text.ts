@@ -41,7 +41,7 @@ function formatAllowed(formats: Formats, code: Hold['code'], allowed: string): s
   return code === 'quantity-not-orderable' ? formats.quantity(allowed) : formats.price(allowed);
 }
 
-/** Returns a function that words a hold. A floor or credit limit appears only with `showLimit`: the buyer may be watching. */
+/** Returns a function that translates a hold. A floor or credit limit appears only with `showLimit`: the buyer may be watching. */
 export function useHoldText(): (hold: Hold, options?: { showLimit: boolean }) => string {
   const t = useTexts(texts);
   const formats = useFormats();

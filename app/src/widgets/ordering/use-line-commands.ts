@@ -8,7 +8,7 @@ import { useToast } from '../../ui';
 import { orderTexts } from './order-texts';
 import { useDraftCommand } from './use-draft-command';
 
-/** Steps or removes a line. Either offers Undo when the line goes. */
+/** Steps or removes a line. Either offers Undo when the line is removed. */
 export function useLineCommands() {
   const account = useAccount();
   const t = useTexts(orderTexts);

@@ -25,7 +25,7 @@ const packPlurals = new Map(
   }),
 );
 
-/** Returns a function that words a quantity as `3 cases = 36 pcs`, or as '' if it fills no pack. */
+/** Returns a function that formats a quantity as `3 cases = 36 pcs`, or as '' if it fills no pack. */
 export function usePackText(): (item: PackedItem, qty: Decimal) => string {
   const t = useTexts(texts);
   const formats = useFormats();
@@ -35,6 +35,6 @@ export function usePackText(): (item: PackedItem, qty: Decimal) => string {
     const singular = item.packName || t('defaultPackName');
     const packName = split.packs === '1' ? singular : (packPlurals.get(singular.toLowerCase()) ?? `× ${singular}`);
     const remainder = split.loose === '0' ? '' : ` + ${formats.quantity(split.loose)}`;
-    return `${formats.quantity(split.packs)} ${packName}${remainder} = ${formats.quantity(qty)} ${item.unit}`.trim();
+    return `${formats.quantity(split.packs)} ${packName}${remainder} = ${formats.unitQuantity(qty, item.unit)}`;
   };
 }

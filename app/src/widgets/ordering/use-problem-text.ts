@@ -59,7 +59,7 @@ const texts = defineTexts({
   },
 });
 
-/** Returns a function that words a refusal of the order core. */
+/** Returns a function that translates a `DraftProblem`. */
 export function useProblemText(): (problem: DraftProblem) => string {
   const t = useTexts(texts);
   const formats = useFormats();

@@ -18,7 +18,7 @@ const texts = defineTexts({
   },
 });
 
-/** Words holds and line changes for a list about the whole order, where each must name its item. */
+/** Translates holds and line changes for a list about the whole order, where each must name its item. */
 export function useSummaryTexts() {
   const t = useTexts(texts);
   const formats = useFormats();

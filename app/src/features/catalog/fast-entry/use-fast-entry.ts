@@ -43,7 +43,7 @@ export function useFastEntry(): (customerRef: CustomerRef, text: string) => Prom
   function createFeedback(result: EntryResult): EntryFeedback {
     if (!result.ok) return { ok: false, title: result.text, message: getProblemText(result.problem) };
     const { name, qty, unit } = result.value;
-    return { ok: true, title: name, message: t('qtyInOrder', { qty: `${formats.quantity(qty)} ${unit}`.trim() }) };
+    return { ok: true, title: name, message: t('qtyInOrder', { qty: formats.unitQuantity(qty, unit) }) };
   }
 
   return async (customerRef, text) => {

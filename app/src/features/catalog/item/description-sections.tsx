@@ -2,7 +2,6 @@ import type { Decimal } from '@aco/domain/decimal';
 import type { ItemDetail } from '../../../core/catalog/item-detail';
 import { useFormats, useTexts } from '../../../i18n';
 import { Section, Text, ValueRow } from '../../../ui';
-import { formatUnitQty } from './format-unit-qty';
 import { itemTexts } from './texts';
 
 /** Omits rows with an empty value, and is absent if none remains. */
@@ -23,7 +22,7 @@ export function DescriptionSections({ detail: { item, specs } }: { detail: ItemD
   const formats = useFormats();
   // ERPs write 0 or 1 for "no constraint".
   const formatConstraint = (qty: Decimal | null) =>
-    qty === null || qty === '0' || qty === '1' ? '' : formatUnitQty(formats, qty, item.unit);
+    qty === null || qty === '0' || qty === '1' ? '' : formats.unitQuantity(qty, item.unit);
   const packagingRows = [
     { label: t('pack'), value: [item.packName, formatConstraint(item.packQty)].filter(Boolean).join(' · ') },
     { label: t('minQty'), value: formatConstraint(item.minQty) },

@@ -3,7 +3,7 @@ import { smallestQty } from '@aco/domain/quantities';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { readItemDetail, type ItemDetail } from '../../../core/catalog/item-detail';
-import { findCurrentDraftId, readItemLines } from '../../../core/drafts/read-draft';
+import { findCurrentDraftId, findSaleLine } from '../../../core/drafts/read-draft';
 import { useIsPresenting } from '../../../hooks/presentation-mode';
 import { useGoBack } from '../../../hooks/use-go-back';
 import { useQuery } from '../../../hooks/use-query';
@@ -34,8 +34,7 @@ function LoadedItem({ detail, sale, onClose }: { detail: ItemDetail; sale: Activ
   const line = useQuery(
     async (db) => {
       const draftId = await findCurrentDraftId(db, customerRef);
-      const lines = draftId ? await readItemLines(db, draftId, [item.code]) : [];
-      return lines.filter(({ kind }) => kind === 'sale').at(-1) ?? null;
+      return draftId ? findSaleLine(db, draftId, item.code) : null;
     },
     [customerRef, item.code],
   );

@@ -8,7 +8,7 @@ import type { ItemDetail } from '../../../core/catalog/item-detail';
 import type { CustomerRef } from '../../../core/customers/find-customer';
 import { setQuantity } from '../../../core/drafts/change-quantity';
 import type { DraftLine } from '../../../core/drafts/tables';
-import { useAccount, useProfile } from '../../../hooks/account';
+import { useAccount, useProfile, useReadOnly } from '../../../hooks/account';
 import { useChooseCustomer } from '../../../hooks/active-customer';
 import type { ActiveSale } from '../../../hooks/use-sale';
 import { useStaffView } from '../../../widgets/ordering/use-staff-view';
@@ -19,6 +19,7 @@ import { DecimalField } from '../../../widgets/decimal-field';
 import { ItemStepper } from '../../../widgets/item-stepper';
 import { formatLinePrice } from '../../../widgets/ordering/format-line-price';
 import { orderTexts } from '../../../widgets/ordering/order-texts';
+import { StockWarning } from '../../../widgets/ordering/stock-warning';
 import { useSheetCommand } from '../../../widgets/ordering/use-draft-command';
 import { usePackText } from '../../../widgets/ordering/use-pack-text';
 import { PriceEdit } from '../../../widgets/price-edit';
@@ -39,6 +40,7 @@ function AddForm({ detail: { item, terms }, sale, typedQty, onChangeQty }: AddFo
   const getPackText = usePackText();
   const chooseCustomer = useChooseCustomer();
   const isStaffView = useStaffView();
+  const isReadOnly = useReadOnly();
   const [openSheet, setOpenSheet] = useState<'customer' | 'price' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const qty = typedQty ?? '0';
@@ -74,7 +76,13 @@ function AddForm({ detail: { item, terms }, sale, typedQty, onChangeQty }: AddFo
           }}
           onSubmitEditing={handleAdd}
         />
-        <Button variant="primary" label={t('addToOrder')} style={styles.button} onPress={handleAdd} />
+        <Button
+          variant="primary"
+          label={t('addToOrder')}
+          disabled={isReadOnly}
+          style={styles.button}
+          onPress={handleAdd}
+        />
       </Row>
       {note !== '' && (
         <Text variant="small" color={add.errorText ? 'bad' : 'muted'} aria-live="polite">
@@ -105,9 +113,7 @@ export function OrderFooter({ line, ...formProps }: AddFormProps & { line: Draft
   return (
     <>
       {availableQty !== null && qty !== null && exceedsStock([qty], availableQty) && (
-        <Text variant="small" color="warn">
-          {t('exceedsStock', { qty: formats.quantity(availableQty) })}
-        </Text>
+        <StockWarning availableQty={availableQty} />
       )}
       {line ? (
         <Row gap="sm" justify="space-between" wrap>

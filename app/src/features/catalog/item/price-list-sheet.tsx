@@ -5,22 +5,21 @@ import { useToday } from '../../../hooks/account';
 import { useQuery } from '../../../hooks/use-query';
 import { useFormats, useTexts } from '../../../i18n';
 import { Divider, ListRow, Sheet } from '../../../ui';
-import { catalogTexts } from '../texts';
-import { formatUnitQty } from './format-unit-qty';
+import { orderTexts } from '../../../widgets/ordering/order-texts';
 import { itemTexts } from './texts';
 
 export function PriceListSheet({ item, onClose }: { item: Item; onClose: () => void }) {
   const t = useTexts(itemTexts);
-  const tCatalog = useTexts(catalogTexts);
+  const tOrder = useTexts(orderTexts);
   const formats = useFormats();
   const today = useToday();
   const rows = useQuery((db) => readItemPriceLists(db, item.code, today), [item.code, today]);
 
   const formatPrice = (price: Item['basePrice']) =>
-    price && price !== '0.00' ? formats.price(price) : tCatalog('priceOnRequest');
+    price && price !== '0.00' ? formats.price(price) : tOrder('priceOnRequest');
   const formatConditions = ({ minQty, validFrom, validTo }: NamedPriceListRow) =>
     [
-      t('fromQty', { qty: formatUnitQty(formats, minQty, item.unit) }),
+      tOrder('fromQty', { qty: formats.unitQuantity(minQty, item.unit) }),
       validFrom > today && t('startsOn', { date: formats.day(validFrom) }),
       validTo && t('endsOn', { date: formats.day(validTo) }),
     ]

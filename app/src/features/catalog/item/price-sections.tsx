@@ -2,27 +2,28 @@ import type { Decimal } from '@aco/domain/decimal';
 import { nextBreak, resolvePrice, vatRateOf } from '@aco/domain/pricing';
 import { useState } from 'react';
 import type { ItemDetail } from '../../../core/catalog/item-detail';
+import { useReadOnly } from '../../../hooks/account';
 import { useIsPresenting } from '../../../hooks/presentation-mode';
 import type { ActiveSale } from '../../../hooks/use-sale';
 import { useStaffView } from '../../../widgets/ordering/use-staff-view';
 import { useFormats, useTexts } from '../../../i18n';
-import { Badge, Chip, Column, Figure, Row, Section, space, Text, ValueRow } from '../../../ui';
+import { Badge, Chip, Column, Row, Section, space, Text, ValueRow } from '../../../ui';
 import { formatLinePrice } from '../../../widgets/ordering/format-line-price';
 import { orderTexts } from '../../../widgets/ordering/order-texts';
 import { PriceEdit, type PriceEditProps } from '../../../widgets/price-edit';
 import { PriceExplanation } from '../../../widgets/price-explanation';
-import { catalogTexts } from '../texts';
-import { formatUnitQty } from './format-unit-qty';
+import { PriceLabel } from '../list/item-labels';
 import { itemTexts } from './texts';
 
 function PriceActions({ target }: Pick<PriceEditProps, 'target'>) {
   const t = useTexts(itemTexts);
   const tOrder = useTexts(orderTexts);
   const isStaffView = useStaffView();
+  const isReadOnly = useReadOnly();
   const [openSheet, setOpenSheet] = useState<'edit' | 'explanation' | null>(null);
   return (
     <Row wrap style={{ columnGap: space.sm }}>
-      {isStaffView && <Chip icon="pencil" label={t('editPrice')} onPress={() => setOpenSheet('edit')} />}
+      {isStaffView && !isReadOnly && <Chip icon="pencil" label={t('editPrice')} onPress={() => setOpenSheet('edit')} />}
       <Chip icon="info" label={tOrder('whyPrice')} onPress={() => setOpenSheet('explanation')} />
       {openSheet === 'edit' && <PriceEdit target={target} onClose={() => setOpenSheet(null)} />}
       {openSheet === 'explanation' && <PriceExplanation target={target} onClose={() => setOpenSheet(null)} />}
@@ -41,7 +42,7 @@ export function PriceSummary({
   qty: Decimal;
 }) {
   const t = useTexts(itemTexts);
-  const tCatalog = useTexts(catalogTexts);
+  const tOrder = useTexts(orderTexts);
   const formats = useFormats();
   const isPresenting = useIsPresenting();
   const price = resolvePrice(terms, sale, qty);
@@ -55,22 +56,22 @@ export function PriceSummary({
     <Column gap="xs">
       {price ? (
         <Row gap="sm" align="baseline" wrap>
-          <Figure variant="display">{formats.price(price.net)}</Figure>
+          <PriceLabel large price={price} />
           <Text variant="small" color="muted">
             {priceBasis.join(' ').trim()}
           </Text>
         </Row>
       ) : (
-        <Text variant="heading">{tCatalog('priceOnRequest')}</Text>
+        <Text variant="heading">{tOrder('priceOnRequest')}</Text>
       )}
       {!!price?.discount && <Text color="muted">{formatLinePrice(formats, price)}</Text>}
       {!!price?.promotionEnds && (
-        <Badge tone="accent" icon="tag" label={t('promotionUntil', { date: formats.day(price.promotionEnds) })} />
+        <Badge tone="accent" icon="tag" label={tOrder('promotionUntil', { date: formats.day(price.promotionEnds) })} />
       )}
       {nextTier && (
         <Text variant="small" strong color="accent">
-          {t('nextBreak', {
-            qty: formatUnitQty(formats, nextTier.qty, item.unit),
+          {tOrder('nextBreak', {
+            qty: formats.unitQuantity(nextTier.qty, item.unit),
             price: formats.price(nextTier.price.net),
           })}
         </Text>
@@ -85,6 +86,7 @@ export function PriceSummary({
 /** Absent if the price does not depend on the quantity. */
 export function PriceTierSection({ detail: { item, priceTiers } }: { detail: ItemDetail }) {
   const t = useTexts(itemTexts);
+  const tOrder = useTexts(orderTexts);
   const formats = useFormats();
   if (priceTiers.length < 2) return null;
   return (
@@ -92,7 +94,7 @@ export function PriceTierSection({ detail: { item, priceTiers } }: { detail: Ite
       {priceTiers.map(({ qty, price }) => (
         <ValueRow
           key={qty}
-          label={t('fromQty', { qty: formatUnitQty(formats, qty, item.unit) })}
+          label={tOrder('fromQty', { qty: formats.unitQuantity(qty, item.unit) })}
           value={formats.price(price.net)}
         />
       ))}

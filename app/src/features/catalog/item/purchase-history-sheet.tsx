@@ -5,7 +5,6 @@ import { readPurchaseHistory, type Purchase } from '../../../core/catalog/purcha
 import { useQuery } from '../../../hooks/use-query';
 import { useFormats, useTexts } from '../../../i18n';
 import { Divider, EmptyState, ListRow, LoadingState, Sheet } from '../../../ui';
-import { formatUnitQty } from './format-unit-qty';
 import { itemTexts } from './texts';
 
 const INITIAL_LIMIT = 50;
@@ -17,7 +16,7 @@ export function PurchaseHistorySheet({ item, onClose }: { item: Item; onClose: (
   const purchases = useQuery((db) => readPurchaseHistory(db, item.code, limit), [item.code, limit]);
 
   function formatDetails({ date, qty, netUnitPrice }: Purchase): string {
-    const figures = [qty && formatUnitQty(formats, qty, item.unit), netUnitPrice && formats.price(netUnitPrice)];
+    const figures = [qty && formats.unitQuantity(qty, item.unit), netUnitPrice && formats.price(netUnitPrice)];
     return [formats.day(date), figures.filter(Boolean).join(' × ')].filter(Boolean).join(' · ');
   }
 

@@ -2,7 +2,6 @@ import { availableStock } from '@aco/domain/stock';
 import type { ItemDetail, WarehouseStock } from '../../../core/catalog/item-detail';
 import { useFormats, useTexts } from '../../../i18n';
 import { Icon, ListRow, Row, Section, Text, ValueRow } from '../../../ui';
-import { formatUnitQty } from './format-unit-qty';
 import { itemTexts } from './texts';
 
 function WarehouseRow({ level }: { level: WarehouseStock }) {
@@ -42,7 +41,7 @@ export function StockSection({ detail: { item, availability, warehouseStock } }:
       <ValueRow
         strong
         label={t('available')}
-        value={formatUnitQty(formats, availableStock(warehouseStock), item.unit)}
+        value={formats.unitQuantity(availableStock(warehouseStock), item.unit)}
         color={availability.inStock ? 'good' : 'warn'}
       />
       {warehouseStock.map((level) => (

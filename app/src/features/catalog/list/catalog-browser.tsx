@@ -7,9 +7,10 @@ import { useIsPresenting } from '../../../hooks/presentation-mode';
 import type { ActiveSale } from '../../../hooks/use-sale';
 import { useTexts } from '../../../i18n';
 import { createStyles, EmptyState, IconButton, Row, SearchField, space } from '../../../ui';
+import { orderTexts } from '../../../widgets/ordering/order-texts';
+import { UsualItemsChip } from '../../../widgets/ordering/usual-items-chip';
 import { useSearchFieldScan } from '../fast-entry/use-search-field-scan';
 import { catalogTexts } from '../texts';
-import { UsualItemsChip } from '../usual-items/usual-items-chip';
 import { FilterChips } from './filter-chips';
 import { FilterSheet } from './filter-sheet';
 import { ItemList, type ItemListProps } from './item-list';
@@ -32,6 +33,7 @@ type CatalogBrowserProps = FilterProps & Pick<ItemListProps, 'selectedCode' | 'o
 export function CatalogBrowser({ sale, filter, onChange, ...listProps }: CatalogBrowserProps) {
   const styles = useStyles();
   const t = useTexts(catalogTexts);
+  const tOrder = useTexts(orderTexts);
   const navigation = useNavigation();
   const isPresenting = useIsPresenting();
   const [isFilterSheetOpen, setFilterSheetOpen] = useState(false);
@@ -39,7 +41,9 @@ export function CatalogBrowser({ sale, filter, onChange, ...listProps }: Catalog
 
   const header = (
     <FilterChips filter={filter} onChange={onChange}>
-      {sale.customer && !isPresenting && <UsualItemsChip customer={sale.customer} />}
+      {sale.customer && !isPresenting && (
+        <UsualItemsChip customerRef={sale.customer.ref} onPress={() => navigation.navigate('UsualItems')} />
+      )}
     </FilterChips>
   );
   return (
@@ -56,7 +60,11 @@ export function CatalogBrowser({ sale, filter, onChange, ...listProps }: Catalog
           onSubmitEditing={({ nativeEvent }) => handleSubmit(nativeEvent.text)}
         />
         {!isPresenting && (
-          <IconButton icon="scan-barcode" label={t('fastEntry')} onPress={() => navigation.navigate('FastEntry')} />
+          <IconButton
+            icon="scan-barcode"
+            label={tOrder('fastEntry')}
+            onPress={() => navigation.navigate('FastEntry')}
+          />
         )}
         <IconButton
           icon="sliders-horizontal"

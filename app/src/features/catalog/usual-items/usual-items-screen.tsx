@@ -8,6 +8,7 @@ import { useDraftQuantities } from '../../../hooks/use-draft-quantities';
 import { useQuery } from '../../../hooks/use-query';
 import { useTexts } from '../../../i18n';
 import { Button, Chip, ChipRow, Column, IconButton, LoadingState, MIN_TARGET_SIZE } from '../../../ui';
+import { orderTexts } from '../../../widgets/ordering/order-texts';
 import { OrderingScreen } from '../ordering-screen';
 import { catalogTexts } from '../texts';
 import { useOpenItem } from '../use-open-item';
@@ -73,6 +74,7 @@ function UsualItemList({ customer, onOpenCatalog }: { customer: Buyer; onOpenCat
 
 export function UsualItemsScreen() {
   const t = useTexts(catalogTexts);
+  const tOrder = useTexts(orderTexts);
   const navigation = useNavigation();
   const openCatalog = useCallback(
     () => navigation.navigate('Tabs', { screen: 'Catalog' }, { pop: true }),
@@ -81,12 +83,12 @@ export function UsualItemsScreen() {
   const actions = (
     <>
       <Button variant="plain" label={t('title')} onPress={openCatalog} />
-      <IconButton icon="scan-barcode" label={t('fastEntry')} onPress={() => navigation.navigate('FastEntry')} />
+      <IconButton icon="scan-barcode" label={tOrder('fastEntry')} onPress={() => navigation.navigate('FastEntry')} />
     </>
   );
   return (
     <OrderingScreen
-      title={t('usualItems')}
+      title={tOrder('usualItems')}
       actions={actions}
       renderContent={(customer) => <UsualItemList key={customer.ref} customer={customer} onOpenCatalog={openCatalog} />}
     />
