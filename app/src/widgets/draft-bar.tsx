@@ -12,7 +12,7 @@ export function DraftBar() {
   const openDraft = useOpenDraft();
   if (!draft?.lineCount) return null;
   return (
-    <Column style={styles.bar}>
+    <Column testID="draft-bar" style={styles.bar}>
       <Touchable style={styles.button} onPress={() => openDraft(draft.id)}>
         <Text color="onAccent" style={styles.summary}>
           {t('lines', { count: draft.lineCount })} · {formats.money(draft.totals.net)}
