@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import type { IconName } from './icons';
 import { Text } from './text';
-import { MIN_TARGET_SIZE, radius, space, toneColors, useColors, type Tone } from './theme';
+import { createFlexStyle, MIN_TARGET_SIZE, radius, space, toneColors, useColors, type Tone } from './theme';
 import { Touchable } from './touchable';
 import { useAnnouncement } from './use-announcement';
 
@@ -82,13 +82,11 @@ const styles = StyleSheet.create({
   rounded: { borderRadius: radius.md },
   content: {
     flexDirection: 'row',
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 180,
+    ...createFlexStyle(180),
     gap: space.md,
     paddingVertical: space.md,
   },
   texts: { flex: 1 },
-  action: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, justifyContent: 'center' },
+  action: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, maxWidth: '100%', justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -55,7 +55,7 @@ export function ChipRow({ children }: { children: ReactNode }) {
 }
 
 const useStyles = createStyles((colors) => ({
-  target: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', borderRadius: radius.md },
+  target: { minHeight: MIN_TARGET_SIZE, maxWidth: '100%', justifyContent: 'center', borderRadius: radius.md },
   chip: {
     minHeight: 34,
     flexDirection: 'row',

@@ -1,11 +1,11 @@
-import { useState, type ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { View, type StyleProp, type TextInput as NativeTextInput, type ViewStyle } from 'react-native';
 import { IconButton } from './button';
 import { Icon } from './icon';
 import { useKitLabels } from './kit-labels';
 import { Text } from './text';
 import { TextInput, type TextInputProps } from './text-input';
-import { createStyles, fontFamilies, MIN_TARGET_SIZE, radius, space, useColors } from './theme';
+import { createStyles, fontFamilies, MAX_FONT_SCALE, MIN_TARGET_SIZE, radius, space, useColors } from './theme';
 import { useAnnouncement } from './use-announcement';
 
 export interface FieldProps {
@@ -61,7 +61,7 @@ function Input({
     <View style={[styles.box, boxStyle, props.editable === false && styles.disabled, isFocused && styles.focused]}>
       {leading}
       <TextInput
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.muted}
         style={[styles.input, props.multiline && styles.multiline]}
         onFocus={(event) => {
@@ -96,7 +96,7 @@ export function TextField({ label, hint, error, style, ...props }: TextFieldProp
   );
 }
 
-export interface SearchFieldProps extends InputProps {
+export interface SearchFieldProps extends Omit<InputProps, 'ref'> {
   /** The accessible name, and the default placeholder. */
   label: string;
   value: string;
@@ -107,8 +107,16 @@ export interface SearchFieldProps extends InputProps {
 export function SearchField({ label, style, ...props }: SearchFieldProps) {
   const styles = useFieldStyles();
   const translate = useKitLabels();
+  const inputRef = useRef<NativeTextInput>(null);
+
+  function handleClear() {
+    props.onChangeText('');
+    inputRef.current?.focus();
+  }
+
   return (
     <Input
+      ref={inputRef}
       role="searchbox"
       aria-label={label}
       placeholder={label}
@@ -119,7 +127,7 @@ export function SearchField({ label, style, ...props }: SearchFieldProps) {
       leading={<Icon name="search" color="muted" />}
       trailing={
         props.value !== '' && (
-          <IconButton icon="x" label={translate('clear')} style={styles.clear} onPress={() => props.onChangeText('')} />
+          <IconButton icon="x" label={translate('clear')} style={styles.clear} onPress={handleClear} />
         )
       }
       {...props}

@@ -4,7 +4,7 @@ import { Pressable, Switch, View } from 'react-native';
 import { Icon } from './icon';
 import type { IconName } from './icons';
 import { Figure, Text } from './text';
-import { createStyles, space, useColors, type ColorName } from './theme';
+import { createFlexStyle, createStyles, space, useColors, type ColorName } from './theme';
 
 export interface ListRowProps {
   title: string;
@@ -32,16 +32,18 @@ export function ListRow(props: ListRowProps) {
     <>
       {icon && <Icon name={icon} color={color ?? 'muted'} />}
       {leading}
-      <View style={styles.texts}>
-        <Text color={color}>{title}</Text>
-        {!!subtitle && (
-          <Text variant="small" color="muted">
-            {subtitle}
-          </Text>
-        )}
-        {children}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <Text color={color}>{title}</Text>
+          {!!subtitle && (
+            <Text variant="small" color="muted">
+              {subtitle}
+            </Text>
+          )}
+          {children}
+        </View>
+        {typeof trailing === 'string' ? <Figure>{trailing}</Figure> : trailing}
       </View>
-      {typeof trailing === 'string' ? <Figure>{trailing}</Figure> : trailing}
       {props.chevron && <Icon name="chevron-right" color="muted" size={18} />}
     </>
   );
@@ -139,7 +141,15 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: space.md,
     outlineOffset: -2,
   },
-  texts: { flex: 1, gap: 2 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.md,
+  },
+  texts: { ...createFlexStyle(110), gap: 2 },
   selected: { backgroundColor: colors.accentSoft },
   pressed: { backgroundColor: colors.sunken },
   disabled: { opacity: 0.45 },

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { IconButton } from './button';
 import { useKitLabels } from './kit-labels';
 import { Text } from './text';
-import { createStyles, MAX_CONTENT_WIDTH, space } from './theme';
+import { createStyles, MAX_BAR_FONT_SCALE, MAX_CONTENT_WIDTH, space } from './theme';
 
 /** What the navigator adds to the header of the screen that it hosts. */
 export interface ScreenChrome {
@@ -50,7 +50,12 @@ export function Screen({
       <View style={[styles.header, onBack && styles.headerWithBack]}>
         {onBack && <IconButton icon="arrow-left" label={translate('back')} onPress={onBack} />}
         <View style={styles.titles}>
-          <Text variant={isTab ? 'title' : 'heading'} role="heading" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+          <Text
+            variant={isTab ? 'title' : 'heading'}
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {title}
           </Text>
           {!!subtitle && (

@@ -48,7 +48,7 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const useStyles = createStyles((colors) => ({
-  group: { flexDirection: 'row', borderRadius: radius.md, backgroundColor: colors.sunken },
+  group: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.md, backgroundColor: colors.sunken },
   target: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TARGET_SIZE, padding: 3, borderRadius: radius.md },
   segment: {
     flexGrow: 1,

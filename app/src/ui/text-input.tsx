@@ -33,6 +33,8 @@ export function TextInput({ ref, autoFocus, selectTextOnFocus, onFocus, ...props
       scrollEnabled={props.numberOfLines !== undefined}
       // In landscape Android would replace the screen, with its label and error, by a bare editor.
       disableFullscreenUI
+      // react-native-web reads only this predecessor of `submitBehavior`.
+      blurOnSubmit={props.submitBehavior === 'submit' ? false : undefined}
       {...props}
     />
   );

@@ -1,5 +1,5 @@
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { fontFamilies, typography, useColors, type ColorName } from './theme';
+import { fontFamilies, MAX_FONT_SCALE, typography, useColors, type ColorName } from './theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -12,7 +12,7 @@ export function Text({ variant = 'body', color = 'ink', strong, align, style, ..
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[styles[variant], strong && styles.strong, { color: colors[color], textAlign: align }, style]}
       {...props}
     />

@@ -1,5 +1,5 @@
 import { palettes, type Palette } from '@aco/domain/palette';
-import { StyleSheet, useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
+import { PixelRatio, StyleSheet, useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
 
 export type ColorName = keyof Palette;
 export type Tone = 'neutral' | 'accent' | 'good' | 'warn' | 'bad';
@@ -8,6 +8,9 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { sm: 4, md: 8, lg: 16 } as const;
 export const MIN_TARGET_SIZE = 48;
 export const MAX_CONTENT_WIDTH = 760;
+export const MAX_FONT_SCALE = 2;
+/** For bars that do not scroll, which would otherwise leave no room for the content. */
+export const MAX_BAR_FONT_SCALE = 1.5;
 
 export const fontFamilies = { regular: 'Inter_400Regular', strong: 'Inter_600SemiBold' } as const;
 
@@ -44,6 +47,13 @@ export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return sheets[useScheme()];
   };
 }
+
+/** A growing child of a wrapping row. The row wraps before the child gets narrower than `minWidth` at 100% text size. */
+export const createFlexStyle = (minWidth: number) => ({
+  flexGrow: 1,
+  flexShrink: 1,
+  flexBasis: minWidth * Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE),
+});
 
 export type Breakpoint = 'compact' | 'medium' | 'wide';
 

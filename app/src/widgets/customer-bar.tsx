@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useActiveCustomer, useChooseCustomer } from '../hooks/active-customer';
 import { useStaffView } from './ordering/use-staff-view';
 import { defineTexts, useTexts } from '../i18n';
-import { createStyles, Icon, MIN_TARGET_SIZE, Row, space, Text, Touchable } from '../ui';
+import { createStyles, Icon, MAX_BAR_FONT_SCALE, MIN_TARGET_SIZE, Row, space, Text, Touchable } from '../ui';
 import { CreditNotice } from './credit-notice';
 import { CustomerPicker } from './customer-picker';
 
@@ -31,7 +31,14 @@ export function CustomerBar({ trailing }: { trailing?: ReactNode }) {
   const content = customer !== undefined && (
     <>
       <Icon name="store" color="accent" size={18} />
-      <Text variant="small" strong color="accent" numberOfLines={2} style={styles.label}>
+      <Text
+        variant="small"
+        strong
+        color="accent"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.label}
+      >
         {customer ? t('pricesFor', { name: customer.name }) : t('basePrices')}
       </Text>
       {isStaffView && <Icon name="chevron-down" color="accent" size={18} />}

@@ -1,6 +1,17 @@
 import { useCurrentDraft, useOpenDraft } from '../hooks/use-current-draft';
 import { useFormats, useTexts } from '../i18n';
-import { Column, createStyles, Icon, MIN_TARGET_SIZE, radius, Row, space, Text, Touchable } from '../ui';
+import {
+  Column,
+  createStyles,
+  Icon,
+  MAX_BAR_FONT_SCALE,
+  MIN_TARGET_SIZE,
+  radius,
+  Row,
+  space,
+  Text,
+  Touchable,
+} from '../ui';
 import { orderTexts } from './ordering/order-texts';
 
 /** The active customer's draft in one line, for the bottom of a list. It is absent while the draft has no lines. */
@@ -14,11 +25,11 @@ export function DraftBar() {
   return (
     <Column testID="draft-bar" style={styles.bar}>
       <Touchable style={styles.button} onPress={() => openDraft(draft.id)}>
-        <Text color="onAccent" style={styles.summary}>
+        <Text color="onAccent" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.summary}>
           {t('lines', { count: draft.lineCount })} · {formats.money(draft.totals.net)}
         </Text>
         <Row gap="xs">
-          <Text strong color="onAccent">
+          <Text strong color="onAccent" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {t('reviewOrder')}
           </Text>
           <Icon name="chevron-right" color="onAccent" />

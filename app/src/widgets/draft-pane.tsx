@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { readCurrentDraft } from '../core/drafts/read-draft';
 import { LATEST_LINES_PAGE_SIZE, reviewLatestLines } from '../core/drafts/review-lines';
 import { useProfile } from '../hooks/account';
-import { useActiveCustomer } from '../hooks/active-customer';
-import { useCurrentDraft, useOpenDraft } from '../hooks/use-current-draft';
+import { useActiveCustomer, useActiveCustomerRef } from '../hooks/active-customer';
+import { useOpenDraft } from '../hooks/use-current-draft';
 import { useQuery } from '../hooks/use-query';
 import { defineTexts, useTexts } from '../i18n';
 import { Button, EmptyState, Screen } from '../ui';
@@ -14,16 +15,31 @@ import { SubmitButton } from './ordering/submit-button';
 import { useDatedAccount } from './ordering/use-dated-account';
 
 const texts = defineTexts({
-  en: { emptyTitle: 'No items yet', emptyMessage: 'What you add from the catalog appears here.' },
-  it: { emptyTitle: 'Ancora nessun articolo', emptyMessage: 'Qui compare ciò che aggiungi dal catalogo.' },
+  en: { emptyMessage: 'What you add from the catalog appears here.' },
+  it: { emptyMessage: 'Qui compare ciò che aggiungi dal catalogo.' },
 });
 
-function LatestLines({ draftId, lineCount }: { draftId: string; lineCount: number }) {
+/** One query reads both, so that the totals always match the lines. */
+function useDraftWithLines() {
   const account = useDatedAccount();
-  const [limit, setLimit] = useState(LATEST_LINES_PAGE_SIZE);
-  const lines = useQuery((db) => reviewLatestLines(db, account, draftId, limit), [account, draftId, limit]) ?? [];
-  const loadNextPage = lines.length < lineCount ? () => setLimit(lines.length + LATEST_LINES_PAGE_SIZE) : undefined;
-  return <DraftLineList lines={lines} onEndReached={loadNextPage} />;
+  const customerRef = useActiveCustomerRef();
+  const [paging, setPaging] = useState({ draftId: '', limit: 0 });
+  const draft = useQuery(
+    async (db) => {
+      const summary = await readCurrentDraft(db, customerRef);
+      if (!summary) return null;
+      const limit = paging.draftId === summary.id ? paging.limit : LATEST_LINES_PAGE_SIZE;
+      return { ...summary, lines: await reviewLatestLines(db, account, summary.id, limit) };
+    },
+    [account, customerRef, paging],
+  );
+
+  function loadNextPage() {
+    if (!draft || draft.lines.length === draft.lineCount) return;
+    setPaging({ draftId: draft.id, limit: draft.lines.length + LATEST_LINES_PAGE_SIZE });
+  }
+
+  return { draft, loadNextPage };
 }
 
 /** The active customer's draft beside the catalog, newest line first. */
@@ -33,14 +49,16 @@ export function DraftPane() {
   const tOrder = useTexts(orderTexts);
   const { user } = useProfile();
   const customer = useActiveCustomer();
-  const draft = useCurrentDraft();
+  const { draft, loadNextPage } = useDraftWithLines();
   const openDraft = useOpenDraft();
   const title = tOrder(user.role === 'customer' ? 'cart' : 'draft');
 
   if (!draft?.lineCount) {
     return (
       <Screen title={title} subtitle={customer?.name} scroll={false}>
-        {draft !== undefined && <EmptyState icon="shopping-cart" title={t('emptyTitle')} message={t('emptyMessage')} />}
+        {draft !== undefined && (
+          <EmptyState icon="shopping-cart" title={tOrder('noItems')} message={t('emptyMessage')} />
+        )}
       </Screen>
     );
   }
@@ -59,7 +77,7 @@ export function DraftPane() {
       scroll={false}
       footer={footer}
     >
-      <LatestLines key={draft.id} draftId={draft.id} lineCount={draft.lineCount} />
+      <DraftLineList key={draft.id} lines={draft.lines} onEndReached={loadNextPage} />
     </Screen>
   );
 }

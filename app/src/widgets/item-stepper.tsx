@@ -1,5 +1,5 @@
 import type { Decimal } from '@aco/domain/decimal';
-import { orderableQty, smallestQty, stepQty } from '@aco/domain/quantities';
+import { stepQty } from '@aco/domain/quantities';
 import type { Item } from '@aco/domain/records/catalog';
 import { useState } from 'react';
 import type { CustomerRef } from '../core/customers/find-customer';
@@ -7,13 +7,13 @@ import { setQuantity } from '../core/drafts/change-quantity';
 import { useAccount, useReadOnly } from '../hooks/account';
 import { useActiveCustomerRef, useChooseCustomer } from '../hooks/active-customer';
 import { defineTexts, useFormats, useTexts } from '../i18n';
-import { Button, Column, Stepper, Text } from '../ui';
+import { Button, Stepper, Text } from '../ui';
 import { CustomerPicker } from './customer-picker';
 import { orderTexts } from './ordering/order-texts';
 import { QuantitySheet } from './ordering/quantity-sheet';
 import { useDraftCommand } from './ordering/use-draft-command';
 import { useLineCommands } from './ordering/use-line-commands';
-import { usePackText, type PackedItem } from './ordering/use-pack-text';
+import type { PackedItem } from './ordering/use-pack-text';
 import { useStaffView } from './ordering/use-staff-view';
 import { PriceEdit } from './price-edit';
 
@@ -27,7 +27,7 @@ export interface ItemStepperProps {
   /** From `useDraftQuantities`; undefined while the item is not in the draft. */
   qty: Decimal | undefined;
   priceOnRequest?: boolean;
-  /** What Add puts in the draft, in place of the smallest orderable quantity. */
+  /** The orderable quantity that Add puts in the draft. Defaults to the smallest. */
   firstQty?: Decimal;
 }
 
@@ -37,7 +37,6 @@ export function ItemStepper({ item, qty, priceOnRequest, firstQty }: ItemStepper
   const t = useTexts(texts);
   const tOrder = useTexts(orderTexts);
   const formats = useFormats();
-  const getPackText = usePackText();
   const runCommand = useDraftCommand();
   const { stepLine } = useLineCommands();
   const customerRef = useActiveCustomerRef();
@@ -50,11 +49,10 @@ export function ItemStepper({ item, qty, priceOnRequest, firstQty }: ItemStepper
   const itemCode = item.code;
   const dialogKind = dialog?.itemCode === itemCode ? dialog.kind : null;
   const target = customerRef ? { customerRef, itemCode } : null;
-  const addedQty = firstQty && orderableQty(item, firstQty);
   const closeDialog = () => setDialog(null);
 
   function addFirstLine(ref: CustomerRef) {
-    if (addedQty) runCommand(setQuantity(account, { customerRef: ref, itemCode }, addedQty));
+    if (firstQty) runCommand(setQuantity(account, { customerRef: ref, itemCode }, firstQty));
     else stepLine({ customerRef: ref, itemCode }, 1);
   }
 
@@ -70,11 +68,9 @@ export function ItemStepper({ item, qty, priceOnRequest, firstQty }: ItemStepper
   }
 
   if (priceOnRequest && !isStaffView && qty === undefined) return null;
-  const addLabel = addedQty ? t('addQty', { qty: formats.quantity(addedQty) }) : t('add');
-  // Also shown under Add, so that the control keeps its position when it turns into a stepper.
-  const packText = getPackText(item, qty ?? addedQty ?? smallestQty(item)) || getPackText(item, item.packQty ?? '0');
+  const addLabel = firstQty ? t('addQty', { qty: formats.quantity(firstQty) }) : t('add');
   return (
-    <Column gap="xs">
+    <>
       {target && qty ? (
         <Stepper
           label={item.name}
@@ -95,11 +91,6 @@ export function ItemStepper({ item, qty, priceOnRequest, firstQty }: ItemStepper
           onPress={handleAdd}
         />
       )}
-      {!!packText && (
-        <Text variant="caption" color="muted" align="center">
-          {packText}
-        </Text>
-      )}
       {dialogKind === 'customer' && (
         <CustomerPicker title={tOrder('askCustomer')} onSelect={handleSelectCustomer} onClose={closeDialog} />
       )}
@@ -107,6 +98,6 @@ export function ItemStepper({ item, qty, priceOnRequest, firstQty }: ItemStepper
       {dialogKind === 'quantity' && target && !!qty && (
         <QuantitySheet target={target} item={item} initialQty={qty} onClose={closeDialog} />
       )}
-    </Column>
+    </>
   );
 }

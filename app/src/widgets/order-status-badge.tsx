@@ -21,7 +21,7 @@ export const statusTexts = defineTexts({
   },
 });
 
-export const statusAppearance: Record<DisplayStatus, { tone: Tone; icon: IconName }> = {
+const statusAppearance: Record<DisplayStatus, { tone: Tone; icon: IconName }> = {
   draft: { tone: 'neutral', icon: 'pencil' },
   queued: { tone: 'warn', icon: 'cloud-upload' },
   held: { tone: 'warn', icon: 'clock' },

@@ -8,7 +8,7 @@ import type { DraftProblem } from '../core/drafts/draft-result';
 import type { LineTarget } from '../core/drafts/edit-line';
 import { useAccount } from '../hooks/account';
 import { defineTexts, useFormats, useTexts } from '../i18n';
-import { Banner, Button, Chip, Column, Figure, Row, space, Text, TextField } from '../ui';
+import { Banner, Button, Chip, Column, createFlexStyle, Figure, Row, space, Text, TextField } from '../ui';
 import { DecimalField } from './decimal-field';
 import { ExceptionField } from './ordering/exception-field';
 import { FloorDisclosure } from './ordering/floor-disclosure';
@@ -89,6 +89,7 @@ function PriceForm({ target, pricing, onClose }: PriceEditProps & { pricing: Lin
           style={styles.field}
           value={typedPrice === undefined ? (resolved?.unitPrice ?? null) : typedPrice}
           onChange={(price) => updateInput(price, typedDiscount)}
+          submitBehavior="submit"
           onSubmitEditing={() => save.run()}
         />
         <TextField
@@ -101,6 +102,7 @@ function PriceForm({ target, pricing, onClose }: PriceEditProps & { pricing: Lin
           style={styles.field}
           value={typedDiscount ?? formats.editable(standingDiscount)}
           onChangeText={(discount) => updateInput(typedPrice, discount)}
+          submitBehavior="submit"
           onSubmitEditing={() => save.run()}
         />
       </Row>
@@ -147,4 +149,4 @@ export function PriceEdit({ target, onClose }: PriceEditProps) {
   return pricing ? <PriceForm target={target} pricing={pricing} onClose={onClose} /> : null;
 }
 
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 140 }, chips: { columnGap: space.sm } });
+const styles = StyleSheet.create({ field: createFlexStyle(140), chips: { columnGap: space.sm } });

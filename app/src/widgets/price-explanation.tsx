@@ -7,9 +7,10 @@ import { setQuantity } from '../core/drafts/change-quantity';
 import type { LineTarget } from '../core/drafts/edit-line';
 import { useAccount } from '../hooks/account';
 import { defineTexts, useFormats, useTexts } from '../i18n';
-import { Banner, Figure, ListRow, Section, Sheet } from '../ui';
+import { Banner, ListRow, Section, Sheet } from '../ui';
 import { formatLinePrice } from './ordering/format-line-price';
 import { orderTexts } from './ordering/order-texts';
+import { PriceFigure } from './ordering/price-figure';
 import { useSheetCommand } from './ordering/use-draft-command';
 import { useLinePricing } from './ordering/use-line-pricing';
 import { useProblemText } from './ordering/use-problem-text';
@@ -79,14 +80,12 @@ function PriceSteps({ line, price }: { line: LinePricing['line']; price: Price |
     <Section title={line.name}>
       {price ? renderSource(price) : <ListRow title={tOrder('priceOnRequest')} />}
       {price?.standing && renderStandingDiscount(price.standing)}
-      {price?.standing && (
-        <ListRow title={tOrder('netPrice')} trailing={<Figure strong>{formats.price(price.net)}</Figure>} />
-      )}
+      {price?.standing && <ListRow title={tOrder('netPrice')} trailing={<PriceFigure price={price.net} />} />}
       {!lineNet.eq(price?.net ?? 0) && (
         <ListRow
           title={t(lineKey)}
           subtitle={line.discount && formatLinePrice(formats, line)}
-          trailing={<Figure strong>{formats.price(lineNet)}</Figure>}
+          trailing={<PriceFigure price={lineNet.toFixed()} />}
         />
       )}
     </Section>

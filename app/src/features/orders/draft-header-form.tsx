@@ -24,7 +24,7 @@ export function DraftHeaderForm({ draft, shipTos }: { draft: Draft; shipTos: rea
   const getProblemText = useProblemText();
   const runCommand = useDraftCommand();
   const [typedValues, setTypedValues] = useState<HeaderChange>({});
-  const { deliveryDate, reference, notes } = { ...draft, ...typedValues };
+  const { deliveryDate, reference, notes } = isReadOnly ? draft : { ...draft, ...typedValues };
   // Another screen may edit the same draft while this one is hidden.
   useFocusEffect(useCallback(() => setTypedValues({}), []));
 

@@ -26,6 +26,7 @@ export function DraftSignature({ draft }: { draft: Draft }) {
             <IconButton
               icon="trash"
               label={t('removeSignature')}
+              disabled={isReadOnly}
               onPress={() => runCommand(signDraft(account, draft.id, ''))}
             />
           </Row>

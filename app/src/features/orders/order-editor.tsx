@@ -1,7 +1,8 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { makeDraftCurrent } from '../../core/drafts/change-details';
+import type { LineCheckCache } from '../../core/drafts/check-draft-lines';
 import { reviewContent, type DraftReview } from '../../core/drafts/review-draft';
 import type { ReviewedLine } from '../../core/drafts/review-lines';
 import type { Draft } from '../../core/drafts/tables';
@@ -57,9 +58,10 @@ export function OrderEditor({ draft, onDeleted, onSubmitted }: OrderEditorProps)
   const chooseCustomer = useChooseCustomer();
   const isStaffView = useStaffView();
   const listRef = useRef<FlashListRef<ReviewedLine>>(null);
+  const [checkCache] = useState<LineCheckCache>(() => new Map());
   const review = useQuery(
-    (db) => reviewContent(db, account, { id, customerCode, newCustomerId, shipToCode }),
-    [account, id, customerCode, newCustomerId, shipToCode],
+    (db) => reviewContent(db, account, { id, customerCode, newCustomerId, shipToCode }, checkCache),
+    [account, id, customerCode, newCustomerId, shipToCode, checkCache],
   );
 
   const title = isStaffView ? (review?.customer?.name ?? draft.customerName) : tOrder('cart');

@@ -6,7 +6,7 @@ import { useToday } from '../../hooks/account';
 import { usePlatform } from '../../hooks/platform';
 import { useQuery } from '../../hooks/use-query';
 import { commonTexts, defineTexts, useFormats, useTexts } from '../../i18n';
-import { Button, Chip, ChipRow, OptionSheet, Row, Sheet, Text } from '../../ui';
+import { Button, Chip, ChipRow, OptionSheet, Row, Sheet, space, Text } from '../../ui';
 import { CustomerPicker } from '../../widgets/customer-picker';
 import { statusTexts } from '../../widgets/order-status-badge';
 import { useStaffView } from '../../widgets/ordering/use-staff-view';
@@ -65,7 +65,7 @@ function DateRangeSheet({ filter, onChange, onClose }: OrderFiltersProps & { onC
       onClose={onClose}
       footer={<Button variant="primary" label={tCommon('done')} onPress={onClose} />}
     >
-      <Row gap="sm" wrap>
+      <Row wrap style={{ columnGap: space.sm }}>
         {PRESET_DAY_COUNTS.map((count) => (
           <Chip
             key={count}

@@ -2,7 +2,7 @@ import { lineTotal } from '@aco/domain/order-totals';
 import type { OrderLine } from '@aco/domain/records/orders';
 import { StyleSheet } from 'react-native';
 import { useFormats, useTexts } from '../../i18n';
-import { Badge, Column, Figure, Row, space, Text } from '../../ui';
+import { Badge, Column, createFlexStyle, Figure, Row, space, Text } from '../../ui';
 import { formatLinePrice } from '../../widgets/ordering/format-line-price';
 import { orderTexts } from '../../widgets/ordering/order-texts';
 
@@ -11,8 +11,8 @@ export function OrderLineRow({ line }: { line: OrderLine }) {
   const formats = useFormats();
   const quantity = formats.unitQuantity(line.qty, line.unit);
   return (
-    <Row accessible gap="md" align="flex-start" style={styles.row}>
-      <Column fill gap="xs">
+    <Row accessible wrap align="flex-start" justify="flex-end" style={styles.row}>
+      <Column gap="xs" style={styles.description}>
         <Text>{line.name}</Text>
         <Text variant="small" color="muted">
           {line.itemCode} · {line.kind === 'sale' ? `${quantity} × ${formatLinePrice(formats, line)}` : quantity}
@@ -25,4 +25,7 @@ export function OrderLineRow({ line }: { line: OrderLine }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingHorizontal: space.lg, paddingVertical: space.md } });
+const styles = StyleSheet.create({
+  row: { columnGap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+  description: createFlexStyle(130),
+});

@@ -4,7 +4,19 @@ import { getPacking } from '../../core/drafts/price-line';
 import type { ReviewedLine } from '../../core/drafts/review-lines';
 import { useReadOnly } from '../../hooks/account';
 import { defineTexts, useFormats, useTexts } from '../../i18n';
-import { Badge, Chip, Column, createStyles, Figure, IconButton, Row, space, Stepper, Text } from '../../ui';
+import {
+  Badge,
+  Chip,
+  Column,
+  createFlexStyle,
+  createStyles,
+  Figure,
+  IconButton,
+  Row,
+  space,
+  Stepper,
+  Text,
+} from '../../ui';
 import { formatLinePrice } from './format-line-price';
 import { orderTexts } from './order-texts';
 import { StockWarning } from './stock-warning';
@@ -77,13 +89,15 @@ export function DraftLineRow({ reviewed, isExpanded, onToggle, onOpenDialog }: D
   return (
     <Column role="group" aria-label={line.name} gap="xs" style={styles.line}>
       <Row gap="md" align="flex-start">
-        <Column fill>
-          <Text numberOfLines={3}>{line.name}</Text>
-          <Text variant="caption" color="muted">
-            {details.filter(Boolean).join(' · ')}
-          </Text>
-        </Column>
-        <Figure strong>{formats.money(line.total)}</Figure>
+        <Row fill wrap align="flex-start" justify="flex-end" style={styles.summary}>
+          <Column style={styles.name}>
+            <Text numberOfLines={3}>{line.name}</Text>
+            <Text variant="caption" color="muted">
+              {details.filter(Boolean).join(' · ')}
+            </Text>
+          </Column>
+          <Figure strong>{formats.money(line.total)}</Figure>
+        </Row>
         <IconButton
           icon={isExpanded ? 'chevron-up' : 'ellipsis'}
           label={t('actions', { name: line.name })}
@@ -142,6 +156,8 @@ const useStyles = createStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.rule,
   },
+  summary: { columnGap: space.md },
+  name: createFlexStyle(130),
   // The negative margins keep the 48 pt target from making the row taller.
   more: { margin: -space.md },
   price: { flexGrow: 1, flexShrink: 1 },

@@ -49,6 +49,7 @@ export function FreeGoodsSheet({ line, onClose }: { line: DraftLine; onClose: ()
           setQty(value);
           save.clearProblem();
         }}
+        submitBehavior="submit"
         onSubmitEditing={() => save.run()}
       />
       {exceptionReason === undefined && save.problem?.code === 'free-goods-over-limit' && (

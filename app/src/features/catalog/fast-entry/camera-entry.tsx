@@ -37,7 +37,12 @@ export function CameraEntry({ showsHint, onCode }: { showsHint: boolean; onCode:
     const action = { label: tCommon('retry'), onPress: () => setFailure(null) };
     return (
       <>
-        <Banner icon="camera" title={t(failure)} message={t('cameraUnavailableHint')} action={action} />
+        <Banner
+          icon="camera"
+          title={t(failure)}
+          message={t(failure === 'denied' ? 'deniedHint' : 'noCameraHint')}
+          action={action}
+        />
         {failure === 'denied' && openSettings && <Button label={t('openSettings')} onPress={openSettings} />}
       </>
     );

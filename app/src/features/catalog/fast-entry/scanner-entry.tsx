@@ -23,7 +23,6 @@ export function ScannerEntry({ onCode }: { onCode: (code: string) => void }) {
       autoCapitalize="characters"
       autoCorrect={false}
       submitBehavior="submit"
-      blurOnSubmit={false}
       onSubmitEditing={({ nativeEvent }) => handleSubmit(nativeEvent.text)}
     />
   );

@@ -13,12 +13,13 @@ import { useChooseCustomer } from '../../../hooks/active-customer';
 import type { ActiveSale } from '../../../hooks/use-sale';
 import { useStaffView } from '../../../widgets/ordering/use-staff-view';
 import { useFormats, useTexts } from '../../../i18n';
-import { Button, Column, Row, Text } from '../../../ui';
+import { Button, Column, createFlexStyle, Row, Text } from '../../../ui';
 import { CustomerPicker } from '../../../widgets/customer-picker';
 import { DecimalField } from '../../../widgets/decimal-field';
 import { ItemStepper } from '../../../widgets/item-stepper';
 import { formatLinePrice } from '../../../widgets/ordering/format-line-price';
 import { orderTexts } from '../../../widgets/ordering/order-texts';
+import { PackCaption } from '../../../widgets/ordering/pack-caption';
 import { StockWarning } from '../../../widgets/ordering/stock-warning';
 import { useSheetCommand } from '../../../widgets/ordering/use-draft-command';
 import { usePackText } from '../../../widgets/ordering/use-pack-text';
@@ -125,7 +126,10 @@ export function OrderFooter({ line, ...formProps }: AddFormProps & { line: Draft
               {formats.quantity(line.qty)} × {formatLinePrice(formats, line)}
             </Text>
           </Column>
-          <ItemStepper item={item} qty={line.qty} />
+          <Column gap="xs">
+            <ItemStepper item={item} qty={line.qty} />
+            <PackCaption item={item} qty={line.qty} align="center" />
+          </Column>
         </Row>
       ) : (
         <AddForm {...formProps} />
@@ -135,7 +139,7 @@ export function OrderFooter({ line, ...formProps }: AddFormProps & { line: Draft
 }
 
 const styles = StyleSheet.create({
-  quantity: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  quantity: createFlexStyle(110),
   button: { flexGrow: 2 },
-  summary: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  summary: createFlexStyle(140),
 });

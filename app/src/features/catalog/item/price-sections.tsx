@@ -7,12 +7,12 @@ import { useIsPresenting } from '../../../hooks/presentation-mode';
 import type { ActiveSale } from '../../../hooks/use-sale';
 import { useStaffView } from '../../../widgets/ordering/use-staff-view';
 import { useFormats, useTexts } from '../../../i18n';
-import { Badge, Chip, Column, Row, Section, space, Text, ValueRow } from '../../../ui';
+import { Badge, Chip, Column, ListRow, Row, Section, space, Text } from '../../../ui';
 import { formatLinePrice } from '../../../widgets/ordering/format-line-price';
 import { orderTexts } from '../../../widgets/ordering/order-texts';
 import { PriceEdit, type PriceEditProps } from '../../../widgets/price-edit';
 import { PriceExplanation } from '../../../widgets/price-explanation';
-import { PriceLabel } from '../list/item-labels';
+import { PriceFigure } from '../../../widgets/ordering/price-figure';
 import { itemTexts } from './texts';
 
 function PriceActions({ target }: Pick<PriceEditProps, 'target'>) {
@@ -56,7 +56,7 @@ export function PriceSummary({
     <Column gap="xs">
       {price ? (
         <Row gap="sm" align="baseline" wrap>
-          <PriceLabel large price={price} />
+          <PriceFigure large price={price.net} />
           <Text variant="small" color="muted">
             {priceBasis.join(' ').trim()}
           </Text>
@@ -92,10 +92,10 @@ export function PriceTierSection({ detail: { item, priceTiers } }: { detail: Ite
   return (
     <Section title={t('quantityPrices')}>
       {priceTiers.map(({ qty, price }) => (
-        <ValueRow
+        <ListRow
           key={qty}
-          label={tOrder('fromQty', { qty: formats.unitQuantity(qty, item.unit) })}
-          value={formats.price(price.net)}
+          title={tOrder('fromQty', { qty: formats.unitQuantity(qty, item.unit) })}
+          trailing={<PriceFigure price={price.net} />}
         />
       ))}
     </Section>

@@ -53,7 +53,6 @@ export function CatalogBrowser({ sale, filter, onChange, ...listProps }: Catalog
           label={t('search')}
           maxLength={MAX_SEARCH_LENGTH}
           submitBehavior="submit"
-          blurOnSubmit={false}
           style={styles.searchField}
           value={filter.searchText}
           onChangeText={(searchText) => onChange({ searchText })}

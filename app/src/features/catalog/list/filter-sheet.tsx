@@ -7,7 +7,7 @@ import { hasPromotions } from '../../../core/catalog/filter-options';
 import { useProfile } from '../../../hooks/account';
 import { useQuery } from '../../../hooks/use-query';
 import { useFormats, useTexts } from '../../../i18n';
-import { Button, Row, Section, Select, Sheet, SwitchRow } from '../../../ui';
+import { Button, createFlexStyle, Row, Section, Select, Sheet, SwitchRow } from '../../../ui';
 import { DecimalField } from '../../../widgets/decimal-field';
 import { catalogTexts } from '../texts';
 import type { FilterProps } from './use-catalog-filter';
@@ -88,4 +88,4 @@ export function FilterSheet({ sale, filter, onChange, onClose }: FilterProps & {
   );
 }
 
-const styles = StyleSheet.create({ half: { flexGrow: 1, flexShrink: 1, flexBasis: 140 } });
+const styles = StyleSheet.create({ half: createFlexStyle(140) });

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Column, createStyles, MIN_TARGET_SIZE, radius, Row, space, Text, Touchable, typography } from '../../../ui';
 import { ItemPicture } from '../../../widgets/item-picture';
 import { ItemStepper } from '../../../widgets/item-stepper';
+import { PackCaption } from '../../../widgets/ordering/pack-caption';
 import { PriceLabel, PromotionBadge, StockLabel } from './item-labels';
 import type { ItemCellProps } from './item-row';
 
@@ -29,6 +30,7 @@ export const ItemCard = memo(function ItemCard({ row, draftQty, isSelected, onOp
       </Touchable>
       <View style={styles.stepper}>
         <ItemStepper item={item} qty={draftQty} priceOnRequest={!price} />
+        <PackCaption item={item} qty={draftQty} align="center" />
       </View>
     </View>
   );
@@ -48,6 +50,6 @@ const useStyles = createStyles((colors) => ({
   texts: { flexGrow: 1 },
   figures: { columnGap: space.sm },
   // Reserves the line of the pack caption, so that the prices in a row of cards align.
-  stepper: { minHeight: MIN_TARGET_SIZE + space.xs + typography.caption.lineHeight },
+  stepper: { gap: space.xs, minHeight: MIN_TARGET_SIZE + space.xs + typography.caption.lineHeight },
   badge: { position: 'absolute', top: space.sm, left: space.sm, right: space.sm },
 }));

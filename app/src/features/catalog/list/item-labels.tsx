@@ -4,34 +4,18 @@ import type { Availability } from '../../../core/catalog/availability';
 import { useProfile } from '../../../hooks/account';
 import { useStaffView } from '../../../widgets/ordering/use-staff-view';
 import { useFormats, useTexts } from '../../../i18n';
-import { Badge, Figure, Text } from '../../../ui';
+import { Badge, Text } from '../../../ui';
 import { orderTexts } from '../../../widgets/ordering/order-texts';
+import { PriceFigure } from '../../../widgets/ordering/price-figure';
 import { catalogTexts } from '../texts';
 
-/** Digits after the second decimal are smaller, so that a net price of 1.593 is not misread as thousands. */
-export function PriceLabel({ price, large }: { price: Price | null; large?: boolean }) {
+export function PriceLabel({ price }: { price: Price | null }) {
   const t = useTexts(orderTexts);
-  const formats = useFormats();
-  if (!price) {
-    return (
-      <Text variant="small" color="muted" style={styles.priceOnRequest}>
-        {t('priceOnRequest')}
-      </Text>
-    );
-  }
-
-  const text = formats.price(price.net);
-  const [, leadingText = text, extraDigits, suffix] = /^(.*[.,]\d\d)(\d+)(\D*)$/.exec(text) ?? [];
+  if (price) return <PriceFigure price={price.net} />;
   return (
-    <Figure variant={large ? 'display' : 'heading'}>
-      {leadingText}
-      {!!extraDigits && (
-        <Text variant={large ? 'heading' : 'caption'} strong>
-          {extraDigits}
-        </Text>
-      )}
-      {suffix}
-    </Figure>
+    <Text variant="small" color="muted" style={styles.priceOnRequest}>
+      {t('priceOnRequest')}
+    </Text>
   );
 }
 
@@ -40,8 +24,13 @@ export function PromotionBadge({ price }: { price: Price | null }) {
   return price?.promotionEnds ? <Badge tone="accent" icon="tag" label={t('promotion')} /> : null;
 }
 
+interface StockLabelProps {
+  availability: Availability;
+  variant?: 'small' | 'caption';
+}
+
 /** The available quantity for staff, and only in or out of stock for a buyer. */
-export function StockLabel({ availability: { inStock, availableQty } }: { availability: Availability }) {
+export function StockLabel({ availability: { inStock, availableQty }, variant = 'small' }: StockLabelProps) {
   const t = useTexts(catalogTexts);
   const tOrder = useTexts(orderTexts);
   const formats = useFormats();
@@ -51,7 +40,7 @@ export function StockLabel({ availability: { inStock, availableQty } }: { availa
   const showsQty = isStaffView && availableQty !== null;
   const inStockText = showsQty ? t('availableQty', { qty: formats.quantity(availableQty) }) : t('inStock');
   return (
-    <Text variant="small" color={inStock ? 'good' : 'warn'}>
+    <Text variant={variant} color={inStock ? 'good' : 'warn'}>
       {inStock ? inStockText : tOrder('outOfStock')}
     </Text>
   );

@@ -2,9 +2,10 @@ import type { Decimal } from '@aco/domain/decimal';
 import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import type { CatalogRow } from '../../../core/catalog/catalog-rows';
-import { Column, createStyles, Row, space, Text, Touchable } from '../../../ui';
+import { Column, createFlexStyle, createStyles, Row, space, Text, Touchable } from '../../../ui';
 import { ItemPicture } from '../../../widgets/item-picture';
 import { ItemStepper } from '../../../widgets/item-stepper';
+import { PackCaption } from '../../../widgets/ordering/pack-caption';
 import { PriceLabel, PromotionBadge, StockLabel } from './item-labels';
 
 export interface ItemCellProps {
@@ -31,7 +32,7 @@ export const ItemRow = memo(function ItemRow({ row, draftQty, firstQty, onOpen, 
   return (
     <View testID="catalog-item" style={styles.row}>
       <Pressable {...extraTarget} style={styles.picture}>
-        <ItemPicture hash={row.imageHash} size={56} />
+        <ItemPicture hash={row.imageHash} size={48} />
       </Pressable>
       <Column fill>
         <Touchable onPress={openItem} style={styles.heading}>
@@ -45,10 +46,11 @@ export const ItemRow = memo(function ItemRow({ row, draftQty, firstQty, onOpen, 
         </Touchable>
         <Row align="flex-start" justify="flex-end" wrap style={styles.line}>
           <Pressable {...extraTarget} style={styles.facts}>
-            <Text variant="small" color="muted">
+            <Text variant="caption" color="muted">
               {item.unit ? `${item.code} · ${item.unit}` : item.code}
             </Text>
-            <StockLabel availability={row.availability} />
+            <StockLabel variant="caption" availability={row.availability} />
+            <PackCaption item={item} qty={draftQty ?? firstQty} />
             <PromotionBadge price={price} />
           </Pressable>
           <ItemStepper item={item} qty={draftQty} firstQty={firstQty} priceOnRequest={!price} />
@@ -62,13 +64,13 @@ const useStyles = createStyles((colors) => ({
   row: {
     flexDirection: 'row',
     paddingRight: space.lg,
-    paddingBottom: space.md,
+    paddingBottom: space.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.rule,
   },
   picture: { paddingTop: space.md, paddingLeft: space.lg, paddingRight: space.md },
-  heading: { gap: 2, paddingTop: space.md, paddingBottom: space.xs },
+  heading: { paddingTop: space.sm, paddingBottom: 2 },
   line: { columnGap: space.sm },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
-  facts: { flexGrow: 1, flexShrink: 1, flexBasis: 90, alignSelf: 'stretch', gap: 2 },
+  name: createFlexStyle(130),
+  facts: { ...createFlexStyle(90), alignSelf: 'stretch', justifyContent: 'center' },
 }));

@@ -37,6 +37,7 @@ function EmailSheet({ onMatch, onClose }: { onMatch: () => void; onClose: () => 
         autoCorrect={false}
         value={email}
         onChangeText={setEmail}
+        submitBehavior="submit"
         onSubmitEditing={handleSubmit}
       />
     </Sheet>

@@ -16,7 +16,7 @@ export const UsualItemRow = memo(function UsualItemRow(props: ItemCellProps & { 
     <ItemRow {...props} firstQty={reorderQty}>
       <Row gap="xs" wrap>
         {isDue && <Badge tone="warn" icon="clock" label={t('due')} />}
-        <Text variant="small" color="muted">
+        <Text variant="caption" color="muted">
           {[t('lastPurchase', { date: formats.day(lastDate) }), figures].filter(Boolean).join(' · ')}
         </Text>
       </Row>

@@ -82,7 +82,7 @@ export function UsualItemsScreen() {
   );
   const actions = (
     <>
-      <Button variant="plain" label={t('title')} onPress={openCatalog} />
+      <IconButton icon="layout-grid" label={t('title')} onPress={openCatalog} />
       <IconButton icon="scan-barcode" label={tOrder('fastEntry')} onPress={() => navigation.navigate('FastEntry')} />
     </>
   );
