@@ -66,6 +66,7 @@ test.each([
   ['date', '2027-02-29', /not a date/],
   ['date', '1900-01-01', /not a date/],
   ['barcode', '2.00123E+12', /spreadsheet has ruined/],
+  ['barcode', '8,001,234,567,897', /spreadsheet has ruined/],
   ['country', 'Atlantis', /not a known country/],
   ['code', 'x'.repeat(101), /longer than 100/],
 ])('%s %j is a problem', (column, cell, expectedMessage) => {

@@ -35,6 +35,12 @@ test.each([
   expect(await importFeeds({ 'items.csv': content })).toMatchObject({ status: 'refused', problems: [{}, { row: 2 }] });
 });
 
+test('a file that is cut off before the separator that ends each row is refused', async () => {
+  const { importFeeds } = await createCompany();
+  const result = await importFeeds({ 'items.csv': 'code;name;base_price;\nA;Anchor;1,50;\nB;Bolt;12' });
+  expect(result).toMatchObject({ status: 'refused', problems: [{ row: 3 }] });
+});
+
 test('one month-first date among day-first dates is the only bad row', async () => {
   const { importFeeds } = await createCompany();
   const days = [{ date: '01/13/2027' }, { date: '03/04/2027' }, ...createRows(9, () => ({ date: '31/01/2027' }))];

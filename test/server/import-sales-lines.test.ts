@@ -56,6 +56,12 @@ test('sales without document numbers count once when their export gets another f
   expect(await readColumns('sales_lines', 'amount')).toEqual(['10.00', '10.00', '20.00']);
 });
 
+test('a partial credit note does not replace the customer’s invoice with the same number', async () => {
+  const { importFeeds, readColumns } = await createCompany({ sales_lines: [createLine('3', 100)] });
+  await importFeeds({ 'sales_lines.partial': [createLine('3', -25, '2027-03-04')] });
+  expect(await readColumns('sales_lines', 'amount')).toEqual(['100.00', '-25.00']);
+});
+
 test('the dump of sales lines without an agent changes nothing', async () => {
   const { importFeeds, dumpText } = await createCompany({
     customers: [{ code: 'C1', name: 'Rossi', agent_code: 'A1' }],

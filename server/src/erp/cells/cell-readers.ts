@@ -113,6 +113,12 @@ function createTextReader({ kind, schema }: f.Field): CellReader {
   };
 }
 
+function createBarcodeReader(field: f.Field): CellReader {
+  const readText = createTextReader(field);
+  const groupedDigits = /^\d{1,3}([.,\u00a0\u202f]\d{3}){2,}$/;
+  return (cell, format) => (groupedDigits.test(String(cell)) ? cellMessages.ruinedCode(cell) : readText(cell, format));
+}
+
 const createWordReader =
   (parseWord: Vocabulary, describeProblem: (cell: Cell) => Message): CellReader =>
   (cell) =>
@@ -131,6 +137,7 @@ export function createCellReader({ name, field, required }: FeedColumn, timeZone
   if (name === 'type') return createWordReader(parseDocumentType, cellMessages.notADocumentType);
   if (name === 'status') return createWordReader(parseReplyStatus, cellMessages.notAReplyStatus);
   if (name === 'vat_rate') return createVatRateReader();
+  if (name === 'barcode' || name === 'pack_barcode') return createBarcodeReader(field);
   if (field === f.id) return readIdCell;
   if (isDecimalKind(field.kind)) return createDecimalReader(field.kind, SIGNED_COLUMNS.includes(name));
   switch (field.kind) {

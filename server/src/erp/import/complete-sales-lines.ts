@@ -3,7 +3,14 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/connect';
 import { matchFeedState } from './feed-states';
 import { replaceStagedRows, type Stage } from './stage';
-import { listColumns, matchColumns, matchDocument, matchPartMode, matchSetAsideRows } from './stage-sql';
+import {
+  groupSalesDocuments,
+  listColumns,
+  matchColumns,
+  matchPartMode,
+  matchSalesDocuments,
+  matchSetAsideRows,
+} from './stage-sql';
 import { feedStates } from './tables';
 
 /** Lines have no key, so overlapping files in one batch would add up. Keeps each document from the newest file. */
@@ -12,14 +19,17 @@ async function dropRepeatedDocuments(db: Db, stage: Stage): Promise<void> {
   if (new Set(fileIndexes).size < 2) return;
   const getFileIndex = (alias: string) =>
     sql`(${sql.param(fileIndexes)}::integer[])[${listColumns(['part_index'], alias)} + 1]`;
+  const documents = groupSalesDocuments(stage.table, 'part_index');
+  const key = ['date', 'customer_code', 'doc_no'];
   const conditions = [
-    matchColumns(['date', 'customer_code', 'doc_no'], 'newer', 'staged'),
-    sql`${matchDocument('sales_lines', 'newer', 'staged')} and ${matchPartMode(stage, 'partial', 'newer')}`,
+    matchColumns(key, 'newer', 'older'),
+    sql`${matchSalesDocuments('newer', 'older')} and ${matchPartMode(stage, 'partial', 'newer')}`,
   ];
   for (const isRepeated of conditions) {
     await db.execute(sql`
-      delete from ${stage.table} staged where exists (
-        select from ${stage.table} newer where ${isRepeated} and ${getFileIndex('newer')} > ${getFileIndex('staged')})`);
+      delete from ${stage.table} where (part_index, ${listColumns(key)}) in (
+        select older.part_index, ${listColumns(key, 'older')} from ${documents} older
+        join ${documents} newer on ${isRepeated} and ${getFileIndex('newer')} > ${getFileIndex('older')})`);
   }
 }
 

@@ -1,7 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/connect';
 import type { WriteMode } from './connector';
-import type { FeedName } from './feeds';
 import type { Stage } from './stage';
 
 // Every alias and column name here is a constant of the source code, never text from a file.
@@ -17,18 +16,28 @@ export const matchColumns = (columns: readonly string[], left: string, right: st
     columns.map((column) => `${qualifyColumn(left, column)} = ${qualifyColumn(right, column)}`).join(' and ') || 'true',
   );
 
-/** Whether two rows belong to the same document, for the feeds that are replaced or added by document. */
-export function matchDocument(feed: FeedName, left: string, right: string): SQL | null {
-  if (feed === 'documents') return matchColumns(['type', 'year', 'number'], left, right);
-  if (feed !== 'sales_lines') return null;
-  // A sales line has no document type, and an unrelated credit note may share an invoice's number.
+/** One row for each document among the sales `lines` and each value of `originColumn`. */
+export const groupSalesDocuments = (lines: SQL, originColumn: 'part_index' | 'source'): SQL => {
+  const columns = listColumns([originColumn, 'date', 'customer_code', 'doc_no']);
+  return sql`(select ${columns}, sum(amount) < 0 as is_credit from ${lines} group by ${columns})`;
+};
+
+/**
+ * Whether two rows of `groupSalesDocuments` are versions of one document. A sales line has no document type, and a
+ * credit note may share an invoice's number, so only one of date, customer and sign may differ.
+ */
+export function matchSalesDocuments(left: string, right: string): SQL {
+  const matches = ['date', 'customer_code', 'is_credit'].map(
+    (column) => sql`(${matchColumns([column], left, right)})::integer`,
+  );
   return sql`${matchColumns(['year', 'doc_no'], left, right)} and ${listColumns(['doc_no'], left)} <> ''
-    and (${matchColumns(['date'], left, right)} or ${matchColumns(['customer_code'], left, right)})`;
+    and ${sql.join(matches, sql` + `)} >= 2`;
 }
 
 /** Whether the staged row `alias` comes from a part with this `mode`. */
 export function matchPartMode(stage: Stage, mode: WriteMode, alias: string): SQL {
   const partIndexes = stage.parts.flatMap((part, index) => (part.mode === mode ? index : []));
+  if (partIndexes.length === 0) return sql`false`;
   if (partIndexes.length === stage.parts.length) return sql`true`;
   return sql`${listColumns(['part_index'], alias)} = any(${sql.param(partIndexes)}::integer[])`;
 }

@@ -6,7 +6,14 @@ import { deleteRows } from '../../pull/delete-rows';
 import { PROVISIONAL_SOURCE } from './connector';
 import { feeds } from './feeds';
 import type { Stage } from './stage';
-import { matchColumns, matchDocument, matchPartMode, matchSetAsideRows } from './stage-sql';
+import {
+  groupSalesDocuments,
+  listColumns,
+  matchColumns,
+  matchPartMode,
+  matchSalesDocuments,
+  matchSetAsideRows,
+} from './stage-sql';
 
 const existsInStage = (stage: Stage, condition: SQL) =>
   sql`exists (select from ${stage.table} staged where ${condition})`;
@@ -45,6 +52,25 @@ const matchOtherDocumentType = (companyId: number, stage: Stage) => sql`exists (
     except select customer_code, "date", doc_no from ${stage.table}
   ) kept where ${matchColumns(['customer_code', 'date', 'doc_no'], 'kept', 'sales_lines')})`;
 
+/** Conditions for the stored sales lines that a stage has a new version of. */
+function matchReplacedSales(companyId: number, stage: Stage): SQL[] {
+  const hasOtherSource = sql`source <> ${stage.source}`;
+  const key = ['source', 'date', 'customer_code', 'doc_no'];
+  const storedLines = sql`sales_lines where company_id = ${companyId} and doc_no in (select doc_no from ${stage.table})`;
+  // One document's lines may span several days, and a full file replaces only its own days.
+  const isSameDocument = sql`(${listColumns(key)}) in (
+    select ${listColumns(key, 'stored')} from ${groupSalesDocuments(storedLines, 'source')} stored
+    join ${groupSalesDocuments(stage.table, 'part_index')} staged on ${matchSalesDocuments('stored', 'staged')}
+    where ${hasOtherSource} or ${matchPartMode(stage, 'partial', 'staged')})`;
+  // Without a document number, only its values identify a sale in an export that was saved under a new name.
+  const hasSameValues = matchColumns(['date', 'customer_code', 'item_code', 'amount'], 'staged', 'sales_lines');
+  const isSameSale = existsInStage(stage, sql`${hasSameValues} and '' in (staged.doc_no, sales_lines.doc_no)`);
+  // `withdrawProvisionalSales` decides on provisional lines.
+  return [isSameDocument, sql`${hasOtherSource} and ${isSameSale}`].map(
+    (condition) => sql`source <> ${PROVISIONAL_SOURCE} and ${condition}`,
+  );
+}
+
 /** Withdraws the earlier version of each staged document, whichever source supplied it, so that none counts twice. */
 export async function withdrawReplacedDocuments(
   db: Db,
@@ -52,25 +78,16 @@ export async function withdrawReplacedDocuments(
   stage: Stage,
   record: RecordName,
 ): Promise<number> {
-  const isSameDocument = matchDocument(stage.feed, 'staged', snakeCase(record));
-  if (!isSameDocument || stage.mode === 'add-only') return 0;
-  const withdrawMatches = (condition: SQL) =>
-    deleteRows(db, companyId, record, sql`${existsInStage(stage, condition)} and ${matchUnlistedRows(stage, record)}`);
-  if (stage.feed !== 'sales_lines') return withdrawMatches(isSameDocument);
-
-  // `withdrawProvisionalSales` decides on provisional lines.
-  const isFinal = sql`source <> ${PROVISIONAL_SOURCE}`;
-  const hasOtherSource = sql`source <> ${stage.source}`;
-  // One document's lines may span several days, and a full file replaces only its own days.
-  const isReplaceable = sql`(${hasOtherSource} or ${matchPartMode(stage, 'partial', 'staged')})`;
-  // Without a document number, only its values identify a sale in an export that was saved under a new name.
-  const isSameSale = sql`${matchColumns(['date', 'customer_code', 'item_code', 'amount'], 'staged', 'sales_lines')}
-    and '' in (staged.doc_no, sales_lines.doc_no)`;
-  return (
-    (await withdrawMatches(
-      sql`${isSameDocument} and ${isFinal} and ${isReplaceable} and not ${matchOtherDocumentType(companyId, stage)}`,
-    )) + (await withdrawMatches(sql`${isSameSale} and ${isFinal} and ${hasOtherSource}`))
-  );
+  if (stage.mode === 'add-only') return 0;
+  const conditions = stage.feed === 'sales_lines' ? matchReplacedSales(companyId, stage) : [];
+  if (stage.feed === 'documents') {
+    conditions.push(existsInStage(stage, matchColumns(feeds.documents.key, 'staged', 'documents')));
+  }
+  let removedCount = 0;
+  for (const isReplaced of conditions) {
+    removedCount += await deleteRows(db, companyId, record, sql`${isReplaced} and ${matchUnlistedRows(stage, record)}`);
+  }
+  return removedCount;
 }
 
 /**

@@ -11,10 +11,21 @@ const badQuotesMessage = {
   it: 'Ci sono virgolette fuori posto. In un testo tra virgolette vanno scritte due volte.',
 };
 
+const truncatedMessage = {
+  en: 'The file is cut off in the middle of this row.',
+  it: 'Il file è troncato a metà di questa riga.',
+};
+
 const describeCellCount = (actual: number, expected: number) => ({
   en: `The row has ${actual} columns where the header has ${expected}. A value with a separator or line break in it needs quotes.`,
   it: `La riga ha ${actual} colonne, l’intestazione ${expected}. Un valore con un separatore o un a capo va tra virgolette.`,
 });
+
+/** Where a separator ends every row, its absence shows that the last value is incomplete. */
+function isShorterThanOthers(row: SheetRow, sampleRows: SheetRow[]): boolean {
+  const others = sampleRows.filter(({ number }) => number !== row.number);
+  return others.length > 0 && others.every(({ cells }) => cells.length > row.cells.length && isBlank(cells.at(-1)));
+}
 
 /** An unquoted `4,20` in each row of a comma-separated file makes all rows longer than the header alike. */
 function hasSplitDecimals({ delimiter, sampleRows }: Sheet, index: number): boolean {
@@ -61,15 +72,11 @@ export async function* readDataRows(
   function checkAlignment(row: SheetRow): FeedRow {
     const { number, cells } = row;
     if (row.hasBadQuotes) return { number, cells: [], defect: badQuotesMessage };
+    if (row.isUnterminated && (cells.length < minimum || isShorterThanOthers(row, sheet.sampleRows))) {
+      throw new BrokenFileError(file.name, truncatedMessage, { row: number });
+    }
     const overflows = cells.length > minimum && !hasUnnamedData && !isBlank(cells[minimum]);
     if (cells.length >= minimum && cells.length <= maximum && !overflows) return row;
-    if (row.isUnterminated && cells.length < minimum) {
-      const message = {
-        en: 'The file is cut off in the middle of this row.',
-        it: 'Il file è troncato a metà di questa riga.',
-      };
-      throw new BrokenFileError(file.name, message, { row: number });
-    }
     return { number, cells: cells.slice(0, 1), defect: describeCellCount(cells.length, minimum) };
   }
 
