@@ -23,7 +23,7 @@ const untranspiledPackages = [
 function createProject(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const babelOptions = {
-    configFile: join(rootDir, 'app/babel.config.cjs'),
+    configFile: join(__dirname, 'babel.config.cjs'),
     caller: { name: 'metro', bundler: 'jest', platform },
   };
   const { '\\.[jt]sx?$': _babelTransform, ...assetTransforms } = preset.transform;
@@ -47,4 +47,4 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 90_000, maxWorkers: 2 };
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000, maxWorkers: 2 };

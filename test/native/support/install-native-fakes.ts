@@ -6,6 +6,7 @@ import { fakeFetchModule } from './fake-fetch-module';
 import { fakeMapLibreModules } from './fake-maplibre-modules';
 import { fakeNetworkModule } from './fake-network-module';
 import { fakeSecureStoreModule } from './fake-secure-store-module';
+import { fakeSharingModule } from './fake-sharing-module';
 import { fakeSqliteModule } from './fake-sqlite-module';
 
 Object.assign(globalThis.expo.modules, {
@@ -13,6 +14,7 @@ Object.assign(globalThis.expo.modules, {
   ExpoFetchModule: fakeFetchModule,
   ExpoNetwork: fakeNetworkModule,
   ExpoSecureStore: fakeSecureStoreModule,
+  ExpoSharing: fakeSharingModule,
   ExpoSQLite: fakeSqliteModule,
 });
 

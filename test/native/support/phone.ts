@@ -1,18 +1,27 @@
 import '../../../app/src/adapters/native/polyfills';
 import { configure, fireEvent, render, screen } from '@testing-library/react-native/pure';
 import { createElement } from 'react';
-import { AppRegistry, Dimensions, Linking, UIManager, View } from 'react-native';
+import { AppRegistry, Dimensions, Linking, TextInput, UIManager, View } from 'react-native';
 import { nativePlatform } from '../../../app/src/adapters/native/platform';
 import { startApp } from '../../../app/src/shell/start';
+import './fake-assets';
 import { setNetworkType } from './fake-network-module';
 import { keychain } from './fake-secure-store-module';
+import { callServer } from './test-server';
 
-configure({ asyncUtilTimeout: 20_000 });
+// Only a failing test reaches this timeout. With a cold cache, a first render includes compiling its lazy imports.
+configure({ asyncUtilTimeout: 60_000 });
+// React captures a stack for each element in development, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;
 // Screens update when SQLite and the network answer, which no act() scope can cover.
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 // react-native-screens checks that its native view is linked.
 jest.mocked(UIManager.getViewManagerConfig).mockImplementation((name) => (name === 'RNSScreen' ? {} : undefined));
+// React Native's own mocks are incomplete.
+jest.mocked(Linking.openSettings).mockResolvedValue();
+TextInput.prototype.setSelection = jest.fn();
+
 // Jest has no layout engine, and lists and charts wait for their size.
 View.prototype.componentDidMount = function reportLayout() {
   this.props.onLayout?.({ nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 844 } }, persist() {} });
@@ -65,4 +74,22 @@ export async function signIn({ serverUrl, email, password }) {
   await fillField('Password', password);
   await pressButton('Sign in');
   await screen.findByRole('tab', { name: 'Catalog' });
+}
+
+export async function signInAs(role: string) {
+  launchApp();
+  await signIn(await callServer('createUser', role));
+}
+
+export async function chooseCustomer(name: RegExp) {
+  await pressButton(/Choose a customer/);
+  await pressButton(name);
+}
+
+/** Leaves the catalog open, with one ball valve in a draft for Rossi Srl. */
+export async function startOrderAs(role: string) {
+  await signInAs(role);
+  if (role !== 'customer') await chooseCustomer(/Rossi Srl/);
+  await pressButton('Add: Ball valve');
+  await screen.findByLabelText('Increase: Ball valve');
 }

@@ -1,4 +1,5 @@
 // Hosts a test environment in plain Node, because Jest's React Native runtime cannot load the server.
+import { createPasswordLinkByEmail } from '@aco/server/auth/passwords';
 import { getRelativeDay, parseRows, sampleFeeds } from '../../support/sample-feeds';
 import { startTestEnvironment } from '../../support/test-environment';
 
@@ -19,7 +20,9 @@ const feeds = {
 };
 
 const environment = await startTestEnvironment({ feeds });
-const methods = { createUser: environment.createUser, ...environment.erp };
+const createPasswordLink = (email: string) =>
+  createPasswordLinkByEmail({ ...environment.context, publicUrl: environment.serverUrl }, email);
+const methods = { createUser: environment.createUser, createPasswordLink, ...environment.erp };
 
 process.on('message', async ({ method, args }) => process.send(await methods[method](...args)));
 process.once('disconnect', environment.stop);

@@ -1,11 +1,9 @@
-import { launchApp, openLink, pressButton, resetPhone, signIn } from './support/phone';
 import { GeoJSONSource, Map as NativeMap } from '@maplibre/maplibre-react-native';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native/pure';
 import { View } from 'react-native';
-import { mapEngine } from '../../app/src/adapters/native/map-engine';
-import { useTestServer } from './support/test-server';
-
-const callServer = useTestServer();
+import { mapEngine } from '../../../app/src/adapters/native/map-engine';
+import { launchApp, openLink, pressButton, resetPhone, signIn } from '../support/phone';
+import { callServer } from '../support/test-server';
 
 afterEach(resetPhone);
 

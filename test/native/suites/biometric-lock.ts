@@ -1,9 +1,7 @@
-import { fillField, launchApp, pressButton, resetPhone, signIn } from './support/phone';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native/pure';
 import { Switch } from 'react-native';
-import { useTestServer } from './support/test-server';
-
-const callServer = useTestServer();
+import { fillField, launchApp, pressButton, resetPhone, signIn } from '../support/phone';
+import { callServer } from '../support/test-server';
 
 const launchWithSensor = (isRecognized: boolean) =>
   launchApp({ biometrics: { isAvailable: async () => true, unlock: async () => isRecognized } });

@@ -1,0 +1,2 @@
+/** The native half of expo-sharing. */
+export const fakeSharingModule = { shareAsync: jest.fn() };
