@@ -49,6 +49,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: space.sm,
+    paddingVertical: space.xs,
     paddingLeft: space.lg,
     paddingRight: space.sm,
     borderRadius: radius.md,

@@ -52,19 +52,19 @@ export function ItemStepper({ item, qty, priceOnRequest, firstQty }: ItemStepper
   const closeDialog = () => setDialog(null);
 
   function addFirstLine(ref: CustomerRef) {
-    if (firstQty) runCommand(setQuantity(account, { customerRef: ref, itemCode }, firstQty));
+    if (priceOnRequest) setDialog({ kind: 'price', itemCode });
+    else if (firstQty) runCommand(setQuantity(account, { customerRef: ref, itemCode }, firstQty));
     else stepLine({ customerRef: ref, itemCode }, 1);
   }
 
   function handleAdd() {
     if (!customerRef) setDialog({ kind: 'customer', itemCode });
-    else if (priceOnRequest) setDialog({ kind: 'price', itemCode });
     else addFirstLine(customerRef);
   }
 
   function handleSelectCustomer(ref: CustomerRef) {
     chooseCustomer(ref);
-    if (!priceOnRequest) addFirstLine(ref);
+    addFirstLine(ref);
   }
 
   if (priceOnRequest && !isStaffView && qty === undefined) return null;

@@ -50,15 +50,19 @@ function AddForm({ detail: { item, terms }, sale, typedQty, onChangeQty }: AddFo
     closeSheet,
   );
 
+  function addLine(customerRef: CustomerRef) {
+    if (isStaffView && !checkQty(item, qty) && !resolvePrice(terms, sale, qty)) setOpenSheet('price');
+    else add.run(customerRef);
+  }
+
   function handleAdd() {
-    if (!sale.customer) setOpenSheet('customer');
-    else if (isStaffView && !checkQty(item, qty) && !resolvePrice(terms, sale, qty)) setOpenSheet('price');
-    else add.run(sale.customer.ref);
+    if (sale.customer) addLine(sale.customer.ref);
+    else setOpenSheet('customer');
   }
 
   function handleSelectCustomer(customerRef: CustomerRef) {
     chooseCustomer(customerRef);
-    add.run(customerRef);
+    addLine(customerRef);
   }
 
   const note = add.errorText ?? getPackText(item, qty);
