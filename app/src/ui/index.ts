@@ -2,6 +2,7 @@ export { Badge, CountBadge } from './badge';
 export { Banner, type Action, type BannerProps } from './banner';
 export { Button, IconButton, type ButtonProps, type ButtonVariant } from './button';
 export { Chip, ChipRow } from './chip';
+export { ContentColumn } from './content-column';
 export { EmptyState, LoadingState } from './empty-state';
 export { Field, SearchField, TextField, useFieldStyles, type FieldProps, type TextFieldProps } from './field';
 export { Icon } from './icon';

@@ -10,6 +10,7 @@ import { defineTexts, useTexts } from '../../i18n';
 import {
   Chip,
   ChipRow,
+  ContentColumn,
   Divider,
   EmptyState,
   LoadingState,
@@ -21,7 +22,6 @@ import {
 import { CustomerNotFound } from '../../widgets/customer-not-found';
 import { DocumentRow } from '../../widgets/ledger/document-row';
 import { ledgerTexts } from '../../widgets/ledger/ledger-texts';
-import { CenteredColumn } from './centered-column';
 
 const texts = defineTexts({
   en: {
@@ -82,7 +82,7 @@ export function DocumentsScreen() {
 
   return (
     <Screen title={translateLedger('documents')} subtitle={customer?.name} scroll={false}>
-      <CenteredColumn>
+      <ContentColumn>
         <SearchField
           label={t('search')}
           value={filter.text ?? ''}
@@ -112,7 +112,7 @@ export function DocumentsScreen() {
           maintainVisibleContentPosition={{ disabled: true }}
           {...searchListProps}
         />
-      </CenteredColumn>
+      </ContentColumn>
     </Screen>
   );
 }

@@ -5,13 +5,12 @@ import { useToday } from '../../hooks/account';
 import { useQuery } from '../../hooks/use-query';
 import { useRouteParams } from '../../hooks/use-route-params';
 import { useTexts } from '../../i18n';
-import { Divider, EmptyState, LoadingState, Screen } from '../../ui';
+import { ContentColumn, Divider, EmptyState, LoadingState, Screen } from '../../ui';
 import { CustomerNotFound } from '../../widgets/customer-not-found';
 import { StatementButton } from '../../widgets/exports/statement-button';
 import { BalanceSummary } from '../../widgets/ledger/balance-summary';
 import { ledgerTexts } from '../../widgets/ledger/ledger-texts';
 import { ReceivableRow } from '../../widgets/ledger/receivable-row';
-import { CenteredColumn } from './centered-column';
 
 export function StatementScreen() {
   const customerCode = useRouteParams<'Statement'>()?.customer ?? '';
@@ -28,7 +27,7 @@ export function StatementScreen() {
       scroll={false}
       footer={<StatementButton customerCode={customerCode} />}
     >
-      <CenteredColumn>
+      <ContentColumn>
         <FlashList
           data={statement?.rows}
           keyExtractor={getStatementRowKey}
@@ -48,7 +47,7 @@ export function StatementScreen() {
           // The rows have no controls, so a keyboard needs to focus the list itself to scroll it.
           tabIndex={0}
         />
-      </CenteredColumn>
+      </ContentColumn>
     </Screen>
   );
 }

@@ -18,6 +18,7 @@ import {
   Badge,
   ChipRow,
   Column,
+  ContentColumn,
   Divider,
   EmptyState,
   Figure,
@@ -122,19 +123,21 @@ export function CommissionsScreen() {
 
   return (
     <Screen title={t('commissions')} actions={<CommissionStatementButton {...filter} iconOnly />} scroll={false}>
-      <ChipRow>
-        <PeriodChip calendarPeriods={listCalendarPeriods(months)} value={period} onChange={setPeriod} />
-        {user.role === 'manager' && agents.length > 0 && (
-          <FilterChip
-            label={t('agent')}
-            options={agents.map(({ code, name }) => ({ value: code, label: name }))}
-            value={agentCode}
-            onChange={(agent) => navigation.navigate('Commissions', { agent })}
-          />
-        )}
-      </ChipRow>
-      <Divider />
-      <StatementList key={`${period} ${agentCode}`} {...filter} onShowAllTime={() => setPeriod(ALL_TIME)} />
+      <ContentColumn>
+        <ChipRow>
+          <PeriodChip calendarPeriods={listCalendarPeriods(months)} value={period} onChange={setPeriod} />
+          {user.role === 'manager' && agents.length > 0 && (
+            <FilterChip
+              label={t('agent')}
+              options={agents.map(({ code, name }) => ({ value: code, label: name }))}
+              value={agentCode}
+              onChange={(agent) => navigation.navigate('Commissions', { agent })}
+            />
+          )}
+        </ChipRow>
+        <Divider />
+        <StatementList key={`${period} ${agentCode}`} {...filter} onShowAllTime={() => setPeriod(ALL_TIME)} />
+      </ContentColumn>
     </Screen>
   );
 }

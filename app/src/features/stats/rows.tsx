@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useFormats, useTexts } from '../../i18n';
 import {
   Column,
+  createFlexStyle,
   createStyles,
   Figure,
   ListRow,
@@ -77,6 +78,6 @@ const useStyles = createStyles(() => ({
   row: { gap: 6, paddingHorizontal: space.lg, paddingVertical: space.md, outlineOffset: -2 },
   texts: { columnGap: space.md },
   // With large text the amount wraps under the title instead of squeezing it.
-  title: { flexGrow: 1, flexBasis: 140 },
+  title: createFlexStyle(140),
   bar: { height: 6, borderRadius: 3 },
 }));

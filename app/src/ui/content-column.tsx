@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MAX_CONTENT_WIDTH } from '../../ui';
+import { MAX_CONTENT_WIDTH } from './theme';
 
-/** Keeps a list's amounts near their labels on a wide screen. */
-export function CenteredColumn({ children }: { children: ReactNode }) {
+/** Centres a list at the width of its screen's footer. */
+export function ContentColumn({ children }: { children: ReactNode }) {
   return <View style={styles.column}>{children}</View>;
 }
 
