@@ -1,9 +1,16 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { icons, type IconName } from './icons';
 import { useColors, type ColorName } from './theme';
 
+interface IconProps {
+  name: IconName;
+  color?: ColorName;
+  size?: number;
+}
+
 /** Decorative: the control or text beside it supplies the accessible name. */
-export function Icon({ name, color = 'ink', size = 20 }: { name: IconName; color?: ColorName; size?: number }) {
+export const Icon = memo(function Icon({ name, color = 'ink', size = 20 }: IconProps) {
   const colors = useColors();
   const Glyph = icons[name];
   return (
@@ -11,4 +18,4 @@ export function Icon({ name, color = 'ink', size = 20 }: { name: IconName; color
       <Glyph color={colors[color]} size={size} strokeWidth={size < 18 ? 2.25 : 1.75} />
     </View>
   );
-}
+});

@@ -1,4 +1,5 @@
-import { Keyboard, type ScrollViewProps } from 'react-native';
+import type { FlashListProps } from '@shopify/flash-list';
+import { Keyboard } from 'react-native';
 
 /**
  * For a list under a search field: the first tap reaches a row, and dragging closes the keyboard.
@@ -7,4 +8,6 @@ import { Keyboard, type ScrollViewProps } from 'react-native';
 export const searchListProps = {
   keyboardShouldPersistTaps: 'handled',
   onScrollBeginDrag: () => Keyboard.dismiss(),
-} satisfies ScrollViewProps;
+  // A keystroke renders the off-screen rows too. This is FlashList's default on a phone; in a browser it is 500.
+  drawDistance: 250,
+} satisfies Partial<FlashListProps<unknown>>;
