@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { PlatformContext, type Platform } from '../hooks/platform';
 import { ToastProvider, useColors } from '../ui';
@@ -11,7 +11,7 @@ export function App({ platform }: { platform: Platform }) {
   const colors = useColors();
   return (
     <PlatformContext value={platform}>
-      <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.canvas }}>
+      <View style={{ flex: 1, backgroundColor: colors.canvas }}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <StatusBar style="auto" />
           <LocaleProvider>
@@ -22,7 +22,7 @@ export function App({ platform }: { platform: Platform }) {
             </ToastProvider>
           </LocaleProvider>
         </SafeAreaProvider>
-      </GestureHandlerRootView>
+      </View>
     </PlatformContext>
   );
 }

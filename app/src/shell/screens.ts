@@ -19,12 +19,15 @@ import { FastEntryScreen } from '../features/catalog/fast-entry/fast-entry-scree
 import { ItemScreen } from '../features/catalog/item/item-screen';
 import { PresentationScreen } from '../features/catalog/presentation/presentation-screen';
 import { UsualItemsScreen } from '../features/catalog/usual-items/usual-items-screen';
-import { MapScreen } from '../features/map/map-screen';
 import { NewTourScreen } from '../features/tours/new-tour-screen';
-import { TourScreen } from '../features/tours/tour-screen';
 import { ToursScreen } from '../features/tours/tours-screen';
 import type { Routes, TabRoutes } from '../hooks/routes';
+import { createLazyScreen } from './lazy-screen';
 import type { ScreenDefinition, TabDefinition } from './screen-definition';
+
+// The map, gesture and animation libraries are a third of the app's code, and only these screens use them.
+const MapScreen = createLazyScreen(async () => (await import('./map-screens')).MapScreen);
+const TourScreen = createLazyScreen(async () => (await import('./map-screens')).TourScreen);
 
 const customerRoles = ['customer'] as const;
 

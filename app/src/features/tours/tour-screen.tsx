@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { CustomerRef } from '../../core/customers/find-customer';
 import { readTourDetail } from '../../core/tours/tour-detail';
 import { useAccount, useReadOnly } from '../../hooks/account';
@@ -69,7 +70,8 @@ export function TourScreen() {
             />
           </View>
         )}
-        <View style={styles.body}>
+        {/* Not at the app's root, where it would load Gesture Handler and Reanimated at start-up. */}
+        <GestureHandlerRootView style={styles.body}>
           <StopList
             tour={tour}
             canEdit={canEdit}
@@ -77,7 +79,7 @@ export function TourScreen() {
             footer={<TourOptions tour={tour} canEdit={canEdit} />}
             onOpenStop={setOpenStopRef}
           />
-        </View>
+        </GestureHandlerRootView>
       </View>
       {openStop && <StopSheet tour={tour} stop={openStop} canEdit={canEdit} onClose={() => setOpenStopRef(null)} />}
     </Screen>
