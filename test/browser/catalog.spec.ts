@@ -22,6 +22,7 @@ test('acceptance 6: the price range 5 to 9 lists only items in it at the custome
   await getButton(page, 'Filters').click();
   await page.getByLabel('Min price').fill('5');
   await page.getByLabel('Max price').fill('9');
+  await expectAccessible(page);
   await getButton(page, 'Show items').click();
 
   await expect(getItemCells(page)).toHaveCount(2);
@@ -49,6 +50,22 @@ test('a search with no matches offers the whole catalog', async ({ page, signIn 
   await expect(getVisibleText(page, 'No items match')).toBeVisible();
   await getButton(page, 'Show all items').click();
   await expect(getItemCells(page)).toHaveCount(sampleFeeds.items.length);
+});
+
+test('clearing the search leaves the field ready for the next item', async ({ page, signIn }) => {
+  await signIn('agent');
+  const searchField = page.getByRole('searchbox', { name: 'Search items' });
+  await searchField.fill('valve');
+  await getButton(page, 'Clear').click();
+  await page.keyboard.type('tee');
+  await expect(searchField).toHaveValue('tee');
+});
+
+test('an item with more backorders than stock reads as out of stock', async ({ page, signIn, environment }) => {
+  const stock = [{ item_code: 'TE-100', warehouse_code: 'A', on_hand: 0, backordered: 24 }];
+  await environment.importFeeds({ stock }, { partial: true });
+  await signIn('agent');
+  await expect(getItemCells(page).filter({ hasText: 'TE-100' })).toContainText('Out of stock');
 });
 
 test('a customer user’s item has no stock quantity, price edit or purchase history', async ({ page, signIn }) => {
@@ -99,6 +116,7 @@ test('presentation mode shows one customer’s catalog until the agent ends it',
   await getButton(page, 'End presentation').click();
   await page.getByLabel('Your sign-in email').press('Enter');
   await expect(getVisibleText(page, 'That is not the email of this account')).toBeVisible();
+  await expectAccessible(page);
   await page.getByLabel('Your sign-in email').fill(agent.email);
   await page.keyboard.press('Enter');
   await expect(page.getByRole('tab', { name: 'Customers' })).toBeVisible();
@@ -131,6 +149,7 @@ test.describe('usual items', () => {
 
     await getButton(page, 'New order').click();
     for (const [index, { name }] of items.entries()) await getButton(page, `Add ${index + 2}: ${name}`).click();
+    await expectAccessible(page);
     await getButton(page, /^20 lines/).click();
     await getButton(page, 'Submit order').click();
 

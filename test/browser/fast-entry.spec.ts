@@ -58,6 +58,7 @@ test('pasted lines that are not understood stay in the field', async ({ page }) 
 
   await expect(getButton(page, /^2 lines · €44\.00/)).toBeVisible();
   await expect(linesField).toHaveValue('ZZ-1 2');
+  await expectAccessible(page);
   await getButton(page, 'Back').click();
   await expect(page.getByRole('dialog')).toContainText('Discard the typed lines?');
 });

@@ -1,26 +1,14 @@
 import type { Page } from '@playwright/test';
 import { wholesaleFeeds } from '../support/wholesale-feeds';
+import { chooseCustomer, getButton, getVisibleText } from './support/catalog-page';
 import { expect, expectAccessible, test } from './support/fixtures';
 
 test.use({ environmentOptions: { feeds: wholesaleFeeds } });
 
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const getText = (page: Page, text: string | RegExp) => page.getByText(text, { exact: true }).filter({ visible: true });
-
-async function chooseCustomer(page: Page, name = 'Rossi Srl') {
-  await getButton(page, /Choose a customer/).click();
-  await page.getByRole('dialog').getByRole('button', { name }).click();
-}
-
-async function addItem(page: Page, name: string) {
-  // The category chip loads after the rows and moves them down.
-  await expect(getButton(page, 'All categories')).toBeVisible();
-  await getButton(page, `Add: ${name}`).click();
-}
 
 async function reviewThreeValves(page: Page) {
-  await addItem(page, 'Ball valve');
+  await getButton(page, 'Add: Ball valve').click();
   await getButton(page, 'Increase: Ball valve').click({ clickCount: 2 });
   await getButton(page, /1 line · €24\.00/).click();
 }
@@ -34,19 +22,19 @@ test('acceptance 2: an order submitted offline is queued, and is sent when the c
 }) => {
   await signIn('agent');
   await goOffline();
-  await chooseCustomer(page);
+  await chooseCustomer(page, 'Rossi Srl');
   await reviewThreeValves(page);
   await getButton(page, 'Submit order').click();
 
-  await expect(getText(page, 'Queued')).toBeVisible();
-  await expect(getText(page, 'Saved on this device')).toBeVisible();
+  await expect(getVisibleText(page, 'Queued')).toBeVisible();
+  await expect(getVisibleText(page, 'Saved on this device')).toBeVisible();
   await expectAccessible(page);
   await getButton(page, 'Back').click();
   await page.getByRole('tab', { name: 'Orders' }).click();
   await expect(getButton(page, /1 waiting/)).toBeVisible();
 
   await goOnline();
-  await expect(getText(page, 'Sent')).toBeVisible();
+  await expect(getVisibleText(page, 'Sent')).toBeVisible();
   expect(await environment.erp.receiveOrders()).toMatchObject([
     { lines: [{ item_code: 'VT-120', qty: 3, unit_price: '8.00' }] },
   ]);
@@ -57,7 +45,7 @@ test('acceptance 3: the quick edit refuses 7.00 and accepts 7.20 on a reserved p
   signIn,
 }) => {
   await signIn('agent');
-  await chooseCustomer(page);
+  await chooseCustomer(page, 'Rossi Srl');
   await reviewThreeValves(page);
   await getButton(page, /^Edit price/).click();
 
@@ -73,7 +61,7 @@ test('acceptance 3: the quick edit refuses 7.00 and accepts 7.20 on a reserved p
 
 test('acceptance 4: 3 × 8.00 less 5% gives a line total of 22.80', async ({ page, signIn }) => {
   await signIn('agent');
-  await chooseCustomer(page);
+  await chooseCustomer(page, 'Rossi Srl');
   await reviewThreeValves(page);
   await getButton(page, /^Edit price/).click();
   await getField(page, 'Discount').fill('5');
@@ -86,12 +74,14 @@ test('acceptance 4: 3 × 8.00 less 5% gives a line total of 22.80', async ({ pag
 
 test('7 of a 6-pack is refused with the quantities that would pass', async ({ page, signIn }) => {
   await signIn('customer');
-  await addItem(page, 'Olive oil');
+  await getButton(page, 'Add: Olive oil').click();
   await getButton(page, 'Olive oil: 6').click();
   await getField(page, 'Quantity').fill('7');
   await page.keyboard.press('Enter');
 
-  await expect(getText(page, 'Sold in multiples of 6: order 6 or 12')).toBeVisible();
+  await expect(getVisibleText(page, 'Sold in multiples of 6: order 6 or 12')).toBeVisible();
+  await expect(getField(page, 'Quantity')).toBeFocused();
+  await expectAccessible(page);
   await getButton(page, '2 cases = 12 pcs').click();
   await expect(getButton(page, 'Olive oil: 12')).toBeVisible();
 });
@@ -108,20 +98,49 @@ test('a customer submits the Cart offline and sees the order accepted', async ({
   await reviewThreeValves(page);
   await getField(page, 'Notes').pressSequentially('Ring twice');
   await getButton(page, 'Submit order').click();
-  await expect(getText(page, 'Queued')).toBeVisible();
+  await expect(getVisibleText(page, 'Queued')).toBeVisible();
   await goOnline();
-  await expect(getText(page, 'Sent')).toBeVisible();
+  await expect(getVisibleText(page, 'Sent')).toBeVisible();
 
   const [order] = await environment.erp.receiveOrders();
   expect(order).toMatchObject({ notes: 'Ring twice', total_net: '24.00' });
   await environment.erp.acceptOrder(order.order_id);
   await page.goto('/app/my-orders');
   await expect(getButton(page, /Accepted/)).toContainText('€24.00');
+  await expectAccessible(page);
+});
+
+test('the Cart does not offer usual items to a customer with no purchases', async ({ page, signIn }) => {
+  await signIn('customer', { customerCode: 'C0043' });
+  await getButton(page, 'Add: Ball valve').click();
+  await getButton(page, /^1 line/).click();
+
+  await expect(getField(page, 'Notes')).toBeVisible();
+  await expectAccessible(page);
+  await expect(getButton(page, 'Usual items')).toHaveCount(0);
+});
+
+test('adding an item priced on request asks for the customer and then for the price', async ({ page, signIn }) => {
+  await signIn('agent');
+  await getButton(page, 'Add: Custom pump').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Rossi Srl' }).click();
+  await getField(page, 'Unit price').fill('250');
+  await getButton(page, 'Apply').click();
+  await expect(getButton(page, /^1 line · €250\.00/)).toBeVisible();
+});
+
+test('closing a sheet returns the focus to the control that opened it', async ({ page, signIn }) => {
+  await signIn('customer');
+  await getButton(page, 'Add: Ball valve').click();
+  await getButton(page, 'Ball valve: 1').press('Enter');
+  await expect(getField(page, 'Quantity')).toBeFocused();
+  await page.keyboard.press('Enter');
+  await expect(getButton(page, 'Ball valve: 1')).toBeFocused();
 });
 
 test('an exception is announced before Submit and then waits for approval', async ({ page, signIn }) => {
   await signIn('agent');
-  await chooseCustomer(page);
+  await chooseCustomer(page, 'Rossi Srl');
   await reviewThreeValves(page);
   await getButton(page, /^Edit price/).click();
   await getField(page, 'Unit price').fill('7.00');
@@ -131,13 +150,14 @@ test('an exception is announced before Submit and then waits for approval', asyn
 
   await getButton(page, 'Submit order').click();
   await expect(page.getByRole('dialog')).toContainText('VT-120: Below allowed price');
+  await expectAccessible(page);
   await getButton(page, 'Submit for approval').click();
-  await expect(getText(page, 'Waiting for approval')).toBeVisible();
+  await expect(getVisibleText(page, 'Waiting for approval')).toBeVisible();
 });
 
 test('a signature is removed when the draft changes', async ({ page, signIn }) => {
   await signIn('agent');
-  await chooseCustomer(page);
+  await chooseCustomer(page, 'Rossi Srl');
   await reviewThreeValves(page);
   await getButton(page, 'Add signature').click();
   const pad = await page.getByRole('img', { name: 'Sign here' }).boundingBox();
@@ -145,6 +165,7 @@ test('a signature is removed when the draft changes', async ({ page, signIn }) =
   await page.mouse.down();
   await page.mouse.move(pad.x + 200, pad.y + 100, { steps: 5 });
   await page.mouse.up();
+  await expectAccessible(page);
   await getButton(page, 'Save').click();
   await expect(page.getByRole('img', { name: 'Signature' })).toBeVisible();
 
@@ -157,11 +178,15 @@ test.describe('on a wide screen', () => {
 
   test('the draft is submitted from beside the catalog', async ({ page, signIn }) => {
     await signIn('agent');
-    await addItem(page, 'Ball valve');
-    await page.getByRole('dialog').getByRole('button', { name: 'Rossi Srl' }).click();
+    await getButton(page, 'Add: Ball valve').click();
+    const customerRow = page.getByRole('dialog').getByRole('button', { name: 'Rossi Srl' });
+    await expect(customerRow).toBeVisible();
+    await expectAccessible(page);
+    await customerRow.click();
     await expect(page.getByRole('heading', { name: 'Draft · 1 line' })).toBeVisible();
+    await expectAccessible(page);
     await getButton(page, 'Submit order').click();
-    await expect(getText(page, 'Sent')).toBeVisible();
+    await expect(getVisibleText(page, 'Sent')).toBeVisible();
   });
 
   test('a manager approves a held order', async ({ page, signIn, environment }) => {
@@ -171,11 +196,11 @@ test.describe('on a wide screen', () => {
     await signIn('manager');
     await page.getByRole('tab', { name: 'Orders, 1' }).click();
     await getButton(page, /Waiting for approval/).click();
-    await expect(getText(page, 'The customer is blocked')).toBeVisible();
+    await expect(getVisibleText(page, 'The customer is blocked')).toBeVisible();
     await expectAccessible(page);
 
     await getButton(page, 'Approve').click();
-    await expect(getText(page, 'Approved')).toBeVisible();
+    await expect(getVisibleText(page, 'Approved')).toBeVisible();
     expect(await environment.erp.receiveOrderIds()).toEqual([orderId]);
   });
 });

@@ -36,6 +36,7 @@ test('an interrupted first download continues after a restart', async ({ page, e
   await submitSignInForm(page, await environment.createUser('agent'));
   await expect(page.getByRole('progressbar', { name: 'Downloading your data' })).toBeVisible();
   await expect(page.getByText('The server cannot be reached')).toBeVisible();
+  await expectAccessible(page);
 
   await page.unroute('**/pull');
   await page.reload();
@@ -49,6 +50,7 @@ test('an invitation link sets the password and signs in', async ({ page, environ
 
   await submitNewPassword(page, 'short');
   await expect(page.getByRole('alert')).toHaveText('At least 8 characters');
+  await expectAccessible(page);
   await submitNewPassword(page, 'a long enough password');
 
   await expect(page.getByText('Ball valve')).toBeVisible();

@@ -14,6 +14,8 @@ export function TextInput({ ref, autoFocus, selectTextOnFocus, onFocus, ...props
   useImperativeHandle<NativeTextInput | null, NativeTextInput | null>(ref, () => inputRef.current, []);
 
   useEffect(() => {
+    // A browser's modal records the focused control in its own effect, which runs next, and restores it on close.
+    if (autoFocus && Platform.OS === 'web') queueMicrotask(() => inputRef.current?.focus());
     if (!autoFocus || Platform.OS !== 'android') return;
     const timer = setTimeout(() => inputRef.current?.focus(), ANDROID_AUTO_FOCUS_DELAY_MS);
     return () => clearTimeout(timer);
@@ -22,7 +24,7 @@ export function TextInput({ ref, autoFocus, selectTextOnFocus, onFocus, ...props
   return (
     <NativeTextInput
       ref={inputRef}
-      autoFocus={autoFocus && Platform.OS !== 'android'}
+      autoFocus={autoFocus && Platform.OS === 'ios'}
       // iOS ignores this prop with `autoFocus`. Android applies it again at the next layout, over what was just typed.
       selectTextOnFocus={selectTextOnFocus && Platform.OS === 'web'}
       onFocus={(event) => {

@@ -17,7 +17,7 @@ export function AuthPage({ title, intro, children }: { title: string; intro: str
           </Text>
         </Row>
         <Column gap="sm">
-          <Text variant="display" role="heading">
+          <Text variant="display" role="heading" maxFontSizeMultiplier={1.5}>
             {title}
           </Text>
           <Text color="muted">{intro}</Text>

@@ -43,11 +43,6 @@ export function DraftLineList({ ref, lines, header, footer, onEndReached }: Draf
   const [expandedLineId, setExpandedLineId] = useState<number | null>(null);
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
 
-  function closeDialog() {
-    setDialog(null);
-    setExpandedLineId(null);
-  }
-
   return (
     <>
       <FlashList
@@ -68,7 +63,7 @@ export function DraftLineList({ ref, lines, header, footer, onEndReached }: Draf
           />
         )}
       />
-      {dialog && <LineSheet {...dialog} onClose={closeDialog} />}
+      {dialog && <LineSheet {...dialog} onClose={() => setDialog(null)} />}
     </>
   );
 }

@@ -72,5 +72,5 @@ const useStyles = createStyles((colors) => ({
   heading: { paddingTop: space.sm, paddingBottom: 2 },
   line: { columnGap: space.sm },
   name: createFlexStyle(130),
-  facts: { ...createFlexStyle(90), alignSelf: 'stretch', justifyContent: 'center' },
+  facts: { ...createFlexStyle(90), alignSelf: 'stretch' },
 }));
