@@ -106,6 +106,13 @@ describe('spreadsheet', () => {
     expect(['A', 'B', 'G'].map((column) => row.getCell(column).value)).toEqual(['0042', '=1+1', 1.5]);
   });
 
+  test('keeps markup and every script as text', async () => {
+    const [worksheet] = await exportWorksheets({ category: 'Text' });
+
+    const names = worksheet.getColumn('B').values;
+    expect(names).toEqual(expect.arrayContaining(['Caffè Łódź Ελλάδα <b>', 'Before\tafter 漢 end']));
+  });
+
   test('starts a new sheet after 5,000 items', async () => {
     const worksheets = await exportWorksheets({ category: 'Bulk' });
 

@@ -32,20 +32,15 @@ export const getLineHeight = (style: TextStyle): number => style.size * 1.4;
 
 /** Drawing primitives over jsPDF, with a vertical cursor. Every `y` is the top of what is drawn. */
 export class PdfWriter {
-  readonly document = new jsPDF({
-    unit: 'pt',
-    format: 'a4',
-    compress: true,
-    putOnlyUsedFonts: true,
-    floatPrecision: 2,
-  });
+  readonly document: jsPDF;
   y: number = contentArea.top;
   /** Widths at font size 1, indexed by character code. jsPDF looks each one up in the font's tables at every call. */
   private readonly characterWidths: Record<keyof PdfFonts, number[]> = { normal: [], bold: [] };
   private selectedStyle: TextStyle | undefined;
   private textColor: keyof Palette | undefined;
 
-  constructor(fonts: PdfFonts) {
+  constructor(fonts: PdfFonts, { compress = true } = {}) {
+    this.document = new jsPDF({ unit: 'pt', format: 'a4', compress, putOnlyUsedFonts: true, floatPrecision: 2 });
     registerFonts(this.document, fonts);
   }
 
@@ -85,7 +80,7 @@ export class PdfWriter {
     const { color = 'ink' } = style;
     if (color !== this.textColor) document.setTextColor(palettes.light[color]);
     this.textColor = color;
-    document.text(printable, x + offset, y + style.size * 1.05);
+    document.text(printable.trimEnd(), x + offset, y + style.size * 1.05);
   }
 
   /** Draws wrapped text that ends in an ellipsis after `maxLines`, and returns the `y` below it. */

@@ -41,14 +41,14 @@ export function startTable(writer: PdfWriter, definitions: readonly TableColumn[
     writer.y += HEADER_HEIGHT;
   }
 
+  function wrapLines(text: string, width: number, style: TextStyle) {
+    return text ? writer.wrapText(text, width, style).map((line) => ({ text: line, style })) : [];
+  }
+
   function layOutCell(cell: TableCell, column: (typeof columns)[number]) {
     const { text, note = '', style = column.style } = typeof cell === 'string' ? { text: cell } : cell;
     if (column.align === 'right') return [{ text, style }];
-    const wrap = (content: string, lineStyle: TextStyle) =>
-      content
-        ? writer.wrapText(content, column.width, lineStyle).map((line) => ({ text: line, style: lineStyle }))
-        : [];
-    return [...wrap(text, style), ...wrap(note, textStyles.note)];
+    return wrapLines(text, column.width, style).concat(wrapLines(note, column.width, textStyles.note));
   }
 
   writer.ensureSpace(HEADER_HEIGHT * 2);

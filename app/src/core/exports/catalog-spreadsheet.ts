@@ -1,54 +1,43 @@
-import { canonical, type Decimal } from '@aco/domain/decimal';
-import { palettes } from '@aco/domain/palette';
+import { canonical } from '@aco/domain/decimal';
 import { vatRateOf, type Sale } from '@aco/domain/pricing';
 import { smallestQty } from '@aco/domain/quantities';
-import { printedPageHeaderFooter } from 'write-excel-file/features';
-import writeXlsxFile, { type Cell, type Row } from 'write-excel-file/universal-single-thread';
-import type { CatalogRow } from '../catalog/catalog-rows';
-import { forEachCatalogRow, type CatalogSelection } from './catalog-selection';
+import { forEachRow, readPricedItems, type CatalogSelection, type PricedItemRow } from './catalog-selection';
 import { buildFileName, type ExportedFile, type ExportJob } from './export-job';
 import { getExportTranslator } from './texts';
+import { XLSX_MIME_PREFIX } from './xlsx-parts';
+import { XlsxWriter, type XlsxCell } from './xlsx-writer';
 
 const MAX_ITEMS_PER_SHEET = 5_000;
 
-// The text format keeps `0042` and `=1+1` as text even after someone edits the cell.
-const createTextCell = (value: string): Cell => (value ? { value, type: String, format: '@' } : null);
+interface SheetColumn {
+  title: string;
+  width: number;
+  isFigure?: boolean;
+  createCell: (row: PricedItemRow) => XlsxCell;
+}
 
-// Exact, because a stored decimal has at most 15 digits.
-const createNumberCell = (value: Decimal, format?: string): Cell => ({ value: Number(value), type: Number, format });
-
-function defineColumns(
-  job: ExportJob,
-  sale: Sale,
-): { title: string; width: number; isFigure?: boolean; createCell: (row: CatalogRow) => Cell }[] {
+function defineColumns(job: ExportJob, sale: Sale): SheetColumn[] {
   const t = getExportTranslator(job);
-  const priceOnRequest: Cell = { value: t('priceOnRequest'), align: 'right' };
+  const priceOnRequest: XlsxCell = { text: t('priceOnRequest'), style: 'rightAligned' };
   return [
-    { title: t('code'), width: 16, createCell: ({ item }) => createTextCell(item.code) },
-    { title: t('item'), width: 52, createCell: ({ item }) => createTextCell(item.name) },
-    { title: t('category'), width: 24, createCell: ({ item }) => createTextCell(item.category) },
-    { title: t('barcode'), width: 17, createCell: ({ item }) => createTextCell(item.barcode) },
-    { title: t('unit'), width: 8, createCell: ({ item }) => createTextCell(item.unit) },
-    { title: t('minQty'), width: 11, isFigure: true, createCell: ({ item }) => createNumberCell(smallestQty(item)) },
+    { title: t('code'), width: 16, createCell: ({ item }) => ({ text: item.code }) },
+    { title: t('item'), width: 52, createCell: ({ item }) => ({ text: item.name }) },
+    { title: t('category'), width: 24, createCell: ({ item }) => ({ text: item.category }) },
+    { title: t('barcode'), width: 17, createCell: ({ item }) => ({ text: item.barcode }) },
+    { title: t('unit'), width: 8, createCell: ({ item }) => ({ text: item.unit }) },
+    { title: t('minQty'), width: 11, isFigure: true, createCell: ({ item }) => ({ number: smallestQty(item) }) },
     {
       title: t('netPrice'),
       width: 18,
       isFigure: true,
-      createCell: ({ price }) =>
-        price ? createNumberCell(canonical('price', price.net), '#,##0.00####') : priceOnRequest,
+      createCell: ({ price }) => (price ? { number: canonical('price', price.net), style: 'price' } : priceOnRequest),
     },
-    {
-      title: `${t('vat')} %`,
-      width: 8,
-      isFigure: true,
-      createCell: ({ item }) => createNumberCell(vatRateOf(item, sale)),
-    },
+    { title: `${t('vat')} %`, width: 8, isFigure: true, createCell: ({ item }) => ({ number: vatRateOf(item, sale) }) },
     {
       title: t('promotionEnd'),
       width: 17,
       isFigure: true,
-      createCell: ({ price }) =>
-        price?.promotionEnds ? { value: new Date(price.promotionEnds), format: 'yyyy-mm-dd' } : null,
+      createCell: ({ price }) => ({ day: price?.promotionEnds ?? '' }),
     },
   ];
 }
@@ -58,40 +47,29 @@ export async function buildCatalogSpreadsheet(job: ExportJob, selection: Catalog
   const { company } = job.account.profile();
   const { customer, today } = selection.sale;
   const columns = defineColumns(job, selection.sale);
-
-  const itemRows: Row[] = [];
-  await forEachCatalogRow(job, selection, (row) => {
-    itemRows.push(columns.map(({ createCell }) => createCell(row)));
-  });
-  await job.checkpoint(1);
-
-  const { accent, onAccent } = palettes.light;
-  const headerRows: Row[] = [
-    [{ value: company.name, format: '@', fontWeight: 'bold', fontSize: 14 }],
-    [
-      `${t('pricesFor')}: ${customer?.name ?? t('basePrices')} · ${job.formats.day(today)} · ${t('priceTerms', { currency: company.currency })}`,
-    ],
-    columns.map(({ title, isFigure }) => ({
-      value: title,
-      align: isFigure ? 'right' : 'left',
-      fontWeight: 'bold',
-      textColor: onAccent,
-      backgroundColor: accent,
-    })),
+  const subtitleParts = [
+    `${t('pricesFor')}: ${customer?.name ?? t('basePrices')}`,
+    job.formats.day(today),
+    t('priceTerms', { currency: company.currency }),
   ];
-  const sheetCount = Math.max(Math.ceil(itemRows.length / MAX_ITEMS_PER_SHEET), 1);
-  const sheets = Array.from({ length: sheetCount }, (_, index) => ({
-    sheet: sheetCount === 1 ? t('catalog') : `${t('catalog')} ${index + 1}`,
-    data: headerRows.concat(itemRows.slice(index * MAX_ITEMS_PER_SHEET, (index + 1) * MAX_ITEMS_PER_SHEET)),
-    columns: columns.map(({ width }) => ({ width })),
-    stickyRowsCount: headerRows.length,
-    orientation: 'landscape' as const,
-    printedPageFooter: { right: t('page', { page: '&P', pageCount: '&N' }) },
-  }));
+  const writer = new XlsxWriter({
+    columnWidths: columns.map(({ width }) => width),
+    headerRows: [
+      [{ text: company.name, style: 'title' }],
+      [{ text: subtitleParts.join(' · ') }],
+      columns.map(({ title, isFigure }) => ({ text: title, style: isFigure ? 'figureHeader' : 'header' })),
+    ],
+    footer: t('page', { page: '&P', pageCount: '&N' }),
+  });
+
+  await forEachRow(job, selection, readPricedItems, (row, rowIndex) => {
+    if (rowIndex > 0 && rowIndex % MAX_ITEMS_PER_SHEET === 0) writer.startSheet();
+    writer.appendRow(columns.map(({ createCell }) => createCell(row)));
+  });
 
   return {
     name: buildFileName([t('catalog'), customer?.name ?? '', today], 'xlsx'),
-    mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-    bytes: new Uint8Array(await writeXlsxFile(sheets, { features: [printedPageHeaderFooter] }).toArrayBuffer()),
+    mimeType: `${XLSX_MIME_PREFIX}.sheet`,
+    bytes: writer.finishWorkbook(t('catalog')),
   };
 }

@@ -16,13 +16,13 @@ export interface ExportJob {
   checkpoint: (progress: number) => Promise<void>;
 }
 
-const TIME_SLICE_MS = 30;
+const TIME_SLICE_MS = 50;
 
 /** Creates a `checkpoint` that reports progress and yields to the event loop once per time slice. */
 export function createCheckpoint(signal: AbortSignal, onProgress: (progress: number) => void): ExportJob['checkpoint'] {
   let sliceStartTime = 0;
   return async (progress) => {
-    if (performance.now() - sliceStartTime >= TIME_SLICE_MS || progress === 1) {
+    if (performance.now() - sliceStartTime >= TIME_SLICE_MS) {
       onProgress(progress);
       await new Promise((resolve) => setTimeout(resolve, 0));
       sliceStartTime = performance.now();

@@ -2,8 +2,8 @@ import { drawImage, type PdfImage } from '@aco/domain/pdf/images';
 import { contentArea, textStyles, type PdfWriter } from '@aco/domain/pdf/pdf-writer';
 import { joinParts } from '@aco/domain/pdf/page-frame';
 import { smallestQty } from '@aco/domain/quantities';
-import type { CatalogRow } from '../catalog/catalog-rows';
-import { forEachCatalogRow, type CatalogSelection } from './catalog-selection';
+import { readCatalogRows, type CatalogRow } from '../catalog/catalog-rows';
+import { forEachRow, type CatalogSelection } from './catalog-selection';
 import type { ExportedFile, ExportJob } from './export-job';
 import { buildPdf } from './pdf/page-layout';
 import { buildCatalogHeader, describePromotion } from './price-texts';
@@ -39,7 +39,7 @@ function drawTile(writer: PdfWriter, job: ExportJob, x: number, { item, price }:
 export function buildPictureCatalogPdf(job: ExportJob, selection: CatalogSelection): Promise<ExportedFile> {
   const header = buildCatalogHeader(job, getExportTranslator(job)('catalog'), selection);
   return buildPdf(job, header, (writer, loadImage) =>
-    forEachCatalogRow(job, selection, async (row, rowIndex) => {
+    forEachRow(job, selection, readCatalogRows, async (row, rowIndex) => {
       const columnIndex = rowIndex % COLUMN_COUNT;
       if (columnIndex === 0 && rowIndex > 0) writer.y += TILE_HEIGHT;
       writer.ensureSpace(TILE_HEIGHT);

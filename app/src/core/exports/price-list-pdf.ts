@@ -1,10 +1,10 @@
 import { textStyles } from '@aco/domain/pdf/pdf-writer';
 import { startTable } from '@aco/domain/pdf/table';
 import { decimalKinds, type Decimal } from '@aco/domain/decimal';
-import { vatRateOf } from '@aco/domain/pricing';
+import { vatRateOf, type Price } from '@aco/domain/pricing';
 import { smallestQty } from '@aco/domain/quantities';
 import type { Item } from '@aco/domain/records/catalog';
-import { forEachCatalogRow, type CatalogSelection } from './catalog-selection';
+import { forEachRow, readPricedItems, type CatalogSelection } from './catalog-selection';
 import type { ExportedFile, ExportJob } from './export-job';
 import { buildPdf } from './pdf/page-layout';
 import { buildCatalogHeader, describePromotion } from './price-texts';
@@ -40,6 +40,13 @@ export function buildPriceListPdf(job: ExportJob, selection: CatalogSelection): 
     return cells;
   }
 
+  const notesByPromotionEnd = new Map<string | undefined, string>();
+  function getPromotionNote(price: Price | null): string {
+    const note = notesByPromotionEnd.get(price?.promotionEnds) ?? describePromotion(job, price);
+    notesByPromotionEnd.set(price?.promotionEnds, note);
+    return note;
+  }
+
   return buildPdf(job, buildCatalogHeader(job, t('priceList'), selection), async (writer) => {
     const appendRow = startTable(writer, [
       { title: t('code'), width: 80 },
@@ -48,10 +55,10 @@ export function buildPriceListPdf(job: ExportJob, selection: CatalogSelection): 
       { title: t('vat'), width: 38, isFigure: true },
       { title: padDecimals(t('netPrice')), width: 104, isFigure: true, style: textStyles.strong },
     ]);
-    await forEachCatalogRow(job, selection, ({ item, price }) =>
+    await forEachRow(job, selection, readPricedItems, ({ item, price }) =>
       appendRow([
         item.code,
-        { text: item.name, note: describePromotion(job, price) },
+        { text: item.name, note: getPromotionNote(price) },
         ...getTermCells(item),
         price ? formatPrice(price.net) : priceOnRequest,
       ]),

@@ -123,7 +123,7 @@ function ExportProgress({ progress, onCancel }: { progress: number; onCancel: ()
     <>
       <Column gap="sm">
         <Row justify="space-between" wrap>
-          <Text color="muted">{t('preparing')}</Text>
+          <Text color="muted">{t(progress < 1 ? 'preparing' : 'finishing')}</Text>
           <Figure strong>{`${Math.floor(progress * 100)}%`}</Figure>
         </Row>
         <ProgressBar label={t('preparing')} value={progress} />

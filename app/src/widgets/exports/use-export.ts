@@ -28,10 +28,7 @@ export function useExport(onSettled?: () => void) {
     setProgress(0);
     try {
       const job = { account, formats, loadFonts, checkpoint: createCheckpoint(signal, setProgress) };
-      const file = await buildFile(await import('../../core/exports/builders'), job);
-      // Lets a Cancel that was tapped during the final, synchronous step take effect.
-      await job.checkpoint(1);
-      return file;
+      return await buildFile(await import('../../core/exports/builders'), job);
     } catch (error) {
       if (signal.aborted) return null;
       throw error;

@@ -12,6 +12,7 @@ import { PdfWriter } from '@aco/domain/pdf/pdf-writer';
 import type { Customer } from '@aco/domain/records/customers';
 import { buildFileName, type ExportedFile, type ExportJob } from '../export-job';
 import { getExportTranslator } from '../texts';
+import { compressPdf } from './compress-pdf';
 import { createImageLoader, type ImageLoader } from './image-loader';
 
 export interface PdfHeader {
@@ -47,7 +48,7 @@ export async function buildPdf(
   drawBody: (writer: PdfWriter, loadImage: ImageLoader) => Promise<void>,
 ): Promise<ExportedFile> {
   await job.checkpoint(0);
-  const writer = new PdfWriter(await job.loadFonts());
+  const writer = new PdfWriter(await job.loadFonts(), { compress: false });
   const loadImage = createImageLoader(job.account);
   const t = getExportTranslator(job);
   const frame: PageFrame = {
@@ -62,10 +63,9 @@ export async function buildPdf(
   drawInfoBlocks(writer, header.blocks);
   await drawBody(writer, loadImage);
   drawFooters(writer, frame);
-  await job.checkpoint(1);
   return {
     name: buildFileName([header.title, header.subject, header.date], 'pdf'),
     mimeType: 'application/pdf',
-    bytes: new Uint8Array(writer.document.output('arraybuffer')),
+    bytes: await compressPdf(writer.document.output(), () => job.checkpoint(1)),
   };
 }
