@@ -1,5 +1,5 @@
 import { beforeAll, describe, expect, test } from 'vitest';
-import { readTurnover } from '../../app/src/core/customers/customer-card';
+import { readCustomerTurnover } from '../../app/src/core/customers/customer-card';
 import { readStatement } from '../../app/src/core/documents/statement';
 import { listCustomers } from '../support/customer-fixtures';
 import { updateRows } from '../support/feed-files';
@@ -71,7 +71,7 @@ describe('reading customers', () => {
   });
 
   test('turnover is compared with the same period of last year', async () => {
-    expect(await agent.read((db) => readTurnover(db, 'C0042', '2026-04-01'))).toEqual({
+    expect(await agent.read((db) => readCustomerTurnover(db, 'C0042', '2026-04-01'))).toEqual({
       yearToDate: '120.00',
       lastYearToDate: '100.00',
       lastYearTotal: '1000.00',

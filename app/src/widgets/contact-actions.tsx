@@ -2,7 +2,7 @@ import { buildEmailUrl, buildNavigationUrl, buildPhoneUrl, type Position } from 
 import type { Address } from '@aco/domain/records/customers';
 import { Linking, Platform } from 'react-native';
 import { defineTexts, useTexts } from '../i18n';
-import { createStyles, Icon, IconButton, radius, Row, space, Text, Touchable, useToast } from '../ui';
+import { createFlexStyle, createStyles, Icon, IconButton, radius, Row, space, Text, Touchable, useToast } from '../ui';
 
 const texts = defineTexts({
   en: { call: 'Call', email: 'Email', navigate: 'Navigate', noApp: 'No app on this device can open that.' },
@@ -73,8 +73,7 @@ export function ContactActions(props: ContactActionsProps) {
 
 const useStyles = createStyles((colors) => ({
   tile: {
-    flexGrow: 1,
-    minWidth: 88,
+    ...createFlexStyle(76),
     alignItems: 'center',
     gap: 2,
     padding: space.sm,

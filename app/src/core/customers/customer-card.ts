@@ -5,11 +5,14 @@ import type { Contact, ShipTo } from '@aco/domain/records/customers';
 import { between, eq, sql } from 'drizzle-orm';
 import type { Db } from '../db/store';
 import { agents, contacts, priceLists, salesLines, shipTos } from '../db/tables';
+import { readStatement, type Statement } from '../documents/statement';
 import { getExactPosition, readPin } from '../map/pins';
+import { readCreditStatus, type CreditStatus } from '../orders/credit-status';
+import type { Account } from '../session/account';
 import { findCustomer, type Buyer, type CustomerRef } from './find-customer';
 import { findUncodedCustomer, type UncodedCustomer } from './uncoded-customers';
 
-export interface Turnover {
+export interface CustomerTurnover {
   yearToDate: Decimal;
   lastYearToDate: Decimal;
   lastYearTotal: Decimal;
@@ -24,9 +27,12 @@ export interface CustomerCardData {
   contacts: Contact[];
   shipTos: ShipTo[];
   exactPosition: Position | null;
+  statement: Statement;
+  credit: CreditStatus | null;
+  turnover: CustomerTurnover;
 }
 
-export async function readTurnover(db: Db, customerCode: string, today: Day): Promise<Turnover> {
+export async function readCustomerTurnover(db: Db, customerCode: string, today: Day): Promise<CustomerTurnover> {
   const { amount, date } = salesLines;
   const sumBetween = (from: Day, to: Day) =>
     sql`coalesce(sum(${amount}) filter (where ${between(date, from, to)}), 0)`.mapWith(amount);
@@ -43,7 +49,12 @@ export async function readTurnover(db: Db, customerCode: string, today: Day): Pr
   return turnover;
 }
 
-export async function readCustomerCard(db: Db, ref: CustomerRef): Promise<CustomerCardData | null> {
+export async function readCustomerCard(
+  db: Db,
+  account: Account,
+  ref: CustomerRef,
+  today: Day,
+): Promise<CustomerCardData | null> {
   const customer = await findCustomer(db, ref);
   if (!customer) return null;
 
@@ -57,5 +68,8 @@ export async function readCustomerCard(db: Db, ref: CustomerRef): Promise<Custom
     contacts: await db.select().from(contacts).where(eq(contacts.customerCode, customer.ref)).orderBy(contacts.name),
     shipTos: await db.select().from(shipTos).where(eq(shipTos.customerCode, customer.ref)).orderBy(shipTos.code),
     exactPosition: getExactPosition(await readPin(db, customer.ref)),
+    statement: await readStatement(db, customer.ref, today),
+    credit: await readCreditStatus(db, account, customer.ref),
+    turnover: await readCustomerTurnover(db, customer.ref, today),
   };
 }

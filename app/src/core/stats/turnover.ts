@@ -54,7 +54,8 @@ async function sumByPeriod(db: Db, filter: SalesFilter, unit: 'year' | 'month'):
 
 const sumAmounts = (amounts: Map<string, Decimal>) => canonical('money', sum([...amounts.values()]));
 
-function getChangePercent(total: Decimal, baseline: Decimal): Decimal | null {
+/** Null unless `baseline` is positive. */
+export function getChangePercent(total: Decimal, baseline: Decimal): Decimal | null {
   return Big(baseline).gt(0) ? Big(total).minus(baseline).times(100).div(baseline).round(1).toFixed() : null;
 }
 

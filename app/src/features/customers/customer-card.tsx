@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { readCustomerCard } from '../../core/customers/customer-card';
 import type { CustomerRef } from '../../core/customers/find-customer';
-import { useReadOnly } from '../../hooks/account';
+import { useAccount, useReadOnly, useToday } from '../../hooks/account';
 import { useQuery } from '../../hooks/use-query';
 import { useStartOrder } from '../../hooks/use-start-order';
 import { useTexts } from '../../i18n';
-import { Banner, Button, Column, LoadingState, Row, Screen } from '../../ui';
+import { Banner, Button, Column, createFlexStyle, LoadingState, Row, Screen } from '../../ui';
 import { ContactActions } from '../../widgets/contact-actions';
 import { CustomerNotFound } from '../../widgets/customer-not-found';
 import { CustomerOrderList } from '../../widgets/order-list';
@@ -20,9 +20,11 @@ const MAX_CARD_WIDTH = 1040;
 
 export function CustomerCard({ customerRef, onDeleted }: { customerRef: CustomerRef; onDeleted: () => void }) {
   const t = useTexts(cardTexts);
+  const account = useAccount();
+  const today = useToday();
   const isReadOnly = useReadOnly();
   const startOrder = useStartOrder();
-  const card = useQuery((db) => readCustomerCard(db, customerRef), [customerRef]);
+  const card = useQuery((db) => readCustomerCard(db, account, customerRef, today), [account, customerRef, today]);
   if (card === null) return <CustomerNotFound title={t('customer')} />;
   if (card === undefined) {
     return (
@@ -56,12 +58,12 @@ export function CustomerCard({ customerRef, onDeleted }: { customerRef: Customer
             <ContactActions name={name} phone={phone} email={email} address={customer} exactPosition={exactPosition} />
             {customer.blocked && <Banner tone="bad" icon="ban" title={t('blocked')} message={t('blockedHint')} />}
           </Column>
-          {!submission && <BalanceSections customerCode={code} />}
+          {!submission && <BalanceSections card={card} />}
           <CustomerOrderList customerRef={ref} />
           {!submission && <DocumentsSection customerCode={code} />}
         </Column>
         <Column gap="xl" style={styles.column}>
-          {!submission && <TurnoverSection customerCode={code} />}
+          {!submission && <TurnoverSection turnover={card.turnover} />}
           <VisitsSection customerRef={ref} />
           <TermsSection card={card} />
           <ContactsSection card={card} />
@@ -73,4 +75,4 @@ export function CustomerCard({ customerRef, onDeleted }: { customerRef: Customer
 }
 
 // The two columns stand side by side where both fit, and stack otherwise.
-const styles = StyleSheet.create({ column: { flexGrow: 1, flexShrink: 1, flexBasis: 330 } });
+const styles = StyleSheet.create({ column: createFlexStyle(330) });

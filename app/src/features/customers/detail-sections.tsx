@@ -13,6 +13,7 @@ export function TermsSection({ card: { customer, priceListName, agentName } }: {
   const isManager = useProfile().user.role === 'manager';
   return (
     <Section title={t('details')}>
+      <ValueRow label={t('name')} value={customer.name} />
       <ValueRow label={t('priceList')} value={priceListName || t('basePrices')} />
       {!!customer.paymentTerms && <ValueRow label={t('paymentTerms')} value={customer.paymentTerms} />}
       {!!customer.vatNumber && <ValueRow label={t('vatNumber')} value={customer.vatNumber} />}

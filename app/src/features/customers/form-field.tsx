@@ -27,7 +27,6 @@ export function FormField({ name, nextField, ...inputProps }: FormFieldProps) {
     if (error.type === DUPLICATE_VAT_ERROR) return t('duplicateVat', { name: error.message ?? '' });
     if (value.trim() === '') return t('required');
     if (name === 'vatNumber') return t('invalidVatNumber');
-    if (name === 'country') return t('invalidCountry');
     return t(name === 'email' ? 'invalidEmail' : 'invalidText');
   }
 

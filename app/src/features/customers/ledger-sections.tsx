@@ -1,10 +1,8 @@
 import { buildDocumentPdfPath } from '@aco/domain/protocol/documents';
 import { useNavigation } from '@react-navigation/native';
-import Big from 'big.js';
+import type { CustomerCardData } from '../../core/customers/customer-card';
 import { listDocuments } from '../../core/documents/list-documents';
-import { getStatementRowKey, readStatement } from '../../core/documents/statement';
-import { readCreditStatus } from '../../core/orders/credit-status';
-import { useAccount, useToday } from '../../hooks/account';
+import { getStatementRowKey } from '../../core/documents/statement';
 import { useQuery } from '../../hooks/use-query';
 import { useFormats, useTexts } from '../../i18n';
 import { Column, ListRow, Section, ValueRow } from '../../ui';
@@ -18,27 +16,20 @@ import { cardTexts } from './card-texts';
 const PREVIEW_ROW_COUNT = 3;
 
 /** The balance and credit, then the open receivables that fall due first. */
-export function BalanceSections({ customerCode }: { customerCode: string }) {
+export function BalanceSections({ card: { customer, statement, credit } }: { card: CustomerCardData }) {
   const t = useTexts(cardTexts);
   const translateLedger = useTexts(ledgerTexts);
   const formats = useFormats();
   const navigation = useNavigation();
-  const account = useAccount();
-  const today = useToday();
-  const statement = useQuery((db) => readStatement(db, customerCode, today), [customerCode, today]);
-  const credit = useQuery((db) => readCreditStatus(db, account, customerCode), [account, customerCode]);
-  if (!statement || !credit) return null;
-
-  const creditLimit = Big(credit.limit ?? 0);
   const hiddenRowCount = statement.rows.length - PREVIEW_ROW_COUNT;
-  const openStatement = () => navigation.navigate('Statement', { customer: customerCode });
+  const openStatement = () => navigation.navigate('Statement', { customer: customer.code });
   return (
     <>
       <Column gap="sm">
         <Section>
           <BalanceSummary statement={statement} />
-          {creditLimit.gt(0) && <ValueRow label={t('creditLimit')} value={formats.money(creditLimit)} />}
-          {creditLimit.gt(0) && (
+          {!!credit?.limit && <ValueRow label={t('creditLimit')} value={formats.money(credit.limit)} />}
+          {!!credit?.limit && (
             <ValueRow
               label={t(credit.overLimit ? 'creditExceeded' : 'creditUsed')}
               value={formats.money(credit.used)}
@@ -46,7 +37,7 @@ export function BalanceSections({ customerCode }: { customerCode: string }) {
             />
           )}
         </Section>
-        <StatementButton customerCode={customerCode} />
+        <StatementButton customerCode={customer.code} />
       </Column>
       <Section
         title={translateLedger('openReceivables')}

@@ -5,7 +5,8 @@ import { listAssignablePriceLists } from '../../core/customers/customer-form';
 import { useProfile } from '../../hooks/account';
 import { useQuery } from '../../hooks/use-query';
 import { useTexts } from '../../i18n';
-import { Row, Section, Select } from '../../ui';
+import { createFlexStyle, Row, Section, Select } from '../../ui';
+import { CountryField } from './country-field';
 import { FormField } from './form-field';
 import { formTexts } from './form-texts';
 import { VatLookup } from './vat-lookup';
@@ -35,25 +36,17 @@ export function NewCustomerFields({ replacesId }: { replacesId?: string }) {
   return (
     <>
       <Section padded footer={t('requiredHint')}>
+        <CountryField />
         <FormField name="vatNumber" nextField="name" autoCapitalize="characters" />
         <VatLookup replacesId={replacesId} />
         <FormField name="name" nextField="address" autoCapitalize="words" />
       </Section>
       <Section padded>
-        <FormField name="address" nextField="postcode" autoCapitalize="words" />
+        <FormField name="address" nextField="city" autoCapitalize="words" />
+        <FormField name="city" nextField="postcode" autoCapitalize="words" />
         <Row gap="md" align="flex-start" wrap>
-          <FormField name="postcode" nextField="city" autoCapitalize="characters" style={styles.shortField} />
-          <FormField name="city" nextField="province" autoCapitalize="words" style={styles.longField} />
-        </Row>
-        <Row gap="md" align="flex-start" wrap>
-          <FormField name="province" nextField="country" autoCapitalize="characters" style={styles.shortField} />
-          <FormField
-            name="country"
-            nextField="email"
-            autoCapitalize="characters"
-            maxLength={2}
-            style={styles.longField}
-          />
+          <FormField name="postcode" nextField="province" autoCapitalize="characters" style={styles.shortField} />
+          <FormField name="province" nextField="email" autoCapitalize="characters" style={styles.shortField} />
         </Row>
       </Section>
       <Section padded>
@@ -65,7 +58,4 @@ export function NewCustomerFields({ replacesId }: { replacesId?: string }) {
   );
 }
 
-const styles = StyleSheet.create({
-  shortField: { flexGrow: 1, flexBasis: 120 },
-  longField: { flexGrow: 3, flexBasis: 150 },
-});
+const styles = StyleSheet.create({ shortField: createFlexStyle(120) });

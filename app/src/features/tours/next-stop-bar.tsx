@@ -3,7 +3,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { getExactPosition } from '../../core/map/pins';
 import { recordVisit } from '../../core/tours/edit-tour';
 import type { StopDetail } from '../../core/tours/tour-detail';
-import { useAccount } from '../../hooks/account';
+import { useAccount, useReadOnly } from '../../hooks/account';
 import { useTexts } from '../../i18n';
 import { Button, Row, Text, useToast } from '../../ui';
 import { useOpenUrl } from '../../widgets/contact-actions';
@@ -14,6 +14,7 @@ import { useTourAction } from './use-tour-action';
 export function NextStopBar({ tourId, stop }: { tourId: string; stop: StopDetail }) {
   const t = useTexts(tourTexts);
   const account = useAccount();
+  const isReadOnly = useReadOnly();
   const showToast = useToast();
   const openUrl = useOpenUrl();
   const name = getStopName(t, stop);
@@ -40,7 +41,13 @@ export function NextStopBar({ tourId, stop }: { tourId: string; stop: StopDetail
           onPress={() => navigationUrl && openUrl(navigationUrl)}
           style={styles.button}
         />
-        <Button icon="check" label={t('markVisited')} onPress={markVisited.run} style={styles.button} />
+        <Button
+          icon="check"
+          label={t('markVisited')}
+          disabled={isReadOnly}
+          onPress={markVisited.run}
+          style={styles.button}
+        />
       </Row>
     </>
   );

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import type { CustomerRef } from '../../core/customers/find-customer';
 import { changeTourDate, deleteTour } from '../../core/tours/edit-tour';
 import { addStops, repeatTour } from '../../core/tours/plan-tour';
-import { useAccount, useToday } from '../../hooks/account';
+import { useAccount, useReadOnly, useToday } from '../../hooks/account';
 import { useGoBack } from '../../hooks/use-go-back';
 import { commonTexts, useTexts } from '../../i18n';
 import { ConfirmSheet, ListRow, Section } from '../../ui';
@@ -23,6 +23,7 @@ export function TourOptions({ tour, canEdit }: { tour: Tour; canEdit: boolean })
   const goBack = useGoBack();
   const account = useAccount();
   const today = useToday();
+  const isReadOnly = useReadOnly();
   const [openSheet, setOpenSheet] = useState<'add' | 'date' | 'repeat' | 'delete' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const nextWeek = addDays(tour.date, DAYS_PER_WEEK);
@@ -50,7 +51,7 @@ export function TourOptions({ tour, canEdit }: { tour: Tour; canEdit: boolean })
       <Section>
         {canEdit && <ListRow icon="plus" title={t('addStops')} onPress={() => setOpenSheet('add')} />}
         {canEdit && <ListRow icon="calendar" title={t('changeDate')} onPress={() => setOpenSheet('date')} />}
-        <ListRow icon="repeat" title={t('repeat')} onPress={() => setOpenSheet('repeat')} />
+        <ListRow icon="repeat" title={t('repeat')} disabled={isReadOnly} onPress={() => setOpenSheet('repeat')} />
         {canEdit && <ListRow icon="trash" color="bad" title={t('delete')} onPress={() => setOpenSheet('delete')} />}
       </Section>
       {openSheet === 'add' && <StopPicker title={t('addStops')} onClose={handlePicked} />}
