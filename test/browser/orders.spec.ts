@@ -138,6 +138,15 @@ test('closing a sheet returns the focus to the control that opened it', async ({
   await expect(getButton(page, 'Ball valve: 1')).toBeFocused();
 });
 
+test('a blocked customer is flagged before the first line', async ({ page, signIn }) => {
+  await signIn('agent');
+  await chooseCustomer(page, 'C0046');
+  await expect(page.getByRole('alert')).toContainText('Customer blocked');
+  await getButton(page, 'Details').click();
+  await expect(page.getByRole('dialog')).toContainText('it will wait for approval');
+  await expectAccessible(page);
+});
+
 test('an exception is announced before Submit and then waits for approval', async ({ page, signIn }) => {
   await signIn('agent');
   await chooseCustomer(page, 'Rossi Srl');

@@ -1,10 +1,7 @@
 import { useState } from 'react';
-import type { CustomerRef } from '../core/customers/find-customer';
-import { readCreditStatus } from '../core/orders/credit-status';
-import { useQuery } from '../hooks/use-query';
+import type { CreditStatus } from '../core/orders/credit-status';
 import { defineTexts, useFormats, useTexts } from '../i18n';
 import { Banner, Section, Sheet, Text, ValueRow } from '../ui';
-import { useDatedAccount } from './ordering/use-dated-account';
 import { useStaffView } from './ordering/use-staff-view';
 
 const texts = defineTexts({
@@ -35,14 +32,12 @@ const texts = defineTexts({
 });
 
 /** A full-width banner for a customer who is blocked, over the limit or overdue. The amounts take a tap to reveal. */
-export function CreditNotice({ customerRef }: { customerRef: CustomerRef | null }) {
-  const account = useDatedAccount();
+export function CreditNotice({ credit }: { credit: CreditStatus }) {
   const t = useTexts(texts);
   const formats = useFormats();
   const isStaffView = useStaffView();
   const [isOpen, setOpen] = useState(false);
-  const credit = useQuery((db) => readCreditStatus(db, account, customerRef), [account, customerRef]);
-  if (!credit || !isStaffView) return null;
+  if (!isStaffView) return null;
 
   const warnings = [
     credit.blocked && t('blocked'),

@@ -1,10 +1,13 @@
 import { useState, type ReactNode } from 'react';
-import { useActiveCustomer, useChooseCustomer } from '../hooks/active-customer';
-import { useStaffView } from './ordering/use-staff-view';
+import { readCreditStatus } from '../core/orders/credit-status';
+import { useActiveCustomer, useActiveCustomerRef, useChooseCustomer } from '../hooks/active-customer';
+import { useQuery } from '../hooks/use-query';
 import { defineTexts, useTexts } from '../i18n';
 import { createStyles, Icon, MAX_BAR_FONT_SCALE, MIN_TARGET_SIZE, Row, space, Text, Touchable } from '../ui';
 import { CreditNotice } from './credit-notice';
 import { CustomerPicker } from './customer-picker';
+import { useDatedAccount } from './ordering/use-dated-account';
+import { useStaffView } from './ordering/use-staff-view';
 
 const texts = defineTexts({
   en: {
@@ -24,6 +27,9 @@ export function CustomerBar({ trailing }: { trailing?: ReactNode }) {
   const styles = useStyles();
   const t = useTexts(texts);
   const customer = useActiveCustomer();
+  const customerRef = useActiveCustomerRef();
+  const account = useDatedAccount();
+  const credit = useQuery((db) => readCreditStatus(db, account, customerRef), [account, customerRef]);
   const chooseCustomer = useChooseCustomer();
   const isStaffView = useStaffView();
   const [isPickerOpen, setPickerOpen] = useState(false);
@@ -56,7 +62,7 @@ export function CustomerBar({ trailing }: { trailing?: ReactNode }) {
         )}
         {trailing}
       </Row>
-      <CreditNotice customerRef={customer?.ref ?? null} />
+      {credit && <CreditNotice credit={credit} />}
       {isPickerOpen && (
         <CustomerPicker
           selectedRefs={customer ? [customer.ref] : []}

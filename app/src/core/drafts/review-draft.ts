@@ -7,7 +7,7 @@ import { eq } from 'drizzle-orm';
 import { findCustomer, type Buyer } from '../customers/find-customer';
 import type { Db } from '../db/store';
 import { shipTos } from '../db/tables';
-import { readCreditStatus } from '../orders/credit-status';
+import { readCreditStatus, type CreditStatus } from '../orders/credit-status';
 import { getCustomerRef } from '../orders/match-customer';
 import { saleTo } from '../prices/terms';
 import type { Account } from '../session/account';
@@ -21,6 +21,7 @@ export interface ContentReview {
   /** Null if the customer has left this device. */
   customer: Buyer | null;
   shipTos: ShipTo[];
+  credit: CreditStatus | null;
   lines: ReviewedLine[];
   totals: Totals;
   /** Why the server would hold the order, as far as this device knows. */
@@ -49,7 +50,8 @@ export async function reviewContent(
   const reviewed = checks.map((check) => check.reviewed);
   const totals = orderTotals(lines);
   const content = { customer, lines: reviewed, totals };
-  if (!customer) return { ...content, shipTos: [], holds: [{ code: 'customer-withdrawn' }], outdated: [] };
+  if (!customer)
+    return { ...content, shipTos: [], credit: null, holds: [{ code: 'customer-withdrawn' }], outdated: [] };
 
   const holds = reviewed.flatMap((line) => line.holds);
   const addresses = await db.select().from(shipTos).where(eq(shipTos.customerCode, customer.code));
@@ -59,7 +61,7 @@ export async function reviewContent(
   const credit = await readCreditStatus(db, account, customer.ref);
   if (credit) holds.push(...checkCredit(customer, sum([credit.used, totals.gross]).toFixed()));
 
-  return { ...content, shipTos: addresses, holds, outdated: checks.flatMap((check) => check.outdated) };
+  return { ...content, shipTos: addresses, credit, holds, outdated: checks.flatMap((check) => check.outdated) };
 }
 
 export async function reviewDraft(db: Db, account: Account, draftId: string): Promise<DraftReview | null> {

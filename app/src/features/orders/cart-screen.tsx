@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { findCurrentDraftId, findDraft } from '../../core/drafts/read-draft';
 import { useActiveCustomerRef } from '../../hooks/active-customer';
+import { useHasPurchases } from '../../hooks/use-has-purchases';
 import { useQuery } from '../../hooks/use-query';
 import { useTexts } from '../../i18n';
 import { Divider, EmptyState, LoadingState, Screen } from '../../ui';
@@ -14,6 +15,7 @@ export function CartScreen() {
   const t = useTexts(editorTexts);
   const tOrder = useTexts(orderTexts);
   const customerRef = useActiveCustomerRef();
+  const hasUsualItems = useHasPurchases(customerRef);
   const draft = useQuery(
     async (db) => {
       const draftId = await findCurrentDraftId(db, customerRef);
@@ -30,7 +32,7 @@ export function CartScreen() {
   const openCatalog = { label: t('openCatalog'), onPress: () => navigation.navigate('Tabs', { screen: 'Catalog' }) };
   return (
     <Screen title={tOrder('cart')} scroll={false}>
-      {!!customerRef && <DraftShortcuts customerRef={customerRef} />}
+      <DraftShortcuts hasUsualItems={hasUsualItems} />
       <Divider />
       {draft === undefined ? (
         <LoadingState />

@@ -12,7 +12,7 @@ import { useSummaryTexts } from '../../widgets/ordering/use-summary-texts';
 import { editorTexts } from './editor-texts';
 import { OtherCartNotice } from './other-cart-notice';
 
-export function DraftNotices({ draft, customer, outdated }: Pick<DraftReview, 'draft' | 'customer' | 'outdated'>) {
+export function DraftNotices({ review: { draft, customer, credit, outdated } }: { review: DraftReview }) {
   const account = useAccount();
   const { user } = useProfile();
   const t = useTexts(editorTexts);
@@ -21,11 +21,8 @@ export function DraftNotices({ draft, customer, outdated }: Pick<DraftReview, 'd
   const runCommand = useDraftCommand();
   return (
     <>
-      {customer ? (
-        <CreditNotice customerRef={customer.ref} />
-      ) : (
-        <Banner fullWidth tone="bad" message={t('customerGone')} />
-      )}
+      {credit && <CreditNotice credit={credit} />}
+      {!customer && <Banner fullWidth tone="bad" message={t('customerGone')} />}
       {user.role === 'customer' && <OtherCartNotice currentDraftId={draft.id} />}
       {outdated.length > 0 && (
         <ListBanner

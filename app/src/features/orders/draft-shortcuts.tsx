@@ -1,20 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import type { CustomerRef } from '../../core/customers/find-customer';
 import { useTexts } from '../../i18n';
 import { Chip, ChipRow } from '../../ui';
 import { orderTexts } from '../../widgets/ordering/order-texts';
-import { UsualItemsChip } from '../../widgets/ordering/usual-items-chip';
 import { editorTexts } from './editor-texts';
 
 export interface DraftShortcutsProps {
-  customerRef: CustomerRef;
+  hasUsualItems: boolean;
   /** Makes the edited draft the one that the next screen adds to. */
   beforeNavigate?: () => void;
   /** Scrolls to the fields under the lines. */
   onShowDetails?: () => void;
 }
 
-export function DraftShortcuts({ customerRef, beforeNavigate, onShowDetails }: DraftShortcutsProps) {
+export function DraftShortcuts({ hasUsualItems, beforeNavigate, onShowDetails }: DraftShortcutsProps) {
   const navigation = useNavigation();
   const t = useTexts(editorTexts);
   const tOrder = useTexts(orderTexts);
@@ -29,7 +27,7 @@ export function DraftShortcuts({ customerRef, beforeNavigate, onShowDetails }: D
     <ChipRow>
       <Chip icon="plus" label={t('addItems')} onPress={() => openScreen('Catalog')} />
       {onShowDetails && <Chip icon="truck" label={t('deliveryAndNotes')} onPress={onShowDetails} />}
-      <UsualItemsChip customerRef={customerRef} onPress={() => openScreen('UsualItems')} />
+      {hasUsualItems && <Chip icon="repeat" label={tOrder('usualItems')} onPress={() => openScreen('UsualItems')} />}
       <Chip icon="scan-barcode" label={tOrder('fastEntry')} onPress={() => openScreen('FastEntry')} />
     </ChipRow>
   );

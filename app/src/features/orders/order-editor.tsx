@@ -10,6 +10,7 @@ import type { OrderCopy } from '../../core/exports/order-copy-pdf';
 import { getCustomerRef } from '../../core/orders/match-customer';
 import { useProfile } from '../../hooks/account';
 import { useChooseCustomer } from '../../hooks/active-customer';
+import { useHasPurchases } from '../../hooks/use-has-purchases';
 import { useQuery } from '../../hooks/use-query';
 import { useFormats, useTexts } from '../../i18n';
 import { Column, ContentColumn, Divider, EmptyState, Figure, LoadingState, Row, Screen, Text } from '../../ui';
@@ -56,6 +57,7 @@ export function OrderEditor({ draft, onDeleted, onSubmitted }: OrderEditorProps)
   const runCommand = useDraftCommand();
   const chooseCustomer = useChooseCustomer();
   const isStaffView = useStaffView();
+  const hasUsualItems = useHasPurchases(getCustomerRef(draft));
   const listRef = useRef<FlashListRef<ReviewedLine>>(null);
   const [checkCache] = useState<LineCheckCache>(() => new Map());
   const review = useQuery(
@@ -85,10 +87,10 @@ export function OrderEditor({ draft, onDeleted, onSubmitted }: OrderEditorProps)
 
   const listHeader = (
     <>
-      <DraftNotices draft={draft} customer={customer} outdated={review.outdated} />
+      <DraftNotices review={{ ...review, draft }} />
       {customer && (
         <DraftShortcuts
-          customerRef={customerRef}
+          hasUsualItems={hasUsualItems}
           beforeNavigate={activateDraft}
           onShowDetails={lines.length > 0 ? scrollToDetails : undefined}
         />

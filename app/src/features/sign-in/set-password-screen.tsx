@@ -70,10 +70,11 @@ function SetPasswordForm() {
       .string()
       .transform(parsePasswordLink)
       .pipe(z.custom<PasswordLink>(Boolean, t('linkInvalid'))),
-    password: newPassword,
+    // The messages of `newPassword` are the API's, and are not translated.
+    password: z.string().refine((text) => newPassword.safeParse(text).success, lengthHint),
   });
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(schema, { error: () => lengthHint }),
+    resolver: zodResolver(schema),
     defaultValues: { link: openedLink, password: '' },
   });
   const submit = useAction(handleSubmit(savePassword));

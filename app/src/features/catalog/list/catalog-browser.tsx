@@ -4,17 +4,18 @@ import { countActiveFilters, defaultCatalogFilter } from '../../../core/catalog/
 import { MAX_SEARCH_LENGTH } from '../../../core/catalog/search-catalog';
 import { useAccount } from '../../../hooks/account';
 import { useIsPresenting } from '../../../hooks/presentation-mode';
+import { useHasPurchases } from '../../../hooks/use-has-purchases';
 import type { ActiveSale } from '../../../hooks/use-sale';
 import { useTexts } from '../../../i18n';
-import { createStyles, EmptyState, IconButton, Row, SearchField, space } from '../../../ui';
+import { Chip, createStyles, EmptyState, IconButton, Row, SearchField, space } from '../../../ui';
 import { orderTexts } from '../../../widgets/ordering/order-texts';
-import { UsualItemsChip } from '../../../widgets/ordering/usual-items-chip';
 import { useSearchFieldScan } from '../fast-entry/use-search-field-scan';
 import { catalogTexts } from '../texts';
 import { FilterChips } from './filter-chips';
 import { FilterSheet } from './filter-sheet';
 import { ItemList, type ItemListProps } from './item-list';
 import type { FilterProps } from './use-catalog-filter';
+import { useCategoryChoice } from './use-category-choice';
 
 function NoItems({ filter, onChange }: FilterProps) {
   const t = useTexts(catalogTexts);
@@ -37,12 +38,14 @@ export function CatalogBrowser({ sale, filter, onChange, ...listProps }: Catalog
   const navigation = useNavigation();
   const isPresenting = useIsPresenting();
   const [isFilterSheetOpen, setFilterSheetOpen] = useState(false);
+  const hasUsualItems = useHasPurchases(sale.customer?.ref ?? null);
+  const categoryChoice = useCategoryChoice({ filter, onChange });
   const handleSubmit = useSearchFieldScan(() => onChange({ searchText: '' }));
 
   const header = (
-    <FilterChips filter={filter} onChange={onChange}>
-      {sale.customer && !isPresenting && (
-        <UsualItemsChip customerRef={sale.customer.ref} onPress={() => navigation.navigate('UsualItems')} />
+    <FilterChips categoryChoice={categoryChoice} filter={filter} onChange={onChange}>
+      {hasUsualItems && !isPresenting && (
+        <Chip icon="repeat" label={tOrder('usualItems')} onPress={() => navigation.navigate('UsualItems')} />
       )}
     </FilterChips>
   );
@@ -80,7 +83,13 @@ export function CatalogBrowser({ sale, filter, onChange, ...listProps }: Catalog
         renderEmptyState={(appliedFilter) => <NoItems filter={appliedFilter} onChange={onChange} />}
       />
       {isFilterSheetOpen && (
-        <FilterSheet sale={sale} filter={filter} onChange={onChange} onClose={() => setFilterSheetOpen(false)} />
+        <FilterSheet
+          categoryChoice={categoryChoice}
+          sale={sale}
+          filter={filter}
+          onChange={onChange}
+          onClose={() => setFilterSheetOpen(false)}
+        />
       )}
     </>
   );

@@ -4,14 +4,18 @@ import { useFormats, useTexts } from '../../../i18n';
 import { Chip, ChipRow, OptionSheet } from '../../../ui';
 import { catalogTexts } from '../texts';
 import type { FilterProps } from './use-catalog-filter';
-import { useCategoryChoice } from './use-category-choice';
+import type { CategoryChoice } from './use-category-choice';
 import { useSortChoice } from './use-sort-choice';
 
+interface FilterChipsProps extends FilterProps {
+  categoryChoice: CategoryChoice;
+  children: ReactNode;
+}
+
 /** `children`, the category and sort choices, and a removable chip for each other active filter. */
-export function FilterChips({ filter, onChange, children }: FilterProps & { children?: ReactNode }) {
+export function FilterChips({ filter, onChange, categoryChoice, children }: FilterChipsProps) {
   const t = useTexts(catalogTexts);
   const formats = useFormats();
-  const categoryChoice = useCategoryChoice({ filter, onChange });
   const sortChoice = useSortChoice({ filter, onChange });
   const [openSheet, setOpenSheet] = useState<'category' | 'sort' | null>(null);
 

@@ -11,15 +11,20 @@ import { Button, createFlexStyle, Row, Section, Select, Sheet, SwitchRow } from 
 import { DecimalField } from '../../../widgets/decimal-field';
 import { catalogTexts } from '../texts';
 import type { FilterProps } from './use-catalog-filter';
-import { useCategoryChoice } from './use-category-choice';
+import type { CategoryChoice } from './use-category-choice';
 import { useSortChoice } from './use-sort-choice';
 
+interface FilterSheetProps extends FilterProps {
+  sale: Sale;
+  categoryChoice: CategoryChoice;
+  onClose: () => void;
+}
+
 /** Each change applies at once. */
-export function FilterSheet({ sale, filter, onChange, onClose }: FilterProps & { sale: Sale; onClose: () => void }) {
+export function FilterSheet({ sale, filter, categoryChoice, onChange, onClose }: FilterSheetProps) {
   const t = useTexts(catalogTexts);
   const formats = useFormats();
   const { hasStock } = useProfile();
-  const categoryChoice = useCategoryChoice({ filter, onChange });
   const sortChoice = useSortChoice({ filter, onChange });
   const offersPromotions = useQuery((db) => hasPromotions(db, sale), [sale]) || filter.promotionsOnly;
   const [validity, setValidity] = useState({ minPrice: true, maxPrice: true });

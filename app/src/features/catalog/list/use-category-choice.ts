@@ -4,6 +4,8 @@ import { useTexts } from '../../../i18n';
 import { catalogTexts } from '../texts';
 import type { FilterProps } from './use-catalog-filter';
 
+export type CategoryChoice = ReturnType<typeof useCategoryChoice>;
+
 /** Returns the props of a category `Select` or `OptionSheet`, or null if no item has a category. */
 export function useCategoryChoice({ filter, onChange }: FilterProps) {
   const t = useTexts(catalogTexts);
