@@ -44,7 +44,7 @@ test('a statement without receivables says so', async () => {
 test('a commission statement totals its period, with credit notes subtracted', async () => {
   const file = await buildCommissionStatementPdf(job, { agentCode: 'A1', from: '2026-03-01', to: '2026-03-31' });
 
-  expect(await readPdfText(file.bytes)).toMatch(/NC-1 Rossi Srl Unpaid −400\.00 5% −20\.00.*Commission €105\.00/);
+  expect(await readPdfText(file.bytes)).toMatch(/NC-1 Rossi Srl To be paid −400\.00 5% −20\.00.*Commission €105\.00/);
 });
 
 test('an order copy has a VAT summary by rate', async () => {

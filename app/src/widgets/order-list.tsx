@@ -1,27 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
-import type { CustomerRef } from '../core/customers/find-customer';
-import { listOrders, type OrderListRow } from '../core/orders/list-orders';
-import { useAccount } from '../hooks/account';
-import { useQuery } from '../hooks/use-query';
+import type { OrderListRow } from '../core/orders/list-orders';
 import { defineTexts, useFormats, useTexts } from '../i18n';
-import { Badge, Figure, ListRow, Row, Section, Text } from '../ui';
+import { Badge, Figure, ListRow, Row, Text } from '../ui';
 import { OrderStatusBadge } from './order-status-badge';
 import { orderTexts } from './ordering/order-texts';
 
-const RECENT_ORDER_COUNT = 5;
-
 const texts = defineTexts({
   en: {
-    orders: 'Orders',
-    seeAll: 'See all',
-    empty: 'No orders yet',
     savedLocally: 'Saved on this device',
     needsAttention: 'Needs attention',
   },
   it: {
-    orders: 'Ordini',
-    seeAll: 'Vedi tutti',
-    empty: 'Ancora nessun ordine',
     savedLocally: 'Salvato su questo dispositivo',
     needsAttention: 'Da controllare',
   },
@@ -64,36 +52,5 @@ export function OrderRow({ order, showCustomer, selected, onPress }: OrderRowPro
         </Text>
       )}
     </ListRow>
-  );
-}
-
-/** A titled section with a customer's latest orders. */
-export function CustomerOrderList({ customerRef }: { customerRef: CustomerRef }) {
-  const account = useAccount();
-  const navigation = useNavigation();
-  const t = useTexts(texts);
-  const orders = useQuery(
-    (db) => listOrders(db, account, { customerRef }, RECENT_ORDER_COUNT + 1),
-    [account, customerRef],
-  );
-  if (!orders) return null;
-
-  const openAllOrders = () =>
-    navigation.navigate('Tabs', { screen: 'Orders', params: { customer: customerRef } }, { pop: true });
-  return (
-    <Section
-      title={t('orders')}
-      action={orders.length > RECENT_ORDER_COUNT ? { label: t('seeAll'), onPress: openAllOrders } : undefined}
-    >
-      {orders.length === 0 && <ListRow title={t('empty')} color="muted" />}
-      {orders.slice(0, RECENT_ORDER_COUNT).map((order) => (
-        <OrderRow
-          key={order.id}
-          order={order}
-          showCustomer={false}
-          onPress={() => navigation.navigate('Order', { order: order.id })}
-        />
-      ))}
-    </Section>
   );
 }

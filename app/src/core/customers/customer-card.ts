@@ -5,12 +5,17 @@ import type { Contact, ShipTo } from '@aco/domain/records/customers';
 import { between, eq, sql } from 'drizzle-orm';
 import type { Db } from '../db/store';
 import { agents, contacts, priceLists, salesLines, shipTos } from '../db/tables';
+import { listDocuments, type ListedDocument } from '../documents/list-documents';
 import { readStatement, type Statement } from '../documents/statement';
 import { getExactPosition, readPin } from '../map/pins';
 import { readCreditStatus, type CreditStatus } from '../orders/credit-status';
+import { listOrders, type OrderListRow } from '../orders/list-orders';
 import type { Account } from '../session/account';
 import { findCustomer, type Buyer, type CustomerRef } from './find-customer';
 import { findUncodedCustomer, type UncodedCustomer } from './uncoded-customers';
+
+const RECENT_ORDER_COUNT = 5;
+const RECENT_DOCUMENT_COUNT = 3;
 
 export interface CustomerTurnover {
   yearToDate: Decimal;
@@ -30,6 +35,9 @@ export interface CustomerCardData {
   statement: Statement;
   credit: CreditStatus | null;
   turnover: CustomerTurnover;
+  recentOrders: OrderListRow[];
+  hasMoreOrders: boolean;
+  recentDocuments: ListedDocument[];
 }
 
 export async function readCustomerTurnover(db: Db, customerCode: string, today: Day): Promise<CustomerTurnover> {
@@ -49,6 +57,7 @@ export async function readCustomerTurnover(db: Db, customerCode: string, today: 
   return turnover;
 }
 
+/** Reads the sections together, so that none of them moves the others by arriving later. */
 export async function readCustomerCard(
   db: Db,
   account: Account,
@@ -60,6 +69,7 @@ export async function readCustomerCard(
 
   const [priceList] = await db.select().from(priceLists).where(eq(priceLists.code, customer.priceList));
   const [agent] = await db.select().from(agents).where(eq(agents.code, customer.agentCode));
+  const orders = await listOrders(db, account, { customerRef: customer.ref }, RECENT_ORDER_COUNT + 1);
   return {
     customer,
     submission: customer.newCustomerId ? await findUncodedCustomer(db, customer.newCustomerId) : null,
@@ -71,5 +81,8 @@ export async function readCustomerCard(
     statement: await readStatement(db, customer.ref, today),
     credit: await readCreditStatus(db, account, customer.ref),
     turnover: await readCustomerTurnover(db, customer.ref, today),
+    recentOrders: orders.slice(0, RECENT_ORDER_COUNT),
+    hasMoreOrders: orders.length > RECENT_ORDER_COUNT,
+    recentDocuments: await listDocuments(db, { customerCode: customer.ref, limit: RECENT_DOCUMENT_COUNT }),
   };
 }

@@ -26,7 +26,7 @@ export async function buildCommissionStatementPdf(job: ExportJob, filter: Commis
         { title: t('date'), width: 68 },
         { title: t('invoice'), width: 66 },
         { title: t('customer') },
-        { title: t('status'), width: 56, style: textStyles.muted },
+        { title: t('status'), width: 64, style: textStyles.muted },
         { title: t('amount'), width: 62, isFigure: true },
         { title: t('rate'), width: 44, isFigure: true, style: textStyles.muted },
         { title: t('commission'), width: 64, isFigure: true, style: textStyles.strong },
@@ -36,7 +36,7 @@ export async function buildCommissionStatementPdf(job: ExportJob, filter: Commis
           formats.day(row.docDate),
           row.docNo,
           row.customerName || { text: t('formerCustomer'), style: textStyles.muted },
-          t(row.paid ? 'paid' : 'unpaid'),
+          t(row.paid ? 'commissionPaid' : 'commissionUnpaid'),
           formats.amount(row.base),
           formats.percent(row.rate),
           formats.amount(row.amount),
@@ -46,8 +46,8 @@ export async function buildCommissionStatementPdf(job: ExportJob, filter: Commis
       if (rows.length === 0) writer.appendNote(t('noCommissions'));
       const subtotals = [
         { label: t('amount'), value: formats.money(totals.base) },
-        { label: `${t('commission')} · ${t('paid')}`, value: formats.money(totals.paid) },
-        { label: `${t('commission')} · ${t('unpaid')}`, value: formats.money(totals.unpaid) },
+        { label: `${t('commission')} · ${t('commissionPaid')}`, value: formats.money(totals.paid) },
+        { label: `${t('commission')} · ${t('commissionUnpaid')}`, value: formats.money(totals.unpaid) },
       ];
       appendTotals(writer, subtotals, { label: t('commission'), value: formats.money(totals.amount) });
     },

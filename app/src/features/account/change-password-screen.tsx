@@ -1,4 +1,4 @@
-import { changePassword, MIN_PASSWORD_LENGTH } from '@aco/domain/protocol/passwords';
+import { changePassword, MIN_PASSWORD_LENGTH, newPassword } from '@aco/domain/protocol/passwords';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -18,9 +18,13 @@ export function ChangePasswordScreen() {
   const showToast = useToast();
 
   const lengthHint = t('passwordLength', { count: MIN_PASSWORD_LENGTH });
-  const schema = changePassword.body.extend({ currentPassword: z.string().min(1, t('currentPasswordMissing')) });
+  const schema = z.object({
+    currentPassword: z.string().min(1, t('currentPasswordMissing')),
+    // The messages of `newPassword` are the API's, and are not translated.
+    newPassword: z.string().refine((text) => newPassword.safeParse(text).success, lengthHint),
+  });
   const { control, formState, handleSubmit, setError, setFocus } = useForm({
-    resolver: zodResolver(schema, { error: () => lengthHint }),
+    resolver: zodResolver(schema),
     defaultValues: { currentPassword: '', newPassword: '' },
   });
 

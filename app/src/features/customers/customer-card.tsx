@@ -8,10 +8,10 @@ import { useTexts } from '../../i18n';
 import { Banner, Button, Column, createFlexStyle, LoadingState, Row, Screen } from '../../ui';
 import { ContactActions } from '../../widgets/contact-actions';
 import { CustomerNotFound } from '../../widgets/customer-not-found';
-import { CustomerOrderList } from '../../widgets/order-list';
 import { cardTexts } from './card-texts';
 import { AddressesSection, ContactsSection, TermsSection } from './detail-sections';
 import { BalanceSections, DocumentsSection } from './ledger-sections';
+import { OrdersSection } from './orders-section';
 import { SubmissionNotice } from './submission-notice';
 import { TurnoverSection } from './turnover-section';
 import { VisitsSection } from './visits-section';
@@ -59,8 +59,8 @@ export function CustomerCard({ customerRef, onDeleted }: { customerRef: Customer
             {customer.blocked && <Banner tone="bad" icon="ban" title={t('blocked')} message={t('blockedHint')} />}
           </Column>
           {!submission && <BalanceSections card={card} />}
-          <CustomerOrderList customerRef={ref} />
-          {!submission && <DocumentsSection customerCode={code} />}
+          <OrdersSection card={card} />
+          {!submission && <DocumentsSection card={card} />}
         </Column>
         <Column gap="xl" style={styles.column}>
           {!submission && <TurnoverSection turnover={card.turnover} />}

@@ -1,9 +1,7 @@
 import { buildDocumentPdfPath } from '@aco/domain/protocol/documents';
 import { useNavigation } from '@react-navigation/native';
 import type { CustomerCardData } from '../../core/customers/customer-card';
-import { listDocuments } from '../../core/documents/list-documents';
 import { getStatementRowKey } from '../../core/documents/statement';
-import { useQuery } from '../../hooks/use-query';
 import { useFormats, useTexts } from '../../i18n';
 import { Column, ListRow, Section, ValueRow } from '../../ui';
 import { StatementButton } from '../../widgets/exports/statement-button';
@@ -60,14 +58,12 @@ export function BalanceSections({ card: { customer, statement, credit } }: { car
   );
 }
 
-export function DocumentsSection({ customerCode }: { customerCode: string }) {
+export function DocumentsSection({ card: { customer, recentDocuments: documents } }: { card: CustomerCardData }) {
   const t = useTexts(cardTexts);
   const translateLedger = useTexts(ledgerTexts);
   const navigation = useNavigation();
-  const documents = useQuery((db) => listDocuments(db, { customerCode, limit: PREVIEW_ROW_COUNT }), [customerCode]);
-  if (!documents) return null;
 
-  const seeAll = { label: t('seeAll'), onPress: () => navigation.navigate('Documents', { customer: customerCode }) };
+  const seeAll = { label: t('seeAll'), onPress: () => navigation.navigate('Documents', { customer: customer.code }) };
   return (
     <Section title={translateLedger('documents')} action={documents.length > 0 ? seeAll : undefined}>
       {documents.length === 0 && <ListRow title={translateLedger('noDocuments')} color="muted" />}

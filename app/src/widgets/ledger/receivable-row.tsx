@@ -20,7 +20,7 @@ export function ReceivableRow({ row }: { row: StatementRow }) {
           {t('partlyPaid', { paid: formats.money(row.paid), amount: formats.money(row.amount) })}
         </Text>
       )}
-      {row.overdueDays > 0 && <Badge tone="bad" icon="clock" label={t('daysLate', { count: row.overdueDays })} />}
+      {row.overdueDays > 0 && <Badge tone="bad" icon="clock" label={t('daysOverdue', { count: row.overdueDays })} />}
     </ListRow>
   );
 }
