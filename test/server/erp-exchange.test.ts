@@ -54,6 +54,13 @@ describe('the ERP directory', () => {
     expect(await listFileNames(getErpDirectory(context, company, 'done'))).toEqual(['items.csv']);
   });
 
+  test('imports an export as one batch after a crash has moved only some of its files', async () => {
+    const { context, company } = await createCompany();
+    writeFeedFiles(join(getErpDirectory(context, company, 'collecting'), 'feeds'), { items: createItems(2) });
+    writeFeedFiles(getErpDirectory(context, company, 'in'), { agents: [{ code: 'A1', name: 'Anna' }] });
+    expect(await runErpExchange(context, company, { settleMs: 0 })).toMatchObject([{ added: 3 }]);
+  });
+
   test('takes nothing while a file is still growing', async () => {
     const { context, company } = await createCompany();
     const inDirectory = getErpDirectory(context, company, 'in');

@@ -1,18 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import { appendFile, mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { join } from 'node:path';
 import type { StoredCompany } from '../companies/tables';
 import type { Context } from '../context';
+import { collectInbox } from './collect-inbox';
 import { getErpDirectory } from './erp-directories';
-import type { BatchFile } from './import/connector';
 import { importBatch, redactBatchDirectory } from './import/import-batch';
 import type { ImportResult } from './import/import-result';
-import { listDirectoryFiles } from './import/list-batch-files';
 import { runImport } from './import/run-import';
-import { findNamedFeed } from './sheets/mapping';
-
-const MAX_SETTLE_ATTEMPTS = 6;
 
 /** A batch that makes the server fail every time must not block the batches after it. */
 const MAX_IMPORT_ATTEMPTS = 3;
@@ -30,31 +24,6 @@ async function countAttempt(batchDirectory: string): Promise<number> {
   return (await stat(path)).size;
 }
 
-async function snapshotDirectory(directory: string): Promise<{ files: BatchFile[]; state: string }> {
-  const files = await listDirectoryFiles(directory);
-  let state = '';
-  for (const { name, path } of files) {
-    // The ERP may rename or delete a file at any moment.
-    const stats = await stat(path).catch(() => null);
-    state += `${name}:${stats?.size}:${stats?.ctimeMs}\n`;
-  }
-  return { files, state };
-}
-
-/** Returns all files once none has changed for `settleMs`, or none. So an export is never taken in part. */
-async function listSettledFiles(directory: string, settleMs: number): Promise<BatchFile[]> {
-  let previous = await snapshotDirectory(directory);
-  for (let attempt = 0; attempt < MAX_SETTLE_ATTEMPTS && previous.files.length > 0; attempt += 1) {
-    await sleep(settleMs);
-    const current = await snapshotDirectory(directory);
-    if (current.state === previous.state) return current.files;
-    previous = current;
-  }
-  return [];
-}
-
-const isReplyFile = ({ name }: BatchFile) => Boolean(findNamedFeed(name)?.endsWith('_replies'));
-
 export interface InboxOptions {
   /** How long the files must stay unchanged before they are taken. */
   settleMs?: number;
@@ -66,20 +35,10 @@ export async function importInbox(
   company: StoredCompany,
   { settleMs = 5_000 }: InboxOptions,
 ): Promise<ImportResult[]> {
-  const inDirectory = getErpDirectory(context, company, 'in');
   const processingDirectory = getErpDirectory(context, company, 'processing');
   const doneDirectory = getErpDirectory(context, company, 'done');
-  for (const directory of [inDirectory, processingDirectory, doneDirectory])
-    await mkdir(directory, { recursive: true });
-
-  // Files are moved before they are read, so that the ERP's next export cannot overwrite them meanwhile.
-  const batchName = `${context.now().toISOString().replaceAll(':', '')}-${randomUUID().slice(0, 4)}`;
-  for (const file of await listSettledFiles(inDirectory, settleMs)) {
-    // An ERP writes each reply once, so replies must not be refused or held along with an unrelated export.
-    const path = join(processingDirectory, `${batchName}-${isReplyFile(file) ? 'answers' : 'feeds'}`, file.name);
-    await mkdir(dirname(path), { recursive: true });
-    await rename(file.path, path);
-  }
+  await mkdir(doneDirectory, { recursive: true });
+  await collectInbox(context, company, settleMs);
 
   // Includes the batches of a run that failed or crashed, oldest first.
   const results: ImportResult[] = [];
