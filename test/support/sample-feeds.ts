@@ -46,15 +46,20 @@ export const sampleFeeds = {
     code,name
     A,Warehouse A
     B,Warehouse B`),
-  stock: parseRows(`
+  // Getters, so that the relative days stay correct when a test run crosses midnight.
+  get stock() {
+    return parseRows(`
     item_code,warehouse_code,on_hand,backordered,incoming,incoming_date
     VT-120,A,10,4,0,
     VT-120,B,0,0,5,${getRelativeDay(14)}
     EL-090,A,500,0,0,
     VI-008,A,20000,0,0,
-    CF-250,A,80,0,0,`),
-  receivables: parseRows(`
+    CF-250,A,80,0,0,`);
+  },
+  get receivables() {
+    return parseRows(`
     customer_code,doc_no,doc_date,due_date,amount,paid
     C0042,FT-1,${getRelativeDay(-31)},${getRelativeDay(-1)},100.00,40.00
-    C0050,FT-2,${getRelativeDay(-10)},${getRelativeDay(20)},250.00,0`),
+    C0050,FT-2,${getRelativeDay(-10)},${getRelativeDay(20)},250.00,0`);
+  },
 };
