@@ -7,7 +7,7 @@ import { setQuantity } from '../core/drafts/change-quantity';
 import { useAccount, useReadOnly } from '../hooks/account';
 import { useActiveCustomerRef, useChooseCustomer } from '../hooks/active-customer';
 import { defineTexts, useFormats, useTexts } from '../i18n';
-import { Button, Stepper, Text } from '../ui';
+import { Button, Stepper } from '../ui';
 import { CustomerPicker } from './customer-picker';
 import { orderTexts } from './ordering/order-texts';
 import { QuantitySheet } from './ordering/quantity-sheet';
