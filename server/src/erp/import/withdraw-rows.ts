@@ -42,16 +42,6 @@ export function withdrawUnlistedRows(db: Db, companyId: number, stage: Stage, re
   );
 }
 
-/** Whether a stored line is of an invoice or credit note that only shares its number with a staged one of another date. */
-const matchOtherDocumentType = (companyId: number, stage: Stage) => sql`exists (
-  select from (
-    select own.customer_code, own."date", number as doc_no
-    from documents own join documents other using (company_id, customer_code, number)
-    where company_id = ${companyId} and ${matchColumns(['year'], 'own', 'other')}
-      and own."type" <> other."type" and 'delivery_note' not in (own."type", other."type")
-    except select customer_code, "date", doc_no from ${stage.table}
-  ) kept where ${matchColumns(['customer_code', 'date', 'doc_no'], 'kept', 'sales_lines')})`;
-
 /** Conditions for the stored sales lines that a stage has a new version of. */
 function matchReplacedSales(companyId: number, stage: Stage): SQL[] {
   const hasOtherSource = sql`source <> ${stage.source}`;
