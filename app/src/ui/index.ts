@@ -13,6 +13,7 @@ export { ListDetail } from './list-detail';
 export { ListRow, SwitchRow, ValueRow } from './list-row';
 export { ProgressBar } from './progress-bar';
 export { Screen, ScreenChromeContext, type ScreenChrome } from './screen';
+export { memoizeRow } from './memoize-row';
 export { searchListProps } from './search-list-props';
 export { Section } from './section';
 export { SegmentedControl, type Option } from './segmented-control';

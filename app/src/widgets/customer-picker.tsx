@@ -12,6 +12,7 @@ import {
   Icon,
   ListRow,
   LoadingState,
+  memoizeRow,
   SearchField,
   searchListProps,
   Sheet,
@@ -51,6 +52,30 @@ export interface CustomerPickerProps {
   multiple?: boolean;
 }
 
+interface PickerRowProps extends Pick<CustomerPickerProps, 'multiple' | 'onSelect' | 'onClose'> {
+  row: CustomerListRow;
+  isSelected: boolean;
+}
+
+const PickerRow = memoizeRow(function PickerRow({ row, isSelected, multiple, onSelect, onClose }: PickerRowProps) {
+  return (
+    <ListRow
+      role={multiple ? 'checkbox' : 'button'}
+      title={row.name}
+      subtitle={[row.code, row.city].filter(Boolean).join(' · ')}
+      selected={isSelected}
+      leading={multiple && <Icon name={isSelected ? 'square-check' : 'square'} color="accent" />}
+      trailing={!multiple && isSelected && <Icon name="check" color="accent" />}
+      onPress={() => {
+        if (!multiple) onClose();
+        onSelect(row.ref);
+      }}
+    >
+      <CustomerStatusBadges status={row.status} blocked={row.blocked} />
+    </ListRow>
+  );
+});
+
 /** A searchable sheet of the user's customers, pending ones included. It is open while it is mounted. */
 export function CustomerPicker(props: CustomerPickerProps) {
   const { selectedRefs = [], onSelect, onClear, onClose, multiple } = props;
@@ -58,25 +83,15 @@ export function CustomerPicker(props: CustomerPickerProps) {
   const search = useCustomerSearch();
   const listRef = useRef<FlashListRef<CustomerListRow>>(null);
 
-  function renderRow({ item: row }: { item: CustomerListRow }) {
-    const isSelected = selectedRefs.includes(row.ref);
-    return (
-      <ListRow
-        role={multiple ? 'checkbox' : 'button'}
-        title={row.name}
-        subtitle={[row.code, row.city].filter(Boolean).join(' · ')}
-        selected={isSelected}
-        leading={multiple && <Icon name={isSelected ? 'square-check' : 'square'} color="accent" />}
-        trailing={!multiple && isSelected && <Icon name="check" color="accent" />}
-        onPress={() => {
-          if (!multiple) onClose();
-          onSelect(row.ref);
-        }}
-      >
-        <CustomerStatusBadges status={row.status} blocked={row.blocked} />
-      </ListRow>
-    );
-  }
+  const renderRow = ({ item: row }: { item: CustomerListRow }) => (
+    <PickerRow
+      row={row}
+      isSelected={selectedRefs.includes(row.ref)}
+      multiple={multiple}
+      onSelect={onSelect}
+      onClose={onClose}
+    />
+  );
 
   const doneButton = <Button variant="primary" label={t('done', { count: selectedRefs.length })} onPress={onClose} />;
   return (

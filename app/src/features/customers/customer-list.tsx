@@ -108,9 +108,7 @@ export function CustomerList({ selectedRef, onOpen }: CustomerListProps) {
         ref={listRef}
         data={search.rows}
         keyExtractor={(row) => row.ref}
-        renderItem={({ item: row }) => (
-          <CustomerRow row={row} selected={row.ref === selectedRef} onPress={() => onOpen(row.ref)} />
-        )}
+        renderItem={({ item: row }) => <CustomerRow row={row} selected={row.ref === selectedRef} onOpen={onOpen} />}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={renderEmptyState()}
         onEndReached={search.loadMore}

@@ -1,16 +1,17 @@
 import Big from 'big.js';
+import type { CustomerRef } from '../../core/customers/find-customer';
 import type { CustomerListRow } from '../../core/customers/search-customers';
 import { useFormats } from '../../i18n';
-import { Column, Figure, ListRow, Text } from '../../ui';
+import { Column, Figure, ListRow, memoizeRow, Text } from '../../ui';
 import { CustomerStatusBadges, OverdueBadge, useRejectionText } from '../../widgets/customer-status';
 
 interface CustomerRowProps {
   row: CustomerListRow;
   selected: boolean;
-  onPress: () => void;
+  onOpen: (ref: CustomerRef) => void;
 }
 
-export function CustomerRow({ row, selected, onPress }: CustomerRowProps) {
+export const CustomerRow = memoizeRow(function CustomerRow({ row, selected, onOpen }: CustomerRowProps) {
   const formats = useFormats();
   const rejectionText = useRejectionText(row.reason);
   const balance = (
@@ -25,7 +26,7 @@ export function CustomerRow({ row, selected, onPress }: CustomerRowProps) {
       subtitle={[row.code, row.city].filter(Boolean).join(' · ')}
       trailing={row.status === 'synced' && balance}
       selected={selected}
-      onPress={onPress}
+      onPress={() => onOpen(row.ref)}
     >
       <CustomerStatusBadges status={row.status} blocked={row.blocked} />
       {row.status === 'rejected' && (
@@ -35,4 +36,4 @@ export function CustomerRow({ row, selected, onPress }: CustomerRowProps) {
       )}
     </ListRow>
   );
-}
+});

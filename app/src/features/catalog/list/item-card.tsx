@@ -1,13 +1,23 @@
-import { memo } from 'react';
 import { View } from 'react-native';
-import { Column, createStyles, MIN_TARGET_SIZE, radius, Row, space, Text, Touchable, typography } from '../../../ui';
+import {
+  Column,
+  createStyles,
+  memoizeRow,
+  MIN_TARGET_SIZE,
+  radius,
+  Row,
+  space,
+  Text,
+  Touchable,
+  typography,
+} from '../../../ui';
 import { ItemPicture } from '../../../widgets/item-picture';
 import { ItemStepper } from '../../../widgets/item-stepper';
 import { PackCaption } from '../../../widgets/ordering/pack-caption';
 import { PriceLabel, PromotionBadge, StockLabel } from './item-labels';
 import type { ItemCellProps } from './item-row';
 
-export const ItemCard = memo(function ItemCard({ row, draftQty, isSelected, onOpen }: ItemCellProps) {
+export const ItemCard = memoizeRow(function ItemCard({ row, draftQty, isSelected, onOpen }: ItemCellProps) {
   const styles = useStyles();
   const { item, price } = row;
   return (

@@ -1,8 +1,8 @@
 import type { Decimal } from '@aco/domain/decimal';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import type { CatalogRow } from '../../../core/catalog/catalog-rows';
-import { Column, createFlexStyle, createStyles, Row, space, Text, Touchable } from '../../../ui';
+import { Column, createFlexStyle, createStyles, memoizeRow, Row, space, Text, Touchable } from '../../../ui';
 import { ItemPicture } from '../../../widgets/item-picture';
 import { ItemStepper } from '../../../widgets/item-stepper';
 import { PackCaption } from '../../../widgets/ordering/pack-caption';
@@ -23,7 +23,7 @@ interface ItemRowProps extends ItemCellProps {
   children?: ReactNode;
 }
 
-export const ItemRow = memo(function ItemRow({ row, draftQty, firstQty, onOpen, children }: ItemRowProps) {
+export const ItemRow = memoizeRow(function ItemRow({ row, draftQty, firstQty, onOpen, children }: ItemRowProps) {
   const styles = useStyles();
   const { item, price } = row;
   const openItem = () => onOpen(item.code);
