@@ -17,12 +17,7 @@ export interface DraftLineListProps {
   onEndReached?: () => void;
 }
 
-interface OpenDialog {
-  kind: LineDialog;
-  reviewed: ReviewedLine;
-}
-
-function LineSheet({ kind, reviewed: { line, item }, onClose }: OpenDialog & { onClose: () => void }) {
+function LineSheet({ kind, reviewed: { line, item }, onClose }: LineDialog & { onClose: () => void }) {
   const target = toLineTarget(line);
   switch (kind) {
     case 'quantity':
@@ -41,7 +36,7 @@ function LineSheet({ kind, reviewed: { line, item }, onClose }: OpenDialog & { o
 /** Rows are recycled, so the list holds the state of the expanded row and of the open sheet. */
 export function DraftLineList({ ref, lines, header, footer, onEndReached }: DraftLineListProps) {
   const [expandedLineId, setExpandedLineId] = useState<number | null>(null);
-  const [dialog, setDialog] = useState<OpenDialog | null>(null);
+  const [dialog, setDialog] = useState<LineDialog | null>(null);
 
   return (
     <>
@@ -58,8 +53,8 @@ export function DraftLineList({ ref, lines, header, footer, onEndReached }: Draf
           <DraftLineRow
             reviewed={reviewed}
             isExpanded={reviewed.line.id === expandedLineId}
-            onToggle={() => setExpandedLineId(reviewed.line.id === expandedLineId ? null : reviewed.line.id)}
-            onOpenDialog={(kind) => setDialog({ kind, reviewed })}
+            onExpand={setExpandedLineId}
+            onOpenDialog={setDialog}
           />
         )}
       />

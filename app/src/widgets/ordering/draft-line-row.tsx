@@ -12,6 +12,7 @@ import {
   createStyles,
   Figure,
   IconButton,
+  memoizeRow,
   Row,
   space,
   Stepper,
@@ -25,7 +26,10 @@ import { useLineCommands } from './use-line-commands';
 import { usePackText } from './use-pack-text';
 import { useStaffView } from './use-staff-view';
 
-export type LineDialog = 'quantity' | 'price' | 'explanation' | 'note' | 'free-goods';
+export interface LineDialog {
+  kind: 'quantity' | 'price' | 'explanation' | 'note' | 'free-goods';
+  reviewed: ReviewedLine;
+}
 
 const texts = defineTexts({
   en: {
@@ -47,7 +51,8 @@ const texts = defineTexts({
 export interface DraftLineRowProps {
   reviewed: ReviewedLine;
   isExpanded: boolean;
-  onToggle: () => void;
+  /** Null collapses the row. */
+  onExpand: (lineId: number | null) => void;
   onOpenDialog: (dialog: LineDialog) => void;
 }
 
@@ -63,7 +68,8 @@ function LineWarnings({ holds, stockWarning }: ReviewedLine) {
   );
 }
 
-export function DraftLineRow({ reviewed, isExpanded, onToggle, onOpenDialog }: DraftLineRowProps) {
+export const DraftLineRow = memoizeRow(function DraftLineRow(props: DraftLineRowProps) {
+  const { reviewed, isExpanded, onExpand, onOpenDialog } = props;
   const { line, item } = reviewed;
   const styles = useStyles();
   const t = useTexts(texts);
@@ -74,6 +80,7 @@ export function DraftLineRow({ reviewed, isExpanded, onToggle, onOpenDialog }: D
   const isReadOnly = useReadOnly();
   const isStaffView = useStaffView();
 
+  const openDialog = (kind: LineDialog['kind']) => onOpenDialog({ kind, reviewed });
   const target = toLineTarget(line);
   const isSale = line.kind === 'sale';
   const isEditable = Boolean(item?.active) && !isReadOnly;
@@ -103,7 +110,7 @@ export function DraftLineRow({ reviewed, isExpanded, onToggle, onOpenDialog }: D
           label={t('actions', { name: line.name })}
           disabled={isReadOnly}
           style={styles.more}
-          onPress={onToggle}
+          onPress={() => onExpand(isExpanded ? null : line.id)}
         />
       </Row>
       <Row wrap justify="flex-end">
@@ -113,7 +120,7 @@ export function DraftLineRow({ reviewed, isExpanded, onToggle, onOpenDialog }: D
               label={price}
               trailingIcon={line.discount ? undefined : canEditPrice ? 'pencil' : 'info'}
               accessibilityLabel={t(canEditPrice ? 'editPrice' : 'explainPrice', { name: line.name, price })}
-              onPress={() => onOpenDialog(canEditPrice ? 'price' : 'explanation')}
+              onPress={() => openDialog(canEditPrice ? 'price' : 'explanation')}
             />
           ) : (
             <Badge tone="good" icon="gift" label={tOrder('freeGoods')} />
@@ -126,7 +133,7 @@ export function DraftLineRow({ reviewed, isExpanded, onToggle, onOpenDialog }: D
           disabled={!isEditable}
           onIncrement={() => stepLine(target, 1)}
           onDecrement={() => stepLine(target, -1)}
-          onPressValue={() => onOpenDialog('quantity')}
+          onPressValue={() => openDialog('quantity')}
         />
       </Row>
       {isStaffView && <LineWarnings {...reviewed} />}
@@ -137,17 +144,17 @@ export function DraftLineRow({ reviewed, isExpanded, onToggle, onOpenDialog }: D
       )}
       {isExpanded && (
         <Row wrap style={styles.actions}>
-          {isSale && <Chip icon="info" label={tOrder('whyPrice')} onPress={() => onOpenDialog('explanation')} />}
-          <Chip icon="pencil" label={tOrder('lineNote')} onPress={() => onOpenDialog('note')} />
+          {isSale && <Chip icon="info" label={tOrder('whyPrice')} onPress={() => openDialog('explanation')} />}
+          <Chip icon="pencil" label={tOrder('lineNote')} onPress={() => openDialog('note')} />
           {isSale && canEditPrice && (
-            <Chip icon="gift" label={tOrder('freeGoods')} onPress={() => onOpenDialog('free-goods')} />
+            <Chip icon="gift" label={tOrder('freeGoods')} onPress={() => openDialog('free-goods')} />
           )}
           <Chip icon="trash" label={t('remove')} onPress={() => removeLine(target)} />
         </Row>
       )}
     </Column>
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   line: {
