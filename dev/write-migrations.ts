@@ -13,11 +13,13 @@ function generate(dialect: string, schema: string, out: string) {
   });
 }
 
-// Tables with short rows are stored in their key's own tree, which halves the work of filling them.
-// drizzle-kit cannot say so itself.
+// Tables with short rows are declared WITHOUT ROWID, which halves the cost of an insert.
+// drizzle-kit has no option for it.
 const withLongRows: RecordName[] = ['items', 'customers', 'orders', 'newCustomers', 'tours'];
-const clustered = [...recordNames.filter((record) => !withLongRows.includes(record)), 'catalogPrices'].map(snakeCase);
-const createsClustered = new RegExp(`^(CREATE TABLE \`(?:__new_)?(?:${clustered.join('|')})\`.*\\));$`, 's');
+const clusteredTables = [...recordNames.filter((record) => !withLongRows.includes(record)), 'catalogPrices'].map(
+  snakeCase,
+);
+const createsClustered = new RegExp(`^(CREATE TABLE \`(?:__new_)?(?:${clusteredTables.join('|')})\`.*\\));$`, 's');
 
 const statementsIn = (file: string) =>
   readFileSync(`app/migrations/${file}`, 'utf8')

@@ -1,6 +1,6 @@
 import { lineTotal } from '@aco/domain/order-totals';
 import { resolvePrice, vatRateOf, type Sale } from '@aco/domain/pricing';
-import { orderableQty } from '@aco/domain/quantities';
+import { roundToOrderableQty } from '@aco/domain/quantities';
 import type { CustomerPrice, StandingDiscount } from '@aco/domain/records/prices';
 import { demoCompany } from './company';
 import { SAMPLE_CUSTOMER_CODE, type DemoCustomer } from './customers';
@@ -44,7 +44,7 @@ export function createPurchaseHabits(options: DemoOptions, customer: DemoCustome
 
   const usualLines = usualItems.flatMap((item) => {
     const unitCount = Math.ceil((typicalLineValue * random.nextFloat(0.5, 1.5)) / Number(item.basePrice));
-    const qty = orderableQty(item, String(unitCount));
+    const qty = roundToOrderableQty(item, String(unitCount));
     const price = resolvePrice({ ...terms, item, tiers: createPriceListRows(options, item) }, sale, qty);
     if (!price) return [];
     const line = { itemCode: item.code, name: item.name, qty, unitPrice: price.unitPrice, discount: price.discount };

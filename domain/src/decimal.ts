@@ -35,7 +35,7 @@ export const toScaled = (kind: DecimalKind, value: Decimal | Big): number =>
   Number(Big(value).times(`1e${decimalKinds[kind].scale}`).toFixed(0, Big.roundHalfUp));
 
 /** Returns the canonical spelling. It runs for every decimal that a device reads, so it avoids big.js. */
-export function fromScaled(kind: DecimalKind, scaled: number): Decimal {
+export function unscaleDecimal(kind: DecimalKind, scaled: number): Decimal {
   const { scale, shown } = decimalKinds[kind];
   const digits = String(Math.abs(scaled)).padStart(scale + 1, '0');
   const fraction = digits.slice(-scale).replace(/0+$/, '').padEnd(shown, '0');

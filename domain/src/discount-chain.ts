@@ -22,12 +22,12 @@ export function readChain(typed: string): TypedChain {
 const HUNDRED = Big(100);
 const HUNDREDTH = Big('0.01');
 
-export const lessPercent = (amount: Decimal | Big, percent: Decimal): Big =>
+export const subtractPercent = (amount: Decimal | Big, percent: Decimal): Big =>
   HUNDRED.minus(percent).times(amount).times(HUNDREDTH);
 
 /** Exact: a chain is never flattened by rounding. */
 export const lessChain = (amount: Decimal | Big, chain: DiscountChain): Big =>
-  chain === '' ? Big(amount) : chain.split('+').reduce<Big>(lessPercent, Big(amount));
+  chain === '' ? Big(amount) : chain.split('+').reduce<Big>(subtractPercent, Big(amount));
 
 /** The single percentage that takes off exactly as much as the chain. */
 export const chainPercent = (chain: DiscountChain): Decimal => Big(100).minus(lessChain('100', chain)).toFixed();

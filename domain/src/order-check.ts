@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { sum, ZERO, type Decimal } from './decimal';
 import { netUnitPrice } from './order-totals';
 import { resolvePrice, vatRateOf, type ItemTerms, type Price, type PricedItem, type Sale } from './pricing';
-import { checkQty, orderableQty } from './quantities';
+import { checkQty, roundToOrderableQty } from './quantities';
 import type { Item } from './records/catalog';
 import type { Customer } from './records/customers';
 import type { Hold, OrderLine } from './records/orders';
@@ -44,7 +44,7 @@ export function checkLine(
   const vatRate = vatRateOf(terms.item, sale);
   if (!Big(vatRate).eq(line.vatRate)) holds.push({ code: 'vat-rate-changed', itemCode, allowed: vatRate });
   if (checkQty(terms.item, line.qty)) {
-    holds.push({ code: 'quantity-not-orderable', itemCode, allowed: orderableQty(terms.item, line.qty) });
+    holds.push({ code: 'quantity-not-orderable', itemCode, allowed: roundToOrderableQty(terms.item, line.qty) });
   }
   return holds;
 }
@@ -74,8 +74,8 @@ export function checkLines(
   const holds = lines.flatMap((line, index) =>
     checkLine(line, termsByItem.get(line.itemCode), sale, resolvedPrices[index]),
   );
-  const givenAway = new Set(lines.filter((line) => line.kind === 'free').map((line) => line.itemCode));
-  for (const itemCode of givenAway) {
+  const freeItemCodes = new Set(lines.filter((line) => line.kind === 'free').map((line) => line.itemCode));
+  for (const itemCode of freeItemCodes) {
     const terms = termsByItem.get(itemCode);
     const itemLines = lines.filter((line) => line.itemCode === itemCode);
     if (terms && !freeGoodsFit(itemLines, terms, sale)) holds.push({ code: 'free-goods-over-limit', itemCode });

@@ -1,8 +1,8 @@
 import Big from 'big.js';
 import type { Day } from './days';
 import { canonical, ONE, ZERO, type Decimal } from './decimal';
-import { lessChain, lessPercent, type DiscountChain } from './discount-chain';
-import { orderableQty, smallestQty, type Packing } from './quantities';
+import { lessChain, subtractPercent, type DiscountChain } from './discount-chain';
+import { roundToOrderableQty, getSmallestQty, type Packing } from './quantities';
 import type { Item } from './records/catalog';
 import type { Company, Role } from './records/company';
 import type { Customer } from './records/customers';
@@ -58,7 +58,7 @@ const tiersOf = ({ item, tiers }: ItemTerms, { customer, today }: Sale) =>
     .filter((row) => row.itemCode === item.code && row.priceList === customer?.priceList && isValidOn(today, row))
     .sort((a, b) => Big(b.minQty).cmp(a.minQty) || byValidity(a, b));
 
-function sourceOf(terms: ItemTerms, sale: Sale, qty: Decimal): PriceSource {
+function findPriceSource(terms: ItemTerms, sale: Sale, qty: Decimal): PriceSource {
   const [reserved] = terms.reserved
     .filter((row) => row.itemCode === terms.item.code && row.customerCode === sale.customer?.code)
     .filter((row) => isValidOn(sale.today, row))
@@ -91,8 +91,8 @@ function standingDiscountOf({ item, discounts }: ItemTerms, { customer, today }:
 }
 
 /** The customer's price for a quantity of an item, or null for "price on request". */
-export function resolvePrice(terms: ItemTerms, sale: Sale, qty: Decimal = smallestQty(terms.item)): Price | null {
-  const source = sourceOf(terms, sale, qty);
+export function resolvePrice(terms: ItemTerms, sale: Sale, qty: Decimal = getSmallestQty(terms.item)): Price | null {
+  const source = findPriceSource(terms, sale, qty);
   const unitPrice = source.row?.price ?? terms.item.basePrice;
   if (unitPrice === null || Big(unitPrice).lte(ZERO)) return null;
 
@@ -100,7 +100,7 @@ export function resolvePrice(terms: ItemTerms, sale: Sale, qty: Decimal = smalle
   const discount = standing?.discount ?? '';
   const net = lessChain(unitPrice, discount);
   const { maxDiscountPct } = source.kind === 'reserved' ? source.row : sale.company;
-  const floor = sale.role === 'customer' ? net : lessPercent(net, maxDiscountPct);
+  const floor = sale.role === 'customer' ? net : subtractPercent(net, maxDiscountPct);
   const [promotionEnds = ''] = [source.row?.validTo, standing?.validTo].filter(Boolean).sort();
   return {
     source,
@@ -118,7 +118,7 @@ export function nextBreak(terms: ItemTerms, sale: Sale, qty: Decimal): { qty: De
   const current = resolvePrice(terms, sale, qty);
   for (const tier of tiersOf(terms, sale).reverse()) {
     if (Big(tier.minQty).lte(qty)) continue;
-    const breakQty = orderableQty(terms.item, tier.minQty);
+    const breakQty = roundToOrderableQty(terms.item, tier.minQty);
     const price = resolvePrice(terms, sale, breakQty);
     if (price && (!current || Big(price.net).lt(current.net))) return { qty: breakQty, price };
   }

@@ -10,18 +10,18 @@ export function groupByItemCode<Row extends { itemCode: string }>(rows: readonly
   return (itemCode) => groups.get(itemCode) ?? [];
 }
 
-/** Deals rows that were read for many items out to each, so that pricing a long order stays linear. */
-export function termsByItem<I extends PricedItem>(
+/** Groups `rows` by item code, so that pricing an order takes time linear in its line count. */
+export function groupTermsByItem<I extends PricedItem>(
   items: readonly I[],
   rows: Omit<ItemTerms, 'item'>,
 ): Map<string, ItemTerms<I>> {
-  const reservedFor = groupByItemCode(rows.reserved);
-  const tiersFor = groupByItemCode(rows.tiers);
-  const discountsFor = groupByItemCode(rows.discounts);
+  const getReservedPrices = groupByItemCode(rows.reserved);
+  const getTiers = groupByItemCode(rows.tiers);
+  const getDiscounts = groupByItemCode(rows.discounts);
   return new Map(
     items.map((item) => {
-      const discounts = [...discountsFor(item.code), ...discountsFor('')];
-      return [item.code, { item, reserved: reservedFor(item.code), tiers: tiersFor(item.code), discounts }];
+      const discounts = [...getDiscounts(item.code), ...getDiscounts('')];
+      return [item.code, { item, reserved: getReservedPrices(item.code), tiers: getTiers(item.code), discounts }];
     }),
   );
 }

@@ -1,4 +1,4 @@
-import { fromScaled, toScaled } from '@aco/domain/decimal';
+import { unscaleDecimal, toScaled } from '@aco/domain/decimal';
 import { lineTotal, orderTotals } from '@aco/domain/order-totals';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
@@ -28,8 +28,8 @@ describe('line total', () => {
         const expectedCents =
           (BigInt(scaledQty) * BigInt(scaledPrice) * BigInt(100 - percent) + divisor / 2n) / divisor;
         const total = lineTotal({
-          qty: fromScaled('qty', scaledQty),
-          unitPrice: fromScaled('price', scaledPrice),
+          qty: unscaleDecimal('qty', scaledQty),
+          unitPrice: unscaleDecimal('price', scaledPrice),
           discount: String(percent),
         });
         expect(toScaled('money', total)).toBe(Number(expectedCents));

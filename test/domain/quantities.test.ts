@@ -1,4 +1,4 @@
-import { checkQty, inPacks, smallestQty, stepQty } from '@aco/domain/quantities';
+import { checkQty, splitIntoPacks, getSmallestQty, stepQty } from '@aco/domain/quantities';
 import { availableStock, exceedsStock } from '@aco/domain/stock';
 import { describe, expect, test } from 'vitest';
 
@@ -20,7 +20,7 @@ describe('quantity check', () => {
 
 describe('packs', () => {
   test('the smallest quantity is the minimum rounded up to whole packs', () => {
-    expect(smallestQty({ ...sixPack, minQty: '10' })).toBe('12');
+    expect(getSmallestQty({ ...sixPack, minQty: '10' })).toBe('12');
   });
 
   test('a step up adds one pack', () => {
@@ -32,7 +32,7 @@ describe('packs', () => {
   });
 
   test('36 units are 3 packs of 12', () => {
-    expect(inPacks({ ...looseItem, packQty: '12' }, '36')).toEqual({ packs: '3', loose: '0' });
+    expect(splitIntoPacks({ ...looseItem, packQty: '12' }, '36')).toEqual({ packs: '3', loose: '0' });
   });
 });
 

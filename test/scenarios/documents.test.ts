@@ -104,7 +104,7 @@ describe('a PDF', () => {
 
   test('leaves the device when its customer moves to another agent', async () => {
     const { agent, importFeeds } = await createCompany(feeds);
-    const listCachedFiles = () => agent.device.files.list(`${agent.account.folder}/documents`);
+    const listCachedFiles = () => agent.device.files.list(`${agent.account.directory}/documents`);
     pruneDocumentsOnChange(agent.account);
     await openDocument(agent, 'invoice');
     expect(await listCachedFiles()).toHaveLength(1);

@@ -94,7 +94,7 @@ test('an offline prefetch reports that it is incomplete', async () => {
 
 test('the prefetch deletes a thumbnail that no item references', async () => {
   const agent = await environment.signIn('agent');
-  await agent.device.files.write(`${agent.account.folder}/thumbnails/obsolete`, new Uint8Array(1));
+  await agent.device.files.write(`${agent.account.directory}/thumbnails/obsolete`, new Uint8Array(1));
   await prefetchThumbnails(agent.account);
   expect(await getCachedUri(agent.account, getHashedFile('thumbnails', 'obsolete'))).toBeNull();
 });

@@ -1,5 +1,5 @@
 import { addDays } from '@aco/domain/days';
-import { canonical, fromScaled, sum } from '@aco/domain/decimal';
+import { canonical, unscaleDecimal, sum } from '@aco/domain/decimal';
 import { pullLine } from '@aco/domain/protocol/pull';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -20,7 +20,7 @@ const salesLine = fc.record({
   customerCode: fc.constantFrom('C1', 'C2', 'C3', ''),
   agentCode: fc.constantFrom('A1', 'A2', ''),
   itemCode: fc.constantFrom('I1', 'I2', 'I3', ''),
-  amount: fc.integer({ min: -300, max: 900 }).map((cents) => fromScaled('money', cents)),
+  amount: fc.integer({ min: -300, max: 900 }).map((cents) => unscaleDecimal('money', cents)),
   docNo: fc.constant(''),
   discount: fc.constant(''),
 });

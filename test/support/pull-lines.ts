@@ -5,7 +5,7 @@ import { pullLine } from '@aco/domain/protocol/pull';
 import { recordType, type RecordName } from '@aco/domain/records/all';
 import Big from 'big.js';
 import type { Store } from '../../app/src/core/db/store';
-import { applyStaged } from '../../app/src/core/sync/apply';
+import { applyStagedSteps } from '../../app/src/core/sync/apply';
 import { stagePage } from '../../app/src/core/sync/staging';
 
 /** Encodes `rows` as the server does. */
@@ -24,5 +24,5 @@ export function encodePullLine(step: 'put' | 'delete', record: RecordName, rows:
 export const applyPullLines = (store: Store, lines: string[], today = dayIn('Europe/Rome', new Date())) =>
   store.write(async (db) => {
     await stagePage(db, lines, 'cursor');
-    await applyStaged(db, today);
+    await applyStagedSteps(db, today);
   });

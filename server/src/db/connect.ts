@@ -50,9 +50,9 @@ function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
 /** Connects and migrates. Close it with `db.$client.end()`. */
 export async function openDatabase(connectionString: string, log: Logger): Promise<Database> {
   const pool = new pg.Pool({ connectionString, max: 16, options: '-c jit=off' });
-  // A lost connection also fails the query that was using it; unheard, its event would end the process.
-  const noteLoss = (err: Error) => log.warn({ reason: err.message }, 'Lost a database connection');
-  pool.on('error', noteLoss).on('connect', (client) => client.on('error', noteLoss));
+  // A lost connection also fails the query that was using it; an unhandled `error` event would end the process.
+  const logConnectionError = (error: Error) => log.warn({ reason: error.message }, 'Lost a database connection');
+  pool.on('error', logConnectionError).on('connect', (client) => client.on('error', logConnectionError));
   const db = drizzle(pool, { casing });
   db.transaction = createTransactionRunner(pool);
   await withLock(db, 'migrate', (connection) => migrate(connection, { migrationsFolder }));

@@ -4,7 +4,7 @@ import { recordType, type FieldsOf, type RecordName } from '@aco/domain/records/
 import type { Item } from '@aco/domain/records/catalog';
 import type { Customer } from '@aco/domain/records/customers';
 import type { RowOf } from '@aco/domain/records/fields';
-import { termsByItem } from '@aco/domain/terms-by-item';
+import { groupTermsByItem } from '@aco/domain/terms-by-item';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/connect';
 import { prepareOnce } from '../db/prepare-once';
@@ -112,6 +112,6 @@ export async function readOrderTerms(db: Db, query: OrderTermsQuery): Promise<Or
     customer: row.customers[0],
     credit: row.credit,
     hasShipTo: row.shipTos.length > 0,
-    itemTerms: termsByItem(row.items, row),
+    itemTerms: groupTermsByItem(row.items, row),
   };
 }

@@ -39,7 +39,7 @@ const prepareLowestXids = prepareOnce((db) =>
     .prepare('lowest_xids'),
 );
 
-export async function changesBetween(db: Db, viewer: Viewer, since: Snapshot, until: Snapshot): Promise<Changes> {
+export async function readChanges(db: Db, viewer: Viewer, since: Snapshot, until: Snapshot): Promise<Changes> {
   const { companyId, agentCode, role } = viewer;
   const [lowestXid = {}] = await prepareLowestXids(db).execute({ companyId, ...since });
   if (role !== 'agent' || !lowestXid.customerAgents) return { since, lowestXid, moved: [] };

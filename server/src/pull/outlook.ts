@@ -38,9 +38,9 @@ const prepareOutlook = prepareOnce((db) =>
     .prepare('pull_outlook'),
 );
 
-export async function outlookOf(db: Db, { user, company: { id: companyId } }: Caller, now: Date): Promise<Outlook> {
+export async function readOutlook(db: Db, { user, company: { id: companyId } }: Caller, now: Date): Promise<Outlook> {
   const [row] = await prepareOutlook(db).execute({ companyId, customerCode: user.customerCode });
-  if (!row) throw new Error('The database has no installation row');
+  if (!row) throw new Error('Table installation has no row');
 
   const { id: userId, role, agentCode, customerCode } = user;
   const { epoch, secret } = row.installation;

@@ -6,11 +6,11 @@ import pLimit from 'p-limit';
 import type { Caller } from '../auth/caller';
 import type { Context } from '../context';
 import type { Db } from '../db/connect';
-import { changesBetween } from './changes';
+import { readChanges } from './changes';
 import { readCursor, writeCursor, type Cursor, type Place } from './cursor';
 import { fillPage, partsOf, windowStart } from './fill-page';
 import { planFirstDownload, progressAt, type FirstDownload } from './first-download';
-import { outlookOf, type Outlook } from './outlook';
+import { readOutlook, type Outlook } from './outlook';
 import { includesSnapshot, type Snapshot } from './snapshot';
 
 export interface Page {
@@ -32,7 +32,7 @@ const MAX_CONCURRENT_PAGES = 4;
 
 const pack = (text: string) => promisify(gzip)(text, { level: 3 });
 
-/** Makes the function that answers a pull with its next page. */
+/** Creates the function that returns the next page of a pull. */
 export function createPull(context: Pick<Context, 'db' | 'now'>) {
   const firstDownloads = new LRUCache<string, FirstDownload>({ max: 1_000, ttl: SHARED_FOR_MS });
   const sharedPages = new LRUCache<string, Packed>({
@@ -48,21 +48,21 @@ export function createPull(context: Pick<Context, 'db' | 'now'>) {
 
     // A request that started after this one may have made the plan, with rows that this transaction cannot read.
     const windowEnd = includesSnapshot(snapshot, plan.until) ? { ...plan.until, at: snapshot.at } : snapshot;
-    const { until, place } = unfinished ?? { until: windowEnd, place: windowStart };
-    const pageKey = JSON.stringify([epoch, viewer.companyId, viewer.role, until.xmax, until.xip, place]);
+    const { until, place: position } = unfinished ?? { until: windowEnd, place: windowStart };
+    const pageKey = JSON.stringify([epoch, viewer.companyId, viewer.role, until.xmax, until.xip, position]);
     let page = sharedPages.get(pageKey);
     if (!page) {
-      const { text, next } = await fillPage({ db, viewer, changes: null, until }, place);
+      const { text, next } = await fillPage({ db, viewer, changes: null, until }, position);
       page = { gzipped: await pack(text + pullLine('more')), next };
-      if (partsOf(viewer.role, true)[place.part]?.shared) sharedPages.set(pageKey, page);
+      if (partsOf(viewer.role, true)[position.part]?.shared) sharedPages.set(pageKey, page);
     }
     return { ...page, until, progress: page.next ? progressAt(plan, viewer.role, page.next) : 1 };
   }
 
-  async function changesPage(db: Db, { viewer, snapshot, end }: Outlook, since: Snapshot, { unfinished }: Cursor) {
-    const { until, place } = unfinished ?? { until: snapshot, place: windowStart };
-    const changes = await changesBetween(db, viewer, since, until);
-    const { text, next } = await fillPage({ db, viewer, changes, until }, place);
+  async function readChangesPage(db: Db, { viewer, snapshot, end }: Outlook, since: Snapshot, { unfinished }: Cursor) {
+    const { until, place: position } = unfinished ?? { until: snapshot, place: windowStart };
+    const changes = await readChanges(db, viewer, since, until);
+    const { text, next } = await fillPage({ db, viewer, changes, until }, position);
     // A row that changes again between two pages leaves their window. So only a window that opens and ends
     // within one transaction proves that the device has everything.
     const lastLine = unfinished || next ? pullLine('more') : pullLine('done', '', JSON.stringify(end));
@@ -72,14 +72,14 @@ export function createPull(context: Pick<Context, 'db' | 'now'>) {
   const readPage = (caller: Caller, cursorText: string | null): Promise<Page> =>
     context.db.transaction(
       async (db) => {
-        const outlook = await outlookOf(db, caller, context.now());
+        const outlook = await readOutlook(db, caller, context.now());
         const cursor = readCursor(cursorText, outlook, outlook.snapshot);
         const { since } = cursor;
         const { gzipped, next, until, progress } = since
-          ? await changesPage(db, outlook, since, cursor)
+          ? await readChangesPage(db, outlook, since, cursor)
           : await readFirstDownloadPage(db, outlook, cursor);
-        const following = next ? { since, unfinished: { until, place: next } } : { since: until };
-        return { gzipped, progress, cursor: writeCursor(following, outlook) };
+        const nextCursor = next ? { since, unfinished: { until, place: next } } : { since: until };
+        return { gzipped, progress, cursor: writeCursor(nextCursor, outlook) };
       },
       { isolationLevel: 'repeatable read', accessMode: 'read only' },
     );

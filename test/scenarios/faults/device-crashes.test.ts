@@ -88,7 +88,7 @@ describe('a crash at any SQL statement', () => {
     ];
     const migrations = [...shippedMigrations, rebuild];
     async function migrateDatabase() {
-      const store = await openStore(await agent.device.openDatabase(agent.account.folder), migrations);
+      const store = await openStore(await agent.device.openDatabase(agent.account.directory), migrations);
       await store.close();
     }
 

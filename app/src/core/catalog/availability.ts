@@ -1,4 +1,4 @@
-import { fromScaled, type Decimal } from '@aco/domain/decimal';
+import { unscaleDecimal, type Decimal } from '@aco/domain/decimal';
 import type { Role } from '@aco/domain/records/company';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/store';
@@ -27,7 +27,7 @@ export async function readAvailability(
   return new Map(
     rows.map(([itemCode, scaledQty]) => [
       itemCode,
-      { inStock: scaledQty > 0, availableQty: role === 'customer' ? null : fromScaled('qty', scaledQty) },
+      { inStock: scaledQty > 0, availableQty: role === 'customer' ? null : unscaleDecimal('qty', scaledQty) },
     ]),
   );
 }

@@ -1,6 +1,6 @@
 import type { Decimal } from '@aco/domain/decimal';
 import { limits } from '@aco/domain/limits';
-import { smallestQty, type Packing } from '@aco/domain/quantities';
+import { getSmallestQty, type Packing } from '@aco/domain/quantities';
 import { readTypedNumber } from '@aco/domain/typed-number';
 import Big from 'big.js';
 import { eq } from 'drizzle-orm';
@@ -32,7 +32,7 @@ const fail = (problem: EntryProblem): Result<never> => ({ ok: false, problem });
 /** Converts `packCount` to units. An undefined result adds one step, which also satisfies the item's minimum. */
 function convertPackCount(item: Packing, packCount: Decimal | undefined): Decimal | undefined {
   const packQty = Big(item.packQty ?? 0);
-  const isStepOnePack = packQty.eq(smallestQty({ ...item, minQty: null }));
+  const isStepOnePack = packQty.eq(getSmallestQty({ ...item, minQty: null }));
   if (packQty.lte(0) || (packCount === undefined && isStepOnePack)) return packCount;
   return packQty.times(packCount ?? 1).toFixed();
 }

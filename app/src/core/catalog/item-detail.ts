@@ -1,6 +1,6 @@
 import type { Decimal } from '@aco/domain/decimal';
 import { resolvePrice, type ItemTerms, type Price, type Sale } from '@aco/domain/pricing';
-import { orderableQty, smallestQty } from '@aco/domain/quantities';
+import { roundToOrderableQty, getSmallestQty } from '@aco/domain/quantities';
 import type { Attachment, Item, ItemSpec, StockLevel } from '@aco/domain/records/catalog';
 import Big from 'big.js';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
@@ -30,10 +30,10 @@ export interface ItemDetail extends CatalogRow {
 }
 
 function listPriceTiers(terms: ItemTerms, sale: Sale): PriceTier[] {
-  const firstQty = smallestQty(terms.item);
+  const firstQty = getSmallestQty(terms.item);
   const breakQuantities = terms.tiers
     .filter((row) => Big(row.minQty).gt(firstQty))
-    .map((row) => orderableQty(terms.item, row.minQty))
+    .map((row) => roundToOrderableQty(terms.item, row.minQty))
     .sort((a, b) => Big(a).cmp(b));
 
   const tiers: PriceTier[] = [];

@@ -1,5 +1,5 @@
 import type { Day } from '@aco/domain/days';
-import { canonical, fromScaled, sum, type Decimal } from '@aco/domain/decimal';
+import { canonical, unscaleDecimal, sum, type Decimal } from '@aco/domain/decimal';
 import { lessChain } from '@aco/domain/discount-chain';
 import type { Order } from '@aco/domain/records/orders';
 import { and, desc, ne, sql } from 'drizzle-orm';
@@ -41,12 +41,12 @@ async function summarizeSales(db: Db, customer: Buyer): Promise<Map<string, Purc
   return new Map(
     rows.map(([itemCode, purchaseCount, firstDate, lastDate, dayQty, qty, unitPrice, discount, amount]) => {
       const lastNetPrice = getNetUnitPrice({
-        qty: qty === null ? null : fromScaled('qty', qty),
-        unitPrice: unitPrice === null ? null : fromScaled('price', unitPrice),
-        amount: fromScaled('money', amount),
+        qty: qty === null ? null : unscaleDecimal('qty', qty),
+        unitPrice: unitPrice === null ? null : unscaleDecimal('price', unitPrice),
+        amount: unscaleDecimal('money', amount),
         discount,
       });
-      const lastQty = dayQty !== null && dayQty > 0 ? fromScaled('qty', dayQty) : null;
+      const lastQty = dayQty !== null && dayQty > 0 ? unscaleDecimal('qty', dayQty) : null;
       return [itemCode, { purchaseCount, firstDate, lastDate, lastQty, lastNetPrice }];
     }),
   );

@@ -1,6 +1,6 @@
 import { daysBetween, type Day } from '@aco/domain/days';
 import type { Decimal } from '@aco/domain/decimal';
-import { orderableQty, smallestQty } from '@aco/domain/quantities';
+import { roundToOrderableQty, getSmallestQty } from '@aco/domain/quantities';
 import type { Buyer } from '../customers/find-customer';
 import type { Db } from '../db/store';
 import { saleTo } from '../prices/terms';
@@ -40,7 +40,7 @@ export async function readUsualItems(db: Db, account: Account, customer: Buyer, 
   return (await readCatalogRows(db, sale, itemCodes)).flatMap((row) => {
     const summary = summariesByCode.get(row.item.code);
     if (!summary || !row.item.active) return [];
-    const reorderQty = summary.lastQty ? orderableQty(row.item, summary.lastQty) : smallestQty(row.item);
+    const reorderQty = summary.lastQty ? roundToOrderableQty(row.item, summary.lastQty) : getSmallestQty(row.item);
     return { ...row, ...summary, reorderQty, isDue: isReorderDue(summary, today) };
   });
 }

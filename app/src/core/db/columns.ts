@@ -1,4 +1,4 @@
-import { fromScaled, isDecimalKind, toScaled, type DecimalKind } from '@aco/domain/decimal';
+import { unscaleDecimal, isDecimalKind, toScaled, type DecimalKind } from '@aco/domain/decimal';
 import {
   mapFields,
   snakeCase,
@@ -25,7 +25,7 @@ const decimal = (kind: DecimalKind) =>
   customType<{ data: string; driverData: number }>({
     dataType: () => 'integer',
     toDriver: (value) => toScaled(kind, value),
-    fromDriver: (scaled) => fromScaled(kind, scaled),
+    fromDriver: (scaled) => unscaleDecimal(kind, scaled),
   });
 
 function builderOf(kind: FieldKind, name: string) {

@@ -30,7 +30,7 @@ interface Watcher {
 const writtenTable = /\b(?:into|update|delete\s+from)\s+["`]?(?!set\b)(\w+)/gi;
 
 export function createStore(connection: SqlConnection): Store {
-  const inTurn = pLimit(1);
+  const limitConcurrency = pLimit(1);
   const watchers = new Set<Watcher>();
   let isOpen = true;
   let onStatement: ((sql: string) => void) | undefined;
@@ -39,20 +39,20 @@ export function createStore(connection: SqlConnection): Store {
     async (sql, params: SqlValue[], method) => {
       onStatement?.(sql);
       const rows = await connection.execute(sql, params);
-      // For `get`, drizzle wants the one row in place of the list, and undefined for none.
+      // For `get`, drizzle expects a single row instead of an array, and undefined for no row.
       return { rows: (method === 'get' ? rows[0] : rows) as unknown[] };
     },
     undefined,
     { casing: 'snake_case' },
   );
 
-  const turn = <T>(run: () => PromiseLike<T>, listener?: (sql: string) => void) =>
-    inTurn(async () => {
+  const runExclusively = <T>(task: () => PromiseLike<T>, listener?: (sql: string) => void) =>
+    limitConcurrency(async () => {
       onStatement = listener;
-      return await run();
+      return await task();
     });
 
-  async function transact<T>(change: Query<T>): Promise<T> {
+  async function runTransaction<T>(change: Query<T>): Promise<T> {
     await connection.execute('begin immediate', []);
     try {
       const result = await change(db);
@@ -66,20 +66,20 @@ export function createStore(connection: SqlConnection): Store {
   }
 
   return {
-    read: (query) => turn(() => query(db)),
+    read: (query) => runExclusively(() => query(db)),
 
     async write(change) {
-      const written = new Set<string>();
-      const result = await turn(
-        () => transact(change),
-        (sql) => [...sql.matchAll(writtenTable)].forEach(([, table = '']) => written.add(table)),
+      const writtenTables = new Set<string>();
+      const result = await runExclusively(
+        () => runTransaction(change),
+        (sql) => [...sql.matchAll(writtenTable)].forEach(([, table = '']) => writtenTables.add(table)),
       );
-      for (const watcher of watchers) if ([...written].some((table) => watcher.words.has(table))) watcher.rerun();
+      for (const watcher of watchers) if ([...writtenTables].some((table) => watcher.words.has(table))) watcher.rerun();
       return result;
     },
 
     watch(query, onResult, onError) {
-      const run = async () => {
+      const runQuery = async () => {
         if (!watchers.has(watcher)) return;
         const result = await query(db);
         if (watchers.has(watcher)) onResult(result);
@@ -87,9 +87,11 @@ export function createStore(connection: SqlConnection): Store {
       const watcher: Watcher = {
         words: new Set(),
         rerun() {
-          // With no words it matches no commit, so it waits in line only once.
+          // With `words` empty it matches no commit, so it is queued only once.
           watcher.words.clear();
-          turn(run, (sql) => sql.match(/\w+/g)?.forEach((word) => watcher.words.add(word))).catch(onError);
+          runExclusively(runQuery, (sql) => sql.match(/\w+/g)?.forEach((word) => watcher.words.add(word))).catch(
+            onError,
+          );
         },
       };
       watchers.add(watcher);
@@ -100,9 +102,9 @@ export function createStore(connection: SqlConnection): Store {
     isOpen: () => isOpen,
 
     close: (finalChange) =>
-      turn(async () => {
+      runExclusively(async () => {
         if (finalChange) {
-          await transact(finalChange);
+          await runTransaction(finalChange);
           // Deleted rows stay readable in free pages until a vacuum. It needs disk space, and must not prevent the close.
           await connection.execute('vacuum', []).catch(() => undefined);
         }

@@ -1,6 +1,6 @@
 import type { Decimal } from '@aco/domain/decimal';
 import type { ItemTerms } from '@aco/domain/pricing';
-import { orderableQty, smallestQty } from '@aco/domain/quantities';
+import { roundToOrderableQty, getSmallestQty } from '@aco/domain/quantities';
 import type { Item } from '@aco/domain/records/catalog';
 import Big from 'big.js';
 import { readTerms } from '../prices/terms';
@@ -27,14 +27,14 @@ async function addItem(
   if (!terms?.item.active) return refuseWith('item-not-found');
   const { item } = terms;
   // The minimum applies to the whole line, so it does not size a further step.
-  const addedQty = qty ?? smallestQty(line ? { ...item, minQty: null } : item);
+  const addedQty = qty ?? getSmallestQty(line ? { ...item, minQty: null } : item);
   if (Big(addedQty).lte(0)) return { ok: false, problem: { code: 'qty-not-positive' } };
   const totalQty = Big(addedQty)
     .plus(line?.qty ?? 0)
     .toFixed();
   const changed = applyQuantity(
     line ?? createLine(item, sale),
-    qty ? totalQty : orderableQty(item, totalQty),
+    qty ? totalQty : roundToOrderableQty(item, totalQty),
     terms,
     sale,
   );

@@ -2,7 +2,7 @@ import { canonical, type Decimal } from '@aco/domain/decimal';
 import { readChain } from '@aco/domain/discount-chain';
 import { isBelowFloor } from '@aco/domain/order-check';
 import { resolvePrice, type ItemTerms, type Sale } from '@aco/domain/pricing';
-import { checkQty, smallestQty } from '@aco/domain/quantities';
+import { checkQty, getSmallestQty } from '@aco/domain/quantities';
 import type { Item } from '@aco/domain/records/catalog';
 import Big from 'big.js';
 import type { Db } from '../db/store';
@@ -33,7 +33,7 @@ export interface LinePricing {
 /** Uses `target.newLineQty` if it is orderable, and the smallest quantity otherwise. */
 function createNewLine(item: Item, sale: Sale, target: LineTarget) {
   const qty = 'itemCode' in target ? target.newLineQty : undefined;
-  return { ...createLine(item, sale), qty: qty && !checkQty(item, qty) ? qty : smallestQty(item) };
+  return { ...createLine(item, sale), qty: qty && !checkQty(item, qty) ? qty : getSmallestQty(item) };
 }
 
 /** For an item that is not in the draft, `line` is the one that Add would create. Null if the item is withdrawn. */

@@ -1,5 +1,5 @@
 import type { Decimal } from '@aco/domain/decimal';
-import { smallestQty, stepQty } from '@aco/domain/quantities';
+import { getSmallestQty, stepQty } from '@aco/domain/quantities';
 import type { Account } from '../session/account';
 import { refuseWith, succeedWith, type DraftResult } from './draft-result';
 import { editLine, type LineContext, type LineTarget } from './edit-line';
@@ -35,7 +35,7 @@ export function stepQuantity(
       await deleteLine(db, line.id);
       return succeedWith({ line, removed: true });
     }
-    const saved = await saveQuantity(context, steppedQty ?? smallestQty(terms.item));
+    const saved = await saveQuantity(context, steppedQty ?? getSmallestQty(terms.item));
     return saved.ok ? succeedWith({ line: saved.value, removed: false }) : saved;
   });
 }

@@ -1,7 +1,7 @@
 import type { Decimal } from '@aco/domain/decimal';
 import { netUnitPrice } from '@aco/domain/order-totals';
 import { vatRateOf, type ItemTerms, type Sale } from '@aco/domain/pricing';
-import { orderableQty } from '@aco/domain/quantities';
+import { roundToOrderableQty } from '@aco/domain/quantities';
 import type { Item } from '@aco/domain/records/catalog';
 import type { OrderLine } from '@aco/domain/records/orders';
 import Big from 'big.js';
@@ -27,7 +27,7 @@ function repriceLine<Line extends OrderLine>(
   if (!terms?.item.active || (line.kind === 'free' && !isStaff)) return null;
 
   const { item } = terms;
-  const qty = orderableQty(getPacking(line.kind, item), line.qty);
+  const qty = roundToOrderableQty(getPacking(line.kind, item), line.qty);
   const refreshed = { ...line, qty, name: item.name, unit: item.unit, vatRate: vatRateOf(item, sale) };
   const overrides = keepOverrides ? {} : { priceOverridden: false, discountOverridden: false };
   const priced = priceLine({ ...refreshed, ...overrides }, terms, sale);

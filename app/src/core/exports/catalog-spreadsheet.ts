@@ -1,6 +1,6 @@
 import { canonical } from '@aco/domain/decimal';
 import { vatRateOf, type Sale } from '@aco/domain/pricing';
-import { smallestQty } from '@aco/domain/quantities';
+import { getSmallestQty } from '@aco/domain/quantities';
 import { forEachRow, readPricedItems, type CatalogSelection, type PricedItemRow } from './catalog-selection';
 import { buildFileName, type ExportedFile, type ExportJob } from './export-job';
 import { getExportTranslator } from './texts';
@@ -25,7 +25,7 @@ function defineColumns(job: ExportJob, sale: Sale): SheetColumn[] {
     { title: t('category'), width: 24, createCell: ({ item }) => ({ text: item.category }) },
     { title: t('barcode'), width: 17, createCell: ({ item }) => ({ text: item.barcode }) },
     { title: t('unit'), width: 8, createCell: ({ item }) => ({ text: item.unit }) },
-    { title: t('minQty'), width: 11, isFigure: true, createCell: ({ item }) => ({ number: smallestQty(item) }) },
+    { title: t('minQty'), width: 11, isFigure: true, createCell: ({ item }) => ({ number: getSmallestQty(item) }) },
     {
       title: t('netPrice'),
       width: 18,

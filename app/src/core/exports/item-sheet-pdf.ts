@@ -3,7 +3,7 @@ import { contentArea, textStyles, type PdfWriter } from '@aco/domain/pdf/pdf-wri
 import { startTable } from '@aco/domain/pdf/table';
 import { joinParts } from '@aco/domain/pdf/page-frame';
 import { vatRateOf } from '@aco/domain/pricing';
-import { smallestQty } from '@aco/domain/quantities';
+import { getSmallestQty } from '@aco/domain/quantities';
 import { readItemDetail, type ItemDetail } from '../catalog/item-detail';
 import type { ExportSale } from './catalog-selection';
 import type { ExportedFile, ExportJob } from './export-job';
@@ -76,7 +76,7 @@ export async function buildItemSheetPdf(job: ExportJob, sale: ExportSale, itemCo
       writer.appendHeading(t('description'));
       writer.appendParagraph(item.description, { size: 10 });
     }
-    if (priceTiers.some(({ qty }) => qty !== smallestQty(item))) {
+    if (priceTiers.some(({ qty }) => qty !== getSmallestQty(item))) {
       const tiers = priceTiers.map(({ qty, price }) => ({
         label: t('fromQty', { quantity: job.formats.unitQuantity(qty, item.unit) }),
         value: formats.price(price.net),
@@ -85,7 +85,7 @@ export async function buildItemSheetPdf(job: ExportJob, sale: ExportSale, itemCo
     }
     appendProperties(writer, t('technicalSheet'), specs);
     appendProperties(writer, t('details'), [
-      { label: t('minQty'), value: job.formats.unitQuantity(smallestQty(item), item.unit) },
+      { label: t('minQty'), value: job.formats.unitQuantity(getSmallestQty(item), item.unit) },
       {
         label: t('pack'),
         value:

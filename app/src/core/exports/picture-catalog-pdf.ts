@@ -1,7 +1,7 @@
 import { drawImage, type PdfImage } from '@aco/domain/pdf/images';
 import { contentArea, textStyles, type PdfWriter } from '@aco/domain/pdf/pdf-writer';
 import { joinParts } from '@aco/domain/pdf/page-frame';
-import { smallestQty } from '@aco/domain/quantities';
+import { getSmallestQty } from '@aco/domain/quantities';
 import { readCatalogRows, type CatalogRow } from '../catalog/catalog-rows';
 import { forEachRow, type CatalogSelection } from './catalog-selection';
 import type { ExportedFile, ExportJob } from './export-job';
@@ -23,7 +23,7 @@ function drawTile(writer: PdfWriter, job: ExportJob, x: number, { item, price }:
   if (!drawImage(writer, image, pictureBox)) writer.fillBox(pictureBox, 'canvas');
 
   let y = writer.drawText(item.name, { ...column, y: pictureBox.y + PICTURE_HEIGHT + 6 }, textStyles.strong, 3);
-  const minQty = smallestQty(item);
+  const minQty = getSmallestQty(item);
   writer.drawLine(
     joinParts([item.code, minQty !== '1' && `${t('minQty')} ${job.formats.unitQuantity(minQty, item.unit)}`]),
     { ...column, y },

@@ -2,7 +2,7 @@ import { textStyles } from '@aco/domain/pdf/pdf-writer';
 import { startTable } from '@aco/domain/pdf/table';
 import { decimalKinds, type Decimal } from '@aco/domain/decimal';
 import { vatRateOf, type Price } from '@aco/domain/pricing';
-import { smallestQty } from '@aco/domain/quantities';
+import { getSmallestQty } from '@aco/domain/quantities';
 import type { Item } from '@aco/domain/records/catalog';
 import { forEachRow, readPricedItems, type CatalogSelection } from './catalog-selection';
 import type { ExportedFile, ExportJob } from './export-job';
@@ -33,7 +33,7 @@ export function buildPriceListPdf(job: ExportJob, selection: CatalogSelection): 
   function getTermCells(item: Item): string[] {
     const key = [item.minQty, item.qtyMultiple, item.packQty, item.vatRate, item.unit].join();
     const cells = termCellsByKey.get(key) ?? [
-      job.formats.unitQuantity(smallestQty(item), item.unit),
+      job.formats.unitQuantity(getSmallestQty(item), item.unit),
       formats.percent(vatRateOf(item, selection.sale)),
     ];
     termCellsByKey.set(key, cells);

@@ -18,7 +18,7 @@ export const getHashedFile = (kind: HashedFileKind, hash: string): RemoteFile =>
 });
 
 const getCachePath = (account: Account, { directory, fileName }: Omit<RemoteFile, 'urlPath'>) =>
-  `${account.folder}/${directory}/${fileName}`;
+  `${account.directory}/${directory}/${fileName}`;
 
 /** Returns a URI that an image component can display, or null if `file` is not cached. */
 export const getCachedUri = (account: Account, file: RemoteFile): Promise<string | null> =>
@@ -72,7 +72,7 @@ export async function pruneCache(
   retainedNames: ReadonlySet<string>,
 ): Promise<{ name: string; size: number }[]> {
   const { files } = account.device;
-  const cachedFiles = await files.list(`${account.folder}/${directory}`);
+  const cachedFiles = await files.list(`${account.directory}/${directory}`);
   for (const { name } of cachedFiles) {
     if (!retainedNames.has(name)) await files.remove(getCachePath(account, { directory, fileName: name }));
   }

@@ -18,7 +18,7 @@ const selectImagePage = (db: Db, condition: SQL, afterId: number) =>
 
 /** Deletes the cached files that the mirror no longer references, and returns the remaining ones. */
 async function pruneUnreferencedFiles(account: Account, kind: HashedFileKind) {
-  const cachedFiles = await account.device.files.list(`${account.folder}/${kind}`);
+  const cachedFiles = await account.device.files.list(`${account.directory}/${kind}`);
   if (cachedFiles.length === 0) return [];
   const referenced = await account.store.read((db) =>
     db.values<[string]>(sql`

@@ -24,7 +24,7 @@ interface DownloadOptions {
 export const getTileFileTemplate = (version: string): string => `${version}-{z}-{x}-{y}.mvt`;
 
 /** A path in `device.files`. */
-export const getTileDirectory = (account: Account): string => `${account.folder}/map-tiles`;
+export const getTileDirectory = (account: Account): string => `${account.directory}/map-tiles`;
 
 /** Records the finished download, and deletes the tiles of earlier ones that are not in `fileNames`. */
 async function completeDownload(account: Account, plan: MapAreaPlan, fileNames: Set<string>): Promise<void> {

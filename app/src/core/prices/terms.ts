@@ -1,6 +1,6 @@
 import type { ItemTerms, PricedCustomer, Sale } from '@aco/domain/pricing';
 import type { Item } from '@aco/domain/records/catalog';
-import { termsByItem } from '@aco/domain/terms-by-item';
+import { groupTermsByItem } from '@aco/domain/terms-by-item';
 import { and, eq, or } from 'drizzle-orm';
 import { among } from '../db/among';
 import type { Db } from '../db/store';
@@ -19,13 +19,13 @@ export async function readTerms(
   itemCodes: readonly string[],
 ): Promise<Map<string, ItemTerms<Item>>> {
   const found = await db.select().from(items).where(among(items.code, itemCodes));
-  if (!customer) return termsByItem(found, { reserved: [], tiers: [], discounts: [] });
+  if (!customer) return groupTermsByItem(found, { reserved: [], tiers: [], discounts: [] });
 
   const forCustomerOrClass = or(
     and(eq(discounts.customerCode, customer.code), eq(discounts.discountClass, '')),
     and(eq(discounts.customerCode, ''), eq(discounts.discountClass, customer.discountClass)),
   );
-  return termsByItem(found, {
+  return groupTermsByItem(found, {
     reserved: await db
       .select()
       .from(customerPrices)

@@ -17,8 +17,8 @@ export interface Account {
   serverUrl: string;
   userId: string;
   email: string;
-  /** The folder in `device.files` for what this account downloads. Signing out removes it. */
-  folder: string;
+  /** The directory in `device.files` for what this account downloads. Signing out removes it. */
+  directory: string;
   /** Throws until the first download is complete. */
   profile: () => Profile;
   /** The server's time as the device reckons it, so that a wrong clock does not pick the wrong day's prices. */
@@ -31,8 +31,8 @@ export interface Account {
 }
 
 export async function openAccount(device: Device, session: SavedSession): Promise<Account> {
-  const folder = storageName(session);
-  const store = await openStore(await device.openDatabase(folder));
+  const directory = storageName(session);
+  const store = await openStore(await device.openDatabase(directory));
   const api = createApi(device, session);
   const status = createLiveStatus(await store.read(readSavedStatus));
   store.watch(readSavedStatus, status.update, (error) => device.reportFault(error));
@@ -43,10 +43,10 @@ export async function openAccount(device: Device, session: SavedSession): Promis
     return new Date(Math.max(device.now().getTime(), lastPullAt ?? 0) + clockOffset);
   }
 
-  function profile() {
-    const known = status.get().profile;
-    if (!known) throw new Error('The first download is not complete');
-    return known;
+  function getProfile() {
+    const { profile } = status.get();
+    if (!profile) throw new Error('The first download is not complete');
+    return profile;
   }
 
   const { serverUrl, userId, email } = session;
@@ -58,10 +58,10 @@ export async function openAccount(device: Device, session: SavedSession): Promis
     serverUrl,
     userId,
     email,
-    folder,
-    profile,
+    directory,
+    profile: getProfile,
     now: estimateServerTime,
-    today: () => dayIn(profile().company.timeZone, estimateServerTime()),
+    today: () => dayIn(getProfile().company.timeZone, estimateServerTime()),
     isReadOnly: () => isReadOnly(status.get(), device.now()),
     sync: createSync(device, store, api, status),
   };

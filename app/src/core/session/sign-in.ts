@@ -2,7 +2,7 @@ import { dayIn } from '@aco/domain/days';
 import { login } from '@aco/domain/protocol/auth';
 import { pullLine } from '@aco/domain/protocol/pull';
 import type { Device } from '../device';
-import { applyStaged } from '../sync/apply';
+import { applyStagedSteps } from '../sync/apply';
 import { forgetCursor, stagePage } from '../sync/staging';
 import { readSavedStatus } from '../sync/status';
 import { openAccount, type Account } from './account';
@@ -64,14 +64,14 @@ export async function resumeAccount(device: Device): Promise<Account | null> {
 }
 
 /** Removes what was downloaded. Drafts and the outbox stay, for when the same user signs in again. */
-export async function signOut({ store, api, device, folder }: Account): Promise<void> {
+export async function signOut({ store, api, device, directory }: Account): Promise<void> {
   await store.close(async (db) => {
     await stagePage(db, [pullLine('reset')], '');
-    await applyStaged(db, dayIn('UTC', device.now()));
+    await applyStagedSteps(db, dayIn('UTC', device.now()));
     await forgetCursor(db);
     for (const fact of ['lastPull', 'orderSeries', 'activeCustomer', 'isPresenting', 'baseMap', 'mapArea'] as const)
       await writeFact(db, fact, null);
   });
-  await device.files.remove(folder);
+  await device.files.remove(directory);
   await api.endSession();
 }

@@ -28,7 +28,7 @@ function valuesOf(record: RecordName, fieldNames: readonly string[]): string {
   return values.join();
 }
 
-function put(record: RecordName, seq: number): string {
+function buildUpsert(record: RecordName, seq: number): string {
   const { fields, key } = recordType(record);
   const names = Object.keys(fields);
   const updates = names
@@ -39,12 +39,12 @@ function put(record: RecordName, seq: number): string {
     on conflict do ${updates.length > 0 ? `update set ${updates.join()}` : 'nothing'}`;
 }
 
-function remove(record: RecordName, seq: number): string {
+function buildDelete(record: RecordName, seq: number): string {
   const { key } = recordType(record);
   return `delete from ${quoted(record)} where (${key.map(quoted).join()}) in (select ${valuesOf(record, key)} from ${selectRows(seq)})`;
 }
 
-const forget = (seq: number) =>
+const buildCustomerDeletes = (seq: number) =>
   recordNames.flatMap((record) => {
     const field = customerFieldOf(record);
     return field
@@ -56,23 +56,23 @@ const isRecord = (name: string): name is RecordName => name in records;
 
 function statementsOf({ seq, step, record }: { seq: number; step: string; record: string }): string[] {
   if (step === 'reset') return recordNames.map((name) => `delete from ${quoted(name)}`);
-  if (step === 'forget') return forget(seq);
+  if (step === 'forget') return buildCustomerDeletes(seq);
   // A newer server may send records that this app has no table for.
   if (!isRecord(record)) return [];
-  return [step === 'put' ? put(record, seq) : remove(record, seq)];
+  return [step === 'put' ? buildUpsert(record, seq) : buildDelete(record, seq)];
 }
 
-/** Carries out every staged step. Run in one transaction, it takes the mirror from one state of the server to another. */
-export async function applyStaged(db: Db, today: Day): Promise<void> {
+/** Executes every staged step. `db` must be a transaction, so that the mirror always matches one server snapshot. */
+export async function applyStagedSteps(db: Db, today: Day): Promise<void> {
   const { seq, step, record } = pullSteps;
   const steps = await db.select({ seq, step, record }).from(pullSteps).orderBy(seq);
   if (steps.length === 0) return;
 
   const changes = {
     today,
-    everything: steps.some((each) => each.step === 'reset'),
-    forgotCustomers: steps.some((each) => each.step === 'forget'),
-    records: new Set(steps.map((each) => each.record)),
+    everything: steps.some((row) => row.step === 'reset'),
+    forgotCustomers: steps.some((row) => row.step === 'forget'),
+    records: new Set(steps.map((row) => row.record)),
   };
   for (const prepare of beforeApply) await prepare(db, changes);
   for (const statement of steps.flatMap(statementsOf)) await db.run(sql.raw(statement));

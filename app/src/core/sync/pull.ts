@@ -5,7 +5,7 @@ import type { Db, Store } from '../db/store';
 import type { Api } from '../session/api';
 import { readFact, writeFact } from '../session/facts';
 import type { Answer } from '../session/http';
-import { applyStaged } from './apply';
+import { applyStagedSteps } from './apply';
 import { countOutbox, dropOldDeliveries, offerAgain } from './outbox';
 import { stagePage } from './staging';
 
@@ -28,15 +28,15 @@ async function readPage(response: Response): Promise<Page> {
   return { lines, cursor, end, progress: Number(response.headers.get(headers.progress)) };
 }
 
-async function finish(db: Db, end: PullEnd, at: number): Promise<{ restored: boolean }> {
-  await applyStaged(db, dayIn(end.profile.company.timeZone, new Date(end.serverTime)));
+async function completePull(db: Db, end: PullEnd, pulledAt: number): Promise<{ restored: boolean }> {
+  await applyStagedSteps(db, dayIn(end.profile.company.timeZone, new Date(end.serverTime)));
   const knownEpoch = await readFact(db, 'epoch');
   const restored = knownEpoch !== null && knownEpoch !== end.profile.epoch;
   if (restored) await offerAgain(db);
   await dropOldDeliveries(db, end.serverTime);
   await writeFact(db, 'epoch', end.profile.epoch);
-  await writeFact(db, 'lastPull', { ...end, at });
-  await writeFact(db, 'sessionSeenAt', at);
+  await writeFact(db, 'lastPull', { ...end, at: pulledAt });
+  await writeFact(db, 'sessionSeenAt', pulledAt);
   return { restored };
 }
 
@@ -57,7 +57,7 @@ export async function pullChanges(
     if (end) {
       const value = await store.write(async (db) => {
         await stagePage(db, lines, cursor);
-        return finish(db, end, now().getTime());
+        return completePull(db, end, now().getTime());
       });
       return { ok: true, value };
     }

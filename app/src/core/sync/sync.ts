@@ -20,44 +20,44 @@ function oneAtATime<T>(run: () => Promise<T>): () => Promise<T> {
     }));
 }
 
-/** Makes the function that uploads the outbox and pulls. It never throws: the status says how it went. */
+/** Creates the function that uploads the outbox and pulls. It never throws: failures are reported in `status`. */
 export function createSync(device: Device, store: Store, api: Api, status: LiveStatus): () => Promise<void> {
-  // Two lanes, so that a new order does not wait for a long download.
-  const upload = oneAtATime(async () =>
+  // Separate queues, so that a new order does not wait for a long download.
+  const runUpload = oneAtATime(async () =>
     uploadOutbox(store, api, (await store.read((db) => readFact(db, 'epoch'))) ?? ''),
   );
-  const pull = oneAtATime(() =>
+  const runPull = oneAtATime(() =>
     pullChanges(store, api, { now: () => device.now(), onProgress: (progress) => status.update({ progress }) }),
   );
 
-  async function exchange(): Promise<Trouble | null> {
+  async function uploadAndPull(): Promise<Trouble | null> {
     if (!(await device.network.isOnline())) return 'offline';
-    // Entries that have failed may each run into their timeout again, and fresh prices should not wait for that.
+    // Entries that have failed may each time out again, and price updates should not wait for that.
     // A pull that cannot be stored, as on a full disk, must not block the upload; the second one reports it.
-    if ((await store.read(countOutbox)).failing > 0) await Promise.allSettled([pull()]);
+    if ((await store.read(countOutbox)).failing > 0) await Promise.allSettled([runPull()]);
 
-    const stopped = await upload();
-    if (stopped) return stopped;
-    const pulled = await pull();
-    if (!pulled.ok) return pulled.why === 'refused' ? 'unreachable' : pulled.why;
-    return pulled.value.restored ? exchange() : null;
+    const uploadFailure = await runUpload();
+    if (uploadFailure) return uploadFailure;
+    const pullResult = await runPull();
+    if (!pullResult.ok) return pullResult.why === 'refused' ? 'unreachable' : pullResult.why;
+    return pullResult.value.restored ? uploadAndPull() : null;
   }
 
-  let running = 0;
+  let activeSyncCount = 0;
   return async () => {
-    running += 1;
+    activeSyncCount += 1;
     status.update({ syncing: true });
     try {
-      const trouble = await exchange();
-      if (trouble === 'signed-out') await store.write((db) => writeFact(db, 'sessionSeenAt', 0));
-      status.update({ ...(await store.read(readSavedStatus)), trouble });
+      const failure = await uploadAndPull();
+      if (failure === 'signed-out') await store.write((db) => writeFact(db, 'sessionSeenAt', 0));
+      status.update({ ...(await store.read(readSavedStatus)), trouble: failure });
     } catch (error) {
       // Network failures are returned as answers, so this is a storage error. One is expected after a sign-out.
       if (store.isOpen()) device.reportFault(error);
       status.update({ trouble: 'storage-failed' });
     } finally {
-      running -= 1;
-      status.update({ syncing: running > 0 });
+      activeSyncCount -= 1;
+      status.update({ syncing: activeSyncCount > 0 });
     }
   };
 }

@@ -31,36 +31,36 @@ function outcomeOf(entry: Row, answer: Answer<{ id: string }>): Partial<Row> {
 }
 
 /**
- * Tries each queued entry once, oldest first. One that fails holds back only those that depend on it.
- * Returns what stopped the run, if it is something that would stop every entry and is the fault of none.
+ * Tries each queued entry once, oldest first. A failed entry blocks only those that depend on it.
+ * Returns the failure that aborted the run, if it applies to every entry, and null otherwise.
  */
 export async function uploadOutbox(store: Store, api: Api, epoch: string): Promise<Trouble | null> {
-  const queued = await store.read((db) =>
+  const queuedEntries = await store.read((db) =>
     db
       .select({ seq: outbox.seq, kind: outbox.kind, id: outbox.id, dependsOn: outbox.dependsOn })
       .from(outbox)
       .where(eq(outbox.state, 'queued'))
       .orderBy(outbox.seq),
   );
-  const heldBack = new Set<string>();
+  const blockedIds = new Set<string>();
 
-  for (const { seq, kind, id, dependsOn } of queued) {
-    if (heldBack.has(dependsOn)) heldBack.add(id);
+  for (const { seq, kind, id, dependsOn } of queuedEntries) {
+    if (blockedIds.has(dependsOn)) blockedIds.add(id);
     // The server can cancel an id before its order arrives, so an order that keeps failing can still be taken back.
-    const isBlocked = heldBack.has(id) && kind !== 'takeBack';
+    const isBlocked = blockedIds.has(id) && kind !== 'takeBack';
     const entry = isBlocked ? undefined : await store.write((db) => begin(db, seq, epoch));
     if (!entry) continue;
 
-    const answer = await post(api, entry);
-    const why = answer.ok ? null : answer.why;
-    if (why === 'offline' || why === 'signed-out' || why === 'update-needed') return why;
+    const response = await post(api, entry);
+    const failure = response.ok ? null : response.why;
+    if (failure === 'offline' || failure === 'signed-out' || failure === 'update-needed') return failure;
 
-    const outcome = outcomeOf(entry, answer);
+    const outcome = outcomeOf(entry, response);
     await store.write(async (db) => {
       await db.update(outbox).set(outcome).where(eq(outbox.seq, seq));
       if (entry.kind === 'takeBack') await settleTakeBack(db, seq);
     });
-    if (!outcome.state) heldBack.add(id);
+    if (!outcome.state) blockedIds.add(id);
   }
   return null;
 }

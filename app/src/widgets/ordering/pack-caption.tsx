@@ -1,5 +1,5 @@
 import type { Decimal } from '@aco/domain/decimal';
-import { smallestQty } from '@aco/domain/quantities';
+import { getSmallestQty } from '@aco/domain/quantities';
 import { Text } from '../../ui';
 import { usePackText, type PackedItem } from './use-pack-text';
 
@@ -13,7 +13,7 @@ interface PackCaptionProps {
 /** `qty` in packs, or the pack size if `qty` fills no pack. Renders nothing for an item without packs. */
 export function PackCaption({ item, qty, align }: PackCaptionProps) {
   const getPackText = usePackText();
-  const text = getPackText(item, qty ?? smallestQty(item)) || getPackText(item, item.packQty ?? '0');
+  const text = getPackText(item, qty ?? getSmallestQty(item)) || getPackText(item, item.packQty ?? '0');
   if (text === '') return null;
   return (
     <Text variant="caption" color="muted" align={align}>

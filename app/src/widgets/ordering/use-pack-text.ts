@@ -1,5 +1,5 @@
 import type { Decimal } from '@aco/domain/decimal';
-import { inPacks, type Packing } from '@aco/domain/quantities';
+import { splitIntoPacks, type Packing } from '@aco/domain/quantities';
 import type { Item } from '@aco/domain/records/catalog';
 import { defineTexts, useFormats, useTexts } from '../../i18n';
 
@@ -30,7 +30,7 @@ export function usePackText(): (item: PackedItem, qty: Decimal) => string {
   const t = useTexts(texts);
   const formats = useFormats();
   return (item, qty) => {
-    const split = inPacks(item, qty);
+    const split = splitIntoPacks(item, qty);
     if (!split) return '';
     const singular = item.packName || t('defaultPackName');
     const packName = split.packs === '1' ? singular : (packPlurals.get(singular.toLowerCase()) ?? `× ${singular}`);

@@ -1,5 +1,5 @@
 import type { Decimal } from '@aco/domain/decimal';
-import { smallestQty } from '@aco/domain/quantities';
+import { getSmallestQty } from '@aco/domain/quantities';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { readItemDetail, type ItemDetail } from '../../../core/catalog/item-detail';
@@ -30,7 +30,7 @@ function LoadedItem({ detail, sale, onClose }: { detail: ItemDetail; sale: Activ
   const isPresenting = useIsPresenting();
   const { item } = detail;
   const customerRef = sale.customer?.ref ?? null;
-  const [typedQty, setTypedQty] = useState<Decimal | null>(smallestQty(item));
+  const [typedQty, setTypedQty] = useState<Decimal | null>(getSmallestQty(item));
   const line = useQuery(
     async (db) => {
       const draftId = await findCurrentDraftId(db, customerRef);
@@ -55,7 +55,7 @@ function LoadedItem({ detail, sale, onClose }: { detail: ItemDetail; sale: Activ
       <ScrollView keyboardShouldPersistTaps="handled" style={styles.page} contentContainerStyle={styles.content}>
         {!item.active && <Banner tone="warn" message={t('withdrawn')} />}
         <ItemHeading detail={detail} isPane={Boolean(onClose)}>
-          <PriceSummary detail={detail} sale={sale} qty={line?.qty ?? typedQty ?? smallestQty(item)} />
+          <PriceSummary detail={detail} sale={sale} qty={line?.qty ?? typedQty ?? getSmallestQty(item)} />
         </ItemHeading>
         <PriceTierSection detail={detail} />
         {isStaffView && <StockSection detail={detail} />}
