@@ -29,12 +29,25 @@ test('a password is changed only with the current one', async ({ page, signIn, e
   await page.getByLabel('Current password').fill('incorrect');
   await getButton(page, 'Change password').click();
   await expect(page.getByRole('alert')).toHaveText('This is not your current password');
+  await expectAccessible(page);
   await page.getByLabel('Current password').fill(user.password);
   await getButton(page, 'Change password').click();
 
   await expect(page.getByText('Password changed')).toBeVisible();
   const result = await environment.createDevice().signIn({ ...user, password: 'another password' });
   expect(result.ok).toBe(true);
+});
+
+test('a short new password is refused in the words of the form', async ({ page, signIn }) => {
+  await signIn('customer');
+  await openAccount(page);
+  await getButton(page, 'Change password').click();
+
+  await page.getByLabel('Current password').fill('any');
+  await page.getByLabel('New password').fill('short');
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByRole('alert')).toHaveText('At least 8 characters');
 });
 
 test('sign-out warns of a draft and keeps it for the same user', async ({ page, signIn }) => {
@@ -44,6 +57,7 @@ test('sign-out warns of a draft and keeps it for the same user', async ({ page, 
 
   await getButton(page, 'Sign out').click();
   await expect(page.getByText('1 draft has not been submitted.')).toBeVisible();
+  await expectAccessible(page);
   await getButton(page, 'Sign out anyway').click();
   await submitSignInForm(page, user);
 
@@ -55,6 +69,7 @@ test('an ended session is read-only until the user signs in again', async ({ pag
   await environment.context.db.delete(sessions);
   await page.reload();
   await expect(page.getByRole('alert')).toContainText('read-only');
+  await expectAccessible(page);
   await expect(getButton(page, 'Add: Ball valve')).toBeDisabled();
 
   await getButton(page, 'Sign in').click();

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { fakeVatNumbers } from '../../dev/fake-vat-registry';
+import { sampleFeeds } from '../support/sample-feeds';
 import { expect, expectAccessible, test } from './support/fixtures';
 
 const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
@@ -43,6 +44,8 @@ test('acceptance 7: a receivable of 100, paid 40 and due yesterday shows a balan
   await signIn('agent');
   await openCustomersTab(page);
 
+  await page.getByRole('button', { name: 'Rossi Srl' }).waitFor();
+  await expectAccessible(page);
   await page.getByRole('button', { name: 'Rossi Srl' }).click();
 
   await expect(page.getByRole('group', { name: 'Balance' })).toContainText(/Balance\s*€60\.00\s*Overdue/);
@@ -67,6 +70,55 @@ test('offline, Fill from VAT says "Check later" and the customer is saved anyway
   await expect(page.getByRole('heading', { name: '<b>Bar</b> =1+1' })).toBeVisible();
 });
 
+test('Call, Email and Navigate open their links', async ({ page, signIn, environment }) => {
+  const contactDetails = { phone: '051 123456', email: 'info@rossi.example', lat: 44.5, lng: 11.3 };
+  await environment.importFeeds({ customers: sampleFeeds.customers.map((row) => ({ ...row, ...contactDetails })) });
+  await signIn('agent');
+  await openCustomersTab(page);
+  await page.getByRole('button', { name: 'Rossi Srl' }).click();
+  const openedUrls = await page.evaluateHandle(() => {
+    const urls = [];
+    window.open = (url) => void urls.push(url);
+    window.navigation.addEventListener('navigate', (event) => {
+      if (event.destination.sameDocument) return;
+      event.preventDefault();
+      urls.push(event.destination.url);
+    });
+    return urls;
+  });
+
+  for (const action of ['Call', 'Email', 'Navigate']) await getButton(page, `${action}: Rossi Srl`).press('Enter');
+
+  expect(await openedUrls.jsonValue()).toEqual([
+    'tel:051123456',
+    'mailto:info@rossi.example',
+    'https://www.google.com/maps/dir/?api=1&destination=44.5,11.3',
+  ]);
+});
+
+test('Space selects the Overdue only filter', async ({ page, signIn }) => {
+  await signIn('agent');
+  await openCustomersTab(page);
+
+  await page.getByRole('checkbox', { name: 'Overdue only' }).press('Space');
+
+  await expect(page.getByRole('button', { name: /C00\d\d/ })).toHaveText([/Rossi Srl/]);
+});
+
+test('a VAT number without a prefix belongs to the chosen country', async ({ page, signIn }) => {
+  await signIn('agent');
+  await openForm(page);
+
+  await getButton(page, 'Country: Italy').click();
+  await page.getByRole('dialog').getByLabel('Search').fill('germ');
+  await page.getByRole('radio', { name: 'Germany' }).click();
+  await getField(page, 'VAT number').fill('136695976');
+  await getField(page, 'Name').fill('Müller GmbH');
+  await getButton(page, 'Save customer').click();
+
+  await expect(page.getByText('DE136695976')).toBeVisible();
+});
+
 test('text typed in the form survives leaving it', async ({ page, signIn }) => {
   await signIn('agent');
   await openForm(page);
@@ -87,7 +139,10 @@ test('a customer user opens an invoice from Account', async ({ page, environment
   });
   await signIn('customer');
   await page.getByRole('tab', { name: 'Account' }).click();
+  await expectAccessible(page);
   await getButton(page, 'Documents').click();
+  await page.getByRole('button', { name: '12/A Invoice' }).waitFor();
+  await expectAccessible(page);
 
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: '12/A Invoice' }).click();

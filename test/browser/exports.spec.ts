@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import ExcelJS from 'exceljs';
 import { readPdfText } from '../support/read-pdf';
-import { expect, test } from './support/fixtures';
+import { getRelativeDay } from '../support/sample-feeds';
+import { expect, expectAccessible, test } from './support/fixtures';
 
 async function downloadFile(page, buttonName) {
   const [download] = await Promise.all([
@@ -44,8 +45,32 @@ test('the spreadsheet has the prices of the customer', async ({ page, signIn }) 
   await signIn('customer');
   await page.getByRole('button', { name: 'Export' }).click();
 
+  await expectAccessible(page);
   const file = await downloadFile(page, 'Spreadsheet');
 
   const [worksheet] = (await new ExcelJS.Workbook().xlsx.load(file.bytes)).worksheets;
   expect([worksheet.getCell('A4').value, worksheet.getCell('G4').value]).toEqual(['VT-120', 8]);
+});
+
+test('a customer user shares their statement', async ({ page, signIn }) => {
+  await signIn('customer');
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await page.getByRole('button', { name: 'Statement' }).click();
+
+  const file = await downloadFile(page, 'Statement PDF');
+
+  expect(await readPdfText(file.bytes)).toMatch(/Rossi Srl.*Balance €60\.00/);
+  await expectAccessible(page);
+});
+
+test('an agent shares their commission statement', async ({ page, signIn, environment }) => {
+  const commission = { agent_code: 'A1', doc_no: 'FT-1', base: '2500.00', rate: '5', amount: '125.00' };
+  await environment.importFeeds({ commissions: [{ ...commission, doc_date: getRelativeDay(0) }] });
+  await signIn('agent');
+  await page.getByRole('tab', { name: 'Stats' }).click();
+  await page.getByRole('button', { name: 'Commission statement' }).click();
+
+  const file = await downloadFile(page, 'Share as PDF');
+
+  expect(await readPdfText(file.bytes)).toMatch(/FT-1.*2,500\.00 5% 125\.00/);
 });

@@ -27,6 +27,7 @@ test('a stacked pin opens its customers and their actions', async ({ page, signI
     if (!(await page.getByRole('dialog').isVisible())) await getMap(page).click({ timeout: 2_000 });
     await expect(page.getByRole('heading', { name: '4 customers here' })).toBeVisible({ timeout: 1_000 });
   }).toPass({ timeout: 60_000 });
+  await expectAccessible(page);
   await clickButton(page, /Rossi Srl/);
 
   const panel = page.getByRole('region', { name: 'Rossi Srl' });
@@ -57,6 +58,7 @@ test('without WebGL the list replaces the map', async ({ page, signIn }) => {
   await expect(page.getByText('The map cannot be shown')).toBeVisible();
   await clickButton(page, /Rossi Srl/);
   await expect(page.getByRole('button', { name: 'Start order' })).toBeVisible();
+  await expectAccessible(page);
 });
 
 test.describe('with street tiles', () => {
@@ -81,6 +83,7 @@ test.describe('with street tiles', () => {
     await clickButton(page, 'Download my area');
     await clickButton(page, 'Download');
     await expect(page.getByText('On this device', { exact: true })).toBeVisible();
+    await expectAccessible(page);
     await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated', null, {
       timeout: 60_000,
     });

@@ -1,5 +1,5 @@
 import { getRelativeDay, sampleFeeds } from '../support/sample-feeds';
-import { expect, test } from './support/fixtures';
+import { expect, expectAccessible, test } from './support/fixtures';
 
 const salesLines = ['C0042', 'C0050'].map((customerCode) => ({
   date: getRelativeDay(-3),
@@ -65,6 +65,7 @@ test('an error on a screen shows a way back and keeps the draft', async ({ page,
     .first()
     .click();
   await expect(page.getByText('Something went wrong')).toBeVisible();
+  await expectAccessible(page);
   await page.getByRole('button', { name: 'Back' }).click();
 
   await expect(page.getByRole('tab', { name: 'Cart, 1' })).toBeVisible();

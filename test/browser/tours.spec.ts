@@ -63,8 +63,22 @@ test('a visit note written offline shows on the customer’s card', async ({ pag
   await clickButton(page, /^2\. Rossi/);
   await goOffline();
   await page.getByLabel('Visit note').fill('Wants the new price list');
+  await expectAccessible(page);
   await clickButton(page, 'Open card');
 
   await expect(page.getByRole('heading', { name: 'Visits' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Wants the new price list' })).toBeVisible();
+});
+
+test('a repeated tour is listed as upcoming', async ({ page }) => {
+  await clickButton(page, 'Repeat on another day');
+  await expectAccessible(page);
+
+  const originalUrl = page.url();
+  await clickButton(page, 'Create tour');
+  await expect(page).not.toHaveURL(originalUrl);
+  await clickButton(page, 'Back');
+
+  await expect(page.getByRole('heading', { name: 'Upcoming' })).toBeVisible();
+  await expectAccessible(page);
 });

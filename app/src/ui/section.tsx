@@ -62,6 +62,7 @@ const useStyles = createStyles((colors) => ({
     minWidth: MIN_TARGET_SIZE,
     maxWidth: '50%',
     marginVertical: -space.md,
+    paddingVertical: space.md,
     justifyContent: 'center',
   },
   surface: {

@@ -19,9 +19,13 @@ export function Text({ variant = 'body', color = 'ink', strong, align, style, ..
   );
 }
 
+/** Keeps an amount in the millions on one line of a phone. */
+const MAX_DISPLAY_FIGURE_SCALE = 1.25;
+
 /** A formatted number: tabular, right-aligned and never truncated. */
 export function Figure({ style, ...props }: Omit<TextProps, 'numberOfLines'>) {
-  return <Text align="right" style={[styles.figure, style]} {...props} />;
+  const maxScale = props.variant === 'display' ? MAX_DISPLAY_FIGURE_SCALE : MAX_FONT_SCALE;
+  return <Text align="right" maxFontSizeMultiplier={maxScale} style={[styles.figure, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({

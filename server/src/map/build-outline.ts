@@ -23,6 +23,15 @@ const getCellIndex = (lng: number, lat: number) =>
 const roundCoordinates = (point: Coordinates) => point.map((degrees) => Math.round(degrees * 1_000) / 1_000);
 const createFeature = (geometry: Geometry, properties: object): Feature => ({ type: 'Feature', geometry, properties });
 
+const worldRing = [
+  [-180, -85],
+  [180, -85],
+  [180, 85],
+  [-180, 85],
+  [-180, -85],
+];
+const seaFeature = createFeature({ type: 'Polygon', coordinates: [worldRing] }, { kind: 'sea' });
+
 /** Makes longitudes continuous across the antimeridian, where a planar renderer would draw a line around the world. */
 function unwrapLongitudes(line: Coordinates[]): Coordinates[] {
   let previousLng = line[0]?.[0] ?? 0;
@@ -86,7 +95,7 @@ async function buildLandFeatures(detailedCells: Set<number>): Promise<Feature[]>
   ];
 }
 
-/** The world's land and borders, detailed around `countries`, and their towns. Each feature has a `kind`. */
+/** The world's sea, land and borders, detailed around `countries`, and their towns. Each feature has a `kind`. */
 export async function buildOutline(geocoder: Geocoder, countries: string[]): Promise<FeatureCollection> {
   const towns = await listLargestTowns(geocoder, countries);
   const detailedCells = findDetailedCells(towns);
@@ -97,5 +106,5 @@ export async function buildOutline(geocoder: Geocoder, countries: string[]): Pro
   const townFeatures = towns.map(({ name, population, lat, lng }) =>
     createFeature({ type: 'Point', coordinates: [lng, lat] }, { kind: 'town', name, population }),
   );
-  return { type: 'FeatureCollection', features: [...landFeatures, ...townFeatures] };
+  return { type: 'FeatureCollection', features: [seaFeature, ...landFeatures, ...townFeatures] };
 }

@@ -65,7 +65,7 @@ export class XlsxWriter {
     this.buffer =
       `<worksheet xmlns="${SHEET_NAMESPACE}"><sheetPr><pageSetUpPr fitToPage="1"/></sheetPr>` +
       `<sheetViews><sheetView workbookViewId="0">${pane}</sheetView></sheetViews>` +
-      `<cols>${columns.join('')}</cols><sheetData>`;
+      `<sheetFormatPr defaultRowHeight="19" customHeight="1"/><cols>${columns.join('')}</cols><sheetData>`;
     for (const cells of headerRows) this.appendRow(cells);
   }
 

@@ -64,7 +64,7 @@ export function ChangePasswordScreen() {
           enterKeyHint="go"
           onSubmitEditing={() => submit.run()}
         />
-        {!!errorMessage && <Banner tone="bad" message={errorMessage} />}
+        {!!errorMessage && <Banner icon="cloud-off" message={errorMessage} />}
         <Button variant="primary" label={t('changePassword')} loading={submit.isRunning} onPress={submit.run} />
       </Column>
     </Screen>

@@ -8,6 +8,8 @@ import { Row, Text, typography, useColors } from '../../ui';
 import { texts } from './texts';
 
 const PLOT_HEIGHT = 168;
+/** Reserved before the width is known, so that drawing the chart moves nothing. */
+const LABELS_HEIGHT = 30;
 const AXIS_LABEL_WIDTH = 42;
 const MAX_BAR_WIDTH = 40;
 const MIN_PERIOD_LABEL_WIDTH = 34;
@@ -113,7 +115,7 @@ export function TurnoverChart({ points }: { points: TurnoverPoint[] }) {
 }
 
 const styles = StyleSheet.create({
-  chart: { minHeight: PLOT_HEIGHT, overflow: 'hidden' },
+  chart: { minHeight: PLOT_HEIGHT + LABELS_HEIGHT, overflow: 'hidden' },
   periodLabels: { marginLeft: AXIS_LABEL_WIDTH },
   periodLabel: { flex: 1 },
 });

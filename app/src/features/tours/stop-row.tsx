@@ -2,7 +2,19 @@ import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import type { StopDetail } from '../../core/tours/tour-detail';
 import { useTexts } from '../../i18n';
-import { Badge, createStyles, Icon, IconButton, MIN_TARGET_SIZE, radius, Row, space, Text, Touchable } from '../../ui';
+import {
+  Badge,
+  createFlexStyle,
+  createStyles,
+  Icon,
+  IconButton,
+  MIN_TARGET_SIZE,
+  radius,
+  Row,
+  space,
+  Text,
+  Touchable,
+} from '../../ui';
 import { OverdueBadge } from '../../widgets/customer-status';
 import { StopStateBadge } from '../../widgets/stop-state-badge';
 import { tourTexts } from './texts';
@@ -22,7 +34,7 @@ export function StopRow({ stop, index, isLast, canReorder, onOpen, onMove }: Sto
   const styles = useStyles();
   const name = getStopName(t, stop);
   return (
-    <Row style={styles.row}>
+    <Row wrap justify="flex-end" style={styles.row}>
       {canReorder && (
         <Sortable.Handle>
           <View role="img" aria-label={t('drag', { name })} style={styles.handle}>
@@ -49,7 +61,7 @@ export function StopRow({ stop, index, isLast, canReorder, onOpen, onMove }: Sto
         )}
       </Touchable>
       {canReorder && (
-        <>
+        <Row>
           <IconButton
             icon="arrow-up"
             label={t('moveUp', { name })}
@@ -62,7 +74,7 @@ export function StopRow({ stop, index, isLast, canReorder, onOpen, onMove }: Sto
             disabled={isLast}
             onPress={() => onMove(index + 1)}
           />
-        </>
+        </Row>
       )}
     </Row>
   );
@@ -71,6 +83,12 @@ export function StopRow({ stop, index, isLast, canReorder, onOpen, onMove }: Sto
 const useStyles = createStyles((colors) => ({
   row: { borderWidth: 1, borderColor: colors.rule, borderRadius: radius.md, backgroundColor: colors.surface },
   handle: { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
-  content: { flex: 1, minHeight: MIN_TARGET_SIZE, justifyContent: 'center', gap: 2, paddingVertical: space.sm },
+  content: {
+    ...createFlexStyle(120),
+    minHeight: MIN_TARGET_SIZE,
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: space.sm,
+  },
   padded: { paddingHorizontal: space.lg },
 }));

@@ -39,7 +39,9 @@ function createOutlineLayers(scheme: Scheme): LayerSpecification[] {
   const { land, builtUp, water, coast, border } = mapColors[scheme];
   const source = 'outline';
   return [
-    { id: 'sea', type: 'background', paint: { 'background-color': water } },
+    // The sea is a feature and not the background, so that a tile which is still loading does not look flooded.
+    { id: 'background', type: 'background', paint: { 'background-color': land } },
+    { id: 'sea', type: 'fill', source, filter: ['==', ['get', 'kind'], 'sea'], paint: { 'fill-color': water } },
     {
       id: 'coast',
       type: 'line',
