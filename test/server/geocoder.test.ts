@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { getDistanceKm } from '@aco/domain/geo';
 import { createGazetteerGeocoder } from '@aco/server/adapters/gazetteer/gazetteer-geocoder';
 import { pins } from '@aco/server/db/tables';
-import { loadPostcodes } from '@aco/server/geo/load-postcodes';
+import { describeSkippedLines, loadPostcodes } from '@aco/server/geo/load-postcodes';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { useSharedEnvironment } from '../support/use-shared-environment';
 
@@ -84,7 +84,26 @@ describe('postcodes', () => {
   test('a line with coordinates out of range is skipped', async () => {
     const report = await loadLines([createLine('40121'), createLine('40122'), createLine('40123', '144.5')]);
 
-    expect(report).toEqual({ countries: ['IT'], rowCount: 2, skippedCount: 1 });
+    expect(report).toEqual({ countries: ['IT'], rowCount: 2, skippedCount: 1, skippedLineNumbers: [3] });
+  });
+
+  test('the report names skipped lines by their number in the file', async () => {
+    const report = await loadLines(['country\tpostcode', createLine('40121'), '', 'IT', createLine('40122')]);
+
+    expect(describeSkippedLines(report)).toBe('Invalid lines: 1 (line numbers: 4)');
+  });
+
+  test.each([
+    ['semicolons', 'IT;40199;Bologna;;;;;;;44.51;11.28;4'],
+    ['semicolons and decimal commas', 'IT;40199;Bologna;;;;;;;44,51;11,28;4'],
+    ['quoted cells and commas', '"IT","40199","Bologna, centro","","","","","","","44.51","11.28"'],
+    ['quoted cells and tabs', `"${createLine('40199').replaceAll('\t', '"\t"')}"`],
+    ['a quote in an unquoted name', createLine('40199').replace('Bologna', '"Bologna')],
+    ['a byte-order mark', `\ufeff${createLine('40199')}`],
+  ])('a file with %s is loaded', async (_description, line) => {
+    await loadLines([line]);
+
+    expect(await geocodeLocality({ postcode: '40199' })).toMatchObject({ lat: 44.51, lng: 11.28 });
   });
 
   test('a file of another kind is refused and replaces nothing', async () => {

@@ -7,8 +7,10 @@ export function registerPostcodeCommands(program: Command, cli: AdminCli): void 
     .description('load a GeoNames postal code file, and place the customers of every company again')
     .argument('<file>')
     .action(async (path: string) => {
-      const { loadPostcodes } = await import('../geo/load-postcodes');
-      const { countries, rowCount, skippedCount } = await loadPostcodes(await cli.getContext(), path);
-      console.log(`Loaded postcodes: ${rowCount} (${countries.join(', ')}), skipped lines: ${skippedCount}`);
+      const { describeSkippedLines, loadPostcodes } = await import('../geo/load-postcodes');
+      const report = await loadPostcodes(await cli.getContext(), path);
+      console.log(
+        `Loaded postcodes: ${report.rowCount} (${report.countries.join(', ')}). ${describeSkippedLines(report)}`,
+      );
     });
 }

@@ -11,8 +11,12 @@ import { refreshPins } from './refresh-pins';
 import { postcodes } from './tables';
 
 const INSERT_BATCH_SIZE = 2_000;
+const MAX_LISTED_LINES = 20;
 
-const numberText = z.string().min(1).transform(Number);
+const numberText = z
+  .string()
+  .min(1)
+  .transform((text) => Number(text.replace(',', '.')));
 const postcodeRow = z.object({
   country: z.string().regex(/^[A-Z]{2}$/),
   postcode: f.code.schema.transform(getPostcodeKey).refine(Boolean),
@@ -26,31 +30,50 @@ export interface PostcodeReport {
   countries: string[];
   rowCount: number;
   skippedCount: number;
+  /** The first `MAX_LISTED_LINES` skipped lines, counted from 1. */
+  skippedLineNumbers: number[];
 }
 
-/** Reads GeoNames' tab-separated layout, or the same columns as CSV with a header. Yields null for an invalid line. */
-async function* readRows(path: string): AsyncGenerator<PostcodeRow | null> {
+/** The first tab, semicolon or comma, which follows the country code, is the delimiter of `line`. */
+function splitLine(line: string): string[] {
+  const delimiter = /[\t;,]/.exec(line)?.[0] ?? ',';
+  // GeoNames does not quote cells, so a quote in its files is part of a name.
+  if (delimiter === '\t' && !line.startsWith('"')) return line.split(delimiter);
+  return Papa.parse<string[]>(line, { delimiter }).data.flat();
+}
+
+/** Reads GeoNames' columns, with or without a header. `row` is undefined for an invalid line. */
+async function* readRows(path: string): AsyncGenerator<{ lineNumber: number; row: PostcodeRow | undefined }> {
+  let lineNumber = 0;
   try {
     for await (const line of (await open(path)).readLines()) {
+      lineNumber += 1;
       if (!line.trim() || /^\W*country/i.test(line)) continue;
-      const cells = line.includes('\t') ? line.split('\t') : Papa.parse<string[]>(line, { delimiter: ',' }).data.flat();
+      const cells = splitLine(line.trim());
       const [country, postcode, town] = cells;
-      yield postcodeRow.safeParse({ country, postcode, town, lat: cells[9], lng: cells[10] }).data ?? null;
+      yield { lineNumber, row: postcodeRow.safeParse({ country, postcode, town, lat: cells[9], lng: cells[10] }).data };
     }
   } catch (error) {
     throw new InputError(`Cannot read ${path}: ${(error as Error).message}`, { cause: error });
   }
 }
 
+export function describeSkippedLines({ skippedCount, skippedLineNumbers }: PostcodeReport): string {
+  if (skippedCount === 0) return 'Invalid lines: 0';
+  const ellipsis = skippedCount > skippedLineNumbers.length ? ', …' : '';
+  return `Invalid lines: ${skippedCount} (line numbers: ${skippedLineNumbers.join(', ')}${ellipsis})`;
+}
+
 /** Replaces the postcodes of each country in the file at `path`, then geocodes every company's customers again. */
 export async function loadPostcodes({ db, geocoder }: Context, path: string): Promise<PostcodeReport> {
-  const report: PostcodeReport = { countries: [], rowCount: 0, skippedCount: 0 };
+  const report: PostcodeReport = { countries: [], rowCount: 0, skippedCount: 0, skippedLineNumbers: [] };
   await db.transaction(async (transaction) => {
     const batch: PostcodeRow[] = [];
     const flushBatch = () => transaction.insert(postcodes).values(batch.splice(0)).onConflictDoNothing();
-    for await (const row of readRows(path)) {
+    for await (const { lineNumber, row } of readRows(path)) {
       if (!row) {
         report.skippedCount += 1;
+        if (report.skippedCount <= MAX_LISTED_LINES) report.skippedLineNumbers.push(lineNumber);
         continue;
       }
       if (!report.countries.includes(row.country)) {
@@ -63,7 +86,7 @@ export async function loadPostcodes({ db, geocoder }: Context, path: string): Pr
     }
     if (report.rowCount <= report.skippedCount) {
       throw new InputError(
-        `${path} is not an unzipped GeoNames postal code file: expected country, postcode and town in columns 1 to 3, latitude and longitude in columns 10 and 11`,
+        `${path} is not an unzipped GeoNames postal code file: expected country, postcode and town in columns 1 to 3, latitude and longitude in columns 10 and 11. ${describeSkippedLines(report)}`,
       );
     }
     if (batch.length > 0) await flushBatch();
