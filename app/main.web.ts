@@ -1,8 +1,13 @@
 import { enableSpaceKey } from './src/adapters/browser/enable-space-key';
 import { browserPlatform } from './src/adapters/browser/platform';
-import { registerServiceWorker } from './src/adapters/browser/register-service-worker';
+import { activateWaitingVersion, registerServiceWorker } from './src/adapters/browser/register-service-worker';
 import { startApp } from './src/shell/start';
 
-startApp(browserPlatform);
-enableSpaceKey();
-registerServiceWorker().catch(console.warn);
+async function startBrowserApp(): Promise<void> {
+  await activateWaitingVersion().catch(console.warn);
+  startApp(browserPlatform);
+  enableSpaceKey();
+  await registerServiceWorker().catch(console.warn);
+}
+
+void startBrowserApp();
