@@ -1,12 +1,8 @@
+import { groupBy } from './group-by';
 import type { ItemTerms, PricedItem } from './pricing';
 
 export function groupByItemCode<Row extends { itemCode: string }>(rows: readonly Row[]): (itemCode: string) => Row[] {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    const group = groups.get(row.itemCode);
-    if (group) group.push(row);
-    else groups.set(row.itemCode, [row]);
-  }
+  const groups = groupBy(rows, (row) => row.itemCode);
   return (itemCode) => groups.get(itemCode) ?? [];
 }
 

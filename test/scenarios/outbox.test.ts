@@ -1,11 +1,10 @@
+import { DAY_MS } from '@aco/server/durations';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { keepInSync } from '../../app/src/core/sync/keep-in-sync';
 import { outbox } from '../../app/src/core/sync/tables';
 import { updateRows } from '../support/feed-files';
 import { sampleFeeds } from '../support/sample-feeds';
 import { useTestEnvironment } from '../support/use-test-environment';
-
-const DAY_MS = 86_400_000;
 
 async function startWithQueuedOrder(options?) {
   const environment = await useTestEnvironment(options);
@@ -72,7 +71,7 @@ describe('delivery', () => {
 });
 
 describe('failures', () => {
-  test("only the server's verdict that names the order is final", async () => {
+  test("only the server's response that names the order is final", async () => {
     const { agent, erp, orderId } = await startWithQueuedOrder();
     const nonFinalResponses = {
       'captive portal': () => new Response('<html>Welcome</html>', { headers: { 'content-type': 'text/html' } }),

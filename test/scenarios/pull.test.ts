@@ -1,3 +1,4 @@
+import { DAY_MS, HOUR_MS } from '@aco/server/durations';
 import { sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { customerPrices, items } from '../../app/src/core/db/tables';
@@ -86,7 +87,7 @@ describe('incremental pull', () => {
   test('does not depend on the device clock', async () => {
     const { signIn, importFeeds } = await useTestEnvironment();
     const agent = await signIn('agent');
-    agent.controls.clockSkewMs = 5 * 365 * 86_400_000;
+    agent.controls.clockSkewMs = 5 * 365 * DAY_MS;
     await agent.sync();
     await importFeeds({ items: updateRows(sampleFeeds.items, { code: 'TE-100' }, { name: 'Renamed tee' }) });
     await agent.sync();
@@ -140,8 +141,6 @@ describe('pull of several pages', () => {
 });
 
 describe('stale data', () => {
-  const HOUR_MS = 3_600_000;
-
   test.each([
     [23, false],
     [25, true],

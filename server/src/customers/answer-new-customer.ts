@@ -8,7 +8,7 @@ import { noteCustomerMoves } from '../pull/customer-moves';
 import { lockNewCustomer, matchNewCustomer, matchWaitingOrders, type StoredNewCustomer } from './find-new-customer';
 
 /** No import has this `source`, so none withdraws the customer until a file has listed it and taken the row over. */
-export const REPLY_SOURCE = 'customer-reply';
+const REPLY_SOURCE = 'customer-reply';
 
 export type NewCustomerAnswer =
   | { status: 'accepted'; erpCode: string }

@@ -1,3 +1,4 @@
+import { groupBy } from '@aco/domain/group-by';
 import type { Customer } from '@aco/domain/records/customers';
 import { normalizeVatNumber } from '@aco/domain/vat-number';
 import { and, eq, ne } from 'drizzle-orm';
@@ -15,12 +16,5 @@ export async function readErpCustomersByVat(db: Db, company: StoredCompany): Pro
     .from(customers)
     .where(and(eq(customers.companyId, company.id), ne(vatNumber, '')));
 
-  const customersByVat = new Map<string, ErpCustomer[]>();
-  for (const row of rows) {
-    const key = normalizeVatNumber(row.vatNumber, row.country || company.country);
-    const group = customersByVat.get(key) ?? [];
-    group.push(row);
-    customersByVat.set(key, group);
-  }
-  return customersByVat;
+  return groupBy(rows, (row) => normalizeVatNumber(row.vatNumber, row.country || company.country));
 }

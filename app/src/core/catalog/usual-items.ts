@@ -21,7 +21,7 @@ export interface UsualItem extends CatalogRow, PurchaseSummary {
   reorderQty: Decimal;
 }
 
-export function isReorderDue({ purchaseCount, firstDate, lastDate }: PurchaseSummary, today: Day): boolean {
+function isReorderDue({ purchaseCount, firstDate, lastDate }: PurchaseSummary, today: Day): boolean {
   if (purchaseCount < MIN_PURCHASES_FOR_INTERVAL) return false;
   const meanIntervalDays = daysBetween(firstDate, lastDate) / (purchaseCount - 1);
   const elapsedDays = daysBetween(lastDate, today);

@@ -1,4 +1,4 @@
-import type { Day } from '@aco/domain/days';
+import { daysBetween, type Day } from '@aco/domain/days';
 import type { Decimal } from '@aco/domain/decimal';
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 import { concatBytes } from './concat-bytes';
@@ -16,12 +16,11 @@ export interface SheetLayout {
 
 const COLUMN_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 const MAX_BUFFER_LENGTH = 65_536;
-const MS_PER_DAY = 86_400_000;
-const SERIAL_DATE_EPOCH = Date.UTC(1899, 11, 30);
+const SERIAL_DATE_EPOCH = '1899-12-30';
 
 function serializeCell(cell: XlsxCell, reference: string): string {
   if ('day' in cell) {
-    const serialDate = (Date.parse(cell.day) - SERIAL_DATE_EPOCH) / MS_PER_DAY;
+    const serialDate = daysBetween(SERIAL_DATE_EPOCH, cell.day);
     return cell.day && serializeCell({ number: String(serialDate), style: 'date' }, reference);
   }
   if ('number' in cell) {

@@ -5,7 +5,7 @@ import type { Account } from '../session/account';
 import { readFact, writeFact } from '../session/facts';
 import { getHashedFile, loadFile, pruneCache, type HashedFileKind } from './file-cache';
 
-export const PREFETCH_LIMIT_BYTES = 100_000_000;
+const PREFETCH_LIMIT_BYTES = 100_000_000;
 const QUERY_PAGE_SIZE = 500;
 const CONCURRENT_DOWNLOADS = 3;
 

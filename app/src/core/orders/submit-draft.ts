@@ -12,12 +12,12 @@ import { readFact, writeFact } from '../session/facts';
 import { enqueue } from '../sync/outbox';
 import { pickHeader } from './order-header';
 
-/** What stops a draft from being submitted. A hold does not: a person decides on it later. */
-export function checkSubmittable({ draft, customer, lines, totals, holds }: DraftReview, today: string): DraftResult {
+/** Returns the problem that prevents submitting the draft. A hold is not one: a person decides on it later. */
+function checkSubmittable({ draft, customer, lines, totals, holds }: DraftReview, today: string): DraftResult {
   if (lines.length === 0) return refuseWith('no-lines');
   if (lines.length > limits.orderLines) return refuseWith('too-many-lines');
   if (!money.schema.safeParse(totals.gross).success) return refuseWith('order-too-large');
-  // The server still knows an ERP customer that has left this device, but not a deleted pending one.
+  // The server accepts an ERP customer that is no longer in the mirror, but not a deleted pending one.
   if (!customer && !draft.customerCode) return refuseWith('customer-not-found');
   if (draft.deliveryDate && draft.deliveryDate < today) return refuseWith('delivery-date-past');
   if (needsException(holds) && !draft.exceptionReason.trim()) return refuseWith('exception-reason-missing');

@@ -7,7 +7,7 @@ import type { RankingRow } from './rankings';
 import { matchAgent, sumMoney } from './sales-filter';
 
 /** By days overdue. */
-export const agingBuckets = ['not-due', '1-30', '31-60', '61-90', 'over-90'] as const;
+const agingBuckets = ['not-due', '1-30', '31-60', '61-90', 'over-90'] as const;
 export type AgingBucket = (typeof agingBuckets)[number];
 
 export interface AgingFilter {

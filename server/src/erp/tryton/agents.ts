@@ -1,6 +1,7 @@
 import type { Day } from '@aco/domain/days';
+import { groupBy } from '@aco/domain/group-by';
 import { z } from 'zod';
-import { groupBy, listIds } from './collections';
+import { listIds } from './collections';
 import { encodeDay, idRecord, textValue } from './rpc/values';
 import type { TrytonSession } from './session';
 

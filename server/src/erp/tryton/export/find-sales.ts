@@ -1,5 +1,5 @@
+import { groupBy } from '@aco/domain/group-by';
 import { z } from 'zod';
-import { groupBy } from '../collections';
 import type { TrytonClient } from '../rpc/client';
 import { decimalValue, idRecord, textValue } from '../rpc/values';
 

@@ -1,8 +1,8 @@
 import { canonical, sum } from '@aco/domain/decimal';
+import { groupBy } from '@aco/domain/group-by';
 import { lineTotal, netUnitPrice, orderTotals } from '@aco/domain/order-totals';
 import type { OrderLine } from '@aco/domain/records/orders';
 import Big from 'big.js';
-import { groupBy } from '../collections';
 
 // Tryton has no discount field, keeps a unit price to 4 decimals by default, rounds halves to even, and computes tax
 // from unrounded amounts. Each of these can move a total by a cent or more from the one that the buyer saw. This module

@@ -1,8 +1,8 @@
 import { sum } from '@aco/domain/decimal';
+import { groupBy } from '@aco/domain/group-by';
 import Big from 'big.js';
 import { z } from 'zod';
 import type { FeedRecord } from '../../import/connector';
-import { groupBy } from '../collections';
 import { codeRecord, dayValue, decimalValue, idRecord, textValue } from '../rpc/values';
 import { unitSchema } from './units';
 

@@ -1,10 +1,10 @@
 import type { Decimal } from '@aco/domain/decimal';
+import { groupBy } from '@aco/domain/group-by';
 import { isValidVatNumber, normalizeVatNumber } from '@aco/domain/vat-number';
 import { z } from 'zod';
 import type { FeedRecord } from '../../import/connector';
 import { quoteValue } from '../../import/problems';
 import type { AgentIndex } from '../agents';
-import { groupBy } from '../collections';
 import type { Domain } from '../rpc/client';
 import { codeRecord, idRecord, nameRecord, textValue } from '../rpc/values';
 import type { TrytonSession } from '../session';

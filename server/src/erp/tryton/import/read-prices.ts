@@ -1,7 +1,8 @@
+import { groupBy } from '@aco/domain/group-by';
 import Big from 'big.js';
 import { z } from 'zod';
 import type { FeedRecord } from '../../import/connector';
-import { groupBy, splitIntoChunks } from '../collections';
+import { splitIntoChunks } from '../collections';
 import { PAGE_SIZE } from '../rpc/client';
 import { decimalValue, idRecord } from '../rpc/values';
 import type { TrytonSession } from '../session';

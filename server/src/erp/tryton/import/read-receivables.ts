@@ -1,9 +1,10 @@
 import type { Day } from '@aco/domain/days';
 import { sum } from '@aco/domain/decimal';
+import { groupBy } from '@aco/domain/group-by';
 import Big from 'big.js';
 import { z } from 'zod';
 import type { FeedRecord } from '../../import/connector';
-import { groupBy, splitIntoChunks } from '../collections';
+import { splitIntoChunks } from '../collections';
 import { INCLUDE_INACTIVE, PAGE_SIZE } from '../rpc/client';
 import { codeRecord, dayValue, decimalValue, idRecord, textValue } from '../rpc/values';
 import type { TrytonSession } from '../session';

@@ -1,7 +1,8 @@
 import { sum } from '@aco/domain/decimal';
+import { groupBy } from '@aco/domain/group-by';
 import Big from 'big.js';
 import { z } from 'zod';
-import { groupBy, listIds, splitIntoChunks } from '../collections';
+import { listIds, splitIntoChunks } from '../collections';
 import { PAGE_SIZE } from '../rpc/client';
 import { dayValue, idRecord, textValue } from '../rpc/values';
 import type { TrytonSession } from '../session';
