@@ -29,7 +29,7 @@ export function buildEmailUrl(email: string): string | null {
   return firstAddress ? `mailto:${encodeURIComponent(firstAddress).replace('%40', '@')}` : null;
 }
 
-/** Only an exact position beats the address: a town or postcode pin would lead to the town centre. */
+/** Only an exact position takes precedence over the address: a town or postcode pin would lead to the town centre. */
 export function buildNavigationUrl(
   address: Address,
   exactPosition: Position | null,

@@ -1,4 +1,4 @@
-/** Smaller gains are floating-point noise, and accepting them could cycle for ever. */
+/** Smaller gains are floating-point noise, and accepting them could cause an infinite loop. */
 const MIN_RELATIVE_GAIN = 1e-10;
 const MAX_SEGMENT_LENGTH = 3;
 const MAX_RESTART_COUNT = 100;

@@ -1,7 +1,7 @@
 import { createPasswordLinkByEmail } from '@aco/server/auth/passwords';
 import { saveMapping } from '@aco/server/erp/sheets/saved-mappings';
 import AxeBuilder from '@axe-core/playwright';
-import { plantCompany } from '../support/routes/plant-company';
+import { seedCompany } from '../support/routes/seed-company';
 import { encodeRequest } from '../support/routes/route-client';
 import { buildRouteTable } from '../support/routes/route-table';
 import type { TestEnvironment } from '../support/test-environment';
@@ -12,7 +12,7 @@ const NON_PAGE_ROUTE = /\/(assets|logo|templates|customer-suggestions|jobs|set-p
 
 /** Returns an admin's credentials and the URL of every office page in the route table, each with content. */
 async function preparePages(environment: TestEnvironment) {
-  const { company, targets, callers, getCredentials } = await plantCompany(environment, 'planted', 1);
+  const { company, targets, callers, getCredentials } = await seedCompany(environment, 'seeded', 1);
   const credentials = getCredentials('admin');
   const mappingTarget = { feed: 'warehouses' as const, columns: { code: { header: 'Code', negate: false } } };
   await saveMapping(environment.context, company.id, 'warehouses', { targets: [mappingTarget] });

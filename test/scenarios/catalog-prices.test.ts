@@ -120,7 +120,7 @@ test('the net price and promotion flag in SQL equal those of resolvePrice', asyn
     validFrom: fc.constantFrom('', '', '2027-03-01', '2027-03-10', '2027-03-11'),
     validTo: fc.constantFrom('', '', '2027-03-09', '2027-03-10', '9999-12-31'),
   };
-  const uniqueRows = <Row extends object>(row: fc.Arbitrary<Row>) =>
+  const generateUniqueRows = <Row extends object>(row: fc.Arbitrary<Row>) =>
     fc.uniqueArray(row, {
       maxLength: 24,
       size: 'max',
@@ -149,10 +149,10 @@ test('the net price and promotion flag in SQL equal those of resolvePrice', asyn
     .filter((row) => !row.itemCode || !row.category);
   const dataset = fc.record({
     items: fc.tuple(...itemCodes.map((code) => itemFields.map((fields) => createTestItem(code, fields)))),
-    tiers: uniqueRows(
+    tiers: generateUniqueRows(
       fc.record({ priceList: fc.constantFrom('L1', 'L1', 'L2'), itemCode, minQty: qty, ...validity, price }),
     ),
-    reserved: uniqueRows(
+    reserved: generateUniqueRows(
       fc.record({
         customerCode: fc.constantFrom('C1', 'C2', 'C3', 'C4'),
         itemCode,
@@ -161,7 +161,9 @@ test('the net price and promotion flag in SQL equal those of resolvePrice', asyn
         maxDiscountPct: fc.constant('0'),
       }),
     ),
-    discounts: uniqueRows(fc.tuple(discountOwner, discountFields).map(([owner, fields]) => ({ ...owner, ...fields }))),
+    discounts: generateUniqueRows(
+      fc.tuple(discountOwner, discountFields).map(([owner, fields]) => ({ ...owner, ...fields })),
+    ),
   });
   const pendingCustomer = { ...testSale.customer, code: '', discountClass: '' };
   // In this order, later sales reuse the cached prices of earlier ones whenever their general discounts agree.

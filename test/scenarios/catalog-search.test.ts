@@ -125,12 +125,12 @@ describe('incremental updates', () => {
   });
 
   test('after any sequence of pulls, a search equals a scan of the items', async () => {
-    const text = (maxLength: number) => fc.string({ unit: fc.constantFrom(...'aAàbß1-" '), maxLength });
-    const item = fc.record({ code: fc.constantFrom(...'PQRTUVWX'), name: text(12), active: fc.boolean() });
+    const generateText = (maxLength: number) => fc.string({ unit: fc.constantFrom(...'aAàbß1-" '), maxLength });
+    const item = fc.record({ code: fc.constantFrom(...'PQRTUVWX'), name: generateText(12), active: fc.boolean() });
     const pull = fc.record({ isDeletion: fc.boolean(), rows: fc.array(item, { minLength: 1, maxLength: 5 }) });
     const catalog = await openTestCatalog();
 
-    const property = fc.asyncProperty(fc.array(pull, { maxLength: 6 }), text(5), async (pulls, searchText) => {
+    const property = fc.asyncProperty(fc.array(pull, { maxLength: 6 }), generateText(5), async (pulls, searchText) => {
       await catalog.replaceRows({});
       const namesByCode = new Map<string, string>();
       for (const { isDeletion, rows } of pulls) {

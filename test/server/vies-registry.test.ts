@@ -86,7 +86,7 @@ test.each([
   ['HTTP 400', [createErrorResponse('VOW-ERR-11', 400)]],
   ['HTTP 500', [createErrorResponse('VOW-ERR-1', 500)]],
   ['an HTML page', [{ body: '<html>Maintenance</html>' }]],
-  ['JSON without a verdict', [{ body: {} }]],
+  ['JSON without a validation result', [{ body: {} }]],
 ])('%s makes the registry unavailable, without a further retry', async (_description, responses) => {
   const { registry } = await startMockVies([...responses, foundResponse]);
 

@@ -16,7 +16,7 @@ export const MARKER_CODE = 'MARKER';
 
 const pickPrice = (random: Random) => (random.nextInteger(500, 2_000) / 100).toFixed(2);
 
-const crossKeys = (firstColumn: string, firstValues: string[], secondColumn: string, secondValues: string[]) =>
+const combineKeys = (firstColumn: string, firstValues: string[], secondColumn: string, secondValues: string[]) =>
   firstValues.flatMap((first) => secondValues.map((second) => ({ [firstColumn]: first, [secondColumn]: second })));
 
 /** Each feed's possible keys, and a function that draws the other columns of a row. */
@@ -38,27 +38,27 @@ const feedModels: Record<string, { keys: FeedRow[]; pickValues: (random: Random)
     }),
   },
   price_list_rows: {
-    keys: crossKeys('price_list', priceListCodes, 'item_code', itemCodes.slice(0, 9)),
+    keys: combineKeys('price_list', priceListCodes, 'item_code', itemCodes.slice(0, 9)),
     pickValues: (random) => ({ price: pickPrice(random) }),
   },
   customer_prices: {
-    keys: crossKeys('customer_code', customerCodes, 'item_code', itemCodes.slice(0, 2)),
+    keys: combineKeys('customer_code', customerCodes, 'item_code', itemCodes.slice(0, 2)),
     pickValues: (random) => ({ price: pickPrice(random), max_discount_pct: '10' }),
   },
   discounts: {
-    keys: crossKeys('customer_code', customerCodes, 'item_code', ['I3']),
+    keys: combineKeys('customer_code', customerCodes, 'item_code', ['I3']),
     pickValues: (random) => ({ discount: random.pickOne(['5', '35+10']) }),
   },
   stock: {
-    keys: crossKeys('item_code', itemCodes, 'warehouse_code', ['W1']),
+    keys: combineKeys('item_code', itemCodes, 'warehouse_code', ['W1']),
     pickValues: (random) => ({ on_hand: random.pickOne([0, 40, 500]) }),
   },
   receivables: {
-    keys: crossKeys('customer_code', customerCodes, 'doc_date', [days[3]]),
+    keys: combineKeys('customer_code', customerCodes, 'doc_date', [days[3]]),
     pickValues: (random) => ({ doc_no: 'FT-1', due_date: random.pickOne(days.slice(3)), amount: pickPrice(random) }),
   },
   sales_lines: {
-    keys: crossKeys('customer_code', customerCodes, 'date', days),
+    keys: combineKeys('customer_code', customerCodes, 'date', days),
     pickValues: (random) => ({ item_code: random.pickOne(itemCodes), amount: pickPrice(random) }),
   },
 };

@@ -8,7 +8,7 @@ export const townPositions = {
   Firenze: { lat: 43.77925, lng: 11.24626 },
 };
 
-/** Knows only `townPositions`, so that a test does not wait for the gazetteer to load. */
+/** Resolves only `townPositions`, so that a test does not wait for the gazetteer to load. */
 export const fakeGeocoder: Geocoder = {
   geocode: async (localities) =>
     localities.map(({ city }) => (city in townPositions ? { ...townPositions[city], precision: 'town' } : null)),

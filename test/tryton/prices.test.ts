@@ -33,7 +33,7 @@ const randomLine = fc
   .map(([line, discount]) => ({ ...line, discount }));
 
 /** 80 orders of 1, 2, 3 and 4 lines in turn. */
-function sampleOrders() {
+function listSampleOrders() {
   const lines = fc.sample(randomLine, { seed: 8, numRuns: LINE_COUNT, unbiased: true });
   const customerCodes = fc.sample(fc.constantFrom('C0042', 'BASE', 'BOXES', 'RETAIL', 'EXPORT'), {
     seed: 8,
@@ -72,7 +72,7 @@ async function resolveTrytonPrice(customerCode: string, { itemCode, quantity }) 
 
 test('our price equals Tryton’s own in 200 random cases', async () => {
   expect.assertions(LINE_COUNT);
-  for (const { customerCode, lines } of sampleOrders()) {
+  for (const { customerCode, lines } of listSampleOrders()) {
     for (const line of lines) {
       const expected = Big(await resolveTrytonPrice(customerCode, line)).toFixed();
       const actual = Big(await resolveOurPrice(customerCode, line)).toFixed();
@@ -84,7 +84,7 @@ test('our price equals Tryton’s own in 200 random cases', async () => {
 test('the invoices for those cases have the orders’ net and VAT totals, to the cent', async () => {
   const { agent, runExchange, listSales } = environment;
   const replies = [];
-  for (const { customerCode, lines } of sampleOrders()) {
+  for (const { customerCode, lines } of listSampleOrders()) {
     const pricedLines = [];
     for (const line of lines) {
       const unitPrice = await resolveOurPrice(customerCode, line);

@@ -1,7 +1,7 @@
 import type { StoredCompany } from '../companies/tables';
 import type { Context } from '../context';
 
-/** What a command's action works with. Nothing connects until an action asks, so `--help` needs no database. */
+/** What a command's action works with. It connects on the first `getContext` call, so `--help` needs no database. */
 export interface AdminCli {
   getContext(): Promise<Context>;
   /** The company named by `--company`, or the only one. */

@@ -15,7 +15,7 @@ const bodyWithId = z.object({ id: z.guid() });
 
 /** Repeats the `id` of the request body, which is what lets a device treat the refusal as final. */
 export function sendRefusal(reply: FastifyReply, { statusCode, error, message }: HttpRefusal): FastifyReply {
-  // An unknown route is not a verdict: the server may merely be older than the app.
+  // An unknown route is not a final refusal: the server may merely be older than the app.
   const isVerdict = statusCode < 500 && !reply.request.is404;
   const id = isVerdict ? bodyWithId.safeParse(reply.request.body).data?.id : undefined;
   const body: Refusal = { error, message, id };

@@ -11,7 +11,7 @@ export interface FlashNotice {
   text: string;
 }
 
-/** What every component may know about the request being rendered. */
+/** The request state that is available to every component. */
 export interface PageState {
   url: URL;
   language: Language;

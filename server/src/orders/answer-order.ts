@@ -15,7 +15,7 @@ const isRepeatedAnswer = (order: StoredOrder, answer: OrderAnswer) =>
     ? order.erpNumber === answer.erpNumber
     : order.status === answer.status;
 
-/** The ERP can know a held order only if it was exported before a restore. */
+/** The ERP can have a held order only if it was exported before a restore. */
 const isAwaitingApproval = ({ held, holds }: StoredOrder) =>
   held && !holds.some((hold) => hold.code === 'server-restored');
 

@@ -14,7 +14,7 @@ function isCancellable(order: StoredOrder, wasGranted: boolean): boolean {
 }
 
 /**
- * Cancels the caller's order `request.id` for ever, and returns false if it may be at the ERP or has been answered.
+ * Cancels the caller's order `request.id` permanently, and returns false if it may be at the ERP or has been answered.
  * The primary key settles a race with the upload, and the row lock a race with the export.
  */
 export function cancelOrder(context: Context, caller: Caller, request: TakeBackRequest): Promise<boolean> {

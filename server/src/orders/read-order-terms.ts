@@ -44,7 +44,7 @@ export interface OrderTerms {
   itemTerms: ReadonlyMap<string, CheckedTerms & { item: Pick<Item, 'name' | 'unit'> }>;
 }
 
-const parameter = (name: keyof OrderTermsQuery) => sql.placeholder(name);
+const bindParameter = (name: keyof OrderTermsQuery) => sql.placeholder(name);
 
 /** A subquery that yields the company's matching rows as a JSON array, with decimals as text. */
 function selectJsonRows<Name extends RecordName, Field extends keyof FieldsOf<Name> & string>(
@@ -57,25 +57,25 @@ function selectJsonRows<Name extends RecordName, Field extends keyof FieldsOf<Na
     return sql`${named(name)}${sql.raw(isDecimal ? '::text' : '')} as ${sql.identifier(name)}`;
   });
   return sql`(select coalesce(json_agg(matching), '[]') from (
-    select ${listOf(columns)} from ${named(record)} where company_id = ${parameter('companyId')} and ${condition}
+    select ${listOf(columns)} from ${named(record)} where company_id = ${bindParameter('companyId')} and ${condition}
   ) matching)`;
 }
 
 const selectCustomerField = (field: keyof Customer) =>
-  sql`(select ${named(field)} from customers where company_id = ${parameter('companyId')} and code = ${parameter('customerCode')})`;
+  sql`(select ${named(field)} from customers where company_id = ${bindParameter('companyId')} and code = ${bindParameter('customerCode')})`;
 
-const itemCodes = sql`${parameter('itemCodes')}::text[]`;
-const isForCustomer = sql`customer_code = ${parameter('customerCode')}`;
-const priceList = sql`coalesce(${selectCustomerField('priceList')}, ${parameter('fallbackPriceList')})`;
+const itemCodes = sql`${bindParameter('itemCodes')}::text[]`;
+const isForCustomer = sql`customer_code = ${bindParameter('customerCode')}`;
+const priceList = sql`coalesce(${selectCustomerField('priceList')}, ${bindParameter('fallbackPriceList')})`;
 
 // One statement: one round trip, and one snapshot even while an import commits.
 const prepareQuery = prepareOnce((db) =>
   db
     .select({
       epoch: installation.epoch,
-      customers: selectJsonRows('customers', customerFields, sql`code = ${parameter('customerCode')}`),
+      customers: selectJsonRows('customers', customerFields, sql`code = ${bindParameter('customerCode')}`),
       credit: creditUsage,
-      shipTos: selectJsonRows('shipTos', ['code'], sql`${isForCustomer} and code = ${parameter('shipToCode')}`),
+      shipTos: selectJsonRows('shipTos', ['code'], sql`${isForCustomer} and code = ${bindParameter('shipToCode')}`),
       items: selectJsonRows(
         'items',
         ['code', 'name', 'unit', 'category', 'basePrice', 'vatRate', 'active', 'minQty', 'qtyMultiple', 'packQty'],
@@ -94,7 +94,7 @@ const prepareQuery = prepareOnce((db) =>
       discounts: selectJsonRows(
         'discounts',
         ['customerCode', 'discountClass', 'itemCode', 'category', 'validFrom', 'validTo', 'discount'],
-        sql`customer_code in ('', ${parameter('customerCode')})
+        sql`customer_code in ('', ${bindParameter('customerCode')})
           and discount_class in ('', ${selectCustomerField('discountClass')})
           and item_code = any(array_append(${itemCodes}, ''))`,
       ),

@@ -16,7 +16,7 @@ const getEnvironment = useSharedEnvironment();
 const getSettings = () => ({
   DATABASE_URL: getEnvironment().databaseUrl,
   DATA_DIR: getEnvironment().context.dataDir,
-  // A process that reads an oversized input into its heap dies, which fails the test.
+  // A process that reads an oversized input into its heap crashes, which fails the test.
   NODE_OPTIONS: '--max-old-space-size=192',
 });
 

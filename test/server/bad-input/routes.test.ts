@@ -2,13 +2,13 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { callRoute, encodeRequest, sendRequest, type RouteResponse } from '../../support/routes/route-client';
 import { buildRouteTable, getRouteInput } from '../../support/routes/route-table';
-import { usePlantedCompanies } from '../../support/routes/use-planted-companies';
+import { useSeededCompanies } from '../../support/routes/use-seeded-companies';
 import { applyMutation, createMutationArbitrary } from './request-mutations';
 
 const RUN_COUNT = Number(process.env.FUZZ_RUNS ?? 20);
 const SEED = Number(process.env.FUZZ_SEED ?? 1);
 
-const getPlanted = usePlantedCompanies();
+const getFixture = useSeededCompanies();
 
 function isRefusal([{ url, statusCode, headers, text }]: RouteResponse[]): boolean {
   const hasErrorNotice = /office_notice=[^;]*%22bad%22/.test(String(headers['set-cookie']));
@@ -18,19 +18,19 @@ function isRefusal([{ url, statusCode, headers, text }]: RouteResponse[]): boole
 
 /** A refused batch may leave media files that no row refers to, which the cleanup job deletes. */
 async function readStateWithoutMedia(company) {
-  const state = await getPlanted().readState(company);
+  const state = await getFixture().readState(company);
   return { ...state, filePaths: state.filePaths.filter((path) => !/[\\/]media[\\/]/.test(path)) };
 }
 
 function expectNoServerError(responses: RouteResponse[]) {
-  const lastError = getPlanted().logLines.findLast((line) => line.startsWith('{"level":50'));
+  const lastError = getFixture().logLines.findLast((line) => line.startsWith('{"level":50'));
   expect(Math.max(...responses.map(({ statusCode }) => statusCode)), lastError).toBeLessThan(500);
 }
 
 test.each(buildRouteTable().map((entry) => [entry.route, entry] as const))(
   '%s answers a mutated request without a 500, and changes nothing if it refuses',
   async (route, { admittedKinds, input }) => {
-    const { server, first, second, anonymous } = getPlanted();
+    const { server, first, second, anonymous } = getFixture();
     const { company, callers, targets } = route.includes('easyfatt') ? second : first;
     const caller = admittedKinds.includes('anonymous')
       ? anonymous
@@ -54,13 +54,13 @@ test.each(buildRouteTable().map((entry) => [entry.route, entry] as const))(
 );
 
 test('a pin that is dated in the year 0 is answered', async () => {
-  const { server, second } = getPlanted();
+  const { server, second } = getFixture();
   const json = { ...(getRouteInput('POST /pins', second.targets).json as object), placedAt: '0000-01-01T00:00:00Z' };
   expectNoServerError(await callRoute(server, second.callers.agent, 'POST /pins', { json }));
 });
 
 test('every page still renders the values that those requests stored', async () => {
-  const { server, first } = getPlanted();
+  const { server, first } = getFixture();
   for (const { route, input } of buildRouteTable(first.targets)) {
     if (route.startsWith('GET /office'))
       expectNoServerError(await callRoute(server, first.callers.admin, route, input));
@@ -68,8 +68,8 @@ test('every page still renders the values that those requests stored', async () 
 });
 
 test('a device still pulls the values that those requests stored', async () => {
-  const device = getPlanted().environment.createDevice();
-  await device.signIn(getPlanted().first.getCredentials('agent'));
+  const device = getFixture().environment.createDevice();
+  await device.signIn(getFixture().first.getCredentials('agent'));
   await device.sync();
   expect(device.getStatus().trouble).toBeNull();
 });

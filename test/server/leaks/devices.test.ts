@@ -11,16 +11,16 @@ import { createExportJob, selectCatalog } from '../../support/export-files';
 import { updateRows, type FeedRow } from '../../support/feed-files';
 import { readPdfText } from '../../support/read-pdf';
 import { appCallerKinds, findMarkers, isMarkerPermitted, listMarkerNames } from '../../support/routes/markers';
-import { plantCompany, type PlantedCompany } from '../../support/routes/plant-company';
-import { usePlantedCompanies } from '../../support/routes/use-planted-companies';
+import { seedCompany, type SeededCompany } from '../../support/routes/seed-company';
+import { useSeededCompanies } from '../../support/routes/use-seeded-companies';
 import type { TestDevice } from '../../support/test-device';
 
-const getPlanted = usePlantedCompanies();
+const getFixture = useSeededCompanies();
 
 /** Signs in, pulls, and opens every document of the customers C1 and C2 that the device lists. */
-async function createSyncedDevice(planted: PlantedCompany, kind: string) {
-  const device = getPlanted().environment.createDevice();
-  await device.signIn(planted.getCredentials(kind));
+async function createSyncedDevice(seeded: SeededCompany, kind: string) {
+  const device = getFixture().environment.createDevice();
+  await device.signIn(seeded.getCredentials(kind));
   await device.sync();
   for (const customerCode of ['C1', 'C2']) {
     const documents = await device.read((db) => listDocuments(db, { customerCode, limit: 10 }));
@@ -48,11 +48,11 @@ const readTables = (device: TestDevice) =>
     return values.join(' ');
   });
 
-const findMarkerNames = (text: string, markers = getPlanted().markers) => listMarkerNames(findMarkers(markers, text));
+const findMarkerNames = (text: string, markers = getFixture().markers) => listMarkerNames(findMarkers(markers, text));
 
 describe.each(appCallerKinds)('the device of %s', (kind) => {
   test('stores exactly the markers that its user may see', async () => {
-    const { first } = getPlanted();
+    const { first } = getFixture();
     const device = await createSyncedDevice(first, kind);
     const expected = first.markers.filter(
       (marker) => isMarkerPermitted(marker, first.callers[kind]) && marker.name !== 'attachment content',
@@ -61,33 +61,33 @@ describe.each(appCallerKinds)('the device of %s', (kind) => {
   });
 
   test('has no marker in any file after a sign-out', async () => {
-    const device = await createSyncedDevice(getPlanted().first, kind);
+    const device = await createSyncedDevice(getFixture().first, kind);
     await device.signOut();
     expect(findMarkerNames(readRawFiles(device))).toEqual([]);
   });
 });
 
 test('a customer user is not told why an order is held', async () => {
-  const device = await createSyncedDevice(getPlanted().first, 'customer');
+  const device = await createSyncedDevice(getFixture().first, 'customer');
   expect(await device.read((db) => db.values(sql`select holds from orders where held`))).toEqual([['[]']]);
 });
 
 test('a deletion is sent only to those who could see the row', async () => {
-  const planted = await plantCompany(getPlanted().environment, 'deleting', 3);
-  const device = await createSyncedDevice(planted, 'customer');
+  const seeded = await seedCompany(getFixture().environment, 'deleting', 3);
+  const device = await createSyncedDevice(seeded, 'customer');
   let receivedText = '';
   device.controls.interceptor = async (_path, forward) => {
     const response = await forward();
     receivedText += await response.clone().text();
     return response;
   };
-  await planted.importFeeds({
+  await seeded.importFeeds({
     'contacts.csv': 'customer_code,name\n',
     'discounts.csv': 'customer_code,discount_class,category,discount\n',
   });
   await device.sync();
 
-  expect(findMarkerNames(receivedText, planted.markers)).toEqual([
+  expect(findMarkerNames(receivedText, seeded.markers)).toEqual([
     'deleting C1 contact',
     'deleting L1 discount',
     'deleting C1 discount',
@@ -95,16 +95,16 @@ test('a deletion is sent only to those who could see the row', async () => {
   ]);
 });
 
-const moveFirstCustomer = ({ feeds, importFeeds }: PlantedCompany) =>
+const moveFirstCustomer = ({ feeds, importFeeds }: SeededCompany) =>
   importFeeds({ customers: updateRows(feeds.customers as FeedRow[], { code: 'C1' }, { agent_code: 'A2' }) });
 
 test('of a customer who moved, an agent keeps only their own orders and turnover', async () => {
-  const planted = await plantCompany(getPlanted().environment, 'moving', 4);
-  const device = await createSyncedDevice(planted, 'agent');
-  await moveFirstCustomer(planted);
+  const seeded = await seedCompany(getFixture().environment, 'moving', 4);
+  const device = await createSyncedDevice(seeded, 'agent');
+  await moveFirstCustomer(seeded);
   await device.sync();
 
-  const customerMarkers = planted.markers.filter(({ name }) => name.startsWith('C1 '));
+  const customerMarkers = seeded.markers.filter(({ name }) => name.startsWith('C1 '));
   expect(findMarkerNames(await readTables(device), customerMarkers)).toEqual([
     'moving C1 name',
     'moving C1 sales line',
@@ -115,7 +115,7 @@ test('of a customer who moved, an agent keeps only their own orders and turnover
 });
 
 test('an agent is not told the credit status of a customer who moved', async () => {
-  const { second } = getPlanted();
+  const { second } = getFixture();
   const device = await createSyncedDevice(second, 'agent');
   expect(await readTables(device)).toContain('over-credit-limit');
 
@@ -135,13 +135,13 @@ describe('an export that a manager makes for a customer', () => {
     itemSheet: (job, { sale }) => builders.buildItemSheetPdf(job, sale, 'RESERVED'),
     statement: (job) => builders.buildStatementPdf(job, 'C1'),
     async orderCopy(job) {
-      const { orderId } = getPlanted().first.targets;
+      const { orderId } = getFixture().first.targets;
       return builders.buildOrderCopyPdf(job, await job.account.store.read((db) => findOrder(db, job.account, orderId)));
     },
   };
 
   test.each(Object.entries(exporters))('%s has only what that customer may see', async (format, buildExport) => {
-    const { first, markers } = getPlanted();
+    const { first, markers } = getFixture();
     const { account } = await createSyncedDevice(first, 'manager');
     const { bytes } = await buildExport(createExportJob(account), await selectCatalog(account, 'C1'));
     const found = findMarkers(markers, await (format === 'spreadsheet' ? readWorkbookText : readPdfText)(bytes));

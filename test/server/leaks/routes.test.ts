@@ -8,9 +8,9 @@ import {
 } from '../../support/routes/markers';
 import { callRoute, type RouteCaller, type RouteResponse } from '../../support/routes/route-client';
 import { buildRouteTable, getRouteInput } from '../../support/routes/route-table';
-import { usePlantedCompanies } from '../../support/routes/use-planted-companies';
+import { useSeededCompanies } from '../../support/routes/use-seeded-companies';
 
-const getPlanted = usePlantedCompanies();
+const getFixture = useSeededCompanies();
 
 interface Call {
   label: string;
@@ -27,7 +27,7 @@ const states: Record<string, unknown> = {};
 
 /** Calls each route that `isSelected` accepts for each caller, always naming the first company's records. */
 async function callRoutes(isSelected: (call: Pick<Call, 'route' | 'caller' | 'isAdmitted'>) => boolean) {
-  const { server, callers, first, second } = getPlanted();
+  const { server, callers, first, second } = getFixture();
   for (const { route, admittedKinds } of buildRouteTable()) {
     for (const caller of callers) {
       const call = { route, caller, isAdmitted: admittedKinds.includes(caller.kind) };
@@ -45,7 +45,7 @@ const isByOwner = ({ caller, isAdmitted }) => isAdmitted && caller.companyCode =
 
 // The owners write last, because their requests remove the records that the other calls aim at.
 beforeAll(async () => {
-  const { readState, first } = getPlanted();
+  const { readState, first } = getFixture();
   await callRoutes(isRead);
   states.beforeOutsiders = await readState(first.company);
   await callRoutes((call) => !isRead(call) && !isByOwner(call));
@@ -58,12 +58,12 @@ const listLabels = (isFaulty: (call: Call) => boolean) => calls.filter(isFaulty)
 
 function findReceivedMarkers(caller: RouteCaller) {
   const texts = calls.filter((call) => call.caller === caller).map(({ text }) => text);
-  return findMarkers(getPlanted().markers, texts.join('\n'));
+  return findMarkers(getFixture().markers, texts.join('\n'));
 }
 
 test('the route table lists exactly the registered routes', () => {
   const listedRoutes = buildRouteTable().map(({ route }) => route);
-  expect(listedRoutes.toSorted()).toEqual(getPlanted().registeredRoutes.toSorted());
+  expect(listedRoutes.toSorted()).toEqual(getFixture().registeredRoutes.toSorted());
 });
 
 describe('access', () => {
@@ -91,14 +91,14 @@ describe('access', () => {
 describe('markers', () => {
   test('no response has one that its caller may not see', () => {
     const leaks = calls.flatMap(({ label, caller, text }) => {
-      const leaked = findMarkers(getPlanted().markers, text).filter((marker) => !isMarkerPermitted(marker, caller));
+      const leaked = findMarkers(getFixture().markers, text).filter((marker) => !isMarkerPermitted(marker, caller));
       return listMarkerNames(leaked).map((name) => `${label}: ${name}`);
     });
     expect(leaks).toEqual([]);
   });
 
   test.each(appCallerKinds)('%s receives all that it may see', (kind) => {
-    const { markers, callers } = getPlanted().first;
+    const { markers, callers } = getFixture().first;
     // The table requests only the document of C1.
     const expected = markers.filter(
       (marker) => isMarkerPermitted(marker, callers[kind]) && marker.name !== 'C2 PDF content',
@@ -107,12 +107,12 @@ describe('markers', () => {
   });
 
   test.each(['first', 'second'] as const)('the ERP of the %s company receives its orders', (companyCode) => {
-    const received = findReceivedMarkers(getPlanted()[companyCode].callers.apiKey);
+    const received = findReceivedMarkers(getFixture()[companyCode].callers.apiKey);
     expect(listMarkerNames(received)).toContain(`${companyCode} C1 order notes`);
   });
 
   test('the admin receives those that no app user may see', () => {
-    const { markers, callers } = getPlanted().first;
+    const { markers, callers } = getFixture().first;
     const expected = listMarkerNames(markers.filter(({ audience }) => audience.length === 0));
     expect(listMarkerNames(findReceivedMarkers(callers.admin))).toEqual(expect.arrayContaining(expected));
   });
@@ -154,12 +154,12 @@ describe('every response', () => {
 
 describe('the log', () => {
   test('has a JSON line for each request', () => {
-    const requestLines = getPlanted().logLines.filter((line) => JSON.parse(line).msg === 'Request completed');
+    const requestLines = getFixture().logLines.filter((line) => JSON.parse(line).msg === 'Request completed');
     expect(requestLines.length).toBeGreaterThan(calls.length);
   });
 
   test('has no password, token, key or cookie', () => {
-    const { callers, logLines } = getPlanted();
+    const { callers, logLines } = getFixture();
     const secrets = callers
       .flatMap(({ token, cookies, csrfToken }) => [token, csrfToken, ...Object.values(cookies)])
       .concat('wrong password', 'another password', 'unknown-token', 'unknown.0.token');
@@ -168,7 +168,7 @@ describe('the log', () => {
   });
 
   test('has no company data', () => {
-    const { markers, logLines } = getPlanted();
+    const { markers, logLines } = getFixture();
     expect(listMarkerNames(findMarkers(markers, logLines.join('')))).toEqual([]);
   });
 });

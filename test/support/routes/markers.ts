@@ -4,7 +4,7 @@ export const callerKinds = ['admin', 'apiKey', ...appCallerKinds] as const;
 export type AppCallerKind = (typeof appCallerKinds)[number];
 export type CallerKind = (typeof callerKinds)[number] | 'anonymous';
 
-/** Ends every planted text. An HTML response that contains it has not escaped that text. */
+/** Ends every seeded text. An HTML response that contains it has not escaped that text. */
 export const INJECTED_TAG = '<injected>';
 
 /** A value that occurs in exactly one field of one company. */

@@ -1,4 +1,4 @@
-import type { RouteTargets } from './plant-company';
+import type { RouteTargets } from './seed-company';
 import type { RouteInput } from './route-client';
 
 export const listPublicOfficeRoutes = ({ userEmail }: Partial<RouteTargets>): Record<string, RouteInput> => ({

@@ -3,7 +3,7 @@ import { sampleCustomerDetails } from '../customer-fixtures';
 import { DOCUMENT_DAY, staffKinds } from './marked-feeds';
 import { appCallerKinds, callerKinds, type CallerKind } from './markers';
 import { listAdminRoutes, listPublicOfficeRoutes, ONE_PIXEL_GIF } from './office-routes';
-import type { RouteTargets } from './plant-company';
+import type { RouteTargets } from './seed-company';
 import type { RouteInput } from './route-client';
 
 export interface RouteEntry {

@@ -74,10 +74,10 @@ export async function seedAccounting(admin: AdminClient, company: number, today:
     lines: [['create', [{ tax: exemptTax }]]],
   });
 
-  const dueAfter = (days: number) => ({ relativedeltas: [['create', [{ days }]]] });
+  const buildDueDateRule = (days: number) => ({ relativedeltas: [['create', [{ days }]]] });
   const instalments = [
-    { type: 'percent', ratio: encodeDecimal('0.5'), divisor: encodeDecimal('2'), ...dueAfter(30) },
-    { type: 'remainder', ...dueAfter(60) },
+    { type: 'percent', ratio: encodeDecimal('0.5'), divisor: encodeDecimal('2'), ...buildDueDateRule(30) },
+    { type: 'remainder', ...buildDueDateRule(60) },
   ];
   const paymentTerm = await admin.create('account.invoice.payment_term', {
     name: '30/60 days',

@@ -27,7 +27,7 @@ export type EntryResult = Result<DraftLine> & { text: string };
 const codeAndQtyPattern = /^(.+?)(?:\s*[;,*×]\s*|\s+(?:x\s*)?)([\d.,]+)$/i;
 const MAX_LINE_LENGTH = 2 * limits.codeLength;
 
-const fail = (problem: EntryProblem): Result<never> => ({ ok: false, problem });
+const createFailure = (problem: EntryProblem): Result<never> => ({ ok: false, problem });
 
 /** Converts `packCount` to units. An undefined result adds one step, which also satisfies the item's minimum. */
 function convertPackCount(item: Packing, packCount: Decimal | undefined): Decimal | undefined {
@@ -45,9 +45,9 @@ async function createAddition(
   qty?: Decimal,
 ): Promise<Result<ItemAddition>> {
   const [match] = matches;
-  if (!match) return fail({ code: 'unknown-code', itemCode: code });
+  if (!match) return createFailure({ code: 'unknown-code', itemCode: code });
   const candidates = matches.filter(({ kind }) => kind === match.kind).map(({ itemCode }) => itemCode);
-  if (candidates.length > 1) return fail({ code: 'ambiguous-code', candidates });
+  if (candidates.length > 1) return createFailure({ code: 'ambiguous-code', candidates });
 
   const { itemCode } = match;
   if (match.kind !== 'packBarcode') return { ok: true, value: { itemCode, qty } };
@@ -60,7 +60,7 @@ async function parseCode(db: Db, line: string): Promise<Result<ItemAddition>> {
   const [firstWord = ''] = line.split(/[\s;]/);
   const matches = await findExactMatches(db, firstWord);
   if (firstWord === line) return createAddition(db, matches, line);
-  return fail(matches.length > 0 ? { code: 'invalid-qty' } : { code: 'unknown-code', itemCode: line });
+  return createFailure(matches.length > 0 ? { code: 'invalid-qty' } : { code: 'unknown-code', itemCode: line });
 }
 
 /** A code may itself contain a separator. Punctuation must match here, or `VT-12 3` would mean `VT-123`. */
@@ -76,17 +76,18 @@ async function isCodeWithNumber(db: Db, text: string): Promise<boolean> {
 }
 
 async function parseLine(db: Db, line: string, groupSeparator: string): Promise<Result<ItemAddition>> {
-  if (line.length > MAX_LINE_LENGTH) return fail({ code: 'unknown-code', itemCode: line.slice(0, limits.codeLength) });
+  if (line.length > MAX_LINE_LENGTH)
+    return createFailure({ code: 'unknown-code', itemCode: line.slice(0, limits.codeLength) });
   const lineMatches = await findLiteralMatches(db, line);
   if (lineMatches.length > 0) return createAddition(db, lineMatches, line);
 
   const [, code, qtyText] = codeAndQtyPattern.exec(line) ?? [];
   if (!code || !qtyText) return parseCode(db, line);
-  if (await isCodeWithNumber(db, code)) return fail({ code: 'invalid-qty' });
+  if (await isCodeWithNumber(db, code)) return createFailure({ code: 'invalid-qty' });
   const qty = readTypedNumber(qtyText, 'qty', groupSeparator);
   if (qty.reads === 'ambiguous')
-    return fail({ code: 'ambiguous-qty', asDecimal: qty.asDecimal, asThousands: qty.asThousands });
-  if (qty.reads !== 'number') return fail({ code: 'invalid-qty' });
+    return createFailure({ code: 'ambiguous-qty', asDecimal: qty.asDecimal, asThousands: qty.asThousands });
+  if (qty.reads !== 'number') return createFailure({ code: 'invalid-qty' });
   return createAddition(db, await findExactMatches(db, code), code, qty.value);
 }
 
@@ -104,7 +105,7 @@ export async function addEntryLines(
     .split(/[\r\n]+/)
     .map((line) => line.trim())
     .filter(Boolean);
-  if (lines.length > limits.orderLines) return [{ text, ...fail({ code: 'too-many-lines' }) }];
+  if (lines.length > limits.orderLines) return [{ text, ...createFailure({ code: 'too-many-lines' }) }];
 
   const parsedLines: (Result<ItemAddition> & { text: string })[] = [];
   await account.store.read(async (db) => {

@@ -20,7 +20,7 @@ import { buildShortWordQuery, buildTrigramQuery, hasManyHits } from './trigram-q
 
 export const MAX_SEARCH_LENGTH = 200;
 
-/** A scan in sort order gives up after this many rows for each requested row. */
+/** A scan in sort order stops after this many rows for each requested row. */
 const SCANNED_ROWS_PER_RESULT = 8;
 
 export interface PageRange {

@@ -24,7 +24,7 @@ export interface ContentReview {
   credit: CreditStatus | null;
   lines: ReviewedLine[];
   totals: Totals;
-  /** Why the server would hold the order, as far as this device knows. */
+  /** The holds that the server would set, computed from the mirror. */
   holds: Hold[];
   /** What `applyCurrentPrices` would change. */
   outdated: LineChange[];

@@ -10,7 +10,7 @@ import { writeFact } from '../session/facts';
 const OUTLINE_DIRECTORY = 'map-outline';
 const REFRESH_INTERVAL_MS = 3_600_000;
 
-/** What the map is drawn from. It is stored only once its outline file is on the device. */
+/** The map's data source. It is stored only once its outline file is on the device. */
 export interface BaseMap {
   /** The countries whose towns the outline has, such as `FR-IT`. */
   countries: string;

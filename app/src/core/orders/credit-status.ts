@@ -19,7 +19,7 @@ export interface CreditStatus {
   limit: Decimal | null;
 }
 
-/** The server's `lockCreditUsed` selects the same orders; a scenario test holds the two equal. */
+/** The server's `creditUsage` selects the same orders; a scenario test asserts that the two agree. */
 async function readUninvoicedAmounts(db: Db, account: Account, customerCode: string): Promise<Decimal[]> {
   const lastInvoiceDate = sql`max(
     (select coalesce(max(date), '') from documents where customer_code = ${customerCode} and type = 'invoice'),

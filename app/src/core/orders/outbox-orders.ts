@@ -10,7 +10,7 @@ import { outbox } from '../sync/tables';
 import { matchCustomer } from './match-customer';
 import { pickHeader } from './order-header';
 
-/** An order as this device knows it, from the mirror or from the outbox. */
+/** An order as stored on this device, from the mirror or from the outbox. */
 export type DeviceOrder = Omit<Order, 'status'> & { status: OrderStatus };
 
 const payloadCustomer = {

@@ -13,7 +13,7 @@ export interface CustomerVisit extends TourStop {
 /** The customer's stops that are visited, skipped or have a note, latest first, also from before it had a code. */
 export async function listVisits(db: Db, userId: string, ref: CustomerRef, limit: number): Promise<CustomerVisit[]> {
   const refs = (await db.values<[CustomerRef]>(sql`select id from ${selectSubmissionIds(ref)}`)).flat();
-  // The substring test spares SQLite from parsing the JSON of tours that cannot match.
+  // The substring test avoids parsing the JSON of tours that cannot match.
   const hasVisit = sql`exists (
     select 1 from json_each(${JSON.stringify(refs)}) ref cross join json_each(${tours.stops}) stop
     where instr(${tours.stops}, json_quote(ref.value)) and stop.value ->> 'customer' = ref.value

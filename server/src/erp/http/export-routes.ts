@@ -15,7 +15,7 @@ import { erpRouteSchema, getErpCaller } from './require-api-key';
 
 const CHANNEL = 'http';
 
-/** Nothing more is handed out while this many records are unacknowledged, which bounds the response. */
+/** No more records are staged while this many records are unacknowledged, which bounds the response. */
 const MAX_UNACKNOWLEDGED = 400;
 
 type ExportedRecord = ExportBatch['orders' | 'customers'][number];
@@ -55,14 +55,16 @@ const acknowledgementSchema = {
   response: { 200: z.object({ unacknowledged: z.int() }), '4xx': refusal },
 };
 
-const verdict = { status: z.enum(['accepted', 'rejected']), reason: f.note.schema.nullish() };
+const replyFields = { status: z.enum(['accepted', 'rejected']), reason: f.note.schema.nullish() };
 const repliesSchema = {
   ...erpRouteSchema,
   summary: 'Accept or reject orders and new customers',
   body: z.strictObject({
-    orders: z.array(z.object({ order_id: f.id.schema, ...verdict, erp_number: f.code.schema.nullish() })).default([]),
+    orders: z
+      .array(z.object({ order_id: f.id.schema, ...replyFields, erp_number: f.code.schema.nullish() }))
+      .default([]),
     customers: z
-      .array(z.object({ customer_id: f.id.schema, ...verdict, erp_code: f.code.schema.nullish() }))
+      .array(z.object({ customer_id: f.id.schema, ...replyFields, erp_code: f.code.schema.nullish() }))
       .default([]),
   }),
   response: { 200: importReport, '4xx': refusal },

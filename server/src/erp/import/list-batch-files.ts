@@ -7,7 +7,7 @@ import { MEDIA_DIRECTORIES, parseMediaFile } from './media-connector';
 import { BrokenFileError } from './problems';
 import { openZipArchive } from './zip-archive';
 
-/** Hidden files, what operating systems and Excel leave behind, and transfers in progress. */
+/** Hidden files, temporary files of operating systems and Excel, and transfers in progress. */
 const IGNORED_NAME = /(^|\/)(\.[^/]|~\$|__MACOSX\/|thumbs\.db$|desktop\.ini$)|\.(tmp|part|filepart|crdownload)$/i;
 
 const README_NAME = /(^|\/)(read_?me|leggimi)(\.(txt|md|pdf))?$/i;

@@ -26,7 +26,7 @@ export async function publishBatch(
 ): Promise<Pick<ImportResult, 'feeds' | 'holds'>> {
   const { db, now } = transaction;
   const batchFeeds = feedNames.filter((feed) => batch.fingerprints.has(feed));
-  // Deletions come last, since they spare the rows that the feed's other stages list.
+  // Deletions come last, since they skip the rows that the feed's other stages list.
   const sortedStages = batch.stages.toSorted((a, b) => Number(a.mode === 'delete') - Number(b.mode === 'delete'));
   const stages = batchFeeds.flatMap((feed) => sortedStages.filter((stage) => stage.feed === feed));
   const outcomes: (StageOutcome & FeedCounts)[] = [];
@@ -72,7 +72,7 @@ export async function publishBatch(
     const hasBadRows = stages.some((stage) => stage.feed === feed && stage.matchColumnSets.length > 0);
     await saveFingerprint(db, company.id, feed, hasBadRows ? undefined : batch.fingerprints.get(feed));
   }
-  // Replies and media say nothing about how fresh prices and stock are.
+  // `lastImportAt` is the age of prices and stock, so replies and media do not update it.
   if (batchFeeds.some((feed) => isSheetFeedName(feed) && feeds[feed].record)) {
     await db.update(companies).set({ lastImportAt: now() }).where(eq(companies.id, company.id));
   }

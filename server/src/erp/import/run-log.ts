@@ -26,7 +26,7 @@ export const listHeldRuns = (db: Db, companyId: number): Promise<ImportRun[]> =>
     .where(and(eq(importRuns.companyId, companyId), eq(importRuns.status, 'held')))
     .orderBy(desc(importRuns.sequence));
 
-/** Ends the wait of a held run and deletes its files. Returns false if the run was not held. */
+/** Sets the final status of a held run and deletes its files. Returns false if the run was not held. */
 export async function closeHeldRun(
   context: Context,
   company: StoredCompany,

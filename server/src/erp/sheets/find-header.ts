@@ -24,7 +24,7 @@ interface HeaderCandidate {
   splitRowCount: number;
 }
 
-/** The row with the most known names comes first, or else the wordiest row under the delimiter that splits the most rows. */
+/** The row with the most known names comes first, or else the row with the most words under the best delimiter. */
 function rankCandidates(samples: Sample[], { known, required }: ExpectedHeaders): HeaderCandidate[] {
   const knownNames = new Set(known.map(foldName));
   const requiredNames = required.map(foldName);

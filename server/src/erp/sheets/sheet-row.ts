@@ -4,7 +4,7 @@ import type { Cell } from '../cells/cell';
 export interface SheetRow {
   number: number;
   cells: Cell[];
-  /** A CSV row with a misplaced quote, which may have swallowed the rows after it. */
+  /** A CSV row with a misplaced quote, whose cell may contain the following rows. */
   hasBadQuotes?: boolean;
   /** A CSV row that ends with the file instead of a line end. */
   isUnterminated?: boolean;

@@ -5,7 +5,7 @@ import { codeRecord, idRecord, nameRecord } from './rpc/values';
 import type { TrytonSettings } from './tables';
 import { TrytonError } from './tryton-error';
 
-/** A client, with what the connector needs to know about the Tryton installation. */
+/** A client, with the properties of the Tryton installation that the connector depends on. */
 export interface TrytonSession {
   client: TrytonClient;
   company: { id: number; name: string; partyId: number; currencyId: number };

@@ -23,7 +23,7 @@ const CATALOG_FILE_NAME = 'easyfatt-catalog.xml';
 const MAX_ORDER_NUMBER = 2 ** 31 - 1;
 
 /** An empty parameter counts as absent. */
-const optional = <Schema extends z.ZodType>(schema: Schema) =>
+const allowEmpty = <Schema extends z.ZodType>(schema: Schema) =>
   z.preprocess((value) => value || undefined, schema.optional());
 const orderNumber = z.coerce
   .number()
@@ -32,10 +32,10 @@ const orderNumber = z.coerce
   .transform((value) => Math.min(value, MAX_ORDER_NUMBER));
 
 const ordersQuery = z.object({
-  firstdate: optional(z.iso.date()),
-  lastdate: optional(z.iso.date()),
-  firstnum: optional(orderNumber),
-  lastnum: optional(orderNumber),
+  firstdate: allowEmpty(z.iso.date()),
+  lastdate: allowEmpty(z.iso.date()),
+  firstnum: allowEmpty(orderNumber),
+  lastnum: allowEmpty(orderNumber),
 });
 
 const describeRoute = (summary: string) => ({

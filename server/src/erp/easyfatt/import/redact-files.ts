@@ -66,7 +66,7 @@ async function redactZipFile(file: BatchFile, errors: BrokenFileError[]): Promis
     await rm(file.path);
     await rename(outputDirectory, file.path);
   } catch (error) {
-    // What cannot be checked is not kept.
+    // A file that cannot be checked is deleted.
     await rm(file.path, { force: true });
     errors.push(error instanceof BrokenFileError ? error : new BrokenFileError(file.name, unpackFailure));
   } finally {

@@ -23,7 +23,7 @@ const productSchema = idRecord.extend({
 
 type ProductRow = z.infer<typeof productSchema>;
 
-/** What the other feeds need to know about an imported product. */
+/** The fields of an imported product that the other feeds read. */
 export interface Product extends TaxedProduct {
   code: string;
   isStocked: boolean;

@@ -4,7 +4,7 @@ import { setExportChannel } from '@aco/server/erp/connections/export-channel';
 import type { TileArchive } from '@aco/server/map/tile-archive';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { startTestEnvironment } from '../test-environment';
-import { plantCompany } from './plant-company';
+import { seedCompany } from './seed-company';
 import { createRouteCaller } from './route-client';
 import { createStateReader } from './stored-state';
 
@@ -25,12 +25,12 @@ async function recordRoutes<Result>(start: () => Promise<Result>): Promise<[Resu
   return [result, [...routes]];
 }
 
-async function startPlantedCompanies() {
+async function startSeededCompanies() {
   const logLines: string[] = [];
   const context = { tileArchive, log: createLogger('debug', { write: (line) => logLines.push(line) }) };
   const [environment, registeredRoutes] = await recordRoutes(() => startTestEnvironment({ feeds: {}, context }));
-  const first = await plantCompany(environment, 'first', 1);
-  const second = await plantCompany(environment, 'second', 2);
+  const first = await seedCompany(environment, 'first', 1);
+  const second = await seedCompany(environment, 'second', 2);
   await setExportChannel(environment.context.db, first.company.id, 'http');
   await setExportChannel(environment.context.db, second.company.id, 'easyfatt');
   const anonymous = await createRouteCaller(environment.server, { companyCode: '', kind: 'anonymous' });
@@ -49,14 +49,14 @@ async function startPlantedCompanies() {
 }
 
 /** Shares two companies with the same codes and different markers among the tests of a file. Returns their getter. */
-export function usePlantedCompanies() {
-  let planted: Awaited<ReturnType<typeof startPlantedCompanies>>;
+export function useSeededCompanies() {
+  let seeded: Awaited<ReturnType<typeof startSeededCompanies>>;
   beforeAll(async () => {
-    planted = await startPlantedCompanies();
+    seeded = await startSeededCompanies();
   });
   beforeEach(async () => {
-    await Promise.all([planted.first.restoreOfficeSession(), planted.second.restoreOfficeSession()]);
+    await Promise.all([seeded.first.restoreOfficeSession(), seeded.second.restoreOfficeSession()]);
   });
-  afterAll(() => planted.environment.stop());
-  return () => planted;
+  afterAll(() => seeded.environment.stop());
+  return () => seeded;
 }

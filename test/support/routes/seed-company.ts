@@ -61,7 +61,7 @@ async function submitAgentRecords(server, agent: RouteCaller, { createText }: Ma
 }
 
 /** Adds a company with a marker in every kind of record, and one signed-in caller of each kind. */
-export async function plantCompany(environment: TestEnvironment, companyCode: string, companyDigit: number) {
+export async function seedCompany(environment: TestEnvironment, companyCode: string, companyDigit: number) {
   const { context, server, serverUrl } = environment;
   const factory = createMarkerFactory(companyCode, companyDigit);
   const { markers, createText, createDecimal } = factory;
@@ -128,6 +128,6 @@ export async function plantCompany(environment: TestEnvironment, companyCode: st
   return { company, feeds, markers, callers, targets, importFeeds, getCredentials, restoreOfficeSession };
 }
 
-export type PlantedCompany = Awaited<ReturnType<typeof plantCompany>>;
+export type SeededCompany = Awaited<ReturnType<typeof seedCompany>>;
 /** The records that requests name. The order, new customer and tour are those of the caller `agent`. */
-export type RouteTargets = PlantedCompany['targets'];
+export type RouteTargets = SeededCompany['targets'];
