@@ -9,7 +9,7 @@ import { SAMPLE_CUSTOMER_CODE } from './demo/customers';
 
 const PHONE_VIEWPORT = { width: 390, height: 780 };
 const TABLET_VIEWPORT = { width: 1280, height: 800 };
-const RENDER_DELAY_MS = 3000;
+const RENDER_DELAY_MS = 10_000;
 const outputDirectory = join(import.meta.dirname, '../docs/images');
 const serverUrl = process.argv[2] ?? 'http://localhost:3000';
 
@@ -17,7 +17,13 @@ async function signIn(browser: Browser, role: 'agent' | 'admin', viewport: Viewp
   const account = demoAccounts.find((candidate) => candidate.role === role);
   if (!account) throw new Error(`demoAccounts has no account with role "${role}"`);
 
-  const page = await browser.newPage({ baseURL: serverUrl, viewport, deviceScaleFactor: 1.5, locale: 'en-GB' });
+  const page = await browser.newPage({
+    baseURL: serverUrl,
+    viewport,
+    deviceScaleFactor: 1.5,
+    locale: 'en-GB',
+    timezoneId: 'Europe/Rome',
+  });
   // Disconnects Fast Refresh, so that saving a file does not reload the page.
   await page.routeWebSocket(/\/(hot|message)/, () => {});
   page.setDefaultTimeout(60_000);
@@ -42,7 +48,7 @@ async function captureApp(browser: Browser): Promise<void> {
   await getButton(page, /Choose a customer/).click();
   await page.getByLabel('Search customers').fill(SAMPLE_CUSTOMER_CODE);
   await page.getByRole('dialog').getByText(SAMPLE_CUSTOMER_CODE).click();
-  for (const itemIndex of [4, 2, 0])
+  for (const itemIndex of [3, 2, 0])
     await getButton(page, /^Add: /)
       .nth(itemIndex)
       .click();
