@@ -27,8 +27,8 @@ const assignIds = sql`
   select *, previous_id + spacing * row_number() over (partition by previous_id order by name_key, code) as id
   from located join gaps using (previous_id)`;
 
-/** Indexes the active items that meet `condition`. Returns false, indexing none, if a gap has too few free ids. */
-async function insertEntries(db: Db, condition: SQL): Promise<boolean> {
+/** Computes the index keys of the active items that meet `condition`, in `catalog_staged_items`. */
+async function stageItems(db: Db, condition: SQL): Promise<void> {
   await db.run(sql`
     create temp table catalog_staged_items as
     select code, name as name_key, code as code_key, category,
@@ -37,6 +37,10 @@ async function insertEntries(db: Db, condition: SQL): Promise<boolean> {
   await foldColumn(db, 'catalog_staged_items', 'name_key');
   await foldColumn(db, 'catalog_staged_items', 'code_key');
   await db.run(sql`update catalog_staged_items set code_key = replace(code_key, ' ', '') where instr(code_key, ' ')`);
+}
+
+/** Indexes the staged items. Returns false, indexing none, if a gap has too few free ids. */
+async function insertStagedEntries(db: Db): Promise<boolean> {
   await db.run(assignIds);
 
   const collisions = await db.values(sql`select 1 from catalog_new_entries where spacing = 0 limit 1`);
@@ -57,16 +61,23 @@ export async function rebuildSearchIndex(db: Db): Promise<void> {
     create virtual table catalog_search
     using fts5(text, tokenize = 'trigram case_sensitive 1', content = '', detail = none, columnsize = 0)`);
   await db.run(sql`create virtual table if not exists catalog_trigrams using fts5vocab(catalog_search, row)`);
-  await insertEntries(db, sql`true`);
+  await stageItems(db, sql`true`);
+  await insertStagedEntries(db);
   await db.run(sql`insert into catalog_search (catalog_search) values ('optimize')`);
 }
 
 /** Reindexes the items in the subquery `itemCodes`. Returns false if the index must be rebuilt instead. */
 export async function updateSearchIndex(db: Db, itemCodes: SQL): Promise<boolean> {
-  const isChanged = sql`code in ${itemCodes}`;
+  await stageItems(db, sql`code in ${itemCodes}`);
+  // Most changes, such as a new price, leave an item's entry as it is. `+` makes SQLite look the entry up by code.
+  const isChanged = sql`code in ${itemCodes} and code not in (
+    select code from catalog_staged_items staged cross join catalog_entries entry using (code)
+    where (staged.name_key, staged.category, staged.barcode_key, staged.pack_barcode_key)
+      is (+entry.name_key, +entry.category, +entry.barcode_key, +entry.pack_barcode_key))`;
   await db.run(sql`
     insert into catalog_search (catalog_search, rowid, text)
     select 'delete', id, ${indexedText} from catalog_entries where ${isChanged} order by id`);
   await db.run(sql`delete from catalog_entries where ${isChanged}`);
-  return insertEntries(db, isChanged);
+  await db.run(sql`delete from catalog_staged_items where code in (select code from catalog_entries)`);
+  return insertStagedEntries(db);
 }
