@@ -8,6 +8,9 @@ export const FONT_FAMILY = 'NotoSans';
 /** Bounds the argument count of `String.fromCharCode`. */
 const CHUNK_SIZE = 8_192;
 
+/** Latin-1, the euro sign and the figure space, all of which the font has. */
+const COMMON_TEXT_PATTERN = /^[ -~\u00a0-\u00ff€\u2007]*$/;
+
 function toBinaryString(bytes: Uint8Array): string {
   let text = '';
   for (let offset = 0; offset < bytes.length; offset += CHUNK_SIZE) {
@@ -30,7 +33,7 @@ export function registerFonts(document: jsPDF, fonts: PdfFonts): void {
  * such as a tab it would drop the rest of the line too.
  */
 export function toPrintableText(document: jsPDF, text: string): string {
-  if (/^[ -~]*$/.test(text)) return text;
+  if (COMMON_TEXT_PATTERN.test(text)) return text;
   const font = document.getFont().metadata as { characterToGlyph(charCode: number): number };
   return text.normalize('NFC').replace(/[^ -~]/gu, (character) => {
     if (character < ' ') return ' ';

@@ -28,6 +28,9 @@ export const textStyles = {
   note: { size: 8, color: 'muted' },
 } as const satisfies Record<string, TextStyle>;
 
+/** The distance from the top of a line to its baseline, in font sizes. */
+const BASELINE_RATIO = 1.05;
+
 export const getLineHeight = (style: TextStyle): number => style.size * 1.4;
 
 /** Drawing primitives over jsPDF, with a vertical cursor. Every `y` is the top of what is drawn. */
@@ -71,16 +74,22 @@ export class PdfWriter {
     align: 'left' | 'right' = 'left',
   ): void {
     if (text === '') return;
-    const { document } = this;
     this.selectFont(style);
-    const printable = toPrintableText(document, text);
+    const printable = toPrintableText(this.document, text);
     const textWidth = this.measureText(printable, style);
-    if (textWidth > width) this.selectFont({ ...style, size: (style.size * width) / textWidth });
+    const fittedStyle = textWidth > width ? { ...style, size: (style.size * width) / textWidth } : style;
     const offset = align === 'right' ? Math.max(width - textWidth, 0) : 0;
+    const baselineShift = (style.size - fittedStyle.size) * BASELINE_RATIO;
+    this.drawWrappedLine(printable.trimEnd(), x + offset, y + baselineShift, fittedStyle);
+  }
+
+  /** Draws a line that `wrapText` returned, without measuring it again. */
+  drawWrappedLine(line: string, x: number, y: number, style: TextStyle): void {
+    this.selectFont(style);
     const { color = 'ink' } = style;
-    if (color !== this.textColor) document.setTextColor(palettes.light[color]);
+    if (color !== this.textColor) this.document.setTextColor(palettes.light[color]);
     this.textColor = color;
-    document.text(printable.trimEnd(), x + offset, y + style.size * 1.05);
+    this.document.text(line, x, y + style.size * BASELINE_RATIO);
   }
 
   /** Draws wrapped text that ends in an ellipsis after `maxLines`, and returns the `y` below it. */
@@ -100,7 +109,7 @@ export class PdfWriter {
   appendParagraph(text: string, style: TextStyle): void {
     for (const line of this.wrapText(text, contentArea.width, style)) {
       this.ensureSpace(getLineHeight(style));
-      this.drawLine(line, { x: contentArea.left, y: this.y, width: contentArea.width }, style);
+      this.drawWrappedLine(line, contentArea.left, this.y, style);
       this.y += getLineHeight(style);
     }
   }

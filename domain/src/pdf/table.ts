@@ -64,7 +64,9 @@ export function startTable(writer: PdfWriter, definitions: readonly TableColumn[
       if (writer.ensureSpace(LINE_HEIGHT)) drawHeader();
       columns.forEach(({ x, width, align }, columnIndex) => {
         const line = linesByColumn[columnIndex]?.[lineIndex];
-        if (line) writer.drawLine(line.text, { x, y: writer.y, width }, line.style, align);
+        if (!line) return;
+        if (align === 'left') writer.drawWrappedLine(line.text, x, writer.y, line.style);
+        else writer.drawLine(line.text, { x, y: writer.y, width }, line.style, align);
       });
       writer.y += LINE_HEIGHT;
     }

@@ -16,7 +16,7 @@ export interface CatalogSelection {
 }
 
 /** Small enough that a tap's query does not wait long behind the export's. */
-const BATCH_SIZE = 250;
+const BATCH_SIZE = 500;
 
 export type PricedItemRow = Pick<CatalogRow, 'item' | 'price'>;
 
