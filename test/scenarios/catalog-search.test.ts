@@ -124,6 +124,17 @@ describe('incremental updates', () => {
     expect(await catalog.findCodes()).toEqual(['A', ...insertedCodes, 'Z']);
   });
 
+  test.each([
+    [{ basePrice: '9' }, { searchText: 'valve' }],
+    [{ category: 'Valves' }, { category: 'Valves' }],
+    [{ barcode: '036000291452' }, { searchText: '036000291452' }],
+    [{ packBarcode: '18001234567894' }, { searchText: '18001234567894' }],
+  ])('after a pull changes only %j, the item matches %j', async (changes, filter) => {
+    const catalog = await openTestCatalog({ items: [createTestItem('A', { name: 'Valve' })] });
+    await catalog.putRows({ items: [createTestItem('A', { name: 'Valve', ...changes })] });
+    expect(await catalog.findCodes(filter)).toEqual(['A']);
+  });
+
   test('after any sequence of pulls, a search equals a scan of the items', async () => {
     const generateText = (maxLength: number) => fc.string({ unit: fc.constantFrom(...'aAàbß1-" '), maxLength });
     const item = fc.record({ code: fc.constantFrom(...'PQRTUVWX'), name: generateText(12), active: fc.boolean() });
