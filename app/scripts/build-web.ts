@@ -19,7 +19,7 @@ const { count, size, warnings } = await generateSW({
   dontCacheBustURLsMatching: /^(_expo|assets)\//,
   navigateFallback: '/index.html',
   navigateFallbackDenylist: [/^\/(office|health|openapi|auth|files)\b/],
-  // No skipWaiting: an open tab keeps its own version's lazy chunks, and the update starts once it is closed.
+  // No skipWaiting: an open tab keeps its own version's lazy chunks, and the update starts at the next load.
   clientsClaim: true,
   inlineWorkboxRuntime: true,
   sourcemap: false,
