@@ -1,9 +1,9 @@
 import { recordNames } from '@aco/domain/records/all';
-import { and, eq, gte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, sql } from 'drizzle-orm';
 import type { Db } from '../db/connect';
 import { prepareOnce } from '../db/prepare-once';
 import { named } from './record-sql';
-import { writtenBy, writtenSince, type Snapshot } from './snapshot';
+import { listNewXidRanges, writtenBy, writtenSince, type Snapshot } from './snapshot';
 import { customerAgents } from './tables';
 import type { Viewer } from './visibility';
 
@@ -16,32 +16,36 @@ export interface Changes {
   moved: string[];
 }
 
-// One index probe a table, and one more for each transaction that was in progress, so that a pull with nothing new
-// costs the same at any size. For `xid = any(…)`, PostgreSQL would scan a table that a single import wrote.
+// One index probe for each table and range of transaction ids, so that a pull with nothing new costs the same at any
+// size. The ranges leave out running transactions, whose uncommitted rows a probe would otherwise have to skip.
 const lowestXids = Object.fromEntries(
-  [...recordNames, 'tombstones', 'customerAgents'].map((table) => {
-    const selectLowestFrom = (bound: SQL) =>
-      sql`(select min(xid) from ${named(table)} where company_id = viewer_company and xid >= ${bound})`;
-    const lowestXid = sql<string | null>`least(
-      ${selectLowestFrom(sql`since_xmax`)},
-      (select min(open_xid) from unnest(since_xip) open_xid where open_xid = ${selectLowestFrom(sql`open_xid`)}))`;
-    return [table, lowestXid];
-  }),
+  [...recordNames, 'tombstones', 'customerAgents'].map((table) => [
+    table,
+    sql<string | null>`min((
+      select min(xid) from ${named(table)} where company_id = viewer_company and xid between first_xid and last_xid))`,
+  ]),
 );
 
+// The subqueries hide the arrays' lengths from the planner, so that it reuses one plan.
 const prepareLowestXids = prepareOnce((db) =>
   db
     .select(lowestXids)
     .from(
-      sql`(select ${sql.placeholder('companyId')}::int as viewer_company, ${sql.placeholder('xmax')}::bigint as since_xmax,
-        ${sql.placeholder('xip')}::bigint[] as since_xip) parameters`,
+      sql`(select ${sql.placeholder('companyId')}::int as viewer_company, first_xid, last_xid
+        from unnest((select ${sql.placeholder('firstXids')}::bigint[]), (select ${sql.placeholder('lastXids')}::bigint[]))
+          as ranges (first_xid, last_xid)) parameters`,
     )
     .prepare('lowest_xids'),
 );
 
 export async function readChanges(db: Db, viewer: Viewer, since: Snapshot, until: Snapshot): Promise<Changes> {
   const { companyId, agentCode, role } = viewer;
-  const [lowestXid = {}] = await prepareLowestXids(db).execute({ companyId, ...since });
+  const ranges = listNewXidRanges(since, until);
+  const [lowestXid = {}] = await prepareLowestXids(db).execute({
+    companyId,
+    firstXids: ranges.map((range) => range.firstXid),
+    lastXids: ranges.map((range) => range.lastXid),
+  });
   if (role !== 'agent' || !lowestXid.customerAgents) return { since, lowestXid, moved: [] };
 
   const moves = await db
