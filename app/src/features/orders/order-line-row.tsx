@@ -15,7 +15,10 @@ export function OrderLineRow({ line }: { line: OrderLine }) {
       <Column gap="xs" style={styles.description}>
         <Text>{line.name}</Text>
         <Text variant="small" color="muted">
-          {line.itemCode} · {line.kind === 'sale' ? `${quantity} × ${formatLinePrice(formats, line)}` : quantity}
+          {line.itemCode}
+        </Text>
+        <Text variant="small">
+          {line.kind === 'sale' ? `${quantity} × ${formatLinePrice(formats, line)}` : quantity}
         </Text>
         {line.kind === 'free' && <Badge tone="good" icon="gift" label={t('freeGoods')} />}
         {!!line.note && <Text variant="small">{line.note}</Text>}
