@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
+import { findCustomer } from '../core/customers/find-customer';
 import { readCreditStatus } from '../core/orders/credit-status';
-import { useActiveCustomer, useActiveCustomerRef, useChooseCustomer } from '../hooks/active-customer';
+import { useActiveCustomerRef, useChooseCustomer } from '../hooks/active-customer';
 import { useQuery } from '../hooks/use-query';
 import { defineTexts, useTexts } from '../i18n';
 import { createStyles, Icon, MAX_BAR_FONT_SCALE, MIN_TARGET_SIZE, Row, space, Text, Touchable } from '../ui';
@@ -26,10 +27,17 @@ const texts = defineTexts({
 export function CustomerBar({ trailing }: { trailing?: ReactNode }) {
   const styles = useStyles();
   const t = useTexts(texts);
-  const customer = useActiveCustomer();
   const customerRef = useActiveCustomerRef();
   const account = useDatedAccount();
-  const credit = useQuery((db) => readCreditStatus(db, account, customerRef), [account, customerRef]);
+  // One query, so that the notice does not shift the list after the bar has named the customer.
+  const { customer, credit } =
+    useQuery(
+      async (db) => ({
+        customer: customerRef ? await findCustomer(db, customerRef) : null,
+        credit: await readCreditStatus(db, account, customerRef),
+      }),
+      [account, customerRef],
+    ) ?? {};
   const chooseCustomer = useChooseCustomer();
   const isStaffView = useStaffView();
   const [isPickerOpen, setPickerOpen] = useState(false);

@@ -8,8 +8,9 @@ export const getVisibleText = (page: Page, text: string | RegExp) =>
 export const getItemCells = (page: Page) => page.getByTestId('catalog-item').filter({ visible: true });
 
 export async function chooseCustomer(page: Page, name: string) {
-  await getButton(page, /Choose a customer|^Prices for/).click();
+  await getButton(page, /Choose a customer/).click();
   await page.getByRole('dialog').getByText(name).click();
+  await getButton(page, /^Prices for/).waitFor();
 }
 
 export const openItem = (page: Page, name: string) => getButton(page, new RegExp(`^${name}(?!:)`)).click();
