@@ -1,6 +1,10 @@
 import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
+import packageJson from '../../package.json' with { type: 'json' };
+
+/** The arguments that `npm start` passes to Node before the entry point. */
+export const productionNodeFlags = packageJson.scripts.start.split(' ').slice(1, -1);
 
 /** Overrides every setting of a developer's `.env`, so that a child process reaches nothing beyond loopback. */
 const buildEnvironment = (settings: Record<string, string>) => ({
@@ -17,7 +21,7 @@ const buildEnvironment = (settings: Record<string, string>) => ({
 
 /** Runs an entry point such as `server/admin.ts` to completion. */
 export const runEntryPoint = (path: string, args: string[], settings: Record<string, string>, input = '') =>
-  spawnSync(process.execPath, ['--import', 'tsx', path, ...args], {
+  spawnSync(process.execPath, [...productionNodeFlags, path, ...args], {
     env: buildEnvironment(settings),
     input,
     encoding: 'utf8',
@@ -25,7 +29,7 @@ export const runEntryPoint = (path: string, args: string[], settings: Record<str
 
 /** Starts the production entry point as a child process, and waits until it listens. */
 export async function startServerProcess(settings: Record<string, string>) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], {
+  const child = spawn(process.execPath, [...productionNodeFlags, 'server/main.ts'], {
     env: buildEnvironment(settings),
     stdio: ['ignore', 'pipe', 'inherit'],
   });
