@@ -24,6 +24,8 @@ export const headers = {
   protocol: 'app-protocol',
   /** Sent with a repeated upload: the server's epoch when the device first tried it. */
   firstTriedIn: 'first-tried-in',
+  /** Sent with an order that is offered again after a restore: the `receipt` of its earlier reply. */
+  orderReceipt: 'order-receipt',
   /** On a page of the pull: the cursor to ask with next. */
   cursor: 'pull-cursor',
   /** On a page of the pull: how much of a first download is done, from 0 to 1. */

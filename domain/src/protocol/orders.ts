@@ -52,6 +52,8 @@ export const submitOrder = {
     heldReason: z.string().nullable(),
     totalNet: f.money.schema,
     totalVat: f.money.schema,
+    /** Proves to a restored server that it had stored this order. */
+    receipt: z.string(),
   }),
 } satisfies Endpoint;
 

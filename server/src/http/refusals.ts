@@ -8,16 +8,17 @@ export class HttpRefusal {
     readonly statusCode: number,
     readonly error: string,
     readonly message: string,
+    readonly options = { isTemporary: false },
   ) {}
 }
 
 const bodyWithId = z.object({ id: z.guid() });
 
 /** Repeats the `id` of the request body, which is what lets a device treat the refusal as final. */
-export function sendRefusal(reply: FastifyReply, { statusCode, error, message }: HttpRefusal): FastifyReply {
+export function sendRefusal(reply: FastifyReply, { statusCode, error, message, options }: HttpRefusal): FastifyReply {
   // An unknown route is not a final refusal: the server may merely be older than the app.
-  const isVerdict = statusCode < 500 && !reply.request.is404;
-  const id = isVerdict ? bodyWithId.safeParse(reply.request.body).data?.id : undefined;
+  const isFinal = statusCode < 500 && !reply.request.is404 && !options.isTemporary;
+  const id = isFinal ? bodyWithId.safeParse(reply.request.body).data?.id : undefined;
   const body: Refusal = { error, message, id };
   return reply.code(statusCode).type('application/json').send(body);
 }

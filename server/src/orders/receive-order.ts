@@ -8,7 +8,6 @@ import type { Context } from '../context';
 import { resolveNewCustomer } from '../customers/find-new-customer';
 import type { Db } from '../db/connect';
 import { orders } from '../db/tables';
-import { wasRestoredRecently } from '../restore/epochs';
 import { reconcileOrder } from '../restore/reconcile-order';
 import { buildOrder, createUncodedCustomer } from './build-order';
 import { checkOrder } from './check-order';
@@ -19,14 +18,21 @@ import { queueOrderMail } from './queue-order-mail';
 import { readOrderTerms, type OrderTerms } from './read-order-terms';
 
 export type ReceiveOrderError = 'id-conflict' | 'customer-not-found' | 'total-too-large';
-export type ReceiveOrderResult = { ok: true; order: Order } | { ok: false; error: ReceiveOrderError };
+export type ReceiveOrderResult =
+  { ok: true; order: Order & { contentHash: string } } | { ok: false; error: ReceiveOrderError };
 
-interface Submission {
+/** What a device reports about its earlier uploads of an order. */
+interface UploadHistory {
+  /** The server's epoch at the first attempt. */
+  firstTriedIn?: string;
+  /** The content hash in a verified receipt. */
+  receiptHash?: string;
+}
+
+interface Submission extends UploadHistory {
   caller: Caller;
   submitted: SubmittedOrder;
   contentHash: string;
-  /** The server's epoch when the device first tried the upload. Undefined on the first try. */
-  firstTriedIn: string | undefined;
   /** The price list of a pending customer. */
   fallbackPriceList: string;
 }
@@ -37,34 +43,21 @@ const hashedFields = [...Object.keys(orderFields), ...Object.keys(orderLine)].so
 const hashContent = (submitted: SubmittedOrder, authorId: string) =>
   createHash('sha256').update(authorId).update(JSON.stringify(submitted, hashedFields)).digest('base64url');
 
-/**
- * A restored database may lack a customer, or its assignment, that an order already at the ERP was accepted for.
- * Refusing that order would show it as rejected, and invite its author to enter it again.
- */
-async function mayHaveLostCustomer(context: Context, db: Db, { caller, firstTriedIn }: Submission): Promise<boolean> {
-  return caller.user.role !== 'customer' && (await wasRestoredRecently(db, firstTriedIn, context.now()));
-}
-
-/** Returns null if the caller may not order for the customer. */
-async function readPermittedTerms(context: Context, db: Db, submission: Submission): Promise<OrderTerms | null> {
-  const { caller, submitted, fallbackPriceList } = submission;
-  const { id: orderId, customerCode = '', shipToCode = '' } = submitted;
-  const itemCodes = submitted.lines.map((line) => line.itemCode);
-  const query = { companyId: caller.company.id, orderId, customerCode, fallbackPriceList, shipToCode, itemCodes };
-  const terms = await readOrderTerms(db, query);
-  if (submitted.newCustomerId || (await mayOrderForCustomer(db, caller, customerCode, terms.customer))) return terms;
-
-  if (!(await mayHaveLostCustomer(context, db, submission))) return null;
-  // Without the customer's terms, the stored order reveals nothing about another agent's customer.
-  return readOrderTerms(db, { ...query, customerCode: '' });
-}
+/** The caller was allowed to place this order, even if a restored database no longer records why. */
+const hasReceipt = ({ receiptHash, contentHash }: Submission) => receiptHash === contentHash;
 
 async function storeOrder(context: Context, db: Db, submission: Submission): Promise<ReceiveOrderResult> {
   const { caller, submitted, contentHash, firstTriedIn, fallbackPriceList } = submission;
   const { company, user } = caller;
-  const { customerCode = '' } = submitted;
-  const terms = await readPermittedTerms(context, db, submission);
-  if (!terms) return { ok: false, error: 'customer-not-found' };
+  const { id: orderId, customerCode = '', shipToCode = '' } = submitted;
+  const itemCodes = submitted.lines.map((line) => line.itemCode);
+  const query = { companyId: company.id, orderId, customerCode, fallbackPriceList, shipToCode, itemCodes };
+  const terms = await readOrderTerms(db, query);
+  const isPermitted =
+    submitted.newCustomerId ||
+    hasReceipt(submission) ||
+    (await mayOrderForCustomer(db, caller, customerCode, terms.customer));
+  if (!isPermitted) return { ok: false, error: 'customer-not-found' };
 
   const now = context.now();
   const customer = terms.customer ?? createUncodedCustomer(submitted.customerName || customerCode, fallbackPriceList);
@@ -76,7 +69,7 @@ async function storeOrder(context: Context, db: Db, submission: Submission): Pro
   const holds = checkOrder(unchecked, terms, sale, linePrices);
   const creditSequence = terms.credit?.nextSequence ?? null;
   const order = { ...unchecked, holds, held: holds.length > 0, companyId: company.id, contentHash, creditSequence };
-  const predatesRestore = Boolean(firstTriedIn) && firstTriedIn !== terms.epoch;
+  const predatesRestore = hasReceipt(submission) || (Boolean(firstTriedIn) && firstTriedIn !== terms.epoch);
 
   async function writeOrder(executor: Db): Promise<ReceiveOrderResult> {
     if (!(await insertOrder(executor, order))) return { ok: false, error: 'id-conflict' };
@@ -94,9 +87,7 @@ function storeOrderForNewCustomer(context: Context, submission: Submission, id: 
     const { caller } = submission;
     const customer = await resolveNewCustomer(transaction, caller.company.id, id);
     // Another device may still offer the customer again.
-    if (!customer && (await mayHaveLostCustomer(context, transaction, submission))) {
-      return storeOrder(context, transaction, submission);
-    }
+    if (!customer && hasReceipt(submission)) return storeOrder(context, transaction, submission);
     if (!customer || !mayOrderForNewCustomer(caller, customer)) return { ok: false, error: 'customer-not-found' };
 
     const resolved = { newCustomerId: customer.id, customerCode: customer.erpCode, customerName: customer.name };
@@ -110,10 +101,10 @@ export async function receiveOrder(
   context: Context,
   caller: Caller,
   submitted: SubmittedOrder,
-  firstTriedIn?: string,
+  history: UploadHistory = {},
 ): Promise<ReceiveOrderResult> {
   const contentHash = hashContent(submitted, caller.user.id);
-  const submission = { caller, submitted, contentHash, firstTriedIn, fallbackPriceList: '' };
+  const submission = { ...history, caller, submitted, contentHash, fallbackPriceList: '' };
   const result = submitted.newCustomerId
     ? await storeOrderForNewCustomer(context, submission, submitted.newCustomerId)
     : await storeOrder(context, context.db, submission);
@@ -122,7 +113,7 @@ export async function receiveOrder(
   // An order already stored under this id takes precedence over every business rule.
   const [stored] = await context.db.select().from(orders).where(matchOrder(caller.company.id, submitted.id));
   // A conflict without one was on `creditSequence`: another order has just used credit, so check this one again.
-  if (!stored) return result.error === 'id-conflict' ? receiveOrder(context, caller, submitted, firstTriedIn) : result;
+  if (!stored) return result.error === 'id-conflict' ? receiveOrder(context, caller, submitted, history) : result;
   const wasCancelledByCaller = stored.status === 'cancelled' && stored.createdBy === caller.user.id;
   const isReplay = stored.contentHash === contentHash || wasCancelledByCaller;
   return isReplay ? { ok: true, order: stored } : { ok: false, error: 'id-conflict' };

@@ -6,8 +6,10 @@ import type { Context } from '../context';
 import { HttpRefusal } from '../http/refusals';
 import { serveEndpoint } from '../http/serve-endpoint';
 import type { Server } from '../http/server-type';
+import { isRecoveringFromRestore } from '../restore/epochs';
 import { cancelOrder } from './cancel-order';
 import { decideHeldOrder } from './decide-held-order';
+import { readReceiptSecret, signReceipt, verifyReceipt } from './order-receipts';
 import { receiveOrder } from './receive-order';
 
 const refusals = {
@@ -18,9 +20,9 @@ const refusals = {
   'order-not-held': [409, 'id: the order is not waiting for approval'],
 } as const;
 
-function createRefusal(error: keyof typeof refusals): HttpRefusal {
+function createRefusal(error: keyof typeof refusals, options?: HttpRefusal['options']): HttpRefusal {
   const [statusCode, message] = refusals[error];
-  return new HttpRefusal(statusCode, error, message);
+  return new HttpRefusal(statusCode, error, message, options);
 }
 
 function getHeldReason({ held, holds }: Order, role: Role): string | null {
@@ -28,12 +30,24 @@ function getHeldReason({ held, holds }: Order, role: Role): string | null {
   return role === 'customer' ? 'approval' : (holds[0]?.code ?? 'approval');
 }
 
-export function registerOrderRoutes(server: Server, context: Context): void {
+export async function registerOrderRoutes(server: Server, context: Context): Promise<void> {
+  const receiptSecret = await readReceiptSecret(context.db);
+
   serveEndpoint(server, context, submitOrder, roles, async (caller, body, request) => {
-    const result = await receiveOrder(context, caller, body, request.headers[headers.firstTriedIn]?.toString());
-    if (!result.ok) return createRefusal(result.error);
-    const { id, status, totalNet, totalVat } = result.order;
-    return { id, status, heldReason: getHeldReason(result.order, caller.user.role), totalNet, totalVat };
+    const previousReceipt = request.headers[headers.orderReceipt]?.toString();
+    const result = await receiveOrder(context, caller, body, {
+      firstTriedIn: request.headers[headers.firstTriedIn]?.toString(),
+      receiptHash: previousReceipt && verifyReceipt(previousReceipt, receiptSecret),
+    });
+    if (!result.ok) {
+      // The restore may have lost the customer. A final refusal would invite the user to enter the order twice.
+      const isTemporary =
+        result.error === 'customer-not-found' && (await isRecoveringFromRestore(context.db, context.now()));
+      return createRefusal(result.error, { isTemporary });
+    }
+    const { id, status, totalNet, totalVat, contentHash } = result.order;
+    const heldReason = getHeldReason(result.order, caller.user.role);
+    return { id, status, heldReason, totalNet, totalVat, receipt: signReceipt(contentHash, receiptSecret) };
   });
 
   serveEndpoint(server, context, takeBackOrder, roles, async (caller, body) => ({

@@ -1,8 +1,10 @@
-import { limits } from '@aco/domain/limits';
 import { gt } from 'drizzle-orm';
 import type { Db } from '../db/connect';
 import { addMilliseconds, DAY_MS } from '../durations';
 import { installation } from '../pull/tables';
+
+/** The time allowed after a restore for the ERP's files and the devices to bring back the lost customers. */
+export const RECOVERY_DAYS = 14;
 
 /** Whether a restore has ended `epoch`, which a device reports. Undefined stands for the current one. */
 export async function isEarlierEpoch(db: Db, epoch: string | undefined): Promise<boolean> {
@@ -11,8 +13,7 @@ export async function isEarlierEpoch(db: Db, epoch: string | undefined): Promise
   return current?.epoch !== epoch;
 }
 
-/** Like `isEarlierEpoch`, but a device's claim is not enough: there was a restore within `limits.keptDays`. */
-export async function wasRestoredRecently(db: Db, epoch: string | undefined, now: Date): Promise<boolean> {
-  const isRecent = gt(installation.restoredAt, addMilliseconds(now, -limits.keptDays * DAY_MS));
-  return (await isEarlierEpoch(db, epoch)) && (await db.$count(installation, isRecent)) > 0;
+export async function isRecoveringFromRestore(db: Db, now: Date): Promise<boolean> {
+  const isRecent = gt(installation.restoredAt, addMilliseconds(now, -RECOVERY_DAYS * DAY_MS));
+  return (await db.$count(installation, isRecent)) > 0;
 }

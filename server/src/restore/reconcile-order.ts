@@ -24,7 +24,12 @@ function deriveChanges(order: Order, entry: JournalEntry | null): Partial<Stored
 }
 
 /** Applies the journal's outcome to an order that predates a restore, or holds the order if the journal has none. */
-export async function reconcileOrder(context: Context, db: Db, company: StoredCompany, order: Order): Promise<Order> {
+export async function reconcileOrder<Row extends Order>(
+  context: Context,
+  db: Db,
+  company: StoredCompany,
+  order: Row,
+): Promise<Row> {
   const changes = deriveChanges(order, await readJournalEntry(context, company, 'orders', order.id));
   await updateOrder(db, { companyId: company.id, id: order.id }, changes);
   return { ...order, ...changes };

@@ -17,7 +17,14 @@ describe('a valid order', () => {
     const body = buildOrderBody({ discount: '5' }, { totalNet: '1.00', status: 'accepted' });
     expect(await agent.post('/orders', body)).toEqual({
       status: 200,
-      body: { id: body.id, status: 'sent', heldReason: null, totalNet: '22.80', totalVat: '5.02' },
+      body: {
+        id: body.id,
+        status: 'sent',
+        heldReason: null,
+        totalNet: '22.80',
+        totalVat: '5.02',
+        receipt: expect.any(String),
+      },
     });
   });
 

@@ -44,7 +44,10 @@ const listAppRoutes = (targets: Partial<RouteTargets>): Record<string, RouteInpu
   'GET /files/pictures/:hash': { params: { hash: targets.pictureHash } },
   'GET /files/attachments/:hash': { params: { hash: targets.attachmentHash } },
   'POST /auth/change-password': { json: { currentPassword: 'wrong password', newPassword: 'another password' } },
-  'POST /orders': { json: { id: randomUUID(), ...orderFields }, headers: { 'first-tried-in': '' } },
+  'POST /orders': {
+    json: { id: randomUUID(), ...orderFields },
+    headers: { 'first-tried-in': '', 'order-receipt': '' },
+  },
   'POST /orders/take-back': { json: { id: targets.orderId, orderEpoch: '' } },
 });
 

@@ -5,6 +5,7 @@ import type { Db, Store } from '../db/store';
 import { settleTakeBack } from '../orders/settle-take-back';
 import type { Api } from '../session/api';
 import { jsonRequest, type Answer, type Trouble } from '../session/http';
+import type { Entry } from './outbox';
 import { outbox } from './tables';
 
 type Row = typeof outbox.$inferSelect;
@@ -17,10 +18,14 @@ async function begin(db: Db, seq: number, epoch: string): Promise<Row | undefine
   return entry;
 }
 
-function post(api: Api, { kind, payload, firstTriedIn }: Row) {
+function postEntry(api: Api, { kind, payload, firstTriedIn, reply }: Row) {
   const endpoint: Endpoint = uploads[kind];
-  const repeated = firstTriedIn === null ? undefined : { [headers.firstTriedIn]: firstTriedIn };
-  return api.request({ ...jsonRequest(endpoint, payload), headers: repeated }) as Promise<Answer<{ id: string }>>;
+  const receipt = kind === 'order' ? (reply as Entry<'order'>['reply'])?.receipt : undefined;
+  const historyHeaders = {
+    ...(firstTriedIn && { [headers.firstTriedIn]: firstTriedIn }),
+    ...(receipt && { [headers.orderReceipt]: receipt }),
+  };
+  return api.request({ ...jsonRequest(endpoint, payload), headers: historyHeaders }) as Promise<Answer<{ id: string }>>;
 }
 
 /** Only our server's answer, naming the entry, is final. */
@@ -51,7 +56,7 @@ export async function uploadOutbox(store: Store, api: Api, epoch: string): Promi
     const entry = isBlocked ? undefined : await store.write((db) => begin(db, seq, epoch));
     if (!entry) continue;
 
-    const response = await post(api, entry);
+    const response = await postEntry(api, entry);
     const failure = response.ok ? null : response.why;
     if (failure === 'offline' || failure === 'signed-out' || failure === 'update-needed') return failure;
 

@@ -11,21 +11,6 @@ import { PROVISIONAL_SOURCE } from './connector';
 import { CustomerIndex, readCustomerIdentities } from './customer-index';
 import { listColumns } from './stage-sql';
 
-/**
- * After a restore, an agent can store a held order for any customer code. Replacing that code would reveal to the agent
- * that the customer exists, and its ERP code.
- */
-const isForUnassignedCustomer = sql`(
-  orders.holds @> '[{"code": "customer-withdrawn"}]' and orders.agent_code <> ''
-  and not exists (
-    select from customer_agents assignment
-    where assignment.company_id = orders.company_id and assignment.agent_code = orders.agent_code
-      and assignment.customer_code = old_code)
-  and not exists (
-    select from customers
-    where customers.company_id = orders.company_id and customers.agent_code = orders.agent_code
-      and customers.code = new_code))`;
-
 /** Rows are copied and deleted, because devices learn of a changed key or customer only from a tombstone. */
 async function moveRows(db: Db, companyId: number, record: RecordName, merges: SQL): Promise<void> {
   const columns = Object.keys(recordType(record).fields).map(snakeCase);
@@ -66,7 +51,7 @@ export async function mergeProvisionalCustomers(db: Db, company: StoredCompany):
   for (const record of ['documents', 'salesLines', 'receivables'] as const)
     await moveRows(db, company.id, record, merges);
   const setNewCode = sql`set customer_code = new_code, xid = ${currentXid} from ${merges} where ${isMerged}`;
-  await db.execute(sql`update orders ${setNewCode} and not ${isForUnassignedCustomer}`);
+  await db.execute(sql`update orders ${setNewCode}`);
   await db.execute(sql`update commissions ${setNewCode}`);
   await db.execute(sql`update users set customer_code = new_code from ${merges} where ${isMerged}`);
   return deleteRows(db, company.id, 'customers', sql`code in (select old_code from ${merges})`);
