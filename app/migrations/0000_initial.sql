@@ -224,9 +224,9 @@ CREATE TABLE `orders` (
 );
 --> statement-breakpoint
 CREATE INDEX `orders_date` ON `orders` (`date`,`received_at`);--> statement-breakpoint
-CREATE INDEX `orders_customer` ON `orders` (`customer_code`,`date`);--> statement-breakpoint
+CREATE INDEX `orders_customer` ON `orders` (`customer_code`,`date`,`received_at`);--> statement-breakpoint
 CREATE INDEX `orders_new_customer` ON `orders` (`new_customer_id`);--> statement-breakpoint
-CREATE INDEX `orders_status` ON `orders` (`status`,`date`,`received_at`);--> statement-breakpoint
+CREATE INDEX `orders_status` ON `orders` (`status`,`date`,`received_at`,`held`,`agent_code`,`total_net`,`id`);--> statement-breakpoint
 CREATE TABLE `pins` (
 	`customer_code` text PRIMARY KEY NOT NULL,
 	`lat` real NOT NULL,
@@ -414,10 +414,16 @@ CREATE TABLE `outbox` (
 --> statement-breakpoint
 CREATE INDEX `outbox_state` ON `outbox` (`state`,`kept_since`);--> statement-breakpoint
 CREATE INDEX `outbox_id` ON `outbox` (`id`);--> statement-breakpoint
-CREATE INDEX `outbox_kind` ON `outbox` (`kind`);--> statement-breakpoint
+CREATE INDEX `outbox_kind` ON `outbox` (`kind`,`id`);--> statement-breakpoint
 CREATE TABLE `pull_steps` (
 	`seq` integer PRIMARY KEY NOT NULL,
 	`step` text NOT NULL,
 	`record` text NOT NULL,
 	`line` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `tour_customers` (
+	`customer_ref` text NOT NULL,
+	`tour_id` text NOT NULL,
+	PRIMARY KEY(`customer_ref`, `tour_id`)
 );

@@ -185,8 +185,22 @@ test('unanswered orders are the sent and the queued ones', async () => {
   await agent.sync();
   const queuedId = await agent.submitOrder('C0042', [['VT-120', '3']]);
 
-  expect(await agent.read((db) => readUnansweredOrders(db, agent.account, ''))).toMatchObject({
+  expect(await agent.read((db) => readUnansweredOrders(db, agent.account, '', 5))).toMatchObject({
     orders: [{ id: sentId }, { id: queuedId }],
     totalNet: '40.00',
+  });
+});
+
+test('the count and total of unanswered orders include those past the limit', async () => {
+  const agent = await (await useTestEnvironment()).signIn('agent');
+  const oldestId = await agent.submitOrder('C0042', [['VT-120', '1']]);
+  await agent.submitOrder('C0042', [['VT-120', '2']]);
+  await agent.sync();
+  await agent.submitOrder('C0042', [['VT-120', '3']]);
+
+  expect(await agent.read((db) => readUnansweredOrders(db, agent.account, '', 1))).toMatchObject({
+    orders: [{ id: oldestId }],
+    orderCount: 3,
+    totalNet: '48.00',
   });
 });

@@ -164,6 +164,17 @@ describe('sync', () => {
     expect(await context.db.select({ id: tours.id }).from(tours)).toEqual([{ id }]);
   });
 
+  test('a visit at a stop that was added later reaches the customer card of a manager', async () => {
+    const { agent, id, signIn } = await createSyncedTour();
+    const manager = await signIn('manager');
+    await addStops(agent.account, id, ['C0044']);
+    await recordVisit(agent.account, id, 'C0044', { state: 'visited' });
+    await agent.sync();
+    await manager.sync();
+
+    expect(await manager.read((db) => listVisits(db, manager.user.id, 'C0044', 5))).toMatchObject([{ tour: { id } }]);
+  });
+
   test('a note about a pending customer shows under its later ERP code', async () => {
     const { agent, context, company, signIn } = await createCompany();
     const customerId = await queueCustomer(agent);

@@ -21,7 +21,8 @@ export interface PurchaseSummary {
   lastDate: Day;
   /** Null if the ERP's sales lines have no quantity. */
   lastQty: Decimal | null;
-  lastNetPrice: Decimal | null;
+  /** Deferred, because decimal arithmetic is slow without a JIT and most summaries of a large account are not shown. */
+  getLastNetPrice: () => Decimal | null;
 }
 
 type SalesRow = [string, number, Day, Day, number | null, number | null, number | null, string, number];
@@ -40,14 +41,15 @@ async function summarizeSales(db: Db, customer: Buyer): Promise<Map<string, Purc
 
   return new Map(
     rows.map(([itemCode, purchaseCount, firstDate, lastDate, dayQty, qty, unitPrice, discount, amount]) => {
-      const lastNetPrice = getNetUnitPrice({
-        qty: qty === null ? null : unscaleDecimal('qty', qty),
-        unitPrice: unitPrice === null ? null : unscaleDecimal('price', unitPrice),
-        amount: unscaleDecimal('money', amount),
-        discount,
-      });
+      const getLastNetPrice = () =>
+        getNetUnitPrice({
+          qty: qty === null ? null : unscaleDecimal('qty', qty),
+          unitPrice: unitPrice === null ? null : unscaleDecimal('price', unitPrice),
+          amount: unscaleDecimal('money', amount),
+          discount,
+        });
       const lastQty = dayQty !== null && dayQty > 0 ? unscaleDecimal('qty', dayQty) : null;
-      return [itemCode, { purchaseCount, firstDate, lastDate, lastQty, lastNetPrice }];
+      return [itemCode, { purchaseCount, firstDate, lastDate, lastQty, getLastNetPrice }];
     }),
   );
 }
@@ -77,7 +79,7 @@ function mergeOrder(summaries: Map<string, PurchaseSummary>, { date, lines }: Pi
       firstDate: previous?.firstDate ?? date,
       lastDate: date,
       lastQty,
-      lastNetPrice: canonical('price', lessChain(unitPrice, discount)),
+      getLastNetPrice: () => canonical('price', lessChain(unitPrice, discount)),
     });
   }
 }

@@ -15,7 +15,8 @@ const DUE_INTERVAL_FACTOR = 1.25;
 /** After this many days without a purchase, an item counts as discontinued by the customer instead of due. */
 const MAX_DUE_AGE_DAYS = 365;
 
-export interface UsualItem extends CatalogRow, PurchaseSummary {
+export interface UsualItem extends CatalogRow, Omit<PurchaseSummary, 'getLastNetPrice'> {
+  lastNetPrice: Decimal | null;
   isDue: boolean;
   /** `lastQty` rounded up to the item's current minimum and multiple. */
   reorderQty: Decimal;
@@ -41,6 +42,7 @@ export async function readUsualItems(db: Db, account: Account, customer: Buyer, 
     const summary = summariesByCode.get(row.item.code);
     if (!summary || !row.item.active) return [];
     const reorderQty = summary.lastQty ? roundToOrderableQty(row.item, summary.lastQty) : getSmallestQty(row.item);
-    return { ...row, ...summary, reorderQty, isDue: isReorderDue(summary, today) };
+    const { getLastNetPrice, ...purchases } = summary;
+    return { ...row, ...purchases, lastNetPrice: getLastNetPrice(), reorderQty, isDue: isReorderDue(summary, today) };
   });
 }

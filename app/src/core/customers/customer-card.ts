@@ -2,7 +2,7 @@ import type { Position } from '@aco/domain/contact-links';
 import { yearEarlier, yearOf, type Day } from '@aco/domain/days';
 import type { Decimal } from '@aco/domain/decimal';
 import type { Contact, ShipTo } from '@aco/domain/records/customers';
-import { between, eq, sql } from 'drizzle-orm';
+import { and, between, eq, gte, sql } from 'drizzle-orm';
 import type { Db } from '../db/store';
 import { agents, contacts, priceLists, salesLines, shipTos } from '../db/tables';
 import { listDocuments, type ListedDocument } from '../documents/list-documents';
@@ -52,7 +52,7 @@ export async function readCustomerTurnover(db: Db, customerCode: string, today: 
       lastYearTotal: sumBetween(`${year - 1}-01-01`, `${year - 1}-12-31`),
     })
     .from(salesLines)
-    .where(eq(salesLines.customerCode, customerCode));
+    .where(and(eq(salesLines.customerCode, customerCode), gte(date, `${year - 1}-01-01`)));
   if (!turnover) throw new Error('The turnover aggregate returned no row');
   return turnover;
 }

@@ -1,5 +1,6 @@
 import type { Customer } from '@aco/domain/records/customers';
 import { eq, sql } from 'drizzle-orm';
+import { among } from '../db/among';
 import type { Db } from '../db/store';
 import { customers, newCustomers } from '../db/tables';
 import { entriesOf } from '../sync/outbox';
@@ -28,6 +29,8 @@ const withoutErpTerms = {
   blocked: false,
 };
 
+const toBuyer = (customer: Customer): Buyer => ({ ...customer, ref: customer.code, newCustomerId: '' });
+
 async function findCorrectionId(db: Db, id: string): Promise<string | undefined> {
   const [row] = await db.select().from(newCustomers).where(eq(newCustomers.replacesId, id));
   const [entry] = await entriesOf(db, 'newCustomer', sql`${outbox.payload} ->> 'replacesId' = ${id}`);
@@ -38,7 +41,7 @@ async function findCorrectionId(db: Db, id: string): Promise<string | undefined>
 export async function findCustomer(db: Db, ref: CustomerRef): Promise<Buyer | null> {
   if (!ref) return null;
   const [coded] = await db.select().from(customers).where(eq(customers.code, ref));
-  if (coded) return { ...coded, ref, newCustomerId: '' };
+  if (coded) return toBuyer(coded);
 
   const [submission] = await db.select().from(newCustomers).where(eq(newCustomers.id, ref));
   if (submission?.erpCode) return findCustomer(db, submission.erpCode);
@@ -48,4 +51,13 @@ export async function findCustomer(db: Db, ref: CustomerRef): Promise<Buyer | nu
 
   const correctionId = await findCorrectionId(db, ref);
   return correctionId ? findCustomer(db, correctionId) : null;
+}
+
+/** `findCustomer` for each of `refs`, with one query for all those that are ERP codes. */
+export async function findCustomers(db: Db, refs: readonly CustomerRef[]): Promise<(Buyer | null)[]> {
+  const rows = await db.select().from(customers).where(among(customers.code, refs));
+  const buyersByCode = new Map(rows.map((row) => [row.code, toBuyer(row)]));
+  const buyers = [];
+  for (const ref of refs) buyers.push(buyersByCode.get(ref) ?? (await findCustomer(db, ref)));
+  return buyers;
 }

@@ -1,9 +1,10 @@
 import type { Day } from '@aco/domain/days';
 import type { Decimal } from '@aco/domain/decimal';
 import { foldText } from '@aco/domain/fold-text';
-import { and, eq, exists, gt, lt, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Db } from '../db/store';
-import { customers, receivables } from '../db/tables';
+import { customers } from '../db/tables';
+import { hasOverdue, selectBalance } from '../documents/open-receivables';
 import type { CustomerRef } from './find-customer';
 import { buildSearchText } from './search-index';
 import { customerSearch } from './tables';
@@ -42,20 +43,16 @@ async function searchUncodedCustomers(db: Db, words: string[]): Promise<Customer
 }
 
 async function searchCodedCustomers(db: Db, words: string[], query: CustomerQuery): Promise<CustomerListRow[]> {
-  const { amount, paid, dueDate } = receivables;
-  const belongsToCustomer = eq(receivables.customerCode, customerSearch.code);
-  const isOverdue = and(belongsToCustomer, lt(dueDate, query.today), gt(amount, '0'), lt(paid, amount));
-  const hasOverdue = () => exists(db.select({ dueDate }).from(receivables).where(isOverdue));
-  const balance = sql`(select coalesce(sum(${amount} - ${paid}), 0) from ${receivables} where ${belongsToCustomer})`;
+  const overdue = hasOverdue(customerSearch.code, query.today);
   const wordMatches = words.map((word) => sql`instr(${customerSearch.searchText}, ${word})`);
 
   const { code, name, city, blocked } = customers;
   // A cross join fixes the join order: SQLite scans the name index and stops at `limit`, so it sums only those rows.
   const rows = await db
-    .select({ code, name, city, blocked, balance: balance.mapWith(amount), overdue: hasOverdue().mapWith(Boolean) })
+    .select({ code, name, city, blocked, balance: selectBalance(customerSearch.code), overdue })
     .from(customerSearch)
     .crossJoin(customers)
-    .where(and(eq(code, customerSearch.code), ...wordMatches, query.overdueOnly ? hasOverdue() : undefined))
+    .where(and(eq(code, customerSearch.code), ...wordMatches, query.overdueOnly ? overdue : undefined))
     .orderBy(customerSearch.sortName, customerSearch.code)
     .limit(query.limit);
   return rows.map((row) => ({ ...row, ref: row.code, status: 'synced', reason: '' }));

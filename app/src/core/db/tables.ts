@@ -53,7 +53,16 @@ export const salesLines = sqliteTable('sales_lines', mirrored('salesLines'), (ta
 export const orders = sqliteTable('orders', mirrored('orders'), (table) => [
   ...keyOf('orders')(table),
   index('orders_date').on(table.date, table.receivedAt),
-  index('orders_customer').on(table.customerCode, table.date),
+  index('orders_customer').on(table.customerCode, table.date, table.receivedAt),
   index('orders_new_customer').on(table.newCustomerId),
-  index('orders_status').on(table.status, table.date, table.receivedAt),
+  // Covers the count of held orders and the total of unanswered ones: an ERP that sends no replies leaves all orders sent.
+  index('orders_status').on(
+    table.status,
+    table.date,
+    table.receivedAt,
+    table.held,
+    table.agentCode,
+    table.totalNet,
+    table.id,
+  ),
 ]);

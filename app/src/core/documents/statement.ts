@@ -2,9 +2,10 @@ import { daysBetween, type Day } from '@aco/domain/days';
 import type { Decimal } from '@aco/domain/decimal';
 import { balanceOf, isOverdue, outstanding } from '@aco/domain/receivables';
 import type { Receivable } from '@aco/domain/records/ledger';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Db } from '../db/store';
 import { receivables } from '../db/tables';
+import { isOpenReceivable } from './open-receivables';
 
 export interface StatementRow extends Receivable {
   outstanding: Decimal;
@@ -24,7 +25,7 @@ export async function readStatement(db: Db, customerCode: string, today: Day): P
   const openReceivables = await db
     .select()
     .from(receivables)
-    .where(and(eq(receivables.customerCode, customerCode), ne(receivables.amount, receivables.paid)))
+    .where(and(eq(receivables.customerCode, customerCode), isOpenReceivable))
     .orderBy(receivables.dueDate, receivables.docDate, receivables.docNo);
   const rows = openReceivables.map((receivable) => ({
     ...receivable,

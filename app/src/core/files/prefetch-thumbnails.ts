@@ -9,7 +9,7 @@ const PREFETCH_LIMIT_BYTES = 100_000_000;
 const QUERY_PAGE_SIZE = 500;
 const CONCURRENT_DOWNLOADS = 3;
 
-const wasSold = sql`exists (select 1 from sales_lines where sales_lines.item_code = entry.code)`;
+const wasSold = sql`exists (select 1 from sales_lines where sales_lines.item_code = image.item_code)`;
 
 const selectImagePage = (db: Db, condition: SQL, afterId: number) =>
   db.values<[id: number, hash: string]>(sql`

@@ -3,12 +3,13 @@ import type { Day } from '@aco/domain/days';
 import type { Bounds } from '@aco/domain/geo';
 import type { Pin } from '@aco/domain/records/customers';
 import { eq, sql } from 'drizzle-orm';
-import { findCustomer, type Buyer, type CustomerRef } from '../customers/find-customer';
+import { findCustomers, type Buyer, type CustomerRef } from '../customers/find-customer';
 import { customerSearch } from '../customers/tables';
 import { listUncodedCustomers } from '../customers/uncoded-customers';
 import { among } from '../db/among';
 import type { Db } from '../db/store';
 import { customers } from '../db/tables';
+import { hasOverdue } from '../documents/open-receivables';
 
 export type CustomerPin = Omit<Pin, 'customerCode'>;
 
@@ -39,34 +40,48 @@ const currentPins = sql`(
   union all select id, lat, lng, pin_precision from new_customers
     where lat is not null and id not in (select ref from local_pins))`;
 
-// The redundant `amount <> paid` selects the partial index.
-const selectOverdueCodes = (today: Day) =>
-  sql`select customer_code from receivables where due_date < ${today} and amount > 0 and paid < amount and amount <> paid`;
-
 /** Navigation uses a pin only if it is exact. */
 export const getExactPosition = (pin: CustomerPin | null): Position | null =>
   pin?.precision === 'exact' ? { lat: pin.lat, lng: pin.lng } : null;
 
-export async function readPin(db: Db, ref: CustomerRef): Promise<CustomerPin | null> {
-  const [row] = await db.values<[number, number, Pin['precision']]>(
-    sql`select lat, lng, precision from ${currentPins} where ref = ${ref}`,
+async function readPins(db: Db, refs: readonly CustomerRef[]): Promise<Map<CustomerRef, CustomerPin>> {
+  const rows = await db.values<[CustomerRef, number, number, Pin['precision']]>(
+    sql`select ref, lat, lng, precision from ${currentPins} where ${among(sql`ref`, refs)}`,
   );
-  if (!row) return null;
-  const [lat, lng, precision] = row;
-  return { lat, lng, precision };
+  return new Map(rows.map(([ref, lat, lng, precision]) => [ref, { lat, lng, precision }]));
+}
+
+export async function readPin(db: Db, ref: CustomerRef): Promise<CustomerPin | null> {
+  return (await readPins(db, [ref])).get(ref) ?? null;
+}
+
+/** Returns one element for each of `refs`: null for a customer that is not on the device. */
+export async function findMapCustomers(
+  db: Db,
+  refs: readonly CustomerRef[],
+  today: Day,
+): Promise<(MapCustomer | null)[]> {
+  const buyers = await findCustomers(db, refs);
+  const currentRefs = buyers.flatMap((buyer) => buyer?.ref ?? []);
+  const pinsByRef = await readPins(db, currentRefs);
+  const overdueRows = await db.values<[CustomerRef]>(
+    sql`select value from json_each(${JSON.stringify(currentRefs)}) where ${hasOverdue(sql`value`, today)}`,
+  );
+  const overdueRefs = new Set(overdueRows.flat());
+  return buyers.map(
+    (buyer) => buyer && { ...buyer, pin: pinsByRef.get(buyer.ref) ?? null, overdue: overdueRefs.has(buyer.ref) },
+  );
 }
 
 export async function findMapCustomer(db: Db, ref: CustomerRef, today: Day): Promise<MapCustomer | null> {
-  const customer = await findCustomer(db, ref);
-  if (!customer) return null;
-  const overdueRows = await db.values(sql`${selectOverdueCodes(today)} and customer_code = ${customer.ref} limit 1`);
-  return { ...customer, pin: await readPin(db, customer.ref), overdue: overdueRows.length > 0 };
+  const [customer = null] = await findMapCustomers(db, [ref], today);
+  return customer;
 }
 
 /** SQLite writes the GeoJSON and the map library parses it, so JavaScript on a phone never loops over the pins. */
 export async function readPinCollection(db: Db, today: Day, overdueOnly = false): Promise<PinCollection> {
   const uncodedIds = (await listUncodedCustomers(db)).map(({ id }) => id);
-  const isOverdue = sql`ref in (${selectOverdueCodes(today)})`;
+  const isOverdue = hasOverdue(sql`ref`, today);
   const [row] = await db.values<[features: string, pinCount: number, ...Bounds]>(sql`
     select json_group_array(json_object(
         'type', 'Feature',
@@ -90,7 +105,7 @@ export async function listCustomerSummaries(
   const uncoded = (await listUncodedCustomers(db))
     .filter(({ id }) => refs.includes(id))
     .map(({ id, name, city }) => ({ ref: id, code: '', name, city, overdue: false }));
-  const overdue = sql`${customers.code} in (${selectOverdueCodes(today)})`.mapWith(Boolean);
+  const overdue = hasOverdue(customers.code, today);
   const coded = await db
     .select({ ref: customerSearch.code, code: customers.code, name: customers.name, city: customers.city, overdue })
     .from(customerSearch)

@@ -1,11 +1,11 @@
 import { canonical, sum, type Decimal } from '@aco/domain/decimal';
 import { checkCredit } from '@aco/domain/order-check';
-import { balanceOf, isOverdue } from '@aco/domain/receivables';
 import Big from 'big.js';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { findCustomer, type CustomerRef } from '../customers/find-customer';
 import type { Db } from '../db/store';
-import { orders, receivables } from '../db/tables';
+import { orders } from '../db/tables';
+import { readStatement } from '../documents/statement';
 import type { Account } from '../session/account';
 import { isNotTakenBack, readOutboxOrders } from './outbox-orders';
 
@@ -30,7 +30,8 @@ async function readUninvoicedAmounts(db: Db, account: Account, customerCode: str
     .where(
       and(
         eq(orders.customerCode, customerCode),
-        inArray(orders.status, ['sent', 'accepted']),
+        // The unary plus stops SQLite from preferring the status index to the customer's.
+        inArray(sql`+${orders.status}`, ['sent', 'accepted']),
         sql`max(${orders.date}, ${orders.receivedAt}) >= ${lastInvoiceDate}`,
         isNotTakenBack,
       ),
@@ -50,17 +51,15 @@ export async function readCreditStatus(
   const customer = await findCustomer(db, customerRef);
   if (!customer?.code) return null;
 
-  const ledger = await db.select().from(receivables).where(eq(receivables.customerCode, customer.code));
-  const today = account.today();
-  const overdue = ledger.filter((receivable) => isOverdue(receivable, today));
+  const statement = await readStatement(db, customer.code, account.today());
   const used = canonical(
     'money',
-    sum([balanceOf(ledger), ...(await readUninvoicedAmounts(db, account, customer.code))]),
+    sum([statement.balance, ...(await readUninvoicedAmounts(db, account, customer.code))]),
   );
   return {
     blocked: customer.blocked,
     overLimit: checkCredit(customer, used).some((hold) => hold.code === 'over-credit-limit'),
-    overdue: overdue.length > 0 ? balanceOf(overdue) : null,
+    overdue: statement.hasOverdue ? statement.overdueAmount : null,
     used,
     limit: Big(customer.creditLimit ?? 0).gt(0) ? customer.creditLimit : null,
   };

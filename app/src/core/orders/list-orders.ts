@@ -84,7 +84,8 @@ async function readReceivedSummaries(
 }
 
 async function readFlaggedIds(db: Db): Promise<string[]> {
-  const isOrderEntry = inArray(outbox.kind, ['order', 'takeBack']);
+  // The unary plus makes SQLite use the state index, which skips the delivered entries.
+  const isOrderEntry = inArray(sql`+${outbox.kind}`, ['order', 'takeBack']);
   const entries = await db.selectDistinct({ id: outbox.id }).from(outbox).where(and(isOrderEntry, needsAttention));
   return entries.map((entry) => entry.id);
 }

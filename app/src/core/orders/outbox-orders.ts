@@ -18,6 +18,9 @@ const payloadCustomer = {
   newCustomerId: sql`${outbox.payload} ->> 'newCustomerId'`,
 };
 
+// The subquery reads only indexes, so the payloads of the delivered orders that the outbox retains are not parsed.
+const isUnmirrored = sql`seq in (select seq from outbox where kind = 'order' and id not in (select id from orders))`;
+
 const pendingTakeBackIds = sql`(select id from outbox where kind = 'takeBack' and state = 'queued' and reply is null)`;
 
 function toDeviceOrder(
@@ -61,7 +64,7 @@ export async function readOutboxOrders(
   { orderId, customerRef }: { orderId?: string; customerRef?: CustomerRef } = {},
 ): Promise<DeviceOrder[]> {
   const filter = and(
-    sql`not exists (select 1 from orders where orders.id = outbox.id)`,
+    isUnmirrored,
     orderId === undefined ? undefined : sql`${outbox.id} = ${orderId}`,
     customerRef === undefined ? undefined : matchCustomer(payloadCustomer, customerRef),
   );

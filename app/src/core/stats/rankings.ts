@@ -1,3 +1,4 @@
+import { daysBetween } from '@aco/domain/days';
 import type { Decimal } from '@aco/domain/decimal';
 import { and, desc, eq, ne, sql } from 'drizzle-orm';
 import { among } from '../db/among';
@@ -13,6 +14,9 @@ import {
   type SalesFilter,
 } from './sales-filter';
 import { rankingRanges, rankings } from './tables';
+
+/** Sorting a line costs about eight times as much as passing over it in an index. */
+const MAX_SORTED_DAY_COUNT = 120;
 
 export interface RankingRow {
   /** '' groups the lines without an item, or the customers that have moved to another agent. */
@@ -41,8 +45,9 @@ function selectPrecomputed(db: Db, dimension: RankingDimension, { from, agentCod
 function selectFromSalesLines(db: Db, dimension: RankingDimension, filter: SalesFilter, limit: number) {
   const code = rankingColumns[dimension];
   const amount = sumMoney(salesLines.amount);
+  const isShortRange = filter.from !== '' && daysBetween(filter.from, filter.to) <= MAX_SORTED_DAY_COUNT;
   // The unary plus makes SQLite group along the covering index of `code`, instead of sorting the lines of the range.
-  const date = filter.category ? salesLines.date : sql`+${salesLines.date}`;
+  const date = filter.category || isShortRange ? salesLines.date : sql`+${salesLines.date}`;
   return db
     .select({ code, amount })
     .from(salesLines)

@@ -1,8 +1,9 @@
 import { addDays, type Day } from '@aco/domain/days';
 import type { Decimal } from '@aco/domain/decimal';
-import { and, desc, eq, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Db } from '../db/store';
 import { customers, receivables } from '../db/tables';
+import { isOpenReceivable } from '../documents/open-receivables';
 import type { RankingRow } from './rankings';
 import { matchAgent, sumMoney } from './sales-filter';
 
@@ -27,7 +28,7 @@ const selectBucket = (today: Day) => sql<AgingBucket>`case
   when ${dueDate} >= ${addDays(today, -90)} then '61-90'
   else 'over-90' end`;
 
-const matchOpenReceivables = (agentCode: string) => and(ne(amount, paid), matchAgent(customers.agentCode, agentCode));
+const matchOpenReceivables = (agentCode: string) => and(isOpenReceivable, matchAgent(customers.agentCode, agentCode));
 
 /** The buckets that have receivables, in order. The amounts add up to the customers' total balance. */
 export async function readReceivablesAging(

@@ -4,7 +4,7 @@ import Big from 'big.js';
 import { and, ne, sql } from 'drizzle-orm';
 import type { Db } from '../db/store';
 import { salesLines } from '../db/tables';
-import { addMonths, getComparisonRange, getMonth, getMonthRange } from './periods';
+import { addMonths, getComparisonRange, getMonth } from './periods';
 import { matchAgent, matchCategory, matchRange, sumMoney, type SalesFilter } from './sales-filter';
 import { dailyTurnover } from './tables';
 
@@ -34,25 +34,24 @@ export interface Turnover {
 
 const prefixLengths = { year: 4, month: 7 };
 
-async function sumByPeriod(db: Db, filter: SalesFilter, unit: 'year' | 'month'): Promise<Map<string, Decimal>> {
+/** `partialAmount` counts only the days up to `partialEnd`. */
+function sumByPeriod(db: Db, filter: SalesFilter, unit: 'year' | 'month', partialEnd: Day = '') {
   // The aggregate has no category, because an item's category can change without any change to its sales.
   const source = filter.category ? salesLines : dailyTurnover;
-  const rows = await db
-    .select({ period: sql<string>`substr(${source.date}, 1, ${prefixLengths[unit]})`, amount: sumMoney(source.amount) })
+  const { date, agentCode, amount } = source;
+  return db
+    .select({
+      period: sql<string>`substr(${date}, 1, ${prefixLengths[unit]})`,
+      amount: sumMoney(amount),
+      partialAmount: sumMoney(sql`iif(${date} <= ${partialEnd}, ${amount}, 0)`),
+    })
     .from(source)
-    .where(
-      and(
-        matchRange(source.date, filter),
-        matchAgent(source.agentCode, filter.agentCode),
-        matchCategory(filter.category),
-      ),
-    )
+    .where(and(matchRange(date, filter), matchAgent(agentCode, filter.agentCode), matchCategory(filter.category)))
     .groupBy(sql`1`)
     .orderBy(sql`1`);
-  return new Map(rows.map(({ period, amount }) => [period, amount]));
 }
 
-const sumAmounts = (amounts: Map<string, Decimal>) => canonical('money', sum([...amounts.values()]));
+const sumAmounts = (amounts: Decimal[]) => canonical('money', sum(amounts));
 
 /** Null unless `baseline` is positive. */
 export function getChangePercent(total: Decimal, baseline: Decimal): Decimal | null {
@@ -60,11 +59,11 @@ export function getChangePercent(total: Decimal, baseline: Decimal): Decimal | n
 }
 
 async function readYearlyTurnover(db: Db, filter: SalesFilter): Promise<Turnover> {
-  const amounts = await sumByPeriod(db, filter, 'year');
-  const points = [...amounts]
-    .filter(([, amount]) => !Big(amount).eq(0))
-    .map(([period, amount]) => ({ period, amount, previousAmount: null }));
-  return { total: sumAmounts(amounts), points, comparison: null };
+  const years = await sumByPeriod(db, filter, 'year');
+  const points = years
+    .filter(({ amount }) => !Big(amount).eq(0))
+    .map(({ period, amount }) => ({ period, amount, previousAmount: null }));
+  return { total: sumAmounts(years.map((row) => row.amount)), points, comparison: null };
 }
 
 /** `filter` is unbounded, or it starts on the first day of a month and covers at most 12 months. */
@@ -72,27 +71,23 @@ export async function readTurnover(db: Db, filter: SalesFilter, today: Day): Pro
   if (!filter.from) return readYearlyTurnover(db, filter);
 
   const firstMonth = getMonth(filter.from);
-  const amounts = await sumByPeriod(db, filter, 'month');
-  const previousAmounts = await sumByPeriod(
-    db,
-    { ...filter, ...getMonthRange(addMonths(firstMonth, -1), 12) },
-    'month',
-  );
-  const samePeriodTotal = sumAmounts(
-    await sumByPeriod(db, { ...filter, ...getComparisonRange(filter, today) }, 'year'),
-  );
-  const total = sumAmounts(amounts);
+  const comparisonRange = getComparisonRange(filter, today);
+  const months = await sumByPeriod(db, { ...filter, from: comparisonRange.from }, 'month', comparisonRange.to);
+  const amounts = new Map(months.map(({ period, amount }) => [period, amount]));
+  const previousMonths = months.filter(({ period }) => period < firstMonth);
+  const samePeriodTotal = sumAmounts(previousMonths.map((row) => row.partialAmount));
+  const total = sumAmounts(months.filter(({ period }) => period >= firstMonth).map((row) => row.amount));
 
   return {
     total,
     points: Array.from({ length: 12 }, (_, index) => addMonths(firstMonth, index)).map((month) => ({
       period: month,
       amount: amounts.get(month) ?? '0.00',
-      previousAmount: previousAmounts.get(addMonths(month, -12)) ?? '0.00',
+      previousAmount: amounts.get(addMonths(month, -12)) ?? '0.00',
     })),
     comparison: {
       samePeriodTotal,
-      previousTotal: sumAmounts(previousAmounts),
+      previousTotal: sumAmounts(previousMonths.map((row) => row.amount)),
       changePercent: getChangePercent(total, samePeriodTotal),
     },
   };

@@ -3,6 +3,7 @@ import { refreshCatalog } from '../catalog/refresh-catalog';
 import { refreshMediaRevision } from '../files/media-revision';
 import { refreshTurnover, subtractChangedSales } from '../stats/refresh-turnover';
 import { refreshCachedDocuments } from '../documents/document-cache';
+import { refreshTourCustomers } from '../tours/refresh-tour-customers';
 import type { Refresh } from './changes';
 import { refreshMirrorRevision } from './mirror-revision';
 
@@ -17,4 +18,5 @@ export const derived: Refresh[] = [
   refreshMediaRevision,
   refreshCachedDocuments,
   refreshCustomerSearch,
+  refreshTourCustomers,
 ];

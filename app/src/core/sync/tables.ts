@@ -27,7 +27,7 @@ export const outbox = sqliteTable(
   (table) => [
     index('outbox_state').on(table.state, table.keptSince),
     index('outbox_id').on(table.id),
-    index('outbox_kind').on(table.kind),
+    index('outbox_kind').on(table.kind, table.id),
   ],
 );
 

@@ -2,6 +2,7 @@ import type { Tour, TourStop } from '@aco/domain/records/tours';
 import { sql } from 'drizzle-orm';
 import type { CustomerRef } from '../customers/find-customer';
 import { selectSubmissionIds } from '../customers/submission-ids';
+import { among } from '../db/among';
 import type { Db } from '../db/store';
 import { tours } from '../db/tables';
 import { listTours } from './stored-tours';
@@ -13,11 +14,11 @@ export interface CustomerVisit extends TourStop {
 /** The customer's stops that are visited, skipped or have a note, latest first, also from before it had a code. */
 export async function listVisits(db: Db, userId: string, ref: CustomerRef, limit: number): Promise<CustomerVisit[]> {
   const refs = (await db.values<[CustomerRef]>(sql`select id from ${selectSubmissionIds(ref)}`)).flat();
-  // The substring test avoids parsing the JSON of tours that cannot match.
-  const hasVisit = sql`exists (
-    select 1 from json_each(${JSON.stringify(refs)}) ref cross join json_each(${tours.stops}) stop
-    where instr(${tours.stops}, json_quote(ref.value)) and stop.value ->> 'customer' = ref.value
-      and (stop.value ->> 'state' <> 'planned' or stop.value ->> 'note' <> ''))`;
+  const hasVisit = sql`${tours.id} in (select tour_id from tour_customers where ${among(sql`customer_ref`, refs)})
+    and exists (
+      select 1 from json_each(${tours.stops}) stop
+      where ${among(sql`stop.value ->> 'customer'`, refs)}
+        and (stop.value ->> 'state' <> 'planned' or stop.value ->> 'note' <> ''))`;
   const isVisit = ({ customer, state, note }: TourStop) =>
     refs.includes(customer) && (state !== 'planned' || note !== '');
   const visitedTours = await listTours(db, userId, {

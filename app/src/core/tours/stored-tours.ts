@@ -1,6 +1,6 @@
 import { mergeTours } from '@aco/domain/merge-tours';
 import type { Tour } from '@aco/domain/records/tours';
-import { and, asc, desc, eq, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { among } from '../db/among';
 import type { Db } from '../db/store';
 import { tours } from '../db/tables';
@@ -17,9 +17,13 @@ export interface TourQuery {
   limit: number;
 }
 
+/** Excludes an entry that the outbox only retains: a pull has followed its delivery and brought its revision. */
+const isUnmirrored = sql`(kept_since is null
+  or not exists (select 1 from tours where tours.id = outbox.id and revision >= payload ->> 'revision'))`;
+
 /** Merges the outbox entries that match `entryFilter` into `rows` as the server would, and drops deleted tours. */
 async function applyOutbox(db: Db, userId: string, rows: Tour[], entryFilter?: SQL): Promise<Tour[]> {
-  const entries = await entriesOf(db, 'tour', entryFilter);
+  const entries = await entriesOf(db, 'tour', and(isUnmirrored, entryFilter));
   const entryIds = entries.map(({ id }) => id);
   const changedRows = await db.select().from(tours).where(among(tours.id, entryIds));
   const toursById = new Map([...rows, ...changedRows].map((tour) => [tour.id, tour]));

@@ -1,6 +1,6 @@
 import type { Tour, TourStop } from '@aco/domain/records/tours';
 import type { Db } from '../db/store';
-import { findMapCustomer, type CustomerPin, type MapCustomer } from '../map/pins';
+import { findMapCustomers, type CustomerPin, type MapCustomer } from '../map/pins';
 import type { Account } from '../session/account';
 import { findTour } from './stored-tours';
 
@@ -15,13 +15,12 @@ export interface TourDetail extends Tour {
 }
 
 export async function resolveStops(db: Db, account: Account, stops: readonly TourStop[]): Promise<StopDetail[]> {
-  const today = account.today();
-  const resolved: StopDetail[] = [];
-  for (const stop of stops) {
-    const details = await findMapCustomer(db, stop.customer, today);
-    resolved.push({ ...stop, details, pin: details?.pin ?? null });
-  }
-  return resolved;
+  const refs = stops.map((stop) => stop.customer);
+  const customers = await findMapCustomers(db, refs, account.today());
+  return stops.map((stop, index) => {
+    const details = customers[index] ?? null;
+    return { ...stop, details, pin: details?.pin ?? null };
+  });
 }
 
 export async function readTourDetail(db: Db, account: Account, id: string): Promise<TourDetail | null> {

@@ -14,18 +14,18 @@ export function UnansweredOrdersSection({ agentCode }: { agentCode: string }) {
   const account = useAccount();
   const navigation = useNavigation();
   const { limit, increaseLimit } = useRowLimit();
-  const unanswered = useQuery((db) => readUnansweredOrders(db, account, agentCode), [account, agentCode]);
+  const unanswered = useQuery((db) => readUnansweredOrders(db, account, agentCode, limit), [account, agentCode, limit]);
   if (!unanswered) return null;
 
-  const { orders, totalNet } = unanswered;
+  const { orders, orderCount, totalNet } = unanswered;
   return (
     <Section title={t('unansweredOrders')}>
-      {orders.length > 0 ? (
-        <ValueRow strong label={t('orderCount', { count: orders.length })} value={formats.money(totalNet)} />
+      {orderCount > 0 ? (
+        <ValueRow strong label={t('orderCount', { count: orderCount })} value={formats.money(totalNet)} />
       ) : (
         <EmptyRow message={t('noUnansweredOrders')} />
       )}
-      {orders.slice(0, limit).map((order) => (
+      {orders.map((order) => (
         <ListRow
           key={order.id}
           title={order.customerName}
@@ -36,7 +36,7 @@ export function UnansweredOrdersSection({ agentCode }: { agentCode: string }) {
           <OrderStatusBadge order={order} />
         </ListRow>
       ))}
-      {orders.length > limit && <ShowMoreRow onPress={increaseLimit} />}
+      {orderCount > orders.length && <ShowMoreRow onPress={increaseLimit} />}
     </Section>
   );
 }
