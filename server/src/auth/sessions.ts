@@ -1,9 +1,10 @@
 import { limits } from '@aco/domain/limits';
 import { user as userSchema, type login, type Tokens } from '@aco/domain/protocol/auth';
 import type { ReplyOf } from '@aco/domain/protocol/endpoint';
-import { and, eq, gt, isNull, lt, lte, ne, or } from 'drizzle-orm';
+import { and, eq, gt, isNull, lt, lte, ne, or, sql } from 'drizzle-orm';
 import { getCompany } from '../companies/get-company';
 import type { Context } from '../context';
+import { prepareOnce } from '../db/prepare-once';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../durations';
 import { allocateNumbers } from '../restore/allocate-numbers';
 import { sessions, users, type StoredUser } from './tables';
@@ -68,16 +69,29 @@ export async function endSession({ db }: Context, refreshToken: string): Promise
   await db.delete(sessions).where(eq(sessions.secretHash, hashSecret(parseToken(refreshToken).secret)));
 }
 
+const prepareSyncUpdate = prepareOnce((db) => {
+  const pendingCount = sql`${sql.placeholder('pendingCount')}`;
+  const isOutdated = or(
+    isNull(sessions.lastSyncAt),
+    lt(sessions.lastSyncAt, sql.placeholder('minuteAgo')),
+    ne(sessions.pendingCount, pendingCount),
+  );
+  return db
+    .update(sessions)
+    .set({ lastSyncAt: sql`${sql.placeholder('now')}`, pendingCount, expiresAt: sql`${sql.placeholder('expiresAt')}` })
+    .where(and(eq(sessions.id, sql.placeholder('sessionId')), isOutdated))
+    .prepare('record_sync');
+});
+
 /** Writes at most once a minute unless `pendingCount` changed, so that most pulls commit nothing. */
 export async function recordSync(context: Context, sessionId: string, pendingCount: number): Promise<void> {
   const now = context.now();
-  const isOutdated = or(
-    isNull(sessions.lastSyncAt),
-    lt(sessions.lastSyncAt, addMilliseconds(now, -MINUTE_MS)),
-    ne(sessions.pendingCount, pendingCount),
-  );
-  await context.db
-    .update(sessions)
-    .set({ lastSyncAt: now, pendingCount, expiresAt: computeExpiry(now) })
-    .where(and(eq(sessions.id, sessionId), isOutdated));
+  const minuteAgo = addMilliseconds(now, -MINUTE_MS);
+  await prepareSyncUpdate(context.db).execute({
+    sessionId,
+    pendingCount,
+    now,
+    minuteAgo,
+    expiresAt: computeExpiry(now),
+  });
 }

@@ -14,7 +14,7 @@ import type { StoredCompany } from '../companies/tables';
 import type { Context } from '../context';
 import type { Db } from '../db/connect';
 import { customers } from '../db/tables';
-import { createFormats } from '../i18n/formats';
+import { getFormats } from '../i18n/formats';
 import { getMediaPath } from '../media/media-store';
 import { appendCourtesyCopyBody } from './courtesy-copy-body';
 import { courtesyCopyTexts, type CourtesyCopyTexts } from './courtesy-copy-texts';
@@ -65,7 +65,7 @@ export async function buildCourtesyCopy(
   const [account] = await context.db.select({ language: users.language }).from(users).where(eq(users.id, user.id));
   const language = account?.language ?? 'en';
   const texts = courtesyCopyTexts[language];
-  const formats = createFormats(language, company);
+  const formats = getFormats(language, company);
   const frame: PageFrame = {
     company,
     title: texts.title,

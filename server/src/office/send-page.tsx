@@ -1,7 +1,7 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { VNode } from 'preact';
 import { renderToString } from 'preact-render-to-string';
-import { createFormats } from '../i18n/formats';
+import { getFormats } from '../i18n/formats';
 import { languages, type Language } from '../i18n/languages';
 import { consumeFlash, setFlash } from './flash';
 import { PageStateContext, type FlashNotice, type PageState, type Tone } from './page-state';
@@ -28,7 +28,7 @@ export function sendPage(reply: FastifyReply, page: VNode, statusCode = 200): Fa
     // Only the path and the query are read.
     url: new URL(request.url, 'http://localhost'),
     language,
-    formats: createFormats(language, admin?.company ?? { currency: 'EUR', timeZone: 'UTC' }),
+    formats: getFormats(language, admin?.company ?? { currency: 'EUR', timeZone: 'UTC' }),
     csrfToken: reply.generateCsrf({ userInfo: getSessionHash(request) }),
     notice: consumeFlash<FlashNotice>(reply, NOTICE_COOKIE),
     admin,

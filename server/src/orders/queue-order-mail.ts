@@ -4,14 +4,14 @@ import { and, eq } from 'drizzle-orm';
 import { users } from '../auth/tables';
 import type { StoredCompany } from '../companies/tables';
 import type { Db } from '../db/connect';
-import { createFormats } from '../i18n/formats';
+import { getFormats } from '../i18n/formats';
 import type { Language } from '../i18n/languages';
 import { composeMail, queueMail } from '../mail/mail-queue';
 import { mailTexts, type MailContent } from '../mail/mail-texts';
 
 function describeOrder(order: Order, company: StoredCompany, language: Language): MailContent {
   const texts = mailTexts[language];
-  const { formatMoney, formatNumber } = createFormats(language, company);
+  const { formatMoney, formatNumber } = getFormats(language, company);
   const lines = order.lines.map(
     (line) => `${formatNumber(line.qty)} × ${line.name} (${line.itemCode}): ${formatMoney(lineTotal(line))}`,
   );

@@ -19,6 +19,9 @@ export type Encoding = (typeof encodings)[number];
 /** An unclosed quote would otherwise make one row of the rest of the file, in memory. */
 const MAX_ROW_LENGTH = 2 * 1024 * 1024;
 
+/** During an import, each database round trip of every request waits until one chunk has been processed. */
+const CHUNK_BYTES = 16 * 1024;
+
 const unclosedQuoteMessage = {
   en: 'The file is cut off inside quotes: a quote opens in this row and never closes.',
   it: 'Il file è troncato tra virgolette: in questa riga si aprono e non si chiudono più.',
@@ -47,7 +50,7 @@ export async function* readText(file: BatchFile, encoding: Encoding): AsyncGener
     }
   }
 
-  for await (const bytes of createReadStream(file.path)) {
+  for await (const bytes of createReadStream(file.path, { highWaterMark: CHUNK_BYTES })) {
     const decoded = decodeChunk(bytes as Buffer);
     const text = endedWithReturn && decoded.startsWith('\n') ? decoded.slice(1) : decoded;
     endedWithReturn = decoded.endsWith('\r');

@@ -7,18 +7,20 @@ const ROW_COUNT = /^\s*\d+( (items|customers|rows|records|articoli|clienti|righe
 
 const isTotalLabel = (cell: Cell | undefined) => typeof cell === 'string' && TOTAL_LABEL.test(cell);
 
+const areBlankAt = (cells: Cell[], indexes: number[]) => indexes.every((index) => isBlank(cells[index]));
+
+const isDataCell = (cell: Cell | undefined, isNameColumn: boolean) =>
+  !isBlank(cell) && !isTotalLabel(cell) && !(isNameColumn && ROW_COUNT.test(String(cell)));
+
 /** Distinguishes a row of sums, labelled or not, from a data row such as an item that is called "Total". */
 export function isTotalsRow(cells: Cell[], { requiredText, optionalText, name }: ColumnIndexes): boolean {
-  const isBlankAt = (index: number) => isBlank(cells[index]);
-  const isLabelAt = (index: number) => isTotalLabel(cells[index]);
-  const isCountAt = (index: number) => name.includes(index) && ROW_COUNT.test(String(cells[index]));
-  if (!requiredText.every((index) => isBlankAt(index) || isLabelAt(index) || isCountAt(index))) return false;
+  if (requiredText.some((index) => isDataCell(cells[index], name.includes(index)))) return false;
 
   // A totals row has one label: the customer TOTAL, named "Total", has two.
-  if (requiredText.length > 0 && requiredText.every(isLabelAt)) {
-    return requiredText.length === 1 && optionalText.every(isBlankAt);
+  if (requiredText.length > 0 && requiredText.every((index) => isTotalLabel(cells[index]))) {
+    return requiredText.length === 1 && areBlankAt(cells, optionalText);
   }
   if (cells.some(isTotalLabel)) return true;
   // With one required text column, an unlabelled sum looks like a row without its code, which must be reported.
-  return requiredText.length > 1 && requiredText.every(isBlankAt) && optionalText.every(isBlankAt);
+  return requiredText.length > 1 && areBlankAt(cells, requiredText) && areBlankAt(cells, optionalText);
 }

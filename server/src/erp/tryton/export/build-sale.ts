@@ -1,6 +1,6 @@
 import type { OrderLine } from '@aco/domain/records/orders';
 import { z } from 'zod';
-import { createFormats } from '../../../i18n/formats';
+import { getFormats } from '../../../i18n/formats';
 import type { StoredOrder } from '../../../orders/find-order';
 import type { Exchange } from '../exchange';
 import { encodeDay, encodeDecimal, idRecord, textValue } from '../rpc/values';
@@ -31,7 +31,7 @@ async function buildLines(
   party: TaxedParty,
 ): Promise<BuildResult<object[]>> {
   const texts = exportTexts[session.language];
-  const { formatPrice } = createFormats(session.language, company);
+  const { formatPrice } = getFormats(session.language, company);
   const describeLine = ({ kind, unitPrice, discount, note }: OrderLine) => {
     const priceNote =
       kind === 'free' ? texts.freeGoods : discount && texts.discountedPrice(formatPrice(unitPrice), discount);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createFormats } from '../../../i18n/formats';
+import { getFormats } from '../../../i18n/formats';
 import type { OrderAnswer } from '../../../orders/answer-order';
 import type { StoredOrder } from '../../../orders/find-order';
 import type { Exchange } from '../exchange';
@@ -19,7 +19,7 @@ const applyTransition = ({ session }: Exchange, sale: Sale, transition: 'quote' 
 /** Warns whoever opens the sale in Tryton. */
 async function markTotalsMismatch({ session, company }: Exchange, sale: Sale, order: StoredOrder): Promise<void> {
   const texts = exportTexts[session.language];
-  const { formatPrice } = createFormats(session.language, company);
+  const { formatPrice } = getFormats(session.language, company);
   const warning = texts.checkTotals(formatPrice(order.totalNet), formatPrice(order.totalVat));
   const description = `${warning} ${texts.description(order.number, order.reference)}`;
   await session.client.call('sale.sale.write', [[sale.id], { description }], z.unknown());
