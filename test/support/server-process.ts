@@ -25,6 +25,7 @@ export const runEntryPoint = (path: string, args: string[], settings: Record<str
     env: buildEnvironment(settings),
     input,
     encoding: 'utf8',
+    maxBuffer: Infinity,
   });
 
 /** Starts the production entry point as a child process, and waits until it listens. */
