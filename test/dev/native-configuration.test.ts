@@ -15,11 +15,13 @@ describe('iOS', () => {
     .filter((key) => key.endsWith('UsageDescription'))
     .sort();
 
-  test('asks only for the camera, Face ID and foreground location', () => {
+  // App Store Connect rejects a binary that links CoreMotion, as expo-location does, without NSMotionUsageDescription.
+  test('has permission texts only for the camera, Face ID, foreground location and motion', () => {
     expect(permissionKeys).toEqual([
       'NSCameraUsageDescription',
       'NSFaceIDUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription',
     ]);
   });
 
@@ -56,6 +58,12 @@ describe('iOS', () => {
     ]);
 
     expect(modules.flatMap((module) => module.appDelegateSubscribers)).toContain('PrivateStorageSubscriber');
+  });
+
+  test('adopts the scene life cycle, without which a build from Xcode 27 crashes at launch', () => {
+    expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    });
   });
 
   test('rotates', () => {
