@@ -12,9 +12,11 @@ async function rejectAfterTimeout(): Promise<never> {
   throw new Error(`The database did not answer within ${DATABASE_TIMEOUT_MS} ms`);
 }
 
-export function registerHealthRoutes(server: Server, { db }: Context): void {
+export function registerHealthRoutes(server: Server, { db, log }: Context): void {
   const schema = { summary: 'Answer 200 when the server can reach its database, else 503' };
-  server.get('/health', { schema, logLevel: 'warn' }, async (request, reply) => {
+  // Omits the line for each request. A route's level replaces the logger's, so it must not be the lower of the two.
+  const logLevel = log.isLevelEnabled('warn') ? 'warn' : undefined;
+  server.get('/health', { schema, logLevel }, async (request, reply) => {
     try {
       await Promise.race([db.execute(sql`select from installation`), rejectAfterTimeout()]);
       return { status: 'ok' };

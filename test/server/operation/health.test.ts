@@ -1,9 +1,12 @@
+import { createLogger } from '@aco/server/create-logger';
 import pg from 'pg';
 import { expect, test } from 'vitest';
 import { databaseUrl } from '../../../dev/local-postgres';
 import { useSharedEnvironment } from '../../support/use-shared-environment';
 
-const getEnvironment = useSharedEnvironment();
+const logLines: string[] = [];
+const log = createLogger('error', { write: (line) => logLines.push(line) });
+const getEnvironment = useSharedEnvironment({ context: { log } });
 
 const getHealthStatus = async () => (await getEnvironment().server.inject('/health')).statusCode;
 
@@ -31,6 +34,11 @@ test('the health check answers 503 while the database is down', async () => {
 test('the health check answers 200 again after an outage, without a restart', async () => {
   await runDuringOutage(getHealthStatus);
   expect(await getHealthStatus()).toBe(200);
+});
+
+test('a failed health check logs no warning when the log level is error', async () => {
+  await runDuringOutage(getHealthStatus);
+  expect(logLines).toEqual([]);
 });
 
 test('the health check answers 503 if the database does not answer', async () => {
