@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Credentials } from '../../app/src/core/session/sign-in';
 
 export async function postJson(url: string, body: unknown, headers: Record<string, string> = {}) {
   const response = await fetch(url, {
@@ -18,15 +19,7 @@ export const buildOrderBody = (lineChanges = {}, orderChanges = {}) => ({
 });
 
 /** Signs in over HTTP as a script would, without the app. */
-export async function createApiClient({
-  serverUrl,
-  email,
-  password,
-}: {
-  serverUrl: string;
-  email: string;
-  password: string;
-}) {
+export async function createApiClient({ serverUrl, email, password }: Credentials) {
   const { status, body: session } = await postJson(`${serverUrl}/auth/login`, { email, password });
   if (status !== 200) throw new Error(`POST /auth/login answered ${status}`);
 

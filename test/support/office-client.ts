@@ -1,13 +1,7 @@
+import type { Credentials } from '../../app/src/core/session/sign-in';
+
 /** Signs in to the office over HTTP, keeping cookies and the CSRF token as a browser would. */
-export async function createOfficeClient({
-  serverUrl,
-  email,
-  password,
-}: {
-  serverUrl: string;
-  email: string;
-  password: string;
-}) {
+export async function createOfficeClient({ serverUrl, email, password }: Credentials) {
   const cookies = new Map<string, string>();
   let csrfToken = '';
 

@@ -7,6 +7,9 @@ export type StoredNewCustomer = typeof newCustomers.$inferSelect;
 export const matchNewCustomer = (companyId: number, id: string): SQL | undefined =>
   and(eq(newCustomers.companyId, companyId), eq(newCustomers.id, id));
 
+export const matchPendingCustomers = (companyId: number): SQL | undefined =>
+  and(eq(newCustomers.companyId, companyId), eq(newCustomers.status, 'pending'));
+
 /** Reads the submission `id` and locks its row for the rest of the transaction. */
 export async function lockNewCustomer(db: Db, companyId: number, id: string): Promise<StoredNewCustomer | undefined> {
   const [customer] = await db.select().from(newCustomers).where(matchNewCustomer(companyId, id)).for('update');

@@ -13,7 +13,13 @@ import { recheckWaitingOrders } from '../orders/recheck-waiting-orders';
 import { isEarlierEpoch } from '../restore/epochs';
 import { reconcileCustomer } from '../restore/reconcile-customer';
 import { readErpCustomersByVat } from './erp-vat-numbers';
-import { lockNewCustomer, matchNewCustomer, matchWaitingOrders, type StoredNewCustomer } from './find-new-customer';
+import {
+  lockNewCustomer,
+  matchNewCustomer,
+  matchPendingCustomers,
+  matchWaitingOrders,
+  type StoredNewCustomer,
+} from './find-new-customer';
 import { linkRestoredCustomer } from './link-restored-customer';
 
 export type ReceiveCustomerResult = { ok: true; customer: StoredNewCustomer } | { ok: false; error: 'id-conflict' };
@@ -26,11 +32,7 @@ const hashContent = (submitted: SubmittedCustomer, authorId: string) =>
 
 /** Returns '' if the customer can be stored as pending. No reason names the other customer, who may be another agent's. */
 async function findRejectionReason(db: Db, { user, company }: Caller, submitted: SubmittedCustomer): Promise<string> {
-  const isPendingDuplicate = and(
-    eq(newCustomers.companyId, company.id),
-    eq(newCustomers.status, 'pending'),
-    eq(newCustomers.vatNumber, submitted.vatNumber),
-  );
+  const isPendingDuplicate = and(matchPendingCustomers(company.id), eq(newCustomers.vatNumber, submitted.vatNumber));
   const erpCustomersByVat = await readErpCustomersByVat(db, company);
   if (erpCustomersByVat.has(submitted.vatNumber) || (await db.$count(newCustomers, isPendingDuplicate)) > 0) {
     return rejectionReasons.duplicateVat;

@@ -6,7 +6,7 @@ import { newCustomers, orders } from '../db/tables';
 import { PROVISIONAL_SOURCE } from '../erp/import/connector';
 import { answerNewCustomer } from './answer-new-customer';
 import { readErpCustomersByVat } from './erp-vat-numbers';
-import { matchWaitingOrders } from './find-new-customer';
+import { matchPendingCustomers, matchWaitingOrders } from './find-new-customer';
 import { linkRestoredCustomer } from './link-restored-customer';
 
 /**
@@ -25,13 +25,7 @@ export async function rejectDuplicateCustomers(
   const pendingCustomers = await db
     .select()
     .from(newCustomers)
-    .where(
-      and(
-        eq(newCustomers.companyId, company.id),
-        eq(newCustomers.status, 'pending'),
-        notInArray(newCustomers.replacesId, acceptedIds),
-      ),
-    );
+    .where(and(matchPendingCustomers(company.id), notInArray(newCustomers.replacesId, acceptedIds)));
   if (pendingCustomers.length === 0) return;
 
   const erpCustomersByVat = await readErpCustomersByVat(db, company);

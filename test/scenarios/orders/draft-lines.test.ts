@@ -1,5 +1,5 @@
 import { limits } from '@aco/domain/limits';
-import { afterEach, beforeAll, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { addFreeGoods } from '../../../app/src/core/drafts/add-free-goods';
 import { addItems } from '../../../app/src/core/drafts/add-items';
 import { makeDraftCurrent, setLineNote, signDraft, updateHeader } from '../../../app/src/core/drafts/change-details';
@@ -15,31 +15,19 @@ import { unwrapResult, type TestDevice } from '../../support/test-device';
 import { wholesaleFeeds } from '../../support/wholesale-feeds';
 import {
   createRefusal,
-  deleteAllDrafts,
   elbow,
   fillDraft,
   oil,
   readLines,
   readReview,
   rossi,
-  useWholesalerFactory,
+  useSharedDevices,
   valve,
 } from './order-fixtures';
 
-const createCompany = useWholesalerFactory();
 let agent: TestDevice;
 let customer: TestDevice;
-
-beforeAll(async () => {
-  const company = await createCompany();
-  agent = company.agent;
-  customer = await company.signIn('customer');
-});
-
-afterEach(async () => {
-  agent.controls.clockSkewMs = 0;
-  await deleteAllDrafts(agent);
-});
+const createCompany = useSharedDevices((devices) => ({ agent, customer } = devices));
 
 describe('a draft', () => {
   it('survives a restart with its lines and notes', async () => {

@@ -1,4 +1,4 @@
-import { afterEach, beforeAll, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { addFreeGoods } from '../../../app/src/core/drafts/add-free-goods';
 import { updateHeader } from '../../../app/src/core/drafts/change-details';
 import { setPrice } from '../../../app/src/core/drafts/change-price';
@@ -10,28 +10,19 @@ import {
   coffee,
   createRefusal,
   createReservedPrice,
-  deleteAllDrafts,
   elbow,
   fillDraft,
   pump,
   readLines,
   readOrder,
   readReview,
-  useWholesalerFactory,
+  useSharedDevices,
   valve,
 } from './order-fixtures';
 
-const createCompany = useWholesalerFactory();
 let agent: TestDevice;
 let customer: TestDevice;
-
-beforeAll(async () => {
-  const company = await createCompany();
-  agent = company.agent;
-  customer = await company.signIn('customer');
-});
-
-afterEach(() => deleteAllDrafts(agent));
+const createCompany = useSharedDevices((devices) => ({ agent, customer } = devices));
 
 describe('a line', () => {
   it('starts with the list price and the standing chain', async () => {

@@ -1,3 +1,4 @@
+import { afterEach, beforeAll } from 'vitest';
 import { addItems } from '../../../app/src/core/drafts/add-items';
 import { findCurrentDraftId } from '../../../app/src/core/drafts/read-draft';
 import { reviewDraft } from '../../../app/src/core/drafts/review-draft';
@@ -22,6 +23,25 @@ export function useWholesalerFactory() {
   return (feeds: Feeds = wholesaleFeeds) => createCompany(feeds);
 }
 
+/**
+ * `useWholesalerFactory` for a file whose tests share an agent and a customer user, which it passes to `onSignedIn`.
+ * The agent's clock and drafts are reset after each test.
+ */
+export function useSharedDevices(onSignedIn: (devices: { agent: TestDevice; customer: TestDevice }) => void) {
+  const createCompany = useWholesalerFactory();
+  let agent: TestDevice;
+  beforeAll(async () => {
+    const company = await createCompany();
+    agent = company.agent;
+    onSignedIn({ agent, customer: await company.signIn('customer') });
+  });
+  afterEach(async () => {
+    agent.controls.clockSkewMs = 0;
+    await deleteAllDrafts(agent);
+  });
+  return createCompany;
+}
+
 /** Returns the id of the customer's current draft. */
 export async function fillDraft(device: TestDevice, customerRef: string, quantities: Record<string, string>) {
   const additions = Object.entries(quantities).map(([itemCode, qty]) => ({ itemCode, qty }));
@@ -29,7 +49,7 @@ export async function fillDraft(device: TestDevice, customerRef: string, quantit
   return lines[0].draftId;
 }
 
-export const deleteAllDrafts = (device: TestDevice) =>
+const deleteAllDrafts = (device: TestDevice) =>
   device.account.store.write(async (db) => {
     await db.delete(draftLines);
     await db.delete(drafts);

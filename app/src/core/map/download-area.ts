@@ -1,7 +1,7 @@
 import { MAP_TILES_PATH, type MapAreaPlan } from '@aco/domain/protocol/map';
 import type { Account } from '../session/account';
 import { writeFact } from '../session/facts';
-import type { Trouble } from '../session/http';
+import { getTrouble, type Trouble } from '../session/http';
 
 const CONCURRENT_DOWNLOADS = 6;
 
@@ -59,7 +59,7 @@ export async function downloadArea(
     const downloads = batch.map(async ({ urlPath, fileName }) => ({ fileName, response: await api.download(urlPath) }));
     for (const { fileName, response } of await Promise.all(downloads)) {
       if (signal?.aborted || !store.isOpen()) return { ok: false, error: 'cancelled' };
-      if (!response.ok) return { ok: false, error: response.why === 'refused' ? 'unreachable' : response.why };
+      if (!response.ok) return { ok: false, error: getTrouble(response.why) };
       await device.files.write(`${directory}/${fileName}`, response.value);
     }
     onProgress?.(1 - missingTiles.length / tiles.length);

@@ -15,6 +15,10 @@ export type Trouble = 'offline' | 'unreachable' | 'signed-out' | 'update-needed'
 export type Answer<T> =
   { ok: true; value: T } | { ok: false; why: Trouble } | { ok: false; why: 'refused'; refusal: Refusal };
 
+/** For a call that our server never refuses, where a refusal means that something else has answered. */
+export const getTrouble = <Why extends Trouble>(why: Why | 'refused'): Why | 'unreachable' =>
+  why === 'refused' ? 'unreachable' : why;
+
 export interface Request<T> {
   path: string;
   /** Sent as JSON with POST. Without it the request is a GET. */

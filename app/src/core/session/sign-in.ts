@@ -7,7 +7,7 @@ import { forgetCursor, stagePage } from '../sync/staging';
 import { readSavedStatus } from '../sync/status';
 import { openAccount, type Account } from './account';
 import { readFact, writeFact } from './facts';
-import { jsonRequest, send, type Trouble } from './http';
+import { getTrouble, jsonRequest, send, type Trouble } from './http';
 import { loadSession } from './saved-session';
 
 export interface Credentials {
@@ -33,7 +33,7 @@ export async function signIn(
   );
   if (!answer.ok) {
     if (answer.why === 'signed-out') return { ok: false, why: 'wrong-credentials' };
-    return { ok: false, why: answer.why === 'refused' ? 'unreachable' : answer.why };
+    return { ok: false, why: getTrouble(answer.why) };
   }
 
   const { user, orderSeries, ...tokens } = answer.value;

@@ -2,7 +2,7 @@ import { planMapArea, type MapAreaPlan } from '@aco/domain/protocol/map';
 import { useRef, useState } from 'react';
 import { deleteArea, downloadArea } from '../../core/map/download-area';
 import { readFact } from '../../core/session/facts';
-import type { Trouble } from '../../core/session/http';
+import { getTrouble, type Trouble } from '../../core/session/http';
 import { useAccount } from '../../hooks/account';
 import { useAction } from '../../hooks/use-action';
 import { useQuery } from '../../hooks/use-query';
@@ -36,7 +36,7 @@ function useAreaDownload() {
     setPlan(null);
     const response = await account.api.call(planMapArea, {});
     if (response.ok) setPlan(response.value);
-    else setError(response.why === 'refused' ? 'unreachable' : response.why);
+    else setError(getTrouble(response.why));
   });
 
   const download = useAction(async (acceptedPlan: MapAreaPlan) => {

@@ -21,7 +21,6 @@ import {
   Text,
   type IconName,
 } from '../../ui';
-import type { ExportButtonAppearance } from './export-button';
 import { exportButtonTexts } from './texts';
 import { useExport } from './use-export';
 
@@ -32,17 +31,12 @@ const formatOptions: { format: CatalogFormat; icon: IconName }[] = [
 ];
 
 /** Exports every match of `filter` at the active customer's prices. */
-export function CatalogExportButton({
-  filter,
-  iconOnly = true,
-  ...appearance
-}: { filter: CatalogFilter } & ExportButtonAppearance) {
+export function CatalogExportButton({ filter }: { filter: CatalogFilter }) {
   const t = useTexts(exportButtonTexts);
   const [isOpen, setOpen] = useState(false);
-  const Control = iconOnly ? IconButton : Button;
   return (
     <>
-      <Control {...appearance} icon="share" label={t('exportCatalog')} onPress={() => setOpen(true)} />
+      <IconButton icon="share" label={t('exportCatalog')} onPress={() => setOpen(true)} />
       {isOpen && <CatalogExportSheet filter={filter} onClose={() => setOpen(false)} />}
     </>
   );

@@ -1,14 +1,19 @@
-import { and, eq, inArray, isNull, ne, or, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, ne, or } from 'drizzle-orm';
 import type { StoredCompany } from '../../companies/tables';
 import type { Context } from '../../context';
-import { matchNewCustomer, type StoredNewCustomer } from '../../customers/find-new-customer';
-import type { Db } from '../../db/connect';
+import type { StoredNewCustomer } from '../../customers/find-new-customer';
 import { newCustomers, orders } from '../../db/tables';
-import { updateOrder, type StoredOrder } from '../../orders/find-order';
-import { allocateNumbers } from '../../restore/allocate-numbers';
+import type { StoredOrder } from '../../orders/find-order';
 import { detectRestore } from '../../restore/detect-restore';
-import { readJournalEntry, writeJournalEntry } from '../../restore/journal';
-import { reconcileOrder } from '../../restore/reconcile-order';
+import { writeJournalEntry } from '../../restore/journal';
+import {
+  BATCH_SIZE,
+  matchExportableCustomers,
+  stageCustomers,
+  stageOrders,
+  type OrderSelection,
+  type StagedFields,
+} from './stage-records';
 
 // Every route to an ERP takes the same steps: `stageWaiting`, then deliver what `listStaged` returns, then
 // `completeExport`. After a crash a record is still staged, so delivery must be safe to repeat.
@@ -18,94 +23,9 @@ export interface ExportBatch {
   orders: StoredOrder[];
 }
 
-const BATCH_SIZE = 100;
-
 export const countRecords = (batch: ExportBatch): number => batch.customers.length + batch.orders.length;
 
 const hasCustomerCode = ne(orders.customerCode, '');
-const isReleased = or(isNull(newCustomers.restoreState), eq(newCustomers.restoreState, 'released'));
-
-type StagedFields = Pick<StoredOrder, 'exportState' | 'exportTarget' | 'exportedAt'>;
-
-async function stageCustomers(
-  context: Context,
-  transaction: Db,
-  company: StoredCompany,
-  fields: StagedFields,
-  condition?: SQL,
-) {
-  const waitingCustomers = await transaction
-    .select()
-    .from(newCustomers)
-    .where(
-      and(
-        eq(newCustomers.companyId, company.id),
-        eq(newCustomers.status, 'pending'),
-        eq(newCustomers.exportState, 'waiting'),
-        isReleased,
-        condition,
-      ),
-    )
-    .orderBy(newCustomers.receivedAt)
-    .limit(BATCH_SIZE)
-    .for('update', { skipLocked: true });
-
-  const stagedCustomers: StoredNewCustomer[] = [];
-  for (const customer of waitingCustomers) {
-    const wasExported = (await readJournalEntry(context, company, 'customers', customer.id)) !== null;
-    const changes: StagedFields = wasExported ? { ...fields, exportState: 'done' } : fields;
-    await transaction.update(newCustomers).set(changes).where(matchNewCustomer(company.id, customer.id));
-    if (!wasExported) stagedCustomers.push({ ...customer, ...changes });
-  }
-  return stagedCustomers;
-}
-
-interface OrderSelection {
-  condition: SQL | undefined;
-  limit: number;
-}
-
-async function stageOrders(
-  context: Context,
-  transaction: Db,
-  company: StoredCompany,
-  fields: StagedFields,
-  { condition, limit }: OrderSelection,
-) {
-  const waitingOrders = await transaction
-    .select()
-    .from(orders)
-    .where(
-      and(
-        eq(orders.companyId, company.id),
-        eq(orders.status, 'sent'),
-        eq(orders.exportState, 'waiting'),
-        eq(orders.held, false),
-        condition,
-      ),
-    )
-    .orderBy(orders.receivedAt)
-    .limit(limit)
-    .for('update', { skipLocked: true });
-
-  // The journal is read for every order, because the restore of a disk snapshot goes undetected.
-  const newOrders: StoredOrder[] = [];
-  for (const order of waitingOrders) {
-    if (await readJournalEntry(context, company, 'orders', order.id)) {
-      await reconcileOrder(context, transaction, company, order);
-    } else newOrders.push(order);
-  }
-  if (newOrders.length === 0) return [];
-
-  const firstNumber = await allocateNumbers(context, transaction, company, 'export-number', newOrders.length);
-  const stagedOrders: StoredOrder[] = [];
-  for (const [index, order] of newOrders.entries()) {
-    const changes = { ...fields, exported: true, exportNumber: firstNumber + index };
-    await updateOrder(transaction, order, changes);
-    stagedOrders.push({ ...order, ...changes });
-  }
-  return stagedOrders;
-}
 
 /**
  * Reserves the oldest waiting records for `target`, and returns them: up to 100 of each kind. From then on an order has
@@ -148,7 +68,7 @@ export async function stageOrdersWithCustomers(
     const pendingIds = transaction
       .select({ id: newCustomers.id })
       .from(newCustomers)
-      .where(and(eq(newCustomers.companyId, company.id), eq(newCustomers.status, 'pending'), isReleased));
+      .where(matchExportableCustomers(company.id));
     const condition = and(selection.condition, or(hasCustomerCode, inArray(orders.newCustomerId, pendingIds)));
     const stagedOrders = await stageOrders(context, transaction, company, fields, { ...selection, condition });
     const customerIds = stagedOrders.map((order) => order.newCustomerId);

@@ -1,0 +1,93 @@
+import { and, eq, isNull, or, type SQL } from 'drizzle-orm';
+import type { StoredCompany } from '../../companies/tables';
+import type { Context } from '../../context';
+import { matchNewCustomer, matchPendingCustomers, type StoredNewCustomer } from '../../customers/find-new-customer';
+import type { Db } from '../../db/connect';
+import { newCustomers, orders } from '../../db/tables';
+import { updateOrder, type StoredOrder } from '../../orders/find-order';
+import { allocateNumbers } from '../../restore/allocate-numbers';
+import { readJournalEntry } from '../../restore/journal';
+import { reconcileOrder } from '../../restore/reconcile-order';
+
+export const BATCH_SIZE = 100;
+
+/** A restore holds a pending customer back until the office releases it. */
+export const matchExportableCustomers = (companyId: number): SQL | undefined =>
+  and(
+    matchPendingCustomers(companyId),
+    or(isNull(newCustomers.restoreState), eq(newCustomers.restoreState, 'released')),
+  );
+
+export type StagedFields = Pick<StoredOrder, 'exportState' | 'exportTarget' | 'exportedAt'>;
+
+export async function stageCustomers(
+  context: Context,
+  transaction: Db,
+  company: StoredCompany,
+  fields: StagedFields,
+  condition?: SQL,
+) {
+  const waitingCustomers = await transaction
+    .select()
+    .from(newCustomers)
+    .where(and(matchExportableCustomers(company.id), eq(newCustomers.exportState, 'waiting'), condition))
+    .orderBy(newCustomers.receivedAt)
+    .limit(BATCH_SIZE)
+    .for('update', { skipLocked: true });
+
+  const stagedCustomers: StoredNewCustomer[] = [];
+  for (const customer of waitingCustomers) {
+    const wasExported = (await readJournalEntry(context, company, 'customers', customer.id)) !== null;
+    const changes: StagedFields = wasExported ? { ...fields, exportState: 'done' } : fields;
+    await transaction.update(newCustomers).set(changes).where(matchNewCustomer(company.id, customer.id));
+    if (!wasExported) stagedCustomers.push({ ...customer, ...changes });
+  }
+  return stagedCustomers;
+}
+
+export interface OrderSelection {
+  condition: SQL | undefined;
+  limit: number;
+}
+
+export async function stageOrders(
+  context: Context,
+  transaction: Db,
+  company: StoredCompany,
+  fields: StagedFields,
+  { condition, limit }: OrderSelection,
+) {
+  const waitingOrders = await transaction
+    .select()
+    .from(orders)
+    .where(
+      and(
+        eq(orders.companyId, company.id),
+        eq(orders.status, 'sent'),
+        eq(orders.exportState, 'waiting'),
+        eq(orders.held, false),
+        condition,
+      ),
+    )
+    .orderBy(orders.receivedAt)
+    .limit(limit)
+    .for('update', { skipLocked: true });
+
+  // The journal is read for every order, because the restore of a disk snapshot goes undetected.
+  const newOrders: StoredOrder[] = [];
+  for (const order of waitingOrders) {
+    if (await readJournalEntry(context, company, 'orders', order.id)) {
+      await reconcileOrder(context, transaction, company, order);
+    } else newOrders.push(order);
+  }
+  if (newOrders.length === 0) return [];
+
+  const firstNumber = await allocateNumbers(context, transaction, company, 'export-number', newOrders.length);
+  const stagedOrders: StoredOrder[] = [];
+  for (const [index, order] of newOrders.entries()) {
+    const changes = { ...fields, exported: true, exportNumber: firstNumber + index };
+    await updateOrder(transaction, order, changes);
+    stagedOrders.push({ ...order, ...changes });
+  }
+  return stagedOrders;
+}
