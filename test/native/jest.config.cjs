@@ -22,17 +22,16 @@ const untranspiledPackages = [
 
 function createProject(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
-  const babelOptions = {
-    configFile: join(__dirname, 'babel.config.cjs'),
-    caller: { name: 'metro', bundler: 'jest', platform },
-  };
-  const { '\\.[jt]sx?$': _babelTransform, ...assetTransforms } = preset.transform;
+  const babelTransform = ['<rootDir>/test/native/babel-transformer.cjs', { platform }];
+  const { '\\.[jt]sx?$': _presetBabelTransform, ...assetTransforms } = preset.transform;
   return {
     ...preset,
+    // Names the cache directory, which the platforms share.
+    id: 'agent-catalog-order',
     rootDir,
     roots: ['<rootDir>/test/native'],
     testMatch: ['**/*.test.{ts,tsx}'],
-    transform: { '\\.m?[jt]sx?$': ['babel-jest', babelOptions], ...assetTransforms },
+    transform: { '\\.m?[jt]sx?$': babelTransform, ...assetTransforms },
     transformIgnorePatterns: [
       `/node_modules/(?!${untranspiledPackages.join('|')})`,
       ...preset.transformIgnorePatterns.slice(1),
@@ -47,4 +46,5 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000, maxWorkers: 2 };
+// With one worker, the second platform finds the first one's files in the cache.
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000, maxWorkers: 1 };
