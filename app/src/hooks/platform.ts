@@ -1,3 +1,4 @@
+import type { Position } from '@aco/domain/contact-links';
 import type { Day } from '@aco/domain/days';
 import { createContext, use, type ComponentType } from 'react';
 import type { Device } from '../core/device';
@@ -8,6 +9,11 @@ export interface SharedFile {
   name: string;
   mimeType: string;
   bytes: Uint8Array;
+}
+
+export interface DevicePosition extends Position {
+  /** The radius of uncertainty. It is kilometres if the user allows only an approximate location. */
+  accuracyMeters: number;
 }
 
 export interface ScannerProps {
@@ -41,7 +47,7 @@ export interface Platform {
   /** Opens the share sheet, or downloads the file in a browser that has none. */
   share(file: SharedFile): Promise<void>;
   /** Asks for permission if need be. Null if it is denied or there is no fix. */
-  locate(): Promise<{ lat: number; lng: number } | null>;
+  locate(): Promise<DevicePosition | null>;
   /** Opens the app's page in the system settings, the only place to undo a denied permission. Null in a browser. */
   openSettings: (() => void) | null;
   biometrics: {

@@ -25,7 +25,14 @@ export interface ContactActionsProps {
 export function useOpenUrl(): (url: string) => void {
   const t = useTexts(texts);
   const showToast = useToast();
-  return (url) => void Linking.openURL(url).catch(() => showToast({ message: t('noApp') }));
+
+  // iOS also rejects `openURL` when the user cancels its "Call?" prompt.
+  async function handleRejection(url: string) {
+    const hasApp = await Linking.canOpenURL(url).catch(() => false);
+    if (!hasApp) showToast({ message: t('noApp') });
+  }
+
+  return (url) => void Linking.openURL(url).catch(() => handleRejection(url));
 }
 
 /** Call, Email and Navigate, each handed to the device's own app. */

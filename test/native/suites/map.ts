@@ -1,15 +1,18 @@
 import { GeoJSONSource, Map as NativeMap } from '@maplibre/maplibre-react-native';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native/pure';
-import { View } from 'react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native/pure';
+import { getCurrentPositionAsync } from 'expo-location';
+import { Linking, View } from 'react-native';
 import { mapEngine } from '../../../app/src/adapters/native/map-engine';
-import { launchApp, openLink, pressButton, resetPhone, signIn } from '../support/phone';
-import { callServer } from '../support/test-server';
+import { launchApp, openLink, pressButton, resetPhone, signInAs } from '../support/phone';
 
-afterEach(resetPhone);
+beforeAll(() => signInAs('agent'));
+afterAll(resetPhone);
 
-async function openAsAgent(path: string) {
-  launchApp({ locate: async () => null });
-  await signIn(await callServer('createUser', 'agent'));
+const withoutLocation = { locate: async () => null };
+
+async function launchAt(path: string, platformOverrides = {}) {
+  launchApp(platformOverrides);
+  await screen.findByRole('tab', { name: 'Catalog' });
   openLink(`agentcatalog://app/${path}`);
 }
 
@@ -21,7 +24,7 @@ async function findSource(id: string) {
 }
 
 test('pressing a pin opens its customer', async () => {
-  await openAsAgent('map');
+  await launchAt('map', withoutLocation);
   const source = await findSource('pins');
   const { features } = JSON.parse(source.props.data);
 
@@ -30,8 +33,42 @@ test('pressing a pin opens its customer', async () => {
   expect(await screen.findByRole('heading', { name: 'Rossi Srl' })).toBeTruthy();
 });
 
+test.each([
+  [10, /^The pin starts at your location/],
+  [2_000, /^Your precise location is not available/],
+])('Set pin here with a position accurate to %i m says %s', async (accuracy, expectedHint) => {
+  jest.mocked(getCurrentPositionAsync).mockResolvedValue({ coords: { latitude: 44.49, longitude: 11.34, accuracy } });
+  await launchAt('map?customer=C0042');
+
+  await pressButton('Set pin here');
+
+  expect(await screen.findByText(expectedHint)).toBeTruthy();
+});
+
+describe('a rejected link', () => {
+  const NO_APP_MESSAGE = 'No app on this device can open that.';
+
+  async function pressNavigate({ hasApp }: { hasApp: boolean }) {
+    jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('Unable to open URL'));
+    jest.mocked(Linking.canOpenURL).mockResolvedValueOnce(hasApp);
+    await launchAt('customer?customer=C0042');
+    const button = await screen.findByLabelText('Navigate: Rossi Srl');
+    await act(async () => fireEvent.press(button));
+  }
+
+  test('is reported if the device has no app for it', async () => {
+    await pressNavigate({ hasApp: false });
+    expect(screen.getByText(NO_APP_MESSAGE)).toBeTruthy();
+  });
+
+  test('is not reported if the user cancelled the prompt', async () => {
+    await pressNavigate({ hasApp: true });
+    expect(screen.queryByText(NO_APP_MESSAGE)).toBeNull();
+  });
+});
+
 test('a new tour is drawn as a line with its stops', async () => {
-  await openAsAgent('new-tour');
+  await launchAt('new-tour', withoutLocation);
   await pressButton('Choose customers');
   for (const name of [/Rossi/, /Bianchi/]) fireEvent.press(await screen.findByRole('checkbox', { name }));
   await pressButton('Done (2)');

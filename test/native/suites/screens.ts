@@ -1,7 +1,7 @@
 import { screen, waitFor, within } from '@testing-library/react-native/pure';
 import { stackScreens, tabScreens } from '../../../app/src/shell/screens';
 import { connections } from '../support/fake-sqlite-module';
-import { openLink, pressButton, resetPhone, signInAs, startOrderAs } from '../support/phone';
+import { openLink, pressButton, resetPhone, setWindowSize, signInAs, startOrderAs } from '../support/phone';
 
 const getDraftId = () => connections.at(-1).engine.prepare('select id from drafts').pluck().get();
 
@@ -22,10 +22,17 @@ async function expectScreenLoaded(component) {
   });
 }
 
-describe.each(['agent', 'manager', 'customer'] as const)('%s', (role) => {
+describe.each([
+  ['agent', 'phone'],
+  ['manager', 'tablet'],
+  ['customer', 'phone'],
+] as const)('%s on a %s', (role, deviceType) => {
   const routes = Object.entries({ ...tabScreens, ...stackScreens }).filter(([, { roles }]) => roles.includes(role));
 
-  beforeAll(() => startOrderAs(role));
+  beforeAll(async () => {
+    setWindowSize(deviceType);
+    await startOrderAs(role);
+  });
   afterAll(resetPhone);
 
   test.each(routes)('opens %s by its link', async (name, { path, component }) => {

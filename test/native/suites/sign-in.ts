@@ -1,5 +1,14 @@
 import { screen } from '@testing-library/react-native/pure';
-import { fillField, launchApp, openLink, pressButton, renderRootComponent, resetPhone } from '../support/phone';
+import { nativePlatform } from '../../../app/src/adapters/native/platform';
+import {
+  fillField,
+  launchApp,
+  openLink,
+  pressButton,
+  renderRootComponent,
+  resetPhone,
+  submitSignInForm,
+} from '../support/phone';
 import { callServer } from '../support/test-server';
 
 afterEach(resetPhone);
@@ -8,6 +17,18 @@ test('the entry point shows the sign-in form with the server address', async () 
   jest.requireActual('../../../app/main');
   renderRootComponent();
   expect(await screen.findByLabelText('Server address')).toBeTruthy();
+});
+
+test('a first download that fails shows its progress and the reason', async () => {
+  const { device } = nativePlatform;
+  const failPull = (url, init) =>
+    url.endsWith('/pull') ? Promise.reject(new Error('Connection reset')) : device.network.fetch(url, init);
+  launchApp({ device: { ...device, network: { ...device.network, fetch: failPull } } });
+
+  await submitSignInForm(await callServer('createUser', 'agent'));
+
+  expect(await screen.findByText(/^The server cannot be reached/)).toBeTruthy();
+  expect(screen.getByRole('progressbar', { name: 'Downloading your data' })).toBeTruthy();
 });
 
 test('a pasted password link sets the password and signs in', async () => {

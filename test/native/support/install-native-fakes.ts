@@ -35,7 +35,7 @@ jest.mock('expo-crypto', () => {
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
   requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
-  getCurrentPositionAsync: async () => ({ coords: { latitude: 44.49, longitude: 11.34 } }),
+  getCurrentPositionAsync: jest.fn(async () => ({ coords: { latitude: 44.49, longitude: 11.34, accuracy: 10 } })),
 }));
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));

@@ -15,12 +15,19 @@ configure({ asyncUtilTimeout: 60_000 });
 Error.stackTraceLimit = 10;
 // Screens update when SQLite and the network answer, which no act() scope can cover.
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 // react-native-screens checks that its native view is linked.
 jest.mocked(UIManager.getViewManagerConfig).mockImplementation((name) => (name === 'RNSScreen' ? {} : undefined));
 // React Native's own mocks are incomplete.
 jest.mocked(Linking.openSettings).mockResolvedValue();
 TextInput.prototype.setSelection = jest.fn();
+
+const windowSizes = { phone: { width: 390, height: 844 }, tablet: { width: 1180, height: 820 } };
+
+export function setWindowSize(deviceType: keyof typeof windowSizes) {
+  Dimensions.set({ window: { ...windowSizes[deviceType], scale: 3, fontScale: 1 } });
+}
+
+setWindowSize('phone');
 
 // Jest has no layout engine, and lists and charts wait for their size.
 View.prototype.componentDidMount = function reportLayout() {
@@ -53,6 +60,7 @@ export function resetPhone() {
   closeApp();
   keychain.clear();
   setNetworkType('WIFI');
+  setWindowSize('phone');
 }
 
 export async function pressButton(name: string | RegExp) {
@@ -68,11 +76,15 @@ export function openLink(url: string) {
   handleUrl({ url });
 }
 
-export async function signIn({ serverUrl, email, password }) {
+export async function submitSignInForm({ serverUrl, email, password }) {
   await fillField('Server address', serverUrl);
   await fillField('Email', email);
   await fillField('Password', password);
   await pressButton('Sign in');
+}
+
+export async function signIn(credentials) {
+  await submitSignInForm(credentials);
   await screen.findByRole('tab', { name: 'Catalog' });
 }
 
@@ -91,5 +103,5 @@ export async function startOrderAs(role: string) {
   await signInAs(role);
   if (role !== 'customer') await chooseCustomer(/Rossi Srl/);
   await pressButton('Add: Ball valve');
-  await screen.findByLabelText('Increase: Ball valve');
+  await screen.findAllByLabelText('Increase: Ball valve');
 }

@@ -11,7 +11,9 @@ export const getPosition: Platform['locate'] = async () => {
   return new Promise((resolve) => {
     const timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
     getCurrentPositionAsync({ accuracy: Accuracy.High })
-      .then(({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }))
+      .then(({ coords }) =>
+        resolve({ lat: coords.latitude, lng: coords.longitude, accuracyMeters: coords.accuracy ?? Infinity }),
+      )
       .catch(() => resolve(null))
       .finally(() => clearTimeout(timer));
   });

@@ -2,7 +2,7 @@ import type { Position } from '@aco/domain/contact-links';
 import { containsPosition, expandBounds, type Bounds } from '@aco/domain/geo';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { MapCamera } from '../../hooks/map-engine';
-import { usePlatform } from '../../hooks/platform';
+import { usePlatform, type DevicePosition } from '../../hooks/platform';
 import { createFitCamera } from '../../widgets/map/map-canvas';
 
 export const TOWN_ZOOM = 10;
@@ -38,7 +38,7 @@ export function useMapCamera(pinBounds: Bounds | null, initialPin: Position | nu
     );
   }, [platform]);
 
-  async function locateUser(): Promise<Position | null> {
+  async function locateUser(): Promise<DevicePosition | null> {
     const position = await platform.locate();
     setUserPosition(position);
     return position;

@@ -14,11 +14,12 @@ import { TOWN_ZOOM, type MapCameraState } from './use-map-camera';
 
 const STREET_ZOOM = 16;
 const MIN_MOVE_KM = 0.002;
+const MAX_POSITION_ERROR_METERS = 200;
 
 interface ActivePlacement {
   ref: CustomerRef;
   hint: 'adjustHint' | 'moveHint' | 'locationHint';
-  /** The map's initial centre if the user's position is unknown. Saving it would make a town centre an exact pin. */
+  /** The map's initial centre unless the user's position is precise. Saving it would make a guess an exact pin. */
   unconfirmedCenter: Position | null;
 }
 
@@ -36,7 +37,8 @@ export function usePinPlacement(customer: MapCustomer | null, baseMap: BaseMapSt
   const start = useAction(async () => {
     if (!customer) return;
     const userPosition = await cameraState.locateUser();
-    if (!userPosition && baseMap.isUnavailable) return showToast({ message: t('noLocation') });
+    const isPrecise = userPosition !== null && userPosition.accuracyMeters <= MAX_POSITION_ERROR_METERS;
+    if (!isPrecise && baseMap.isUnavailable) return showToast({ message: t('noLocation') });
 
     const center = userPosition ?? customer.pin;
     if (center) {
@@ -46,8 +48,8 @@ export function usePinPlacement(customer: MapCustomer | null, baseMap: BaseMapSt
     const locatedHint = baseMap.isUnavailable ? 'locationHint' : 'adjustHint';
     setActive({
       ref: customer.ref,
-      hint: userPosition ? locatedHint : 'moveHint',
-      unconfirmedCenter: userPosition ? null : positionRef.current,
+      hint: isPrecise ? locatedHint : 'moveHint',
+      unconfirmedCenter: isPrecise ? null : positionRef.current,
     });
   });
 
