@@ -45,6 +45,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Maximize from 'lucide-react-native/icons/maximize';
 import Minus from 'lucide-react-native/icons/minus';
 import NavigationIcon from 'lucide-react-native/icons/navigation';
 import Package from 'lucide-react-native/icons/package';
@@ -132,6 +133,7 @@ export const icons = {
   map: MapIcon,
   'map-pin': MapPin,
   'map-pin-off': MapPinOff,
+  maximize: Maximize,
   minus: Minus,
   navigation: NavigationIcon,
   package: Package,

@@ -50,7 +50,7 @@ export function ContactActions(props: ContactActionsProps) {
 
   if (compact) {
     return (
-      <Row>
+      <Row style={styles.icons}>
         {actions.map(
           ({ icon, label, url }) =>
             !!url && <IconButton key={icon} icon={icon} label={`${label}: ${name}`} onPress={() => openUrl(url)} />,
@@ -79,6 +79,8 @@ export function ContactActions(props: ContactActionsProps) {
 }
 
 const useStyles = createStyles((colors) => ({
+  // The touch targets extend into the row's padding, so that the icons align with its text and chevrons.
+  icons: { marginVertical: -space.sm, marginRight: -space.md },
   tile: {
     ...createFlexStyle(76),
     alignItems: 'center',

@@ -42,6 +42,8 @@ const texts = defineTexts({
 export interface CustomerPickerProps {
   title?: string;
   selectedRefs?: readonly CustomerRef[];
+  /** Shown as selected, and disabled. */
+  lockedRefs?: readonly CustomerRef[];
   /** With `multiple` it is called for selected rows too, and the caller toggles. */
   onSelect: (ref: CustomerRef) => void;
   /** Adds a first row, labelled `clearLabel`, that selects no customer. */
@@ -55,15 +57,18 @@ export interface CustomerPickerProps {
 interface PickerRowProps extends Pick<CustomerPickerProps, 'multiple' | 'onSelect' | 'onClose'> {
   row: CustomerListRow;
   isSelected: boolean;
+  isLocked: boolean;
 }
 
-const PickerRow = memoizeRow(function PickerRow({ row, isSelected, multiple, onSelect, onClose }: PickerRowProps) {
+const PickerRow = memoizeRow(function PickerRow(props: PickerRowProps) {
+  const { row, isSelected, isLocked, multiple, onSelect, onClose } = props;
   return (
     <ListRow
       role={multiple ? 'checkbox' : 'button'}
       title={row.name}
       subtitle={[row.code, row.city].filter(Boolean).join(' · ')}
       selected={isSelected}
+      disabled={isLocked}
       leading={multiple && <Icon name={isSelected ? 'square-check' : 'square'} color="accent" />}
       trailing={!multiple && isSelected && <Icon name="check" color="accent" />}
       onPress={() => {
@@ -78,7 +83,7 @@ const PickerRow = memoizeRow(function PickerRow({ row, isSelected, multiple, onS
 
 /** A searchable sheet of the user's customers, pending ones included. It is open while it is mounted. */
 export function CustomerPicker(props: CustomerPickerProps) {
-  const { selectedRefs = [], onSelect, onClear, onClose, multiple } = props;
+  const { selectedRefs = [], lockedRefs = [], onSelect, onClear, onClose, multiple } = props;
   const t = useTexts(texts);
   const search = useCustomerSearch();
   const listRef = useRef<FlashListRef<CustomerListRow>>(null);
@@ -86,7 +91,8 @@ export function CustomerPicker(props: CustomerPickerProps) {
   const renderRow = ({ item: row }: { item: CustomerListRow }) => (
     <PickerRow
       row={row}
-      isSelected={selectedRefs.includes(row.ref)}
+      isSelected={selectedRefs.includes(row.ref) || lockedRefs.includes(row.ref)}
+      isLocked={lockedRefs.includes(row.ref)}
       multiple={multiple}
       onSelect={onSelect}
       onClose={onClose}

@@ -31,6 +31,7 @@ export const cardTexts = defineTexts({
     mainContact: 'Main contact',
     addresses: 'Addresses',
     mainAddress: 'Main address',
+    showOnMap: 'Show on map',
   },
   it: {
     customer: 'Cliente',
@@ -62,5 +63,6 @@ export const cardTexts = defineTexts({
     mainContact: 'Contatto principale',
     addresses: 'Indirizzi',
     mainAddress: 'Sede',
+    showOnMap: 'Mostra sulla mappa',
   },
 });

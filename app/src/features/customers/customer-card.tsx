@@ -51,9 +51,9 @@ export function CustomerCard({ customerRef, onDeleted }: { customerRef: Customer
         />
       }
     >
-      {submission && <SubmissionNotice submission={submission} onDeleted={onDeleted} />}
       <Row gap="xl" align="flex-start" wrap>
         <Column gap="xl" style={styles.column}>
+          {submission && <SubmissionNotice submission={submission} onDeleted={onDeleted} />}
           <Column gap="sm">
             <ContactActions name={name} phone={phone} email={email} address={customer} exactPosition={exactPosition} />
             {customer.blocked && <Banner tone="bad" icon="ban" title={t('blocked')} message={t('blockedHint')} />}

@@ -32,7 +32,7 @@ const texts = defineTexts({
     noMatches: 'No customers match',
     showAll: 'Show all customers',
     empty: 'No customers yet',
-    emptyHint: 'Customers appear here once the office assigns them to you.',
+    emptyHint: 'Customers appear here once the office sends them.',
     addFirst: 'Add a customer',
   },
   it: {
@@ -45,7 +45,7 @@ const texts = defineTexts({
     noMatches: 'Nessun cliente trovato',
     showAll: 'Mostra tutti i clienti',
     empty: 'Ancora nessun cliente',
-    emptyHint: 'I clienti compaiono qui quando l’ufficio te li assegna.',
+    emptyHint: 'I clienti compaiono qui quando l’ufficio li invia.',
     addFirst: 'Aggiungi un cliente',
   },
 });

@@ -1,9 +1,10 @@
 import { formatAddress } from '@aco/domain/contact-links';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import type { CustomerCardData } from '../../core/customers/customer-card';
 import { useProfile } from '../../hooks/account';
 import { useFormats, useTexts } from '../../i18n';
-import { Column, ListRow, Row, Section, space, Text, ValueRow } from '../../ui';
+import { Column, createFlexStyle, ListRow, Row, Section, space, Text, ValueRow } from '../../ui';
 import { ContactActions } from '../../widgets/contact-actions';
 import { cardTexts } from './card-texts';
 
@@ -33,8 +34,8 @@ export function ContactsSection({ card: { customer, contacts } }: { card: Custom
     <Section title={t('contacts')}>
       {allContacts.map(({ name, role, phone, email }, index) => (
         <Column key={index} style={styles.contact}>
-          <Row gap="sm">
-            <Column fill>
+          <Row justify="flex-end" wrap>
+            <Column style={styles.contactName}>
               <Text>{name}</Text>
               {!!role && (
                 <Text variant="small" color="muted">
@@ -57,9 +58,11 @@ export function ContactsSection({ card: { customer, contacts } }: { card: Custom
 
 export function AddressesSection({ card: { customer, shipTos, exactPosition } }: { card: CustomerCardData }) {
   const t = useTexts(cardTexts);
+  const navigation = useNavigation();
   const homeCountry = useProfile().company.country;
   const mainAddress = formatAddress(customer, homeCountry);
-  if (!mainAddress && shipTos.length === 0) return null;
+  const openMap = () =>
+    navigation.navigate('Tabs', { screen: 'Map', params: { customer: customer.ref } }, { pop: true });
   return (
     <Section title={t('addresses')}>
       {!!mainAddress && (
@@ -83,8 +86,12 @@ export function AddressesSection({ card: { customer, shipTos, exactPosition } }:
           />
         );
       })}
+      <ListRow icon="map-pin" title={t('showOnMap')} chevron onPress={openMap} />
     </Section>
   );
 }
 
-const styles = StyleSheet.create({ contact: { paddingHorizontal: space.lg, paddingVertical: space.md } });
+const styles = StyleSheet.create({
+  contact: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  contactName: createFlexStyle(120),
+});

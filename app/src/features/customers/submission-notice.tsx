@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { deleteNewCustomer } from '../../core/customers/delete-new-customer';
 import type { UncodedCustomer } from '../../core/customers/uncoded-customers';
 import { useAccount, useReadOnly } from '../../hooks/account';
@@ -83,8 +84,15 @@ export function SubmissionNotice({ submission, onDeleted }: { submission: Uncode
           label={t('correct')}
           disabled={isReadOnly}
           onPress={() => navigation.navigate('NewCustomer', { customer: id })}
+          style={styles.button}
         />
-        <Button icon="trash" label={t('delete')} disabled={isReadOnly} onPress={() => setConfirming(true)} />
+        <Button
+          icon="trash"
+          label={t('delete')}
+          disabled={isReadOnly}
+          onPress={() => setConfirming(true)}
+          style={styles.button}
+        />
       </Row>
       {isConfirming && (
         <ConfirmSheet
@@ -99,3 +107,5 @@ export function SubmissionNotice({ submission, onDeleted }: { submission: Uncode
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -12,8 +12,8 @@ const INITIAL_VISIT_COUNT = 3;
 const PAGE_SIZE = 20;
 
 const texts = defineTexts({
-  en: { title: 'Visits', showMore: 'Show more', showOnMap: 'Show on map' },
-  it: { title: 'Visite', showMore: 'Mostra altre', showOnMap: 'Mostra sulla mappa' },
+  en: { title: 'Visits', showMore: 'Show more', empty: 'No visits yet' },
+  it: { title: 'Visite', showMore: 'Mostra altre', empty: 'Ancora nessuna visita' },
 });
 
 export function VisitsSection({ customerRef }: { customerRef: CustomerRef }) {
@@ -22,11 +22,13 @@ export function VisitsSection({ customerRef }: { customerRef: CustomerRef }) {
   const navigation = useNavigation();
   const { userId } = useAccount();
   const [limit, setLimit] = useState(INITIAL_VISIT_COUNT);
-  const visits = useQuery((db) => listVisits(db, userId, customerRef, limit + 1), [userId, customerRef, limit]) ?? [];
+  const visits = useQuery((db) => listVisits(db, userId, customerRef, limit + 1), [userId, customerRef, limit]);
   const showMore = { label: t('showMore'), onPress: () => setLimit(limit + PAGE_SIZE) };
+  if (!visits) return null;
 
   return (
     <Section title={t('title')} action={visits.length > limit ? showMore : undefined}>
+      {visits.length === 0 && <ListRow title={t('empty')} color="muted" />}
       {visits.slice(0, limit).map(({ tour, customer, state, note }) => (
         <ListRow
           key={`${tour.id} ${customer}`}
@@ -39,12 +41,6 @@ export function VisitsSection({ customerRef }: { customerRef: CustomerRef }) {
           {!!note && <Text variant="small">{note}</Text>}
         </ListRow>
       ))}
-      <ListRow
-        icon="map-pin"
-        title={t('showOnMap')}
-        chevron
-        onPress={() => navigation.navigate('Tabs', { screen: 'Map', params: { customer: customerRef } }, { pop: true })}
-      />
     </Section>
   );
 }

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import type { CustomerRef } from '../../core/customers/find-customer';
 import { listCustomerSummaries, type CustomerSummary } from '../../core/map/pins';
 import { useToday } from '../../hooks/account';
@@ -20,56 +20,51 @@ import {
 import { OverdueBadge } from '../../widgets/customer-status';
 import { mapTexts } from './texts';
 
-interface CustomerRowsProps {
-  rows: CustomerSummary[] | undefined;
-  selectedRef?: CustomerRef;
-  onSelect: (ref: CustomerRef) => void;
-  onEndReached?: () => void;
-}
-
-function CustomerRows({ rows, selectedRef, onSelect, onEndReached }: CustomerRowsProps) {
-  const t = useTexts(mapTexts);
+function CustomerRow({ row, ...props }: { row: CustomerSummary; selected?: boolean; onPress: () => void }) {
   return (
-    <FlashList
-      data={rows}
-      keyExtractor={(row) => row.ref}
-      renderItem={({ item: row }) => (
-        <ListRow
-          title={row.name}
-          subtitle={[row.code, row.city].filter(Boolean).join(' · ')}
-          trailing={row.overdue && <OverdueBadge />}
-          selected={row.ref === selectedRef}
-          onPress={() => onSelect(row.ref)}
-        />
-      )}
-      ItemSeparatorComponent={Divider}
-      ListEmptyComponent={rows ? <EmptyState icon="users" title={t('noMatches')} /> : <LoadingState />}
-      onEndReached={onEndReached}
-      maintainVisibleContentPosition={{ disabled: true }}
-      {...searchListProps}
+    <ListRow
+      title={row.name}
+      subtitle={[row.code, row.city].filter(Boolean).join(' · ')}
+      trailing={row.overdue && <OverdueBadge />}
+      {...props}
     />
   );
 }
 
-interface SearchableListProps extends Pick<CustomerRowsProps, 'selectedRef' | 'onSelect'> {
+interface SearchableListProps {
   search: ReturnType<typeof useCustomerSearch>;
+  selectedRef?: CustomerRef;
+  onSelect: (ref: CustomerRef) => void;
 }
 
 /** Stands beside the map on a wide screen, and replaces it where no map can be drawn. */
-export function SearchableCustomerList({ search, ...rowProps }: SearchableListProps) {
+export function SearchableCustomerList({ search, selectedRef, onSelect }: SearchableListProps) {
   const t = useTexts(mapTexts);
   return (
     <Column fill>
       <SearchField label={t('search')} value={search.text} onChangeText={search.setText} style={styles.search} />
       <Divider />
-      <CustomerRows key={search.text} rows={search.rows} onEndReached={search.loadMore} {...rowProps} />
+      <FlashList
+        key={search.text}
+        data={search.rows}
+        keyExtractor={(row) => row.ref}
+        renderItem={({ item: row }) => (
+          <CustomerRow row={row} selected={row.ref === selectedRef} onPress={() => onSelect(row.ref)} />
+        )}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={search.rows ? <EmptyState icon="users" title={t('noMatches')} /> : <LoadingState />}
+        onEndReached={search.loadMore}
+        maintainVisibleContentPosition={{ disabled: true }}
+        {...searchListProps}
+      />
     </Column>
   );
 }
 
-interface CustomerGroupSheetProps extends Pick<CustomerRowsProps, 'onSelect'> {
+interface CustomerGroupSheetProps {
   title: string;
   refs: CustomerRef[];
+  onSelect: (ref: CustomerRef) => void;
   onClose: () => void;
 }
 
@@ -84,9 +79,16 @@ export function CustomerGroupSheet({ title, refs, onSelect, onClose }: CustomerG
   }
 
   return (
-    <Sheet title={title} onClose={onClose} scroll={false} fullHeight>
+    <Sheet title={title} onClose={onClose} scroll={false}>
       <Divider />
-      <CustomerRows rows={rows} onSelect={handleSelect} />
+      {/* Unlike FlashList, it lets the sheet take the height of a few rows. */}
+      <FlatList
+        data={rows}
+        keyExtractor={(row) => row.ref}
+        renderItem={({ item: row }) => <CustomerRow row={row} onPress={() => handleSelect(row.ref)} />}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={rows ? null : <LoadingState />}
+      />
     </Sheet>
   );
 }

@@ -1,20 +1,20 @@
 import type { Position } from '@aco/domain/contact-links';
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { CustomerRef } from '../../core/customers/find-customer';
 import type { MapPress } from '../../hooks/map-engine';
 import { usePlatform } from '../../hooks/platform';
 import { useAction } from '../../hooks/use-action';
 import { useTexts } from '../../i18n';
-import { Column, Icon, IconButton, space, useColors, useToast } from '../../ui';
+import { Column, IconButton, space, useColors, useToast } from '../../ui';
 import { MapCanvas } from '../../widgets/map/map-canvas';
 import type { BaseMapState } from '../../widgets/map/use-base-map';
 import { createPinOverlay, createRingOverlay } from './pin-overlays';
+import { PlacementPin } from './placement-pin';
 import { resolvePinPress } from './resolve-pin-press';
 import { mapTexts } from './texts';
 import { CAMERA_DURATION_MS, TOWN_ZOOM, type MapCameraState } from './use-map-camera';
 
-const PLACEMENT_PIN_SIZE = 44;
 const SELECTION_RADIUS = 24;
 const USER_RADIUS = 7;
 
@@ -48,7 +48,7 @@ export function CustomerMap(props: CustomerMapProps) {
     }
     const onPress = (press: MapPress) => void handlePress(press).catch((error) => device.reportFault(error));
     return [
-      createRingOverlay('selection', selectedPin, colors.accent, SELECTION_RADIUS),
+      createRingOverlay('selection', isPlacing ? null : selectedPin, colors.accent, SELECTION_RADIUS),
       { ...createPinOverlay(pinGeoJson, colors), onPress: isPlacing ? undefined : onPress },
       createRingOverlay('user', userPosition, colors.good, USER_RADIUS),
     ];
@@ -63,12 +63,10 @@ export function CustomerMap(props: CustomerMapProps) {
   return (
     <MapCanvas label={t('mapLabel')} baseMap={props.baseMap} overlays={overlays} camera={camera} onMove={props.onMove}>
       {isPlacing ? (
-        <View style={styles.placementPin}>
-          <Icon name="map-pin" color="ink" size={PLACEMENT_PIN_SIZE} />
-        </View>
+        <PlacementPin />
       ) : (
         <Column gap="sm" style={styles.controls}>
-          <IconButton variant="secondary" icon="users" label={t('showAll')} onPress={showAllPins} />
+          <IconButton variant="secondary" icon="maximize" label={t('showAll')} onPress={showAllPins} />
           <IconButton
             variant="secondary"
             icon="locate-fixed"
@@ -84,13 +82,4 @@ export function CustomerMap(props: CustomerMapProps) {
 
 const styles = StyleSheet.create({
   controls: { position: 'absolute', right: space.md, bottom: space.md },
-  // The icon's tip is at the centre of the map.
-  placementPin: {
-    position: 'absolute',
-    left: '50%',
-    top: '50%',
-    marginLeft: -PLACEMENT_PIN_SIZE / 2,
-    marginTop: -PLACEMENT_PIN_SIZE + 2,
-    pointerEvents: 'none',
-  },
 });

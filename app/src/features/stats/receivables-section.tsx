@@ -1,12 +1,12 @@
 import { sum } from '@aco/domain/decimal';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { listDebtors, readReceivablesAging, type AgingBucket } from '../../core/stats/receivables-aging';
 import { useToday } from '../../hooks/account';
 import { useQuery } from '../../hooks/use-query';
 import { useFormats, useTexts } from '../../i18n';
-import { Section, Sheet, ValueRow, type ColorName } from '../../ui';
+import { Divider, Section, Sheet, ValueRow, type ColorName } from '../../ui';
 import { AmountRow, EmptyRow, ShowMoreRow, useRowLimit } from './rows';
 import { texts } from './texts';
 
@@ -41,14 +41,16 @@ function DebtorsSheet({ agentCode, bucket, onClose }: DebtorsSheetProps) {
     <Sheet title={t(bucket)} onClose={onClose} scroll={false}>
       <ScrollView>
         {debtors.slice(0, limit).map(({ code, name, amount }) => (
-          <AmountRow
-            key={code}
-            title={name ?? code}
-            amount={amount}
-            siblings={debtors}
-            color={bucketColors[bucket]}
-            onPress={name === null ? undefined : () => openCustomer(code)}
-          />
+          <Fragment key={code}>
+            <Divider />
+            <AmountRow
+              title={name ?? code}
+              amount={amount}
+              siblings={debtors}
+              color={bucketColors[bucket]}
+              onPress={name === null ? undefined : () => openCustomer(code)}
+            />
+          </Fragment>
         ))}
         {debtors.length > limit && <ShowMoreRow onPress={increaseLimit} />}
       </ScrollView>

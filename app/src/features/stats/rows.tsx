@@ -60,7 +60,13 @@ export function AmountRow({ title, amount, siblings, color = 'accent', onPress }
         <Text style={styles.title}>{title}</Text>
         <Figure>{formats.money(amount)}</Figure>
       </Row>
-      <View style={[styles.bar, { width: `${widthPercent}%`, backgroundColor: colors[color] }]} />
+      <View
+        style={[
+          styles.bar,
+          widthPercent > 0 && styles.positiveBar,
+          { width: `${widthPercent}%`, backgroundColor: colors[color] },
+        ]}
+      />
     </>
   );
   return onPress ? (
@@ -80,4 +86,5 @@ const useStyles = createStyles(() => ({
   // With large text the amount wraps under the title instead of squeezing it.
   title: createFlexStyle(140),
   bar: { height: 6, borderRadius: 3 },
+  positiveBar: { minWidth: 6 },
 }));

@@ -31,7 +31,13 @@ function TurnoverPanel({ filter, period, onShowAllTime }: TurnoverPanelProps) {
     async (db) => ({ period, turnover: await readTurnover(db, filter, today) }),
     [period, filter, today],
   );
-  if (!result) return <LoadingState />;
+  if (!result) {
+    return (
+      <Section title={t('turnover')}>
+        <LoadingState />
+      </Section>
+    );
+  }
 
   const hasSales = result.turnover.points.some((point) => Number(point.amount) || Number(point.previousAmount));
   if (hasSales) return <TurnoverSection {...result} />;

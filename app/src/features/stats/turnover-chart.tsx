@@ -4,7 +4,7 @@ import { BarChart } from 'react-native-gifted-charts';
 import { getChartAxis } from '../../core/stats/chart-axis';
 import type { TurnoverPoint } from '../../core/stats/turnover';
 import { useFormats, useTexts } from '../../i18n';
-import { Row, Text, typography, useColors } from '../../ui';
+import { Row, space, Text, typography, useColors } from '../../ui';
 import { texts } from './texts';
 
 const PLOT_HEIGHT = 168;
@@ -59,6 +59,7 @@ function Bars({ points, plotWidth }: { points: TurnoverPoint[]; plotWidth: numbe
       xAxisLabelsHeight={0}
       yAxisThickness={0}
       yAxisLabelWidth={AXIS_LABEL_WIDTH}
+      yAxisLabelContainerStyle={styles.axisLabel}
       // The axis has a fixed width, and the library cannot turn font scaling off for its labels.
       yAxisTextStyle={{ fontFamily, fontSize: fontSize / fontScale, color: colors.muted }}
       formatYLabel={formatAxisLabel}
@@ -116,6 +117,7 @@ export function TurnoverChart({ points }: { points: TurnoverPoint[] }) {
 
 const styles = StyleSheet.create({
   chart: { minHeight: PLOT_HEIGHT + LABELS_HEIGHT, overflow: 'hidden' },
+  axisLabel: { alignItems: 'flex-end', paddingRight: space.xs },
   periodLabels: { marginLeft: AXIS_LABEL_WIDTH },
   periodLabel: { flex: 1 },
 });

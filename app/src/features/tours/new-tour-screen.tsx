@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { CustomerRef } from '../../core/customers/find-customer';
 import { listCustomerSummaries } from '../../core/map/pins';
 import { createTour } from '../../core/tours/plan-tour';
@@ -8,6 +8,7 @@ import { usePlatform } from '../../hooks/platform';
 import { useQuery } from '../../hooks/use-query';
 import { useTexts } from '../../i18n';
 import { Button, IconButton, ListRow, Screen, Section } from '../../ui';
+import { DiscardGuard } from '../../widgets/discard-guard';
 import { StopPicker } from './stop-picker';
 import { tourTexts } from './texts';
 import { TourDateField } from './tour-date';
@@ -23,14 +24,19 @@ export function NewTourScreen() {
   const [date, setDate] = useState(today);
   const [customerRefs, setCustomerRefs] = useState<CustomerRef[]>([]);
   const [isPicking, setPicking] = useState(false);
+  const [createdId, setCreatedId] = useState<string | null>(null);
   const summaries = useQuery((db) => listCustomerSummaries(db, customerRefs, today), [customerRefs, today]) ?? [];
   const customers = customerRefs.flatMap((ref) => summaries.filter((summary) => summary.ref === ref));
 
   const create = useTourAction(
     async () => createTour(account, { date, customerRefs, origin: await platform.locate() }),
-    // The user may have left while the position was being determined.
-    (id) => navigation.isFocused() && navigation.dispatch(StackActions.replace('Tour', { tour: id })),
+    (id) => setCreatedId(id),
   );
+
+  // An effect, so that `DiscardGuard` is inactive before this screen is replaced.
+  useEffect(() => {
+    if (createdId) navigation.dispatch(StackActions.replace('Tour', { tour: createdId }));
+  }, [navigation, createdId]);
 
   function handlePicked(refs: CustomerRef[]) {
     setPicking(false);
@@ -70,6 +76,11 @@ export function NewTourScreen() {
         <ListRow icon="plus" color="accent" title={t('chooseCustomers')} onPress={() => setPicking(true)} />
       </Section>
       {isPicking && <StopPicker title={t('chooseCustomers')} initialRefs={customerRefs} onClose={handlePicked} />}
+      <DiscardGuard
+        isActive={customerRefs.length > 0 && !createdId}
+        title={t('discardTitle')}
+        message={t('discardMessage')}
+      />
     </Screen>
   );
 }

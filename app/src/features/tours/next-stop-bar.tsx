@@ -5,7 +5,7 @@ import { recordVisit } from '../../core/tours/edit-tour';
 import type { StopDetail } from '../../core/tours/tour-detail';
 import { useAccount, useReadOnly } from '../../hooks/account';
 import { useTexts } from '../../i18n';
-import { Button, Row, Text, useToast } from '../../ui';
+import { Button, createFlexStyle, Row, Text, useToast } from '../../ui';
 import { useOpenUrl } from '../../widgets/contact-actions';
 import { tourTexts } from './texts';
 import { getStopName } from './tour-labels';
@@ -27,11 +27,11 @@ export function NextStopBar({ tourId, stop }: { tourId: string; stop: StopDetail
   );
 
   return (
-    <>
-      <Text variant="small" strong numberOfLines={2}>
+    <Row gap="sm" wrap>
+      <Text variant="small" strong numberOfLines={2} style={styles.half}>
         {t('nextStop', { name })}
       </Text>
-      <Row gap="sm" wrap>
+      <Row gap="sm" wrap style={styles.half}>
         <Button
           variant="primary"
           icon="navigation"
@@ -49,8 +49,12 @@ export function NextStopBar({ tourId, stop }: { tourId: string; stop: StopDetail
           style={styles.button}
         />
       </Row>
-    </>
+    </Row>
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  // The name stands beside the buttons where both fit, and above them otherwise.
+  half: createFlexStyle(320),
+  button: { flexGrow: 1 },
+});

@@ -1,10 +1,10 @@
 import { addDays, type Day } from '@aco/domain/days';
-import type { Tour } from '@aco/domain/records/tours';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { CustomerRef } from '../../core/customers/find-customer';
 import { changeTourDate, deleteTour } from '../../core/tours/edit-tour';
 import { addStops, repeatTour } from '../../core/tours/plan-tour';
+import type { TourDetail } from '../../core/tours/tour-detail';
 import { useAccount, useReadOnly, useToday } from '../../hooks/account';
 import { useGoBack } from '../../hooks/use-go-back';
 import { commonTexts, useTexts } from '../../i18n';
@@ -16,7 +16,7 @@ import { useTourAction } from './use-tour-action';
 
 const DAYS_PER_WEEK = 7;
 
-export function TourOptions({ tour, canEdit }: { tour: Tour; canEdit: boolean }) {
+export function TourOptions({ tour, canEdit }: { tour: TourDetail; canEdit: boolean }) {
   const t = useTexts(tourTexts);
   const translateCommon = useTexts(commonTexts);
   const navigation = useNavigation();
@@ -27,6 +27,7 @@ export function TourOptions({ tour, canEdit }: { tour: Tour; canEdit: boolean })
   const [openSheet, setOpenSheet] = useState<'add' | 'date' | 'repeat' | 'delete' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const nextWeek = addDays(tour.date, DAYS_PER_WEEK);
+  const stopRefs = tour.stops.flatMap(({ details }) => details?.ref ?? []);
 
   const add = useTourAction((refs: CustomerRef[]) => addStops(account, tour.id, refs));
   const changeDate = useTourAction((date: Day) => changeTourDate(account, tour.id, date));
@@ -54,7 +55,7 @@ export function TourOptions({ tour, canEdit }: { tour: Tour; canEdit: boolean })
         <ListRow icon="repeat" title={t('repeat')} disabled={isReadOnly} onPress={() => setOpenSheet('repeat')} />
         {canEdit && <ListRow icon="trash" color="bad" title={t('delete')} onPress={() => setOpenSheet('delete')} />}
       </Section>
-      {openSheet === 'add' && <StopPicker title={t('addStops')} onClose={handlePicked} />}
+      {openSheet === 'add' && <StopPicker title={t('addStops')} lockedRefs={stopRefs} onClose={handlePicked} />}
       {openSheet === 'date' && (
         <TourDateSheet
           title={t('changeDate')}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { CustomerRef } from '../../core/customers/find-customer';
 import { readTourDetail } from '../../core/tours/tour-detail';
@@ -26,6 +26,7 @@ export function TourScreen() {
   const isReadOnly = useReadOnly();
   const breakpoint = useBreakpoint();
   const isCompact = breakpoint === 'compact';
+  const { width } = useWindowDimensions();
   const baseMap = useBaseMap();
   const [openStopRef, setOpenStopRef] = useState<CustomerRef | null>(null);
   const id = useRouteParams<'Tour'>()?.tour ?? '';
@@ -56,6 +57,7 @@ export function TourScreen() {
       title={formats.longDay(tour.date)}
       subtitle={describeTour(t, tour, account.userId)}
       scroll={false}
+      maxContentWidth={width}
       footer={isOwn && nextStop && <NextStopBar tourId={tour.id} stop={nextStop} />}
     >
       <View style={[styles.body, !isCompact && styles.sideBySide]}>

@@ -21,10 +21,11 @@ function TourRow({ tour }: { tour: Tour }) {
     <ListRow
       title={formats.longDay(tour.date)}
       subtitle={describeTour(t, tour, userId)}
-      trailing={isComplete && <Badge label={t('complete')} tone="good" icon="circle-check" />}
       chevron
       onPress={() => navigation.navigate('Tour', { tour: tour.id })}
-    />
+    >
+      {isComplete && <Badge label={t('complete')} tone="good" icon="circle-check" />}
+    </ListRow>
   );
 }
 

@@ -3,9 +3,9 @@ import { ScrollView } from 'react-native';
 import type { Buyer } from '../../../core/customers/find-customer';
 import { useTexts } from '../../../i18n';
 import { Banner, Column, SegmentedControl, useBreakpoint } from '../../../ui';
+import { DiscardGuard } from '../../../widgets/discard-guard';
 import { OrderingScreen } from '../ordering-screen';
 import { CameraEntry } from './camera-entry';
-import { DiscardGuard } from './discard-guard';
 import { LatestItems } from './latest-items';
 import { ListEntry } from './list-entry';
 import { ScannerEntry } from './scanner-entry';
@@ -44,7 +44,7 @@ function FastEntry({ customer }: { customer: Buyer }) {
         )}
       </Column>
       {!isWide && <LatestItems customer={customer} />}
-      <DiscardGuard isActive={listText.trim() !== ''} />
+      <DiscardGuard isActive={listText.trim() !== ''} title={t('discardTitle')} message={t('discardMessage')} />
     </ScrollView>
   );
 }

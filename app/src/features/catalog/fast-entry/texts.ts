@@ -26,7 +26,6 @@ export const fastEntryTexts = defineTexts({
     qtyInOrder: '{{qty}} in the order',
     discardTitle: 'Discard the typed lines?',
     discardMessage: 'They have not been added to the order.',
-    discard: 'Discard',
     unknownCode:
       'No item has the code or barcode {{itemCode}}. Type the item’s code, or find it by name in the catalog.',
     ambiguousCode: 'Several items match. Type one of these codes: {{candidates}}',
@@ -59,7 +58,6 @@ export const fastEntryTexts = defineTexts({
     qtyInOrder: '{{qty}} nell’ordine',
     discardTitle: 'Scartare le righe scritte?',
     discardMessage: 'Non sono state aggiunte all’ordine.',
-    discard: 'Scarta',
     unknownCode:
       'Nessun articolo ha il codice {{itemCode}}. Scrivi il codice articolo o cercalo per nome nel catalogo.',
     ambiguousCode: 'Corrisponde a più articoli. Scrivi uno di questi codici: {{candidates}}',

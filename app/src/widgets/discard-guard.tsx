@@ -1,12 +1,13 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTexts } from '../../../i18n';
-import { ConfirmSheet } from '../../../ui';
-import { fastEntryTexts } from './texts';
+import { defineTexts, useTexts } from '../i18n';
+import { ConfirmSheet } from '../ui';
+
+const texts = defineTexts({ en: { discard: 'Discard' }, it: { discard: 'Scarta' } });
 
 /** While `isActive`, asks for confirmation before the screen closes. */
-export function DiscardGuard({ isActive }: { isActive: boolean }) {
-  const t = useTexts(fastEntryTexts);
+export function DiscardGuard({ isActive, title, message }: { isActive: boolean; title: string; message: string }) {
+  const t = useTexts(texts);
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
@@ -14,8 +15,8 @@ export function DiscardGuard({ isActive }: { isActive: boolean }) {
   return (
     <ConfirmSheet
       destructive
-      title={t('discardTitle')}
-      message={t('discardMessage')}
+      title={title}
+      message={message}
       confirmLabel={t('discard')}
       onConfirm={() => navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(null)}
