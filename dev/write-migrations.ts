@@ -16,11 +16,9 @@ function generate(dialect: string, schema: string, out: string) {
 // Tables with short rows are declared WITHOUT ROWID, which halves the cost of an insert.
 // drizzle-kit has no option for it.
 const withLongRows: RecordName[] = ['items', 'customers', 'orders', 'newCustomers', 'tours'];
-const clusteredTables = [
-  ...recordNames.filter((record) => !withLongRows.includes(record)),
-  'catalogPrices',
-  'tourCustomers',
-].map(snakeCase);
+const clusteredTables = [...recordNames.filter((record) => !withLongRows.includes(record)), 'tourCustomers'].map(
+  snakeCase,
+);
 const createsClustered = new RegExp(`^(CREATE TABLE \`(?:__new_)?(?:${clusteredTables.join('|')})\`.*\\));$`, 's');
 
 const statementsIn = (file: string) =>

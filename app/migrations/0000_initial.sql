@@ -3,6 +3,7 @@ CREATE TABLE `catalog_entries` (
 	`code` text NOT NULL,
 	`name_key` text NOT NULL,
 	`code_key` text NOT NULL,
+	`search_text` text GENERATED ALWAYS AS (name_key || ' ' || code_key) VIRTUAL,
 	`category` text NOT NULL,
 	`barcode_key` text,
 	`pack_barcode_key` text
@@ -24,15 +25,6 @@ CREATE TABLE `catalog_price_scopes` (
 	`day` text NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE `catalog_prices` (
-	`scope_id` integer NOT NULL,
-	`entry_id` integer NOT NULL,
-	`net` integer,
-	`is_promotion` integer NOT NULL,
-	PRIMARY KEY(`scope_id`, `entry_id`)
-);
---> statement-breakpoint
-CREATE INDEX `catalog_prices_net` ON `catalog_prices` (`scope_id`,`net`);--> statement-breakpoint
 CREATE TABLE `customer_forms` (
 	`replaces_id` text PRIMARY KEY NOT NULL,
 	`details` text NOT NULL

@@ -87,6 +87,12 @@ describe('a pull updates the cached prices', () => {
     expect(await catalog.findCodes(fiveToNine)).toEqual(['A', 'B', 'E', 'C']);
   });
 
+  test('when an item is renamed, so that a search sorted by price finds the new name', async () => {
+    const catalog = await openWarmCatalog();
+    await catalog.putRows({ items: [createTestItem('C', { name: 'Valve' })] });
+    expect(await catalog.findCodes({ searchText: 'valve', sort: 'priceAscending' })).toEqual(['C']);
+  });
+
   test('when a reserved price is withdrawn', async () => {
     const catalog = await openWarmCatalog();
     await catalog.deleteRows({ customerPrices: [reservedPrice] });
@@ -181,10 +187,10 @@ test('the net price and promotion flag in SQL equal those of resolvePrice', asyn
         return [item.code, resolved && toScaled('price', resolved.net), resolved?.promotionEnds ? 1 : 0];
       });
       const actual = await catalog.store.read(async (db) => {
-        const scopeId = await ensurePriceCache(db, sale);
-        return db.values(sql`
-          select code, net, is_promotion from catalog_entries join catalog_prices on entry_id = id
-          where scope_id = ${scopeId} order by code`);
+        const priceTable = await ensurePriceCache(db, sale);
+        return db.values(
+          sql`select code, net, is_promotion from catalog_entries join ${priceTable} using (id) order by code`,
+        );
       });
       expect(actual).toEqual(expected);
     }

@@ -76,7 +76,7 @@ async function readDiscountFactors(db: Db, scope: PriceScope): Promise<string> {
   return JSON.stringify(Object.fromEntries(factors));
 }
 
-/** Builds a query of (entry_id, net, is_promotion) for each `entry` that meets `condition`. */
+/** Builds a query of (id, net, is_promotion) for the entry of each `item` that meets `condition`. */
 export async function buildNetPriceQuery(db: Db, scope: PriceScope, condition: SQL): Promise<SQL> {
   return sql`
     with reserved as materialized (
@@ -88,12 +88,12 @@ export async function buildNetPriceQuery(db: Db, scope: PriceScope, condition: S
       from discounts cross join json_each(${await readDiscountFactors(db, scope)}) factors on factors.key = discount
       where ${buildDiscountCondition(scope)} group by item_code, item_category
     ), listed as (
-      select entry.id, entry.code, item.category, coalesce(tier.price, item.base_price) as price, tier.valid_to,
+      select entry.id, item.code, item.category, coalesce(tier.price, item.base_price) as price, tier.valid_to,
         max(${tierRank})
-      from catalog_entries entry cross join items item on item.code = entry.code
-      left join price_list_rows tier on tier.item_code = entry.code and ${buildListCondition(scope)}
+      from items item cross join catalog_entries entry on entry.code = item.code
+      left join price_list_rows tier on tier.item_code = item.code and ${buildListCondition(scope)}
         and (tier.min_qty = ${scaledOne} or tier.min_qty <= ${smallestQty})
-      where ${condition} group by entry.code
+      where ${condition} group by item.rowid
     ), priced as (
       select listed.id, coalesce(reserved.price, listed.price) as unit_price,
         coalesce(reserved.valid_to, listed.valid_to, '') as price_end,
@@ -109,7 +109,7 @@ export async function buildNetPriceQuery(db: Db, scope: PriceScope, condition: S
       left join standing by_category on by_category.item_category = nullif(listed.category, '')
       left join (select * from standing where item_code = '' and item_category = '' limit 1) general
     )
-    select id, iif(unit_price > 0, cast(round(unit_price * factor) as integer), null),
-      iif(unit_price > 0, price_end != '' or discount_end != '', false)
+    select id, iif(unit_price > 0, cast(round(unit_price * factor) as integer), null) as net,
+      iif(unit_price > 0, price_end != '' or discount_end != '', false) as is_promotion
     from priced`;
 }

@@ -1,80 +1,62 @@
 import { foldText } from '@aco/domain/fold-text';
 import type { Sale } from '@aco/domain/pricing';
-import { and, sql } from 'drizzle-orm';
-import { among } from '../db/among';
+import type { SQL } from 'drizzle-orm';
 import type { Db } from '../db/store';
+import type { SqlValue } from '../device';
 import { hasPriceRange, sortsByPrice, type CatalogFilter } from './catalog-filter';
 import { findExactMatches } from './exact-match';
 import { ensurePriceCache } from './price-cache';
 import {
-  buildFilterCondition,
-  joinPrices,
-  scanAllRows,
-  scanFirstRows,
-  scanForHits,
-  sortHits,
-  type RowSource,
+  selectFilteredCodes,
+  selectPageByScan,
+  selectPageFromHits,
+  selectSortKey,
+  type PageCriteria,
+  type PageRange,
   type SearchCriteria,
 } from './search-query';
-import { buildShortWordQuery, buildTrigramQuery, hasManyHits } from './trigram-query';
+import { buildShortWordQuery, buildTrigramQuery, hasMoreHits } from './trigram-query';
 
 export const MAX_SEARCH_LENGTH = 200;
 
-/** A scan in sort order stops after this many rows for each requested row. */
-const SCANNED_ROWS_PER_RESULT = 8;
-
-export interface PageRange {
-  offset: number;
-  limit: number;
-}
+const FIRST_HIT_LIMIT = 2_000;
+const LIMIT_GROWTH_FACTOR = 4;
+const SCANNED_ROWS_PER_HIT = 2;
 
 const allRows: PageRange = { offset: 0, limit: Number.MAX_SAFE_INTEGER };
 
-async function selectExactCodes(db: Db, criteria: SearchCriteria): Promise<string[]> {
-  const matches = await findExactMatches(db, criteria.searchText);
-  if (matches.length === 0) return [];
-  const rows = await db.values<[string]>(sql`
-    select entry.code from json_each(${JSON.stringify(matches.map((match) => match.itemCode))}) exact
-    cross join catalog_entries entry on entry.code = exact.value ${joinPrices(criteria)}
-    where ${buildFilterCondition(criteria)} order by exact.key`);
-  return rows.flat();
+const readCodes = async (db: Db, query: SQL) => (await db.values<[string]>(query)).flat();
+
+async function findExactCodes(db: Db, criteria: SearchCriteria): Promise<string[]> {
+  const codes = (await findExactMatches(db, criteria.searchText)).map((match) => match.itemCode);
+  if (codes.length === 0) return [];
+  const filteredCodes = await readCodes(db, selectFilteredCodes(criteria, codes));
+  return codes.filter((code) => filteredCodes.includes(code));
 }
 
-async function selectMatchingCodes(
-  db: Db,
-  criteria: SearchCriteria,
-  excludedCodes: string[],
-  { offset, limit }: PageRange,
-): Promise<string[]> {
-  const words = foldText(criteria.searchText.slice(0, MAX_SEARCH_LENGTH)).split(' ').filter(Boolean);
-  // `instr` decides what matches. The trigram index only narrows the candidates.
-  const conditions = words.map((word) => sql`(instr(entry.name_key, ${word}) or instr(entry.code_key, ${word}))`);
-  conditions.push(buildFilterCondition(criteria));
-  if (excludedCodes.length > 0) conditions.push(sql`not ${among(sql`entry.code`, excludedCodes)}`);
+/**
+ * Common words fill a page soonest by a scan in sort order, and rare words from their hits in the trigram index. SQLite
+ * has no statistics about words, so each round gives both plans a limit of about equal cost, until one succeeds.
+ */
+async function findMatchingCodes(db: Db, criteria: PageCriteria): Promise<string[]> {
+  const { words, sort, offset, limit } = criteria;
+  if (words.length === 0) return readCodes(db, selectPageByScan(criteria));
 
-  async function selectPage({ from, where, orderBy }: RowSource): Promise<string[]> {
-    const rows = await db.values<[string]>(sql`
-      select entry.code from ${from} where ${and(where, ...conditions)}
-      order by ${orderBy} limit ${limit} offset ${offset}`);
-    return rows.flat();
+  let trigramQuery = buildTrigramQuery(words);
+  for (let hitLimit = Math.max(FIRST_HIT_LIMIT, offset + limit); ; hitLimit *= LIMIT_GROWTH_FACTOR) {
+    if (trigramQuery && (sort === 'name' || !(await hasMoreHits(db, trigramQuery, hitLimit)))) {
+      return readCodes(db, selectPageFromHits(criteria, trigramQuery));
+    }
+
+    const [lastRow] = await db.values<[SqlValue]>(selectSortKey(criteria, hitLimit * SCANNED_ROWS_PER_HIT));
+    const lastKey = lastRow?.[0] ?? null;
+    const codes = await readCodes(db, selectPageByScan(criteria, lastKey));
+    if (codes.length === limit || lastKey === null) return codes;
+
+    // Looking up a short word is slow if it is common, so that waits until a scan has failed.
+    trigramQuery ||= await buildShortWordQuery(db, words);
+    if (!trigramQuery) return readCodes(db, selectPageByScan(criteria));
   }
-
-  const isSortCheap = async (query: string) => criteria.sort === 'name' || !(await hasManyHits(db, query));
-
-  // SQLite has no statistics about words, so the plan is chosen here.
-  if (words.length === 0) return selectPage(scanAllRows(criteria));
-  const trigramQuery = buildTrigramQuery(words);
-  if (trigramQuery && (await isSortCheap(trigramQuery))) return selectPage(sortHits(criteria, trigramQuery));
-
-  // Common words fill the page from the first rows in sort order.
-  const firstCodes = await selectPage(scanFirstRows(criteria, (offset + limit) * SCANNED_ROWS_PER_RESULT));
-  if (firstCodes.length === limit) return firstCodes;
-  if (trigramQuery) return selectPage(scanForHits(criteria, trigramQuery));
-
-  const shortWordQuery = await buildShortWordQuery(db, words);
-  if (!shortWordQuery) return selectPage(scanAllRows(criteria));
-  const buildSource = (await isSortCheap(shortWordQuery)) ? sortHits : scanForHits;
-  return selectPage(buildSource(criteria, shortWordQuery));
 }
 
 /** Returns the codes of the active items that match `filter`: exact code or barcode matches, then `filter.sort` order. */
@@ -85,9 +67,15 @@ export async function searchCatalog(
   { offset, limit }: PageRange = allRows,
 ): Promise<string[]> {
   const needsPrices = hasPriceRange(filter) || filter.promotionsOnly || sortsByPrice(filter);
-  const criteria = { ...filter, role: sale.role, priceScopeId: needsPrices ? await ensurePriceCache(db, sale) : null };
-  const exactCodes = await selectExactCodes(db, criteria);
+  const criteria = { ...filter, role: sale.role, priceTable: needsPrices ? await ensurePriceCache(db, sale) : null };
+  const exactCodes = await findExactCodes(db, criteria);
   const exactCodesInPage = exactCodes.slice(offset, offset + limit);
-  const remainingRange = { offset: Math.max(offset - exactCodes.length, 0), limit: limit - exactCodesInPage.length };
-  return exactCodesInPage.concat(await selectMatchingCodes(db, criteria, exactCodes, remainingRange));
+  const otherCodes = await findMatchingCodes(db, {
+    ...criteria,
+    words: foldText(filter.searchText.slice(0, MAX_SEARCH_LENGTH)).split(' ').filter(Boolean),
+    excludedCodes: exactCodes,
+    offset: Math.max(offset - exactCodes.length, 0),
+    limit: limit - exactCodesInPage.length,
+  });
+  return exactCodesInPage.concat(otherCodes);
 }

@@ -8,25 +8,6 @@ const ID_SPACING = 2 ** 16;
 /** With the trailing spaces every character starts a trigram, which is how shorter words are looked up. */
 const indexedText = sql`name_key || ' ' || code_key || '  '`;
 
-/** Spreads the staged items evenly over the ids that are free between their neighbours in name order. */
-const assignIds = sql`
-  create temp table catalog_new_entries as
-  with located as materialized (
-    select *, coalesce((
-      select id from catalog_entries entry where (entry.name_key, entry.code) < (staged.name_key, staged.code)
-      order by entry.name_key desc, entry.code desc limit 1
-    ), 0) as previous_id
-    from catalog_staged_items staged
-  ), gaps as materialized (
-    select previous_id, coalesce(
-      ((select min(id) from catalog_entries where id > previous_id) - previous_id) / (count(*) + 1),
-      ${sql.raw(String(ID_SPACING))}
-    ) as spacing
-    from located group by previous_id
-  )
-  select *, previous_id + spacing * row_number() over (partition by previous_id order by name_key, code) as id
-  from located join gaps using (previous_id)`;
-
 /** Computes the index keys of the active items that meet `condition`, in `catalog_staged_items`. */
 async function stageItems(db: Db, condition: SQL): Promise<void> {
   await db.run(sql`
@@ -39,19 +20,51 @@ async function stageItems(db: Db, condition: SQL): Promise<void> {
   await db.run(sql`update catalog_staged_items set code_key = replace(code_key, ' ', '') where instr(code_key, ' ')`);
 }
 
-/** Indexes the staged items. Returns false, indexing none, if a gap has too few free ids. */
-async function insertStagedEntries(db: Db): Promise<boolean> {
-  await db.run(assignIds);
+/**
+ * Spreads the staged items evenly over the ids that are free between their neighbours in name order.
+ * Returns false if a gap has too few free ids.
+ */
+async function allocateIds(db: Db): Promise<boolean> {
+  await db.run(sql`
+    create temp table catalog_sorted_items as
+    select *, coalesce((
+      select id from catalog_entries entry where (entry.name_key, entry.code) < (staged.name_key, staged.code)
+      order by entry.name_key desc, entry.code desc limit 1
+    ), 0) as previous_id
+    from catalog_staged_items staged order by name_key, code`);
+  await db.run(sql`
+    create temp table catalog_id_gaps as
+    select previous_id, min(rowid) as first_rowid, max(rowid) as last_rowid, coalesce(
+      ((select min(id) from catalog_entries where id > previous_id) - previous_id) / (count(*) + 1),
+      ${sql.raw(String(ID_SPACING))}
+    ) as spacing
+    from catalog_sorted_items group by previous_id`);
+  const fullGaps = await db.values(sql`select 1 from catalog_id_gaps where spacing = 0 limit 1`);
+  return fullGaps.length === 0;
+}
 
-  const collisions = await db.values(sql`select 1 from catalog_new_entries where spacing = 0 limit 1`);
-  if (collisions.length === 0) {
-    const columns = sql`id, code, name_key, code_key, category, barcode_key, pack_barcode_key`;
-    await db.run(sql`insert into catalog_entries (${columns}) select ${columns} from catalog_new_entries`);
-    await db.run(sql`insert into catalog_search (rowid, text) select id, ${indexedText} from catalog_new_entries`);
-  }
+async function insertEntries(db: Db): Promise<void> {
+  const id = sql`gap.previous_id + spacing * (item.rowid - first_rowid + 1)`;
+  const from = sql`catalog_id_gaps gap cross join catalog_sorted_items item on item.rowid between first_rowid and last_rowid`;
+  const columns = sql`code, name_key, code_key, category, barcode_key, pack_barcode_key`;
+  await db.run(sql`insert into catalog_entries (id, ${columns}) select ${id}, ${columns} from ${from}`);
+  await db.run(sql`insert into catalog_search (rowid, text) select ${id}, ${indexedText} from ${from}`);
+}
+
+async function dropTemporaryTables(db: Db): Promise<void> {
   await db.run(sql`drop table catalog_staged_items`);
-  await db.run(sql`drop table catalog_new_entries`);
-  return collisions.length === 0;
+  await db.run(sql`drop table catalog_sorted_items`);
+  await db.run(sql`drop table catalog_id_gaps`);
+}
+
+/** Creating an index from all of its rows is several times as fast as updating it for each one. */
+async function runWithoutEntryIndexes(db: Db, write: (db: Db) => Promise<void>): Promise<void> {
+  const indexes = await db.values<[name: string, definition: string]>(
+    sql`select name, sql from sqlite_schema where type = 'index' and tbl_name = 'catalog_entries'`,
+  );
+  for (const [name] of indexes) await db.run(sql`drop index ${sql.identifier(name)}`);
+  await write(db);
+  for (const [, definition] of indexes) await db.run(sql.raw(definition));
 }
 
 export async function rebuildSearchIndex(db: Db): Promise<void> {
@@ -62,7 +75,9 @@ export async function rebuildSearchIndex(db: Db): Promise<void> {
     using fts5(text, tokenize = 'trigram case_sensitive 1', content = '', detail = none, columnsize = 0)`);
   await db.run(sql`create virtual table if not exists catalog_trigrams using fts5vocab(catalog_search, row)`);
   await stageItems(db, sql`true`);
-  await insertStagedEntries(db);
+  await allocateIds(db);
+  await runWithoutEntryIndexes(db, insertEntries);
+  await dropTemporaryTables(db);
   await db.run(sql`insert into catalog_search (catalog_search) values ('optimize')`);
 }
 
@@ -79,5 +94,9 @@ export async function updateSearchIndex(db: Db, itemCodes: SQL): Promise<boolean
     select 'delete', id, ${indexedText} from catalog_entries where ${isChanged} order by id`);
   await db.run(sql`delete from catalog_entries where ${isChanged}`);
   await db.run(sql`delete from catalog_staged_items where code in (select code from catalog_entries)`);
-  return insertStagedEntries(db);
+
+  const hasFreeIds = await allocateIds(db);
+  if (hasFreeIds) await insertEntries(db);
+  await dropTemporaryTables(db);
+  return hasFreeIds;
 }

@@ -1,6 +1,7 @@
-// Derived from the mirror. The FTS5 tables are created in search-index.ts, because drizzle cannot declare virtual tables.
+// Derived from the mirror. search-index.ts creates the FTS5 tables, because drizzle cannot declare virtual tables, and
+// price-cache.ts creates a table for each price scope.
 import { sql } from 'drizzle-orm';
-import { index, integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 /** One row per active item. */
 export const catalogEntries = sqliteTable(
@@ -12,6 +13,7 @@ export const catalogEntries = sqliteTable(
     /** The name and the code as `foldText` normalizes them; `codeKey` has no spaces. */
     nameKey: text().notNull(),
     codeKey: text().notNull(),
+    searchText: text().generatedAlwaysAs(sql`name_key || ' ' || code_key`, { mode: 'virtual' }),
     category: text().notNull(),
     /** Barcodes without leading zeros, because scanners report one UPC-A code with either 12 or 13 digits. */
     barcodeKey: text(),
@@ -31,23 +33,7 @@ export const catalogEntries = sqliteTable(
   ],
 );
 
-/** Every entry's net price in each of `catalogPriceScopes`. Used to filter and sort, never to display. */
-export const catalogPrices = sqliteTable(
-  'catalog_prices',
-  {
-    scopeId: integer().notNull(),
-    entryId: integer().notNull(),
-    /** A scaled price, or null for "price on request". */
-    net: integer(),
-    isPromotion: integer({ mode: 'boolean' }).notNull(),
-  },
-  (table) => [
-    primaryKey({ columns: [table.scopeId, table.entryId] }),
-    index('catalog_prices_net').on(table.scopeId, table.net),
-  ],
-);
-
-/** The customers and days that `catalogPrices` holds prices for. */
+/** The customers and days whose net prices are cached. */
 export const catalogPriceScopes = sqliteTable('catalog_price_scopes', {
   id: integer().primaryKey(),
   /** The price list and the discounts that name no item. Customers with the same key reuse one scope. */

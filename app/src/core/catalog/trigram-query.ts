@@ -4,8 +4,6 @@ import type { Db } from '../db/store';
 /** A word that starts more trigrams than this is too common for the index to be faster than a scan. */
 const MAX_ALTERNATIVE_COUNT = 32;
 
-const MANY_HITS = 2_000;
-
 /** Returns the fewest trigrams that cover `word`; none if it has one or two characters. */
 function listCoveringTrigrams(word: string): string[] {
   const characters = [...word];
@@ -41,7 +39,7 @@ export async function buildShortWordQuery(db: Db, words: readonly string[]): Pro
   return clauses.filter(Boolean).join(' AND ');
 }
 
-export async function hasManyHits(db: Db, trigramQuery: string): Promise<boolean> {
-  const rows = await db.values(sql`select 1 from catalog_search(${trigramQuery}) limit 1 offset ${MANY_HITS}`);
+export async function hasMoreHits(db: Db, trigramQuery: string, hitCount: number): Promise<boolean> {
+  const rows = await db.values(sql`select 1 from catalog_search(${trigramQuery}) limit 1 offset ${hitCount}`);
   return rows.length > 0;
 }

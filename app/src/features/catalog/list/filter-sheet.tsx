@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { defaultCatalogFilter } from '../../../core/catalog/catalog-filter';
 import { hasPromotions } from '../../../core/catalog/filter-options';
+import { ensurePriceCache } from '../../../core/catalog/price-cache';
 import { useProfile } from '../../../hooks/account';
 import { useQuery } from '../../../hooks/use-query';
 import { useFormats, useTexts } from '../../../i18n';
@@ -27,6 +28,8 @@ export function FilterSheet({ sale, filter, categoryChoice, onChange, onClose }:
   const { hasStock } = useProfile();
   const sortChoice = useSortChoice({ filter, onChange });
   const offersPromotions = useQuery((db) => hasPromotions(db, sale), [sale]) || filter.promotionsOnly;
+  // Pricing a large catalog takes a moment, so it starts before the user has entered a range or chosen a sort.
+  useQuery((db) => ensurePriceCache(db, sale), [sale]);
   const [validity, setValidity] = useState({ minPrice: true, maxPrice: true });
   const isRangeInverted =
     filter.minPrice !== null && filter.maxPrice !== null && Big(filter.minPrice).gt(filter.maxPrice);
