@@ -46,7 +46,7 @@ export async function createServer(context: Context, options: ServerOptions = {}
   server.setErrorHandler(handleApiError);
   server.decorateRequest('caller', null);
 
-  await registerSecurityHeaders(server);
+  registerSecurityHeaders(server);
   await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await registerOpenApi(server);
   server.addHook('onRequest', refuseOutdatedApp);

@@ -1,9 +1,10 @@
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 import type { Server } from './server-type';
 
 /** The browser app loads nothing from other origins. SQLite and the barcode reader are WebAssembly. */
-export async function registerSecurityHeaders(server: Server): Promise<void> {
-  await server.register(helmet, {
+export function registerSecurityHeaders(server: Server): void {
+  // @fastify/helmet would validate and serialize these options again for each request.
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -26,9 +27,9 @@ export async function registerSecurityHeaders(server: Server): Promise<void> {
     },
     strictTransportSecurity: { includeSubDomains: false },
   });
-  // The HTTP cache of a browser or a phone outlives a sign-out. Routes that serve public files override this.
-  server.addHook('onRequest', (_request, reply, done) => {
+  server.addHook('onRequest', (request, reply, done) => {
+    // The HTTP cache of a browser or a phone outlives a sign-out. Routes that serve public files override this.
     reply.header('cache-control', 'no-store');
-    done();
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
 }

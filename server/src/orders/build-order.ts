@@ -1,4 +1,4 @@
-import { dayIn } from '@aco/domain/days';
+import type { Day } from '@aco/domain/days';
 import { canonical } from '@aco/domain/decimal';
 import { orderTotals } from '@aco/domain/order-totals';
 import { resolvePrice, vatRateOf, type Price, type Sale } from '@aco/domain/pricing';
@@ -19,10 +19,10 @@ export const createUncodedCustomer = (name: string, priceList: string): OrderCus
   blocked: false,
 });
 
-export const createEmptyOrder = (id: string, { user, company }: Caller, now: Date): Order => ({
+export const createEmptyOrder = (id: string, { user }: Caller, now: Date, today: Day): Order => ({
   id,
   number: id.slice(-12).toUpperCase(),
-  date: dayIn(company.timeZone, now),
+  date: today,
   receivedAt: now.toISOString(),
   customerCode: '',
   newCustomerId: '',
@@ -85,7 +85,7 @@ export function buildOrder(
   now: Date,
 ): { order: Order; linePrices: (Price | null)[] } {
   const { user } = caller;
-  const defaults = createEmptyOrder(submitted.id, caller, now);
+  const defaults = createEmptyOrder(submitted.id, caller, now, sale.today);
   const linePrices = submitted.lines.map(({ itemCode, qty }) => {
     const itemTerms = terms.itemTerms.get(itemCode);
     return itemTerms ? resolvePrice(itemTerms, sale, qty) : null;

@@ -1,3 +1,4 @@
+import { dayIn } from '@aco/domain/days';
 import type { TakeBackRequest } from '@aco/domain/protocol/orders';
 import type { Caller } from '../auth/caller';
 import type { Context } from '../context';
@@ -27,7 +28,9 @@ export function cancelOrder(context: Context, caller: Caller, request: TakeBackR
 
     // If the order has not arrived yet, this row occupies its id. But one that a restore has lost may be at the ERP.
     if (wasGranted || !(await isEarlierEpoch(transaction, orderEpoch))) {
-      const placeholder = { ...createEmptyOrder(id, caller, context.now()), companyId: company.id, contentHash: '' };
+      const now = context.now();
+      const emptyOrder = createEmptyOrder(id, caller, now, dayIn(company.timeZone, now));
+      const placeholder = { ...emptyOrder, companyId: company.id, contentHash: '' };
       await insertOrder(transaction, { ...placeholder, creditSequence: null, status: 'cancelled' });
     }
 

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { dayIn } from '@aco/domain/days';
 import type { SubmittedOrder } from '@aco/domain/protocol/orders';
 import { money } from '@aco/domain/records/fields';
@@ -38,10 +38,15 @@ interface Submission extends UploadHistory {
 }
 
 // Sorted, so that the hash does not depend on the order in which a later version lists the fields.
-const hashedFields = [...Object.keys(orderFields), ...Object.keys(orderLine)].sort();
+const hashedHeaderFields = Object.keys(orderFields).sort();
+const hashedLineFields = Object.keys(orderLine).sort();
 
-const hashContent = (submitted: SubmittedOrder, authorId: string) =>
-  createHash('sha256').update(authorId).update(JSON.stringify(submitted, hashedFields)).digest('base64url');
+const hashContent = ({ lines, ...header }: SubmittedOrder, authorId: string) =>
+  hash(
+    'sha256',
+    authorId + JSON.stringify(header, hashedHeaderFields) + JSON.stringify(lines, hashedLineFields),
+    'base64url',
+  );
 
 /** The caller was allowed to place this order, even if a restored database no longer records why. */
 const hasReceipt = ({ receiptHash, contentHash }: Submission) => receiptHash === contentHash;

@@ -6,6 +6,8 @@ import { useSeededCompanies } from '../../support/routes/use-seeded-companies';
 import { applyMutation, createMutationArbitrary } from './request-mutations';
 
 const RUN_COUNT = Number(process.env.FUZZ_RUNS ?? 20);
+/** Grows with `RUN_COUNT`, because each request to an upload route runs an import. */
+const TIMEOUT_MS = 60_000 + RUN_COUNT * 3_000;
 const SEED = Number(process.env.FUZZ_SEED ?? 1);
 
 const getFixture = useSeededCompanies();
@@ -51,6 +53,7 @@ test.each(buildRouteTable().map((entry) => [entry.route, entry] as const))(
     // Earlier requests have changed the state, so a failure cannot be shrunk by repeating it.
     await fc.assert(property, { seed: SEED + route.length, numRuns, endOnFailure: true });
   },
+  TIMEOUT_MS,
 );
 
 test('a pin that is dated in the year 0 is answered', async () => {
