@@ -37,9 +37,15 @@ for (const [width, colorScheme, locale] of [
       await submitSignInForm(page, credentials);
       await page.waitForURL('/office');
 
+      const session = await page.context().newCDPSession(page);
       for (const url of urls) {
         await page.goto(url);
-        expect.soft(await page.evaluate('document.documentElement.scrollWidth'), url).toBe(width);
+        for (const fontSize of [32, 16]) {
+          await session.send('Page.setFontSizes', { fontSizes: { standard: fontSize } });
+          expect
+            .soft(await page.evaluate('document.documentElement.scrollWidth'), `${url}, ${fontSize}px text`)
+            .toBe(width);
+        }
         const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
         expect
           .soft(

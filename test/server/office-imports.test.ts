@@ -41,6 +41,14 @@ test('a preview stores neither rows nor the mapping', async () => {
   expect(await listMappings(office.context.db, office.company.id)).toEqual([]);
 });
 
+test('an Italian preview has a decimal comma and Italian flags', async () => {
+  const office = await openOffice();
+  await office.submitForm('/office/language', { language: 'it', next: '/office' });
+  const { html } = await office.uploadFile(new File(['code,name,base_price\nA.1,yes,0.125\n'], 'items.csv'));
+  const cells = [...html.matchAll(/<td[^>]*><div>([^<]*)</g)].map(([, text]) => text);
+  expect(cells.slice(-4)).toEqual(['A.1', 'yes', '0,125', 'sì']);
+});
+
 test('a published mapping applies to later imports of that file name', async () => {
   const office = await openOffice();
   await office.submitForm(`${(await previewItemFile(office)).path}/publish`);

@@ -63,6 +63,11 @@ describe('orders and new customers', () => {
     expect([await countRows(1), await countRows(2)]).toEqual([50, 1]);
   });
 
+  test('a filter tab keeps the search', async () => {
+    const { office } = await createCompany();
+    expect((await office.getPage('/office/orders?search=Rossi')).html).toContain('"?filter=held&amp;search=Rossi"');
+  });
+
   test('an order unanswered for a day is marked', async () => {
     const { office, agent, context, erp } = await createCompany();
     const { id } = await agent.postOrder();
@@ -132,6 +137,13 @@ describe('accounts', () => {
     expect(page).toMatchObject({ status: 422, html: expect.stringContaining('cannot remove your own admin role') });
   });
 
+  test("the activity log shows a role in the page's language", async () => {
+    const { office } = await createCompany();
+    await office.submitForm('/office/accounts/new', { ...accountFields, role: 'manager', email: 'anna@acme.example' });
+    const page = await office.submitForm('/office/language', { language: 'it', next: '/office/activity' });
+    expect(page.html).toContain('<p>Ruolo: Responsabile</p>');
+  });
+
   test('correcting an email invalidates the link that was sent to the old one', async () => {
     const { office } = await createCompany();
     const fields = { ...accountFields, role: 'admin' };
@@ -153,6 +165,12 @@ describe('company', () => {
     const { office, company } = await createCompany();
     const page = await office.submitForm('/office/company', { ...company, city: 'Bologna', maxDiscountPct: '120' });
     expect(page).toMatchObject({ status: 422, html: expect.stringMatching(/value="Bologna".*from 0 to 100/s) });
+  });
+
+  test('an invalid field gets the focus', async () => {
+    const { office, company } = await createCompany();
+    const { html } = await office.submitForm('/office/company', { ...company, maxDiscountPct: '120' });
+    expect(html.match(/<input[^>]*autofocus/g)).toEqual([expect.stringContaining('name="maxDiscountPct"')]);
   });
 
   test.each([100, 11 * 1024 * 1024])('a logo of %i bytes that is no picture is refused', async (byteCount) => {

@@ -21,6 +21,7 @@ export type AuditAction =
   | 'import-discarded'
   | 'mapping-changed'
   | 'connection-changed'
+  | 'connection-removed'
   | 'export-confirmed'
   | 'export-requeued'
   | 'api-key-created'

@@ -49,7 +49,9 @@ function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
 
 /** Connects and migrates. Close it with `db.$client.end()`. */
 export async function openDatabase(connectionString: string, log: Logger): Promise<Database> {
-  const pool = new pg.Pool({ connectionString, max: 16, options: '-c jit=off' });
+  // A statement, which the pool awaits, because PgBouncer refuses the startup parameter `options`.
+  const onConnect = (client: pg.ClientBase): unknown => client.query('set jit = off');
+  const pool = new pg.Pool({ connectionString, max: 16, onConnect });
   // A lost connection also fails the query that was using it; an unhandled `error` event would end the process.
   const logConnectionError = (error: Error) => log.warn({ reason: error.message }, 'Lost a database connection');
   pool.on('error', logConnectionError).on('connect', (client) => client.on('error', logConnectionError));

@@ -84,6 +84,13 @@ test('the password appears in no page and no log line', async () => {
   expect(JSON.stringify([pages, logLines])).not.toContain(MOCK_PASSWORD);
 });
 
+test('Run now does not report success while Tryton is down', async () => {
+  const { office, tryton, submitSettings } = await openOffice();
+  await submitSettings();
+  tryton.stop();
+  expect((await office.submitForm('/office/run-now')).html).toContain('Some of the ERP’s data was not imported');
+});
+
 test('Tryton cannot be chosen as the export channel before it is set up', async () => {
   const { office, getChannel } = await openOffice();
   await office.submitForm('/office/connections/export-channel', { channel: 'tryton' });

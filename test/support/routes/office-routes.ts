@@ -119,7 +119,7 @@ export function listAdminRoutes(targets: Partial<RouteTargets>): Record<string, 
     'GET /office/connections/fatturapa': {},
     'GET /office/connections/easyfatt': {},
     'POST /office/connections/easyfatt/password': { form: { useForExport: '' } },
-    'POST /office/connections/easyfatt/price-lists': { form: { names: [...'123456789'] } },
+    'POST /office/connections/easyfatt': { form: { names: [...'123456789'] } },
 
     'GET /office/connections/tryton': {},
     // Two invalid fields, so that no mutation of a single field makes the server open a connection.

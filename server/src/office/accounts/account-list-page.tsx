@@ -2,10 +2,9 @@ import { and, eq, gt, max, sum } from 'drizzle-orm';
 import { sessions, users, type StoredUser } from '../../auth/tables';
 import type { Context } from '../../context';
 import type { Server } from '../../http/server-type';
-import { Badge, ButtonLink, EmptyState, Hint, Section } from '../kit/blocks';
-import { SearchForm } from '../kit/form';
-import { Page } from '../kit/page';
-import { listQuery, matchSearch, Pagination, readPage, type ResultPage } from '../kit/pagination';
+import { Badge, ButtonLink, Hint } from '../kit/blocks';
+import { ListPage } from '../kit/list-page';
+import { listQuery, matchSearch, readPage, type ListProps } from '../kit/pagination';
 import { Table, type Column } from '../kit/table';
 import { useFormats, useTexts } from '../page-state';
 import { sendPage } from '../send-page';
@@ -19,7 +18,7 @@ interface AccountRow {
   pendingCount: number | null;
 }
 
-function AccountListPage({ result, now }: { result: ResultPage<AccountRow>; now: Date }) {
+function AccountListPage({ now, ...list }: ListProps<AccountRow> & { now: Date }) {
   const texts = useTexts(accountTexts);
   const { formatAge, formatNumber } = useFormats();
   const columns: Column<AccountRow>[] = [
@@ -41,25 +40,15 @@ function AccountListPage({ result, now }: { result: ResultPage<AccountRow>; now:
       render: ({ pendingCount }) => (pendingCount ? <Badge tone="warn">{formatNumber(pendingCount)}</Badge> : null),
     },
   ];
-  const actions = (
-    <>
-      <SearchForm label={texts.searchLabel} />
-      <ButtonLink variant="primary" href="/office/accounts/new">
-        {texts.newAccount}
-      </ButtonLink>
-    </>
+  const action = (
+    <ButtonLink variant="primary" href="/office/accounts/new">
+      {texts.newAccount}
+    </ButtonLink>
   );
   return (
-    <Page title={texts.title} actions={actions}>
-      <Section>
-        {result.rows.length > 0 ? (
-          <Table label={texts.title} columns={columns} rows={result.rows} />
-        ) : (
-          <EmptyState text={texts.empty} />
-        )}
-        <Pagination {...result} />
-      </Section>
-    </Page>
+    <ListPage {...list} texts={texts} action={action}>
+      <Table label={texts.title} columns={columns} rows={list.result.rows} />
+    </ListPage>
   );
 }
 
@@ -79,6 +68,6 @@ export function registerAccountListPage(server: Server, { db, now }: Context): v
       .groupBy(users.id)
       // Staff first: a company may have thousands of customer accounts.
       .orderBy(eq(users.role, 'customer'), users.name, users.id);
-    return sendPage(reply, <AccountListPage result={await readPage(query, page)} now={now()} />);
+    return sendPage(reply, <AccountListPage query={request.query} result={await readPage(query, page)} now={now()} />);
   });
 }

@@ -46,7 +46,11 @@ export async function createAccount(context: Context, admin: Admin, values: Acco
   if (errors.length > 0) return { ok: false, errors };
 
   const user = await addUser(context, admin.company, values);
-  const details = `${user.role} ${user.agentCode}${user.customerCode}`.trim();
+  const { role, agentCode, customerCode } = user;
+  const details = describeChanges<Record<string, string>>(
+    { role: '', agentCode: '', customerCode: '' },
+    { role, agentCode, customerCode },
+  );
   await recordAudit(context.db, admin, { action: 'user-created', ...describeUser(user), details });
   return { ok: true, user };
 }

@@ -4,7 +4,6 @@ export const accountTexts = defineTexts({
   en: {
     title: 'Accounts',
     searchLabel: 'Name, email or code',
-    empty: 'No accounts match.',
     newAccount: 'New account',
     name: 'Name',
     email: 'Email',
@@ -66,7 +65,6 @@ export const accountTexts = defineTexts({
   it: {
     title: 'Account',
     searchLabel: 'Nome, email o codice',
-    empty: 'Nessun account corrisponde.',
     newAccount: 'Nuovo account',
     name: 'Nome',
     email: 'Email',

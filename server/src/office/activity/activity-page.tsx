@@ -2,10 +2,9 @@ import { and, desc, eq } from 'drizzle-orm';
 import { auditLog } from '../../audit/tables';
 import type { Context } from '../../context';
 import type { Server } from '../../http/server-type';
-import { EmptyState, Hint, Section } from '../kit/blocks';
-import { SearchForm } from '../kit/form';
-import { Page } from '../kit/page';
-import { listQuery, matchSearch, Pagination, readPage, type ResultPage } from '../kit/pagination';
+import { Hint } from '../kit/blocks';
+import { ListPage } from '../kit/list-page';
+import { listQuery, matchSearch, readPage, type ListProps } from '../kit/pagination';
 import { Table, type Column } from '../kit/table';
 import { useFormats, useTexts } from '../page-state';
 import { sendPage } from '../send-page';
@@ -14,7 +13,7 @@ import { AuditDetails } from './audit-details';
 import type { AuditRow } from './history';
 import { activityTexts } from './texts';
 
-function ActivityPage({ result }: { result: ResultPage<AuditRow> }) {
+function ActivityPage(list: ListProps<AuditRow>) {
   const texts = useTexts(activityTexts);
   const { formatInstant } = useFormats();
   const columns: Column<AuditRow>[] = [
@@ -28,20 +27,20 @@ function ActivityPage({ result }: { result: ResultPage<AuditRow> }) {
       ),
     },
     { header: texts.details, render: (row) => <AuditDetails row={row} /> },
-    { header: texts.who, render: (row) => row.actorEmail },
-    { header: texts.when, numeric: true, render: (row) => formatInstant(row.createdAt) },
+    {
+      header: texts.when,
+      render: (row) => (
+        <>
+          {formatInstant(row.createdAt)}
+          <Hint>{row.actorEmail}</Hint>
+        </>
+      ),
+    },
   ];
   return (
-    <Page title={texts.title} intro={texts.intro} actions={<SearchForm label={texts.searchLabel} />}>
-      <Section>
-        {result.rows.length > 0 ? (
-          <Table label={texts.title} columns={columns} rows={result.rows} />
-        ) : (
-          <EmptyState text={texts.empty} />
-        )}
-        <Pagination {...result} />
-      </Section>
-    </Page>
+    <ListPage {...list} texts={texts}>
+      <Table label={texts.title} columns={columns} rows={list.result.rows} />
+    </ListPage>
   );
 }
 
@@ -54,6 +53,6 @@ export function registerActivityPage(server: Server, { db }: Context): void {
       .from(auditLog)
       .where(and(eq(auditLog.companyId, getAdmin(request).company.id), matchesSearch))
       .orderBy(desc(auditLog.id));
-    return sendPage(reply, <ActivityPage result={await readPage(query, page)} />);
+    return sendPage(reply, <ActivityPage query={request.query} result={await readPage(query, page)} />);
   });
 }

@@ -80,7 +80,7 @@
 
 .description-list {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(14rem, 100%), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(14rem, 100%), 1fr));
   gap: 16px;
 }
 dt {
@@ -123,14 +123,19 @@ td a {
   font-variant-numeric: tabular-nums;
   text-align: right;
 }
-td.numeric {
+/* Lets a long email address or file name break, instead of widening the table. */
+td p {
+  overflow-wrap: anywhere;
+}
+td.numeric,
+.no-wrap {
   white-space: nowrap;
 }
 .scrollable {
   overflow-x: auto;
 }
 
-@media (max-width: 699px) {
+@media (width < 44em) {
   .stackable thead,
   .stackable td:has(> div:empty) {
     display: none;
@@ -141,40 +146,53 @@ td.numeric {
   }
   .stackable td {
     display: flex;
+    flex-wrap: wrap;
     align-items: baseline;
-    justify-content: space-between;
-    gap: 16px;
+    justify-content: end;
+    gap: 0 16px;
     padding: 4px 0;
     overflow-wrap: anywhere;
     text-align: right;
+    white-space: normal;
+  }
+  .stackable td p:not(.hint) {
+    text-align: left;
   }
   .stackable:first-child tr:first-child {
     border-top: 0;
   }
   .stackable td:first-child {
+    justify-content: start;
     font-size: 1rem;
     text-align: left;
   }
   .stackable td:not(:first-child)::before {
     content: attr(data-label);
-    flex: none;
-    max-width: 45%;
+    flex: auto;
     color: var(--muted);
     text-align: left;
-    white-space: normal;
   }
 }
 
 .columns {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(18rem, 100%), 1fr));
+  display: flex;
+  flex-wrap: wrap;
   gap: inherit;
+}
+.columns > * {
+  flex: 1 1 18rem;
+  min-width: 0;
 }
 .totals {
   display: grid;
   grid-template-columns: 1fr auto;
   align-items: baseline;
   gap: 4px 24px;
+}
+@media (width < 16em) {
+  .totals {
+    display: block;
+  }
 }
 .signature {
   max-width: 100%;
@@ -208,12 +226,15 @@ td.numeric {
   align-items: center;
   gap: 12px;
   min-height: 48px;
-  padding: 4px 0;
+  padding: 8px 0;
+  overflow-wrap: anywhere;
   text-decoration: none;
 }
 .link-list a::after {
   content: '›' / '';
-  margin-left: auto;
+}
+.link-list a > :first-child {
+  flex: auto;
 }
 .link-list .badge {
   flex: none;

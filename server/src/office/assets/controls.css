@@ -88,6 +88,7 @@ select {
   background: var(--surface);
   color: inherit;
   font: inherit;
+  text-overflow: ellipsis;
 }
 input::placeholder {
   color: var(--muted);
@@ -114,6 +115,11 @@ input::file-selector-button {
 }
 .input-row .button {
   flex: none;
+}
+@media (width < 16em) {
+  .input-row {
+    flex-wrap: wrap;
+  }
 }
 .checkbox {
   display: flex;

@@ -8,12 +8,14 @@ progress {
 }
 
 .field-with-button {
-  display: grid;
-  grid-template-columns: minmax(0, 20rem) auto;
+  display: flex;
+  flex-wrap: wrap;
   align-items: end;
-  justify-content: start;
   gap: 8px;
   scroll-margin-top: 7rem;
+}
+.field-with-button .field {
+  flex-basis: 20rem;
 }
 
 .sticky-actions {
@@ -32,7 +34,7 @@ html:has(.sticky-actions) {
   visibility: hidden;
 }
 
-@media (min-width: 700px) {
+@media (width >= 44em) {
   .mapping-table table {
     table-layout: fixed;
   }
@@ -44,15 +46,12 @@ html:has(.sticky-actions) {
   }
 }
 
-@media (max-width: 699px) {
+@media (width < 44em) {
   .mapping-table .stackable td {
     display: grid;
     grid-template-columns: minmax(0, 1fr);
     gap: 4px;
     text-align: left;
-  }
-  .mapping-table .stackable td:not(:first-child)::before {
-    max-width: none;
   }
   .mapping-table .stackable td:nth-child(2)::before,
   .mapping-table tr:has(option:checked:not(:first-child)) td:last-child {

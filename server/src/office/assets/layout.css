@@ -27,6 +27,8 @@ html {
     100%/1.45 Inter,
     system-ui,
     sans-serif;
+  /* Inter would draw the x between two digits of a code or key as a multiplication sign. */
+  font-variant-ligatures: no-contextual;
   overflow-wrap: break-word;
 }
 h1 {
@@ -111,7 +113,7 @@ main {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 8px 12px;
+  gap: 12px;
 }
 .heading-row {
   justify-content: space-between;
@@ -166,22 +168,26 @@ main {
 .account-bar {
   padding: 0 16px 16px;
 }
+.account-bar .hint {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+.account-bar .actions {
+  gap: 0 24px;
+}
 
 .signed-out {
   max-width: 28rem;
   margin: 8vh auto 0;
 }
 
-@media (min-width: 900px) {
+/* Breakpoints are in em, so that large text gets the narrow layout. */
+@media (width >= 62em) {
   .signed-in {
     display: grid;
     grid-template: 1fr auto / 15rem minmax(0, 1fr);
     min-height: 100vh;
-  }
-  .signed-in .masthead {
-    position: sticky;
-    top: 0;
-    align-self: start;
   }
   .signed-in .brand {
     padding: 32px 24px 16px;
@@ -200,12 +206,22 @@ main {
     border-left: 1px solid var(--rule);
   }
   .signed-in .account-bar {
-    position: sticky;
-    bottom: 0;
     padding: 8px 24px;
-    background: var(--canvas);
   }
   .section {
     padding: 24px;
+  }
+}
+
+/* In a lower window the account bar would cover the last sections. */
+@media (width >= 62em) and (height >= 40em) {
+  .signed-in .masthead {
+    position: sticky;
+    top: 0;
+    align-self: start;
+  }
+  .signed-in .account-bar {
+    position: sticky;
+    bottom: 0;
   }
 }

@@ -8,10 +8,11 @@ import { companies } from '../../companies/tables';
 import type { Context } from '../../context';
 import { priceLists } from '../../db/tables';
 import type { Server } from '../../http/server-type';
+import { createFormats } from '../../i18n/formats';
 import { getMediaPath } from '../../media/media-store';
 import { storeImage } from '../../media/store-image';
 import { sendNotFound } from '../error-page';
-import { getTexts, redirectWithNotice, sendPage } from '../send-page';
+import { getLanguage, getTexts, redirectWithNotice, sendPage } from '../send-page';
 import { getAdmin } from '../session';
 import { CompanyPage, type CompanyValues, type FieldName } from './company-page';
 import { companyTexts } from './texts';
@@ -69,7 +70,13 @@ async function readLogoUpload(request: FastifyRequest): Promise<Buffer | null> {
 }
 
 export function registerCompanyPage(server: Server, context: Context): void {
-  server.get('/company', (request, reply) => sendCompanyPage(context, reply, getAdmin(request).company, []));
+  server.get('/company', (request, reply) => {
+    const { company } = getAdmin(request);
+    const { formatNumber } = createFormats(getLanguage(request), company);
+    const defaultVatRate = formatNumber(company.defaultVatRate);
+    const maxDiscountPct = formatNumber(company.maxDiscountPct);
+    return sendCompanyPage(context, reply, { ...company, defaultVatRate, maxDiscountPct }, []);
+  });
 
   server.post('/company', { schema: { body: companyForm } }, ({ body }, reply) => {
     const { data, error } = editableSettings.safeParse({

@@ -4,10 +4,9 @@ import type { Context } from '../../context';
 import type { StoredNewCustomer } from '../../customers/find-new-customer';
 import { newCustomers } from '../../db/tables';
 import type { Server } from '../../http/server-type';
-import { EmptyState, Hint, Section, Tabs } from '../kit/blocks';
-import { SearchForm } from '../kit/form';
-import { Page } from '../kit/page';
-import { listQuery, matchSearch, Pagination, readPage, type ResultPage } from '../kit/pagination';
+import { Hint } from '../kit/blocks';
+import { ListPage } from '../kit/list-page';
+import { listQuery, matchSearch, readPage, type ListProps } from '../kit/pagination';
 import { Table, type Column } from '../kit/table';
 import { useFormats, useTexts } from '../page-state';
 import { sendPage } from '../send-page';
@@ -18,22 +17,9 @@ import { customerTexts } from './texts';
 const filterNames = Object.keys(customerFilters) as (keyof typeof customerFilters)[];
 const customerListQuery = listQuery.extend({ filter: z.enum(filterNames).catch('all') });
 
-function CustomerListPage({
-  result,
-  filter,
-  now,
-}: {
-  result: ResultPage<StoredNewCustomer>;
-  filter: string;
-  now: Date;
-}) {
+function CustomerListPage({ now, ...list }: ListProps<StoredNewCustomer> & { now: Date }) {
   const texts = useTexts(customerTexts);
   const { formatInstant } = useFormats();
-  const tabs = filterNames.map((name) => ({
-    href: `?filter=${name}`,
-    label: texts.filters[name],
-    isCurrent: name === filter,
-  }));
   const columns: Column<StoredNewCustomer>[] = [
     {
       header: texts.name,
@@ -51,17 +37,9 @@ function CustomerListPage({
     { header: texts.erpCode, render: (customer) => customer.erpCode },
   ];
   return (
-    <Page title={texts.title} intro={texts.intro} actions={<SearchForm label={texts.searchLabel} />}>
-      <Tabs label={texts.status} tabs={tabs} />
-      <Section>
-        {result.rows.length > 0 ? (
-          <Table label={texts.title} columns={columns} rows={result.rows} />
-        ) : (
-          <EmptyState text={texts.empty} />
-        )}
-        <Pagination {...result} />
-      </Section>
-    </Page>
+    <ListPage {...list} texts={texts}>
+      <Table label={texts.title} columns={columns} rows={list.result.rows} />
+    </ListPage>
   );
 }
 
@@ -74,6 +52,6 @@ export function registerCustomerListPage(server: Server, { db, now }: Context): 
       .from(newCustomers)
       .where(and(eq(newCustomers.companyId, getAdmin(request).company.id), customerFilters[filter], matchesSearch))
       .orderBy(desc(newCustomers.receivedAt), newCustomers.id);
-    return sendPage(reply, <CustomerListPage result={await readPage(query, page)} filter={filter} now={now()} />);
+    return sendPage(reply, <CustomerListPage query={request.query} result={await readPage(query, page)} now={now()} />);
   });
 }

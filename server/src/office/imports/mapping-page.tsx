@@ -49,18 +49,6 @@ function FormatSection({ file, sheetNames, mapping }: InspectedFile & { mapping:
   return (
     <Section title={texts.formatTitle} intro={texts.formatIntro}>
       <FieldGrid>
-        <SelectField
-          label={texts.decimalMark}
-          name="decimalMark"
-          value={mapping.decimalMark}
-          options={[undeclared, ...decimalMarks.map((value) => ({ value, label: texts.decimalMarks[value] }))]}
-        />
-        <SelectField
-          label={texts.dateOrder}
-          name="dateOrder"
-          value={mapping.dateOrder}
-          options={[undeclared, ...dateOrders.map((value) => ({ value, label: texts.dateOrders[value] }))]}
-        />
         {!isWorkbook(file) && (
           <SelectField
             label={texts.encoding}
@@ -73,6 +61,18 @@ function FormatSection({ file, sheetNames, mapping }: InspectedFile & { mapping:
         {sheetNames.length > 1 && (
           <SelectField label={texts.sheetName} name="sheetName" value={mapping.sheetName} options={sheetOptions} />
         )}
+        <SelectField
+          label={texts.decimalMark}
+          name="decimalMark"
+          value={mapping.decimalMark}
+          options={[undeclared, ...decimalMarks.map((value) => ({ value, label: texts.decimalMarks[value] }))]}
+        />
+        <SelectField
+          label={texts.dateOrder}
+          name="dateOrder"
+          value={mapping.dateOrder}
+          options={[undeclared, ...dateOrders.map((value) => ({ value, label: texts.dateOrders[value] }))]}
+        />
       </FieldGrid>
       <Checkbox label={texts.partial} name="partial" checked={mapping.partial} />
     </Section>

@@ -1,4 +1,5 @@
-import { feeds } from '../../erp/import/feeds';
+import { isDecimalKind } from '@aco/domain/decimal';
+import { feeds, type FeedColumn } from '../../erp/import/feeds';
 import {
   describeHold,
   type BatchHold,
@@ -7,6 +8,7 @@ import {
   type RowExample,
 } from '../../erp/import/import-result';
 import type { Problem } from '../../erp/import/problems';
+import type { ImportRun } from '../../erp/import/tables';
 import { Badge, Hint, Notice, Section } from '../kit/blocks';
 import { Pagination } from '../kit/pagination';
 import { Table, type Column } from '../kit/table';
@@ -33,9 +35,16 @@ export function HoldNotice({ holds }: { holds: BatchHold[] }) {
   );
 }
 
-function ExampleValue({ example, index }: { example: RowExample; index: number }) {
-  const value = example.values[index];
-  const previousValue = example.previousValues?.[index] ?? value;
+function ExampleValue({ example, column, index }: { example: RowExample; column: FeedColumn; index: number }) {
+  const texts = useTexts(importTexts);
+  function localizeValue(stored = ''): string {
+    if (isDecimalKind(column.field.kind)) return stored.replace('.', texts.decimalMark);
+    const isKeyword = column.field.kind === 'flag' || column.name === 'type';
+    return isKeyword ? (texts.keywords[stored] ?? stored) : stored;
+  }
+
+  const value = localizeValue(example.values[index]);
+  const previousValue = localizeValue((example.previousValues ?? example.values)[index]);
   if (previousValue === value) return <>{value}</>;
   return (
     <>
@@ -49,9 +58,9 @@ function ExampleTable({ feed, examples = [] }: FeedCounts) {
   const title = texts.examples(useTexts(feedLabels)[feed]);
   const getColumnLabel = useColumnLabel();
   if (examples.length === 0) return null;
-  const valueColumns = feeds[feed].columns.flatMap(({ name }, index): Column<RowExample>[] =>
-    name !== 'hash' && examples.some(({ values, previousValues }) => values[index] || previousValues?.[index])
-      ? [{ header: getColumnLabel(name), render: (example) => <ExampleValue example={example} index={index} /> }]
+  const valueColumns = feeds[feed].columns.flatMap((column, index): Column<RowExample>[] =>
+    column.name !== 'hash' && examples.some(({ values, previousValues }) => values[index] || previousValues?.[index])
+      ? [{ header: getColumnLabel(column.name), render: (example) => <ExampleValue {...{ example, column, index }} /> }]
       : [],
   );
   const changeColumn: Column<RowExample> = {
@@ -85,20 +94,23 @@ function CountTable({ title, counts }: { title: string; counts: FeedCounts[] }) 
   );
 }
 
-type ShownResult = Pick<ImportResult, 'feeds' | 'problems' | 'problemCount'>;
+type ShownResult = Pick<ImportResult, 'feeds' | 'problems' | 'problemCount'> & Pick<ImportRun, 'status'>;
 
-function ProblemTable({ result: { problems, problemCount }, page }: { result: ShownResult; page: number }) {
+function ProblemTable({ result: { status, problems, problemCount }, page }: { result: ShownResult; page: number }) {
   const texts = useTexts(importTexts);
   const { language, formats } = usePageState();
   const columns: Column<Problem>[] = [
     { header: texts.file, render: (problem) => problem.file },
     { header: texts.row, render: (problem) => problem.row, numeric: true },
     { header: texts.column, render: (problem) => problem.column },
-    { header: texts.problem, render: (problem) => problem.message[language] },
+    { header: texts.problem, render: (problem) => <p>{problem.message[language]}</p> },
   ];
   const endIndex = page * PROBLEMS_PER_PAGE;
   return (
-    <Section title={texts.problemCount(formats.formatNumber(problemCount))} intro={texts.problemsIntro}>
+    <Section
+      title={texts.problemCount(formats.formatNumber(problemCount))}
+      intro={status === 'refused' ? undefined : texts.problemsIntro}
+    >
       <Table label={texts.problems} columns={columns} rows={problems.slice(endIndex - PROBLEMS_PER_PAGE, endIndex)} />
       <Pagination page={page} hasNextPage={problems.length > endIndex} />
       {problemCount > problems.length && (

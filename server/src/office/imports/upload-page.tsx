@@ -38,7 +38,7 @@ export function UploadPage({ upload, sheets, preview, page }: UploadPageProps) {
   return (
     <Page
       title={texts.previewTitle}
-      intro={texts.previewIntro}
+      intro={upload.mappings.size > 0 ? `${texts.previewIntro} ${texts.savesMappings}` : texts.previewIntro}
       parent={{ href: IMPORTS_PATH, label: texts.title }}
       actions={<DecisionButtons path={getUploadPath(upload)} publishLabel={publishLabel} />}
     >

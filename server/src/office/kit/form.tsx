@@ -37,8 +37,9 @@ interface LabelProps {
   hideLabel?: boolean;
 }
 
-type ControlAttributes = Pick<JSX.HTMLAttributes, 'id' | 'aria-describedby' | 'aria-invalid'>;
+type ControlAttributes = Pick<JSX.HTMLAttributes, 'id' | 'aria-describedby' | 'aria-invalid' | 'autofocus'>;
 
+/** The browser focuses the first field with an `error`, which may be far down the page. */
 function Field(props: LabelProps & { renderControl: (attributes: ControlAttributes) => ComponentChildren }) {
   const { label, hint, error, hideLabel, renderControl } = props;
   const id = useId();
@@ -49,7 +50,11 @@ function Field(props: LabelProps & { renderControl: (attributes: ControlAttribut
       <label for={id} class={hideLabel ? 'visually-hidden' : undefined}>
         {label}
       </label>
-      {renderControl({ id, 'aria-describedby': descriptionId, 'aria-invalid': error ? true : undefined })}
+      {renderControl({
+        id,
+        'aria-describedby': descriptionId,
+        ...(error && { 'aria-invalid': true, autofocus: true }),
+      })}
       {description && (
         <p id={descriptionId} class={error ? 'field-error' : 'hint'}>
           {description}

@@ -26,6 +26,11 @@ export interface ResultPage<Row> {
   hasNextPage: boolean;
 }
 
+export interface ListProps<Row> {
+  query: { search: string; filter?: string };
+  result: ResultPage<Row>;
+}
+
 /** Runs an ordered drizzle query for one page. */
 export async function readPage<Row>(
   query: { limit(count: number): { offset(count: number): PromiseLike<Row[]> } },

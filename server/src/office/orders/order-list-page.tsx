@@ -3,10 +3,8 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import { orders } from '../../db/tables';
 import type { Server } from '../../http/server-type';
-import { ButtonLink, EmptyState, Section, Tabs } from '../kit/blocks';
-import { SearchForm } from '../kit/form';
-import { Page } from '../kit/page';
-import { listQuery, matchSearch, Pagination, readPage, type ResultPage } from '../kit/pagination';
+import { ListPage } from '../kit/list-page';
+import { listQuery, matchSearch, readPage, type ListProps } from '../kit/pagination';
 import { useTexts } from '../page-state';
 import { sendPage } from '../send-page';
 import { getAdmin } from '../session';
@@ -17,34 +15,11 @@ import { orderTexts } from './texts';
 const filterNames = Object.keys(orderFilters) as (keyof typeof orderFilters)[];
 const orderListQuery = listQuery.extend({ filter: z.enum(filterNames).catch('all') });
 
-interface OrderListProps {
-  result: ResultPage<OrderSummary>;
-  query: z.infer<typeof orderListQuery>;
-  now: Date;
-}
-
-function OrderListPage({ result, query, now }: OrderListProps) {
-  const texts = useTexts(orderTexts);
-  const isFiltered = query.filter !== 'all' || query.search !== '';
-  const tabs = filterNames.map((name) => ({
-    href: `?filter=${name}`,
-    label: texts.filters[name],
-    isCurrent: name === query.filter,
-  }));
+function OrderListPage({ now, ...list }: ListProps<OrderSummary> & { now: Date }) {
   return (
-    <Page title={texts.title} actions={<SearchForm label={texts.searchLabel} />}>
-      <Tabs label={texts.status} tabs={tabs} />
-      <Section>
-        {result.rows.length > 0 ? (
-          <OrderTable orders={result.rows} now={now} />
-        ) : (
-          <EmptyState text={isFiltered ? texts.noMatch : texts.empty}>
-            {isFiltered && <ButtonLink href="/office/orders">{texts.showAll}</ButtonLink>}
-          </EmptyState>
-        )}
-        <Pagination {...result} />
-      </Section>
-    </Page>
+    <ListPage {...list} texts={useTexts(orderTexts)}>
+      <OrderTable orders={list.result.rows} now={now} />
+    </ListPage>
   );
 }
 

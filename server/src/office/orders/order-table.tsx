@@ -11,7 +11,14 @@ export function OrderTable({ orders, now }: { orders: OrderSummary[]; now: Date 
   const texts = useTexts(orderTexts);
   const { formatInstant, formatMoney } = useFormats();
   const columns: Column<OrderSummary>[] = [
-    { header: texts.number, render: (order) => <a href={`/office/orders/${order.id}`}>{order.number}</a> },
+    {
+      header: texts.number,
+      render: (order) => (
+        <a class="no-wrap" href={`/office/orders/${order.id}`}>
+          {order.number}
+        </a>
+      ),
+    },
     {
       header: texts.customer,
       render: (order) => (

@@ -49,13 +49,15 @@ function Decisions({ alerts, counts }: Overview) {
       <ul class="link-list">
         {alerts.map(({ kind, officePath }) => (
           <li>
-            <a href={officePath}>{texts.alerts[kind]}</a>
+            <a href={officePath}>
+              <span>{texts.alerts[kind]}</span>
+            </a>
           </li>
         ))}
         {openLinks.map(({ name, href, tone }) => (
           <li>
             <a href={href}>
-              {texts[name]} <Badge tone={tone}>{formatNumber(counts[name])}</Badge>
+              <span>{texts[name]}</span> <Badge tone={tone}>{formatNumber(counts[name])}</Badge>
             </a>
           </li>
         ))}

@@ -13,7 +13,12 @@ import { overviewTexts } from './texts';
 /** Below the usual timeout of a reverse proxy. A longer exchange continues after the response. */
 const RESPONSE_TIMEOUT_MS = 20_000;
 
-const outcomeTones = { exchangeFinished: 'good', exchangeRunning: 'info', exchangeFailed: 'bad' } as const;
+const outcomeTones = {
+  exchangeFinished: 'good',
+  exchangeIncomplete: 'warn',
+  exchangeRunning: 'info',
+  exchangeFailed: 'bad',
+} as const;
 type ExchangeOutcome = keyof typeof outcomeTones;
 
 export function registerOverviewPage(server: Server, context: Context): void {
@@ -23,8 +28,8 @@ export function registerOverviewPage(server: Server, context: Context): void {
 
   async function runExchange(company: StoredCompany): Promise<ExchangeOutcome> {
     try {
-      await runErpExchange(context, company);
-      return 'exchangeFinished';
+      const results = await runErpExchange(context, company);
+      return results.every(({ status }) => status === 'published') ? 'exchangeFinished' : 'exchangeIncomplete';
     } catch (error) {
       context.log.error({ err: error, companyId: company.id }, 'The ERP exchange failed');
       return 'exchangeFailed';

@@ -5,6 +5,7 @@ export const overviewTexts = defineTexts({
     title: 'Overview',
     runNow: 'Run now',
     exchangeFinished: 'The exchange with the ERP has finished.',
+    exchangeIncomplete: 'Some of the ERP’s data was not imported. The import log says why.',
     exchangeRunning: 'The exchange with the ERP is still running. Reload this page in a while.',
     exchangeFailed: 'The exchange with the ERP failed. Tell whoever runs this server: the details are in its log.',
     firstSteps: 'First steps',
@@ -40,6 +41,8 @@ export const overviewTexts = defineTexts({
     title: 'Panoramica',
     runNow: 'Esegui ora',
     exchangeFinished: 'Lo scambio con il gestionale è terminato.',
+    exchangeIncomplete:
+      'Alcuni dati del gestionale non sono stati importati. Il motivo è nel registro delle importazioni.',
     exchangeRunning: 'Lo scambio con il gestionale è ancora in corso. Ricarica la pagina tra poco.',
     exchangeFailed:
       'Lo scambio con il gestionale non è riuscito. Avvisa chi gestisce questo server: i dettagli sono nel suo registro.',

@@ -35,9 +35,13 @@ function ConnectionSection({ url, login, newPassword, apiKey, isExportChannel }:
           entries={[[texts.lastContact, apiKey.lastUsedAt ? formatInstant(apiKey.lastUsedAt) : texts.never]]}
         />
       )}
-      {apiKey && !isExportChannel && <Notice tone="warn">{texts.otherChannel}</Notice>}
+      {apiKey && !isExportChannel && (
+        <Notice tone="warn">
+          {texts.otherChannel} <a href={CONNECTIONS_PATH}>{texts.changeChannel}</a>
+        </Notice>
+      )}
       <Form action={`${EASYFATT_OFFICE_PATH}/password`}>
-        {!isExportChannel && <Checkbox label={texts.useForExport} name="useForExport" checked />}
+        {!apiKey && !isExportChannel && <Checkbox label={texts.useForExport} name="useForExport" checked />}
         <Button variant={apiKey ? 'secondary' : 'primary'}>
           {apiKey ? texts.replacePassword : texts.createPassword}
         </Button>
@@ -53,7 +57,7 @@ function PriceListSection({ priceListNames, unmatchedPriceLists }: EasyfattPageP
       {unmatchedPriceLists.length > 0 && (
         <Notice tone="warn">{texts.unmatchedPriceLists(unmatchedPriceLists.join(', '))}</Notice>
       )}
-      <Form action={`${EASYFATT_OFFICE_PATH}/price-lists`}>
+      <Form action={EASYFATT_OFFICE_PATH}>
         <FieldGrid>
           {priceListNames.map((name, index) => (
             <InputField

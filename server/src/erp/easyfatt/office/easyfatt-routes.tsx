@@ -67,7 +67,7 @@ function registerPages(server: Server, context: Context): void {
     return setFlash(reply, PASSWORD_COOKIE, password, EASYFATT_OFFICE_PATH).redirect(EASYFATT_OFFICE_PATH, 303);
   });
 
-  server.post('/connections/easyfatt/price-lists', { schema: { body: priceListsBody } }, async (request, reply) => {
+  server.post('/connections/easyfatt', { schema: { body: priceListsBody } }, async (request, reply) => {
     const admin = getAdmin(request);
     const priceListNames = DEFAULT_PRICE_LIST_NAMES.map(
       (defaultName, index) => request.body.names[index]?.trim() || defaultName,

@@ -77,7 +77,7 @@ function registerTrytonPages(server: Server, context: Context): void {
   server.post('/connections/tryton/disconnect', async (request, reply) => {
     const admin = getAdmin(request);
     await deleteTrytonConnection(db, admin.company.id);
-    await recordAudit(db, admin, { action: 'connection-changed', subjectName: 'Tryton', details: 'disconnected' });
+    await recordAudit(db, admin, { action: 'connection-removed', subjectName: 'Tryton' });
     return redirectWithNotice(reply, TRYTON_OFFICE_PATH, getTexts(request, trytonTexts).disconnected);
   });
 }
