@@ -1,9 +1,14 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { DAY_MS, HOUR_MS } from '@aco/server/durations';
 import { sql } from 'drizzle-orm';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
+import { openStore } from '../../app/src/core/db/open-store';
 import { customerPrices, items } from '../../app/src/core/db/tables';
+import { forgetCursor } from '../../app/src/core/sync/staging';
 import { isStale } from '../../app/src/core/sync/status';
 import { updateRows } from '../support/feed-files';
+import { openSqlite } from '../support/node-sqlite';
 import { sampleFeeds } from '../support/sample-feeds';
 import { useTestEnvironment } from '../support/use-test-environment';
 
@@ -96,11 +101,15 @@ describe('incremental pull', () => {
   });
 });
 
-describe('pull of several pages', () => {
+describe.each([
+  { kind: 'incremental pull', isFullDownload: false },
+  { kind: 'full download', isFullDownload: true },
+])('$kind of several pages', ({ isFullDownload }) => {
   async function startWithPendingChanges() {
     const environment = await useTestEnvironment({ feeds: createMultiPageFeeds('1.00') });
     const manager = await environment.signIn('manager');
     await environment.importFeeds(createMultiPageFeeds('2.00'));
+    if (isFullDownload) await manager.account.store.write(forgetCursor);
     return { ...environment, manager };
   }
 
@@ -137,6 +146,67 @@ describe('pull of several pages', () => {
     await manager.sync();
 
     expect(await readDistinctPrices(manager)).toEqual(['3.00']);
+  });
+});
+
+describe('full download', () => {
+  const readSchemaNames = (db) => db.values(sql`select type, name, tbl_name from sqlite_schema`);
+
+  test('keeps every table and index of the migration', async () => {
+    const agent = await (await useTestEnvironment()).signIn('agent');
+    const emptyStore = await openStore(openSqlite(':memory:'));
+
+    expect(await agent.read(readSchemaNames)).toEqual(expect.arrayContaining(await emptyStore.read(readSchemaNames)));
+  });
+
+  test('reruns the queries that watch the mirror', async () => {
+    const { signIn, importFeeds } = await useTestEnvironment();
+    const { account } = await signIn('agent');
+    const onResult = vi.fn();
+    account.store.watch((db) => db.select({ name: items.name }).from(items), onResult, onResult);
+    await importFeeds({ items: updateRows(sampleFeeds.items, { code: 'TE-100' }, { name: 'Renamed tee' }) });
+    await account.store.write(forgetCursor);
+    await account.sync();
+
+    expect(onResult).toHaveBeenLastCalledWith(expect.arrayContaining([{ name: 'Renamed tee' }]));
+  });
+
+  test('drops the rows that are deleted or reassigned before its last page', async () => {
+    const { signIn, importFeeds } = await useTestEnvironment();
+    const agent = await signIn('agent');
+    await agent.account.store.write(forgetCursor);
+    const changedFeeds = {
+      items: sampleFeeds.items.filter((item) => item.code !== 'PM-900'),
+      customers: updateRows(sampleFeeds.customers, { code: 'C0042' }, { agent_code: 'A2' }),
+    };
+    const pages = recordPages(agent, (pageCount) => pageCount === 2 && importFeeds(changedFeeds));
+    await agent.sync();
+
+    expect(pages.at(-1)).toMatch(/^\["forget".*^\["delete"/ms);
+    expect(await agent.dumpMirror()).toEqual(await (await signIn('agent')).dumpMirror());
+  });
+
+  test('continues a page boundary inside a decimal key', async () => {
+    const tiers = Array.from({ length: 10_050 }, (_, index) => ({
+      price_list: 'L1',
+      item_code: 'VT-120',
+      min_qty: `${index + 1}.5`,
+      price: '1.00',
+    }));
+    const { signIn } = await useTestEnvironment({ feeds: { items: sampleFeeds.items, price_list_rows: tiers } });
+
+    expect((await (await signIn('manager')).dumpMirror()).priceListRows).toHaveLength(tiers.length);
+  });
+
+  test('leaves no row in the database file after a sign-out interrupts it', async () => {
+    const agent = await (await useTestEnvironment()).signIn('agent');
+    const databasePath = join(agent.controls.directory, `${agent.account.directory}.db`);
+    await agent.account.store.write(forgetCursor);
+    failAfterFirstPage(agent);
+    await agent.sync();
+    await agent.signOut();
+
+    expect(readFileSync(databasePath).includes('VT-120')).toBe(false);
   });
 });
 

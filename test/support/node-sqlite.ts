@@ -1,17 +1,25 @@
 import Sqlite from 'better-sqlite3';
-import type { SqlConnection } from '../../app/src/core/device';
+import { createConnection, type PreparedStatement } from '../../app/src/core/db/create-connection';
+import type { SqlConnection, SqlValue } from '../../app/src/core/device';
+
+function prepareStatement(database: Sqlite.Database, sql: string): PreparedStatement {
+  const statement = database.prepare<unknown[], SqlValue[]>(sql);
+  return {
+    // Like expo-sqlite on iOS, this binds every number as a REAL. Android and the browser bind whole ones as INTEGER.
+    execute(params) {
+      if (statement.reader) return statement.raw().all(params);
+      statement.run(params);
+      return [];
+    },
+    // better-sqlite3 finalizes a statement when it is garbage collected.
+    finalize: () => undefined,
+  };
+}
 
 export function openSqlite(path: string): SqlConnection {
   const database = new Sqlite(path);
   database.pragma('journal_mode = wal');
-  return {
-    async execute(sql, params) {
-      const statement = database.prepare(sql);
-      // Like expo-sqlite on iOS, this binds every number as a REAL. Android and the browser bind whole ones as INTEGER.
-      if (statement.reader) return statement.raw().all(params) as never;
-      statement.run(params);
-      return [];
-    },
-    close: async () => void database.close(),
-  };
+  // The default of expo-sqlite and of sqlite-wasm.
+  database.pragma('temp_store = memory');
+  return createConnection({ prepare: (sql) => prepareStatement(database, sql), close: () => void database.close() });
 }

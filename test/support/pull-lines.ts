@@ -1,9 +1,8 @@
 // Fills a device's store through the real pull code without a server, for property tests and benchmarks.
 import { dayIn } from '@aco/domain/days';
-import { decimalKinds, isDecimalKind } from '@aco/domain/decimal';
+import { isDecimalKind, toScaled } from '@aco/domain/decimal';
 import { pullLine } from '@aco/domain/protocol/pull';
 import { recordType, type RecordName } from '@aco/domain/records/all';
-import Big from 'big.js';
 import type { Store } from '../../app/src/core/db/store';
 import { applyStagedSteps } from '../../app/src/core/sync/apply';
 import { stagePage } from '../../app/src/core/sync/staging';
@@ -16,12 +15,12 @@ export function encodePullLine(step: 'put' | 'delete', record: RecordName, rows:
     fieldNames.map((name) => {
       const value = (row as Record<string, string | null>)[name] ?? null;
       const kind = fields[name]?.kind ?? '';
-      return value !== null && isDecimalKind(kind) ? Big(value).toFixed(decimalKinds[kind].scale) : value;
+      return value !== null && isDecimalKind(kind) ? toScaled(kind, value) : value;
     });
   return pullLine(step, record, JSON.stringify(rows.map(encodeRow)));
 }
 
-export const applyPullLines = (store: Store, lines: string[], today = dayIn('Europe/Rome', new Date())) =>
+export const applyPullLines = (store: Store, lines: Iterable<string>, today = dayIn('Europe/Rome', new Date())) =>
   store.write(async (db) => {
     await stagePage(db, lines, 'cursor');
     await applyStagedSteps(db, today);

@@ -20,7 +20,7 @@ export type PullEnd = z.infer<typeof pullEnd>;
  * - `reset`: drop everything pulled so far.
  * - `forget`: drop every row of these customers. `data` is rows of one customer code.
  * - `delete`: `data` is rows of the record's key fields.
- * - `put`: `data` is rows of all the record's fields, in their listed order. Decimals are text at their full scale.
+ * - `put`: `data` is rows of all the record's fields, in their listed order. A decimal is its scaled integer.
  * - `more` ends a page that another must follow.
  * - `done` ends the last page, and `data` is a `pullEnd`. Only now do the steps add up to a state that the server had.
  */
@@ -29,8 +29,13 @@ export type PullStep = 'reset' | 'forget' | 'delete' | 'put' | 'more' | 'done';
 export const pullLine = (step: PullStep, record: RecordName | '' = '', dataJson = 'null'): string =>
   `["${step}","${record}",${dataJson}]\n`;
 
+export interface PullLineHead {
+  step: string;
+  record: string;
+}
+
 /** Reads only the head of a line, since a device leaves the rows to SQLite. */
-export function headOf(line: string): { step: string; record: string } {
+export function headOf(line: string): PullLineHead {
   const [, step = '', record = ''] = /^\["(\w+)","(\w*)",/.exec(line) ?? [];
   return { step, record };
 }

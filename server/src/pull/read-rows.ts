@@ -1,4 +1,4 @@
-import { isDecimalKind } from '@aco/domain/decimal';
+import { decimalKinds, isDecimalKind, unscaleDecimal } from '@aco/domain/decimal';
 import { customerFieldOf, recordType, type RecordName } from '@aco/domain/records/all';
 import { and, or, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/connect';
@@ -34,7 +34,8 @@ function wireRow(record: RecordName, fieldNames: readonly string[], viewer: View
   const masks = shareOf(record, viewer.role)?.masks;
   const values = fieldNames.map((name) => {
     const value = masks?.[name]?.(viewer) ?? named(name);
-    return isDecimalKind(fields[name]?.kind ?? '') ? sql`(${value})::text` : value;
+    const kind = fields[name]?.kind ?? '';
+    return isDecimalKind(kind) ? sql`((${value}) * ${sql.raw(`1e${decimalKinds[kind].scale}`)})::bigint` : value;
   });
   return sql`json_build_array(${listOf(values)})::text`;
 }
@@ -79,7 +80,13 @@ export const readPuts: ReadRows = async ({ db, viewer, changes, until }, record,
         ) chosen`,
     sql`array[max(xid)]`,
   );
-  return rows && { ...rows, last: [...rows.last, ...key.map((name) => rows.lastRow[fieldNames.indexOf(name)])] };
+  if (!rows) return null;
+
+  const lastKey = key.map((name) => {
+    const [value, kind] = [rows.lastRow[fieldNames.indexOf(name)], fields[name]?.kind ?? ''];
+    return isDecimalKind(kind) ? unscaleDecimal(kind, Number(value)) : value;
+  });
+  return { ...rows, last: [...rows.last, ...lastKey] };
 };
 
 export const readDeletes: ReadRows = async ({ db, viewer, changes, until }, record, after, limit) => {

@@ -1,7 +1,8 @@
 // Entry point of the database worker. Metro cannot bundle sqlite-wasm, so scripts/write-vendor-files.ts does.
-import initSqlite, { type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
+import initSqlite, { type Database, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
 import { expose, proxy } from 'comlink';
-import type { SqlConnection, SqlValue } from '../../core/device';
+import { createConnection, type PreparedStatement } from '../../core/db/create-connection';
+import type { SqlValue } from '../../core/device';
 
 /** After a reload, the previous page's worker keeps its lock for a moment. That must not be reported as another tab. */
 const BLOCKED_DELAY_MS = 1000;
@@ -9,6 +10,7 @@ const POOL_RETRY_COUNT = 20;
 const POOL_RETRY_DELAY_MS = 100;
 /** A database, its write-ahead log and SQLite's temporary files. */
 const FILES_PER_DATABASE = 4;
+const PAGE_BYTES = 65_536;
 
 // The other OPFS backends need cross-origin isolation, and log a warning without it.
 Object.assign(globalThis, { sqlite3ApiConfig: { disable: { vfs: { opfs: true, 'opfs-wl': true } } } });
@@ -37,17 +39,29 @@ async function installPool(retryCount = POOL_RETRY_COUNT): Promise<SAHPoolUtil> 
   }
 }
 
+function prepareStatement(database: Database, sql: string): PreparedStatement {
+  const statement = database.prepare(sql);
+  return {
+    execute(params) {
+      if (params.length > 0) statement.bind(params);
+      const rows: SqlValue[][] = [];
+      while (statement.step()) rows.push(statement.get([]) as SqlValue[]);
+      statement.reset().clearBindings();
+      return rows;
+    },
+    finalize: () => void statement.finalize(),
+  };
+}
+
 async function openDatabase(name: string) {
   const pool = await (installedPool ??= installPool());
   await pool.reserveMinimumCapacity(pool.getFileCount() + FILES_PER_DATABASE);
   const database = new pool.OpfsSAHPoolDb(`/${name}.db`);
+  // Each file write costs Chromium a message to another process, whatever its size. This applies only to a new file.
+  database.exec(`pragma page_size = ${PAGE_BYTES}`);
   // This backend has no shared memory, so its write-ahead log needs exclusive locking.
-  database.exec('pragma locking_mode = exclusive; pragma journal_mode = wal; pragma journal_size_limit = 4000000');
-  return proxy<SqlConnection>({
-    execute: (sql, params) =>
-      Promise.resolve(database.selectArrays(sql, params.length > 0 ? params : undefined) as SqlValue[][]),
-    close: () => Promise.resolve(database.close()),
-  });
+  database.exec('pragma locking_mode = exclusive; pragma journal_mode = wal');
+  return proxy(createConnection({ prepare: (sql) => prepareStatement(database, sql), close: () => database.close() }));
 }
 
 const sqliteWorker = { acquireLock, openDatabase };

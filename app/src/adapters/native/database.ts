@@ -1,5 +1,6 @@
 import { getRandomBytesAsync } from 'expo-crypto';
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { createConnection, type PreparedStatement } from '../../core/db/create-connection';
 import type { SqlConnection, SqlValue } from '../../core/device';
 import { secrets } from './secrets';
 
@@ -22,14 +23,15 @@ async function getOrCreateKey(databaseName: string): Promise<EncryptionKey> {
   return key;
 }
 
-async function executeStatement(database: SQLiteDatabase, sql: string, params: readonly SqlValue[] = []) {
+async function prepareStatement(database: SQLiteDatabase, sql: string): Promise<PreparedStatement> {
   const statement = await database.prepareAsync(sql);
-  try {
-    const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>([...params]);
-    return await result.getAllAsync();
-  } finally {
-    await statement.finalizeAsync();
-  }
+  return {
+    async execute(params) {
+      const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>([...params]);
+      return result.getAllAsync();
+    },
+    finalize: () => statement.finalizeAsync(),
+  };
 }
 
 export async function openDatabase(name: string): Promise<SqlConnection> {
@@ -40,15 +42,19 @@ export async function openDatabase(name: string): Promise<SqlConnection> {
     // By default close() also finalizes FTS5's internal statements, which SQLite then frees again and crashes.
     finalizeUnusedStatementsBeforeClosing: false,
   });
+  const connection = createConnection({
+    prepare: (sql) => prepareStatement(database, sql),
+    close: () => database.closeAsync(),
+  });
   try {
     // A raw key skips SQLCipher's slow key derivation. Pragmas take no bound parameters.
     await database.execAsync(`pragma key = "x'${key.hex}'"`);
-    const cipherVersion = await executeStatement(database, 'pragma cipher_version');
+    const cipherVersion = await connection.execute('pragma cipher_version', []);
     if (cipherVersion.length === 0) throw new Error('This build has no SQLCipher: set useSQLCipher in app.json');
-    await database.execAsync('pragma journal_mode = wal; pragma journal_size_limit = 4000000; pragma fullfsync = on');
+    await database.execAsync('pragma journal_mode = wal; pragma fullfsync = on');
   } catch (error) {
-    await database.closeAsync();
+    await connection.close();
     throw error;
   }
-  return { execute: (sql, params) => executeStatement(database, sql, params), close: () => database.closeAsync() };
+  return connection;
 }

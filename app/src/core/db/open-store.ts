@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { SqlConnection } from '../device';
 import { forgetCursor } from '../sync/staging';
+import { enableAutoCheckpoint } from './checkpoint';
 import shipped from './migrations.json' with { type: 'json' };
 import { createStore, type Store } from './store';
 
@@ -8,8 +9,7 @@ import { createStore, type Store } from './store';
 export async function openStore(connection: SqlConnection, migrations: string[][] = shipped): Promise<Store> {
   const store = createStore(connection);
   try {
-    // An order shown as saved must survive a power cut.
-    await connection.execute('pragma synchronous = full', []);
+    await store.read(enableAutoCheckpoint);
     await connection.execute('pragma cache_size = -16000', []);
     const version = Number((await connection.execute('pragma user_version', []))[0]?.[0]);
     if (version >= migrations.length) return store;

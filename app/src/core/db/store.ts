@@ -9,8 +9,12 @@ export type Query<T> = (db: Db) => PromiseLike<T>;
 
 export interface Store {
   read<T>(query: Query<T>): Promise<T>;
-  /** One transaction: all of the change is kept, or none if it throws. */
+  /** One transaction: all of the change is kept, or none if it throws. Once it resolves, it survives a power cut. */
   write<T>(change: Query<T>): Promise<T>;
+  /** Like `write`, for data that can be downloaded again: a power cut may roll the whole transaction back. */
+  writeWithoutFlush<T>(change: Query<T>): Promise<T>;
+  /** Call it inside a query. `listener` replaces any earlier one, and runs once after `IDLE_DELAY_MS` without a query. */
+  onNextIdle(listener: () => void): void;
   /** Runs the query now, and again after each commit to a table that it read. */
   watch<T>(query: Query<T>, onResult: (result: T) => void, onError: (error: unknown) => void): Unsubscribe;
   isOpen(): boolean;
@@ -27,12 +31,19 @@ interface Watcher {
   rerun(): void;
 }
 
-const writtenTable = /\b(?:into|update|delete\s+from)\s+["`]?(?!set\b)(\w+)/gi;
+type Synchronous = 'full' | 'normal';
+
+export const IDLE_DELAY_MS = 1000;
+
+const writtenTable = /\b(?:into|update|delete\s+from|rename\s+to)\s+["`]?(?!set\b)(\w+)/gi;
 
 export function createStore(connection: SqlConnection): Store {
   const limitConcurrency = pLimit(1);
   const watchers = new Set<Watcher>();
   let isOpen = true;
+  let currentSynchronous: Synchronous | undefined;
+  let idleListener: (() => void) | undefined;
+  let idleTimer: ReturnType<typeof setTimeout> | undefined;
   let onStatement: ((sql: string) => void) | undefined;
 
   const db = drizzle(
@@ -48,11 +59,18 @@ export function createStore(connection: SqlConnection): Store {
 
   const runExclusively = <T>(task: () => PromiseLike<T>, listener?: (sql: string) => void) =>
     limitConcurrency(async () => {
+      clearTimeout(idleTimer);
       onStatement = listener;
-      return await task();
+      try {
+        return await task();
+      } finally {
+        if (idleListener && isOpen) idleTimer = setTimeout(idleListener, IDLE_DELAY_MS);
+      }
     });
 
-  async function runTransaction<T>(change: Query<T>): Promise<T> {
+  async function runTransaction<T>(change: Query<T>, synchronous: Synchronous): Promise<T> {
+    if (synchronous !== currentSynchronous) await connection.execute(`pragma synchronous = ${synchronous}`, []);
+    currentSynchronous = synchronous;
     await connection.execute('begin immediate', []);
     try {
       const result = await change(db);
@@ -65,17 +83,26 @@ export function createStore(connection: SqlConnection): Store {
     }
   }
 
+  async function writeAndNotify<T>(change: Query<T>, synchronous: Synchronous): Promise<T> {
+    const writtenTables = new Set<string>();
+    const result = await runExclusively(
+      () => runTransaction(change, synchronous),
+      (sql) => [...sql.matchAll(writtenTable)].forEach(([, table = '']) => writtenTables.add(table)),
+    );
+    for (const watcher of watchers) if ([...writtenTables].some((table) => watcher.words.has(table))) watcher.rerun();
+    return result;
+  }
+
   return {
     read: (query) => runExclusively(() => query(db)),
+    write: (change) => writeAndNotify(change, 'full'),
+    writeWithoutFlush: (change) => writeAndNotify(change, 'normal'),
 
-    async write(change) {
-      const writtenTables = new Set<string>();
-      const result = await runExclusively(
-        () => runTransaction(change),
-        (sql) => [...sql.matchAll(writtenTable)].forEach(([, table = '']) => writtenTables.add(table)),
-      );
-      for (const watcher of watchers) if ([...writtenTables].some((table) => watcher.words.has(table))) watcher.rerun();
-      return result;
+    onNextIdle(listener) {
+      idleListener = () => {
+        idleListener = undefined;
+        listener();
+      };
     },
 
     watch(query, onResult, onError) {
@@ -104,7 +131,7 @@ export function createStore(connection: SqlConnection): Store {
     close: (finalChange) =>
       runExclusively(async () => {
         if (finalChange) {
-          await runTransaction(finalChange);
+          await runTransaction(finalChange, 'full');
           // Deleted rows stay readable in free pages until a vacuum. It needs disk space, and must not prevent the close.
           await connection.execute('vacuum', []).catch(() => undefined);
         }

@@ -1,6 +1,7 @@
 import { dayIn } from '@aco/domain/days';
 import { headers } from '@aco/domain/protocol/endpoint';
 import { headOf, PULL_PATH, pullEnd, type PullEnd } from '@aco/domain/protocol/pull';
+import { deferCheckpoint } from '../db/checkpoint';
 import type { Db, Store } from '../db/store';
 import type { Api } from '../session/api';
 import { readFact, writeFact } from '../session/facts';
@@ -28,8 +29,9 @@ async function readPage(response: Response): Promise<Page> {
   return { lines, cursor, end, progress: Number(response.headers.get(headers.progress)) };
 }
 
-async function completePull(db: Db, end: PullEnd, pulledAt: number): Promise<{ restored: boolean }> {
-  await applyStagedSteps(db, dayIn(end.profile.company.timeZone, new Date(end.serverTime)));
+async function completePull(store: Store, db: Db, end: PullEnd, pulledAt: number): Promise<{ restored: boolean }> {
+  const hasChanges = await applyStagedSteps(db, dayIn(end.profile.company.timeZone, new Date(end.serverTime)));
+  if (hasChanges) await deferCheckpoint(store, db);
   const knownEpoch = await readFact(db, 'epoch');
   const restored = knownEpoch !== null && knownEpoch !== end.profile.epoch;
   if (restored) await offerAgain(db);
@@ -55,13 +57,13 @@ export async function pullChanges(
     const { lines, cursor, progress, end } = answer.value;
     onProgress(progress);
     if (end) {
-      const value = await store.write(async (db) => {
+      const value = await store.writeWithoutFlush(async (db) => {
         await stagePage(db, lines, cursor);
-        return completePull(db, end, now().getTime());
+        return completePull(store, db, end, now().getTime());
       });
       return { ok: true, value };
     }
-    [answer] = await Promise.all([fetchPage(cursor), store.write((db) => stagePage(db, lines, cursor))]);
+    [answer] = await Promise.all([fetchPage(cursor), store.writeWithoutFlush((db) => stagePage(db, lines, cursor))]);
   }
   return answer;
 }
