@@ -8,7 +8,7 @@ import { companies } from '../../companies/tables';
 import type { Context } from '../../context';
 import { priceLists } from '../../db/tables';
 import type { Server } from '../../http/server-type';
-import { createFormats } from '../../i18n/formats';
+import { getFormats } from '../../i18n/formats';
 import { getMediaPath } from '../../media/media-store';
 import { storeImage } from '../../media/store-image';
 import { sendNotFound } from '../error-page';
@@ -72,7 +72,7 @@ async function readLogoUpload(request: FastifyRequest): Promise<Buffer | null> {
 export function registerCompanyPage(server: Server, context: Context): void {
   server.get('/company', (request, reply) => {
     const { company } = getAdmin(request);
-    const { formatNumber } = createFormats(getLanguage(request), company);
+    const { formatNumber } = getFormats(getLanguage(request), company);
     const defaultVatRate = formatNumber(company.defaultVatRate);
     const maxDiscountPct = formatNumber(company.maxDiscountPct);
     return sendCompanyPage(context, reply, { ...company, defaultVatRate, maxDiscountPct }, []);
