@@ -3,7 +3,7 @@ import type { Sale } from '@aco/domain/pricing';
 import type { SQL } from 'drizzle-orm';
 import type { Db } from '../db/store';
 import type { SqlValue } from '../device';
-import { hasPriceRange, sortsByPrice, type CatalogFilter } from './catalog-filter';
+import { hasPriceRange, sortsByPrice, type CatalogFilter, type CatalogSort } from './catalog-filter';
 import { findExactMatches } from './exact-match';
 import { ensurePriceCache } from './price-cache';
 import {
@@ -21,7 +21,9 @@ export const MAX_SEARCH_LENGTH = 200;
 
 const FIRST_HIT_LIMIT = 2_000;
 const LIMIT_GROWTH_FACTOR = 4;
-const SCANNED_ROWS_PER_HIT = 2;
+
+/** How many rows a scan reads in the time that one hit takes. The index in code order does not cover the text. */
+const getRowsPerHit = (sort: CatalogSort) => (sort === 'code' ? 1 : 3);
 
 const allRows: PageRange = { offset: 0, limit: Number.MAX_SAFE_INTEGER };
 
@@ -48,7 +50,7 @@ async function findMatchingCodes(db: Db, criteria: PageCriteria): Promise<string
       return readCodes(db, selectPageFromHits(criteria, trigramQuery));
     }
 
-    const [lastRow] = await db.values<[SqlValue]>(selectSortKey(criteria, hitLimit * SCANNED_ROWS_PER_HIT));
+    const [lastRow] = await db.values<[SqlValue]>(selectSortKey(criteria, hitLimit * getRowsPerHit(sort)));
     const lastKey = lastRow?.[0] ?? null;
     const codes = await readCodes(db, selectPageByScan(criteria, lastKey));
     if (codes.length === limit || lastKey === null) return codes;
