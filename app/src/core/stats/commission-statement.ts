@@ -3,6 +3,7 @@ import type { Commission } from '@aco/domain/records/ledger';
 import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Db } from '../db/store';
 import { agents, commissions, customers } from '../db/tables';
+import { listPeriods } from './list-periods';
 import type { DateRange, Month } from './periods';
 import { matchRange, sumMoney } from './sales-filter';
 
@@ -55,12 +56,5 @@ export async function getCommissionStatement(
 }
 
 /** The months in which the agent has commissions, latest first. */
-export async function listCommissionMonths(db: Db, agentCode: string): Promise<Month[]> {
-  const month = sql<Month>`substr(${commissions.docDate}, 1, 7)`;
-  const rows = await db
-    .selectDistinct({ month })
-    .from(commissions)
-    .where(eq(commissions.agentCode, agentCode))
-    .orderBy(desc(month));
-  return rows.map((row) => row.month);
-}
+export const listCommissionMonths = (db: Db, agentCode: string): Promise<Month[]> =>
+  listPeriods(db, commissions.docDate, 'month', eq(commissions.agentCode, agentCode));

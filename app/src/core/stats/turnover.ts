@@ -4,6 +4,7 @@ import Big from 'big.js';
 import { and, ne, sql } from 'drizzle-orm';
 import type { Db } from '../db/store';
 import { salesLines } from '../db/tables';
+import { listPeriods, prefixLengths, type PeriodUnit } from './list-periods';
 import { addMonths, getComparisonRange, getMonth } from './periods';
 import { matchAgent, matchCategory, matchRange, sumMoney, type SalesFilter } from './sales-filter';
 import { dailyTurnover } from './tables';
@@ -32,10 +33,8 @@ export interface Turnover {
   comparison: TurnoverComparison | null;
 }
 
-const prefixLengths = { year: 4, month: 7 };
-
 /** `partialAmount` counts only the days up to `partialEnd`. */
-function sumByPeriod(db: Db, filter: SalesFilter, unit: 'year' | 'month', partialEnd: Day = '') {
+function sumByPeriod(db: Db, filter: SalesFilter, unit: PeriodUnit, partialEnd: Day = '') {
   // The aggregate has no category, because an item's category can change without any change to its sales.
   const source = filter.category ? salesLines : dailyTurnover;
   const { date, agentCode, amount } = source;
@@ -95,9 +94,6 @@ export async function readTurnover(db: Db, filter: SalesFilter, today: Day): Pro
 
 /** The current year and every year with sales, latest first. */
 export async function listSalesYears(db: Db, today: Day): Promise<string[]> {
-  const rows = await db
-    .selectDistinct({ year: sql<string>`substr(${dailyTurnover.date}, 1, 4)` })
-    .from(dailyTurnover)
-    .where(ne(dailyTurnover.amount, '0'));
-  return [...new Set([String(yearOf(today)), ...rows.map((row) => row.year)])].sort().reverse();
+  const years = await listPeriods(db, dailyTurnover.date, 'year', ne(dailyTurnover.amount, '0'));
+  return [...new Set([String(yearOf(today)), ...years])].sort().reverse();
 }
