@@ -1,11 +1,11 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { getCommissionStatement } from '../../app/src/core/stats/commission-statement';
+import { getCommissionStatement, listCommissionMonths } from '../../app/src/core/stats/commission-statement';
 import { readGoals } from '../../app/src/core/stats/goals';
 import { listInactiveCustomers } from '../../app/src/core/stats/inactive-customers';
 import { ALL_TIME, getPeriodRange, LAST_12_MONTHS } from '../../app/src/core/stats/periods';
 import { readRanking } from '../../app/src/core/stats/rankings';
 import { listDebtors, readReceivablesAging } from '../../app/src/core/stats/receivables-aging';
-import { readTurnover } from '../../app/src/core/stats/turnover';
+import { listSalesYears, readTurnover } from '../../app/src/core/stats/turnover';
 import { readUnansweredOrders } from '../../app/src/core/stats/unanswered-orders';
 import { parseRows, sampleFeeds } from '../support/sample-feeds';
 import { startTestEnvironment } from '../support/test-environment';
@@ -89,6 +89,10 @@ describe("on a manager's offline device", () => {
     ]);
   });
 
+  test('the years to choose from are the current one and those with sales', async () => {
+    expect(await manager.read((db) => listSalesYears(db, '2028-01-01'))).toEqual(['2028', '2026', '2025']);
+  });
+
   test('turnover can be limited to one category', async () => {
     expect((await getTurnover(ALL_TIME, { category: 'Valves' })).total).toBe('3400.00');
   });
@@ -105,6 +109,12 @@ describe("on a manager's offline device", () => {
     ]);
   });
 
+  test('a ranking of this year leaves out earlier sales', async () => {
+    expect(await manager.read((db) => readRanking(db, 'customer', createFilter('2026'), 1))).toEqual([
+      { code: 'C0042', name: 'Rossi Srl', amount: '2100.00' },
+    ]);
+  });
+
   test("goals compare this year's turnover with each agent's target", async () => {
     expect(await manager.read((db) => readGoals(db, '', today))).toMatchObject([
       { agentName: 'Anna Ferri', yearToDate: '2090.00', progress: { target: '100000.00', percent: '2' } },
@@ -116,6 +126,10 @@ describe("on a manager's offline device", () => {
     const statement = await manager.read((db) => getCommissionStatement(db, createFilter('2026', { agentCode: 'A1' })));
     expect(statement.rows.map((row) => row.docNo)).toEqual(['NC-1', 'FT-1']);
     expect(statement.totals).toEqual({ base: '2100.00', amount: '105.00', paid: '125.00', unpaid: '-20.00' });
+  });
+
+  test("the months to choose from are those with the agent's own commissions", async () => {
+    expect(await manager.read((db) => listCommissionMonths(db, 'A1'))).toEqual(['2026-02', '2026-01', '2025-03']);
   });
 
   test('receivables are grouped by days overdue, and a credit note is never overdue', async () => {
