@@ -68,6 +68,7 @@ test('offline, Fill from VAT says "Check later" and the customer is saved anyway
   await getButton(page, 'Save customer').click();
 
   await expect(page.getByRole('heading', { name: '<b>Bar</b> =1+1' })).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('Call, Email and Navigate open their links', async ({ page, signIn, environment }) => {

@@ -31,6 +31,7 @@ test('a stacked pin opens its customers and their actions', async ({ page, signI
   await clickButton(page, /Rossi Srl/);
 
   const panel = page.getByRole('region', { name: 'Rossi Srl' });
+  await expect(panel).toBeFocused();
   await expect(panel).toContainText('Overdue');
   for (const name of ['Call', 'Navigate', 'Open card', 'Start order'])
     await expect(panel.getByRole('button', { name })).toBeEnabled();
@@ -42,7 +43,10 @@ test('Set pin here places a customer that is not on the map', async ({ page, con
   await context.setGeolocation({ latitude: 44.5011, longitude: 11.3522 });
   await signIn('agent');
   await openMapTab(page);
-  for (const name of ['Not on map (1)', /Blu Srl/, 'Set pin here', 'Save pin']) await clickButton(page, name);
+  for (const name of ['Not on map (1)', /Blu Srl/, 'Set pin here']) await clickButton(page, name);
+  await page.getByRole('button', { name: 'Save pin' }).waitFor();
+  await expectAccessible(page);
+  await clickButton(page, 'Save pin');
 
   await expect(page.getByText('Exact pin')).toBeVisible();
   await expect

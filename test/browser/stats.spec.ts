@@ -32,6 +32,11 @@ test('a manager goes from the top customers to a customer card, offline', async 
   await expect(page.getByText('€2,800.00')).toBeVisible();
   await expectAccessible(page);
 
+  await page.getByRole('button', { name: '1–30 days overdue' }).click();
+  await page.getByRole('button', { name: 'Rossi Srl €60.00' }).waitFor();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Close' }).click();
+
   await page.getByRole('button', { name: 'Rossi Srl €2,100.00' }).click();
   await expect(page.getByRole('heading', { name: 'Rossi Srl' })).toBeVisible();
 });

@@ -25,6 +25,7 @@ const texts = defineTexts({
     title: 'Choose a customer',
     search: 'Search customers',
     noCustomer: 'No customer',
+    empty: 'No customers yet',
     noMatches: 'No customers match',
     searchHint: 'Search by name, code, city or VAT number.',
     done: 'Done ({{count}})',
@@ -33,6 +34,7 @@ const texts = defineTexts({
     title: 'Scegli un cliente',
     search: 'Cerca clienti',
     noCustomer: 'Nessun cliente',
+    empty: 'Ancora nessun cliente',
     noMatches: 'Nessun cliente trovato',
     searchHint: 'Cerca per nome, codice, città o partita IVA.',
     done: 'Fine ({{count}})',
@@ -99,6 +101,12 @@ export function CustomerPicker(props: CustomerPickerProps) {
     />
   );
 
+  function renderEmptyState() {
+    if (!search.rows) return <LoadingState />;
+    if (!search.text) return <EmptyState icon="users" title={t('empty')} />;
+    return <EmptyState icon="search" title={t('noMatches')} message={t('searchHint')} />;
+  }
+
   const doneButton = <Button variant="primary" label={t('done', { count: selectedRefs.length })} onPress={onClose} />;
   return (
     <Sheet
@@ -134,9 +142,7 @@ export function CustomerPicker(props: CustomerPickerProps) {
         renderItem={renderRow}
         keyExtractor={(row) => row.ref}
         ItemSeparatorComponent={Divider}
-        ListEmptyComponent={
-          search.rows ? <EmptyState icon="users" title={t('noMatches')} message={t('searchHint')} /> : <LoadingState />
-        }
+        ListEmptyComponent={renderEmptyState()}
         onEndReached={search.loadMore}
         maintainVisibleContentPosition={{ disabled: true }}
         {...searchListProps}

@@ -27,7 +27,7 @@ export async function buildCommissionStatementPdf(job: ExportJob, filter: Commis
         { title: t('invoice'), width: 66 },
         { title: t('customer') },
         { title: t('status'), width: 64, style: textStyles.muted },
-        { title: t('amount'), width: 62, isFigure: true },
+        { title: t('commissionBase'), width: 62, isFigure: true },
         { title: t('rate'), width: 44, isFigure: true, style: textStyles.muted },
         { title: t('commission'), width: 64, isFigure: true, style: textStyles.strong },
       ]);
@@ -45,7 +45,7 @@ export async function buildCommissionStatementPdf(job: ExportJob, filter: Commis
       }
       if (rows.length === 0) writer.appendNote(t('noCommissions'));
       const subtotals = [
-        { label: t('amount'), value: formats.money(totals.base) },
+        { label: t('commissionBase'), value: formats.money(totals.base) },
         { label: `${t('commission')} · ${t('commissionPaid')}`, value: formats.money(totals.paid) },
         { label: `${t('commission')} · ${t('commissionUnpaid')}`, value: formats.money(totals.unpaid) },
       ];

@@ -31,7 +31,6 @@ export async function buildStatementPdf(job: ExportJob, customerCode: string): P
   return buildPdf(job, { title: t('statement'), subject: customer.name, date: today, blocks }, async (writer) => {
     const appendRow = startTable(writer, [
       { title: t('document') },
-      { title: t('date'), width: 68 },
       { title: t('dueDate'), width: 68 },
       { title: t('status'), width: 106, style: textStyles.muted },
       { title: t('amount'), width: 64, isFigure: true },
@@ -40,7 +39,8 @@ export async function buildStatementPdf(job: ExportJob, customerCode: string): P
     ]);
     for (const [index, row] of statement.rows.entries()) {
       const amounts = [row.amount, row.paid, row.outstanding].map(formats.amount);
-      appendRow([row.docNo, formats.day(row.docDate), formats.day(row.dueDate), describeStatus(row), ...amounts]);
+      const documentCell = { text: row.docNo, note: formats.day(row.docDate) };
+      appendRow([documentCell, formats.day(row.dueDate), describeStatus(row), ...amounts]);
       await job.checkpoint(index / statement.rows.length);
     }
     if (statement.rows.length === 0) writer.appendNote(t('nothingOpen'));

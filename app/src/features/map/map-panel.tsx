@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { BackHandler, Platform, ScrollView, View } from 'react-native';
 import { commonTexts, useTexts } from '../../i18n';
 import { Column, createStyles, IconButton, Row, space, Text } from '../../ui';
@@ -16,6 +16,10 @@ interface MapPanelProps {
 export function MapPanel({ title, subtitle, onClose, children }: MapPanelProps) {
   const t = useTexts(commonTexts);
   const styles = useStyles();
+  const panelRef = useRef<View>(null);
+
+  // In tab order the panel follows the whole customer list.
+  useEffect(() => panelRef.current?.focus(), [title, subtitle]);
 
   useFocusEffect(
     useCallback(() => {
@@ -29,7 +33,7 @@ export function MapPanel({ title, subtitle, onClose, children }: MapPanelProps) 
   );
 
   return (
-    <View role="region" aria-label={title} aria-live="polite" style={styles.panel}>
+    <View ref={panelRef} tabIndex={-1} role="region" aria-label={title} aria-live="polite" style={styles.panel}>
       <ScrollView>
         <Row align="flex-start" style={styles.header}>
           <Column fill style={styles.titles}>
@@ -53,7 +57,13 @@ export function MapPanel({ title, subtitle, onClose, children }: MapPanelProps) 
 }
 
 const useStyles = createStyles((colors) => ({
-  panel: { maxHeight: '60%', borderTopWidth: 1, borderTopColor: colors.edge, backgroundColor: colors.surface },
+  panel: {
+    maxHeight: '60%',
+    borderTopWidth: 1,
+    borderTopColor: colors.edge,
+    backgroundColor: colors.surface,
+    outlineOffset: -2,
+  },
   header: { paddingLeft: space.lg, paddingRight: space.xs },
   titles: { paddingVertical: space.md },
   content: { paddingHorizontal: space.lg, paddingBottom: space.sm },

@@ -112,7 +112,7 @@ export const texts = defineTexts({
     inactiveRule: 'Clienti senza acquisti negli ultimi {{count}} giorni.',
     lastPurchase: 'Ultimo acquisto: {{date}}',
     noInactiveCustomers: 'Nessun cliente ha smesso di acquistare.',
-    commissionStatement: 'Estratto conto provvigioni',
+    commissionStatement: 'Estratto provvigioni',
     commissions: 'Provvigioni',
     commissionBase: 'Imponibile',
     commissionTotal: 'Provvigioni',
