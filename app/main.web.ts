@@ -1,4 +1,4 @@
-import { enableSpaceKey } from './src/adapters/browser/enable-space-key';
+import { enableKeyboardSupport } from './src/adapters/browser/keyboard-support';
 import { browserPlatform } from './src/adapters/browser/platform';
 import { activateWaitingVersion, registerServiceWorker } from './src/adapters/browser/register-service-worker';
 import { startApp } from './src/shell/start';
@@ -6,7 +6,7 @@ import { startApp } from './src/shell/start';
 async function startBrowserApp(): Promise<void> {
   await activateWaitingVersion().catch(console.warn);
   startApp(browserPlatform);
-  enableSpaceKey();
+  enableKeyboardSupport();
   await registerServiceWorker().catch(console.warn);
 }
 

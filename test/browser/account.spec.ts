@@ -1,9 +1,10 @@
 import { sessions } from '@aco/server/auth/tables';
+import { getButton } from './support/catalog-page';
+import { failStatements } from './support/fail-statements';
 import { expect, expectAccessible, submitSignInForm, test } from './support/fixtures';
 
 const HOUR_MS = 3_600_000;
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const openAccount = (page) => page.getByRole('button', { name: /^Account:/ }).click();
 
 test('the chosen language applies to texts and numbers, and survives a reload', async ({ page, signIn }) => {
@@ -74,6 +75,7 @@ test('an ended session is read-only until the user signs in again', async ({ pag
 
   await getButton(page, 'Sign in').click();
   await page.getByLabel('Password', { exact: true }).fill(user.password);
+  await expectAccessible(page);
   await page.keyboard.press('Enter');
 
   await expect(getButton(page, 'Add: Ball valve')).toBeEnabled();
@@ -99,4 +101,32 @@ test('an app that is too old for the server is told to update', async ({ page, s
   await getButton(page, 'Sync now').click();
 
   await expect(page.getByRole('alert')).toContainText('Update the app');
+});
+
+test('a device that cannot save says so until a sync succeeds', async ({ page, signIn, consoleErrors }) => {
+  await signIn('agent');
+  await openAccount(page);
+  const restoreStorage = await failStatements(page, 'commit');
+
+  await getButton(page, 'Sync now').click();
+  const banner = page.getByRole('alert');
+  await expect(banner).toContainText('This device cannot save data');
+  await expectAccessible(page);
+  await restoreStorage();
+  await banner.getByRole('button', { name: 'Sync now' }).click();
+
+  await expect(banner).toBeHidden();
+  expect(consoleErrors.splice(0)).toContainEqual(expect.stringContaining('Disk I/O error'));
+});
+
+test('a button keeps the focus while it is loading', async ({ page, signIn }) => {
+  await signIn('agent');
+  await openAccount(page);
+  await page.route('**/pull', () => {});
+
+  await getButton(page, 'Sync now').press('Enter');
+
+  await expect(getButton(page, 'Sync now')).toHaveAttribute('aria-busy', 'true');
+  await expect(getButton(page, 'Sync now')).toBeEnabled();
+  await expect(getButton(page, 'Sync now')).toBeFocused();
 });

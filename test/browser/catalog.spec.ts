@@ -1,5 +1,12 @@
 import { getRelativeDay, sampleFeeds } from '../support/sample-feeds';
-import { chooseCustomer, getButton, getItemCells, getVisibleText, openItem } from './support/catalog-page';
+import {
+  chooseCustomer,
+  expectAccessibleSheets,
+  getButton,
+  getItemCells,
+  getVisibleText,
+  openItem,
+} from './support/catalog-page';
 import { expect, expectAccessible, test } from './support/fixtures';
 
 test('acceptance 1: the catalog shows the reserved price of the selected customer', async ({ page, signIn }) => {
@@ -42,6 +49,7 @@ test('acceptance 10: the item shows 6 available and the incoming goods with thei
   await expect(getVisibleText(page, 'On hand 10 · Backordered 4')).toBeVisible();
   await expect(getVisibleText(page, `Incoming 5 on ${incomingDate}`)).toBeVisible();
   await expectAccessible(page);
+  await expectAccessibleSheets(page, ['All price lists', 'Purchase history']);
 });
 
 test('a search with no matches offers the whole catalog', async ({ page, signIn }) => {
@@ -87,6 +95,14 @@ test('the quick price edit keeps the quantity typed on the item', async ({ page,
   await expect(getVisibleText(page, 'In the order · €21.60')).toBeVisible();
 });
 
+test('“Why this price?” gives the price list’s name', async ({ page, signIn }) => {
+  await signIn('agent');
+  await chooseCustomer(page, 'Bianchi Snc');
+  await openItem(page, 'Ball valve');
+  await getButton(page, 'Why this price?').click();
+  await expect(page.getByRole('dialog').getByText('Trade', { exact: true })).toBeVisible();
+});
+
 test('presentation mode shows one customer’s catalog until the agent ends it', async ({ page, signIn }) => {
   const agent = await signIn('agent');
   await page.getByRole('tab', { name: 'Customers' }).click();
@@ -104,6 +120,7 @@ test('presentation mode shows one customer’s catalog until the agent ends it',
     );
   }
   await expectBuyerView();
+  await expectAccessible(page);
   await page.goto('/app/customers');
   await expectBuyerView();
   await page.goBack();

@@ -40,6 +40,7 @@ test('a keyboard-type scanner adds at each scan and reports an unknown barcode',
     page.getByRole('alert').filter({ hasText: 'No item has the code or barcode 4006381333931' }),
   ).toBeVisible();
   await expect(getButton(page, /^1 line · €16\.00/)).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('a barcode scanned into the catalog’s search field is added', async ({ page }) => {

@@ -1,4 +1,5 @@
 import { getRelativeDay, sampleFeeds } from '../support/sample-feeds';
+import { failStatements } from './support/fail-statements';
 import { expect, expectAccessible, test } from './support/fixtures';
 
 const salesLines = ['C0042', 'C0050'].map((customerCode) => ({
@@ -11,16 +12,6 @@ const salesLines = ['C0042', 'C0050'].map((customerCode) => ({
 test.use({ environmentOptions: { feeds: { ...sampleFeeds, sales_lines: salesLines } } });
 
 const getCatalogItem = (page, name) => page.getByTestId('catalog-item').filter({ hasText: name });
-
-function failQueriesOnTable(page, tableName) {
-  return page.evaluate((name) => {
-    const { postMessage } = MessagePort.prototype;
-    MessagePort.prototype.postMessage = function (message, ...args) {
-      if (JSON.stringify(message).includes(name)) throw new Error('Disk I/O error');
-      postMessage.call(this, message, ...args);
-    };
-  }, tableName);
-}
 
 test('acceptance 8: a customer user has no Stats, Map or purchase history, and only their own prices', async ({
   page,
@@ -59,7 +50,7 @@ test('an error on a screen shows a way back and keeps the draft', async ({ page,
   await page.getByRole('button', { name: 'Add: Ball valve' }).click();
   await expect(page.getByRole('tab', { name: 'Cart, 1' })).toBeVisible();
 
-  await failQueriesOnTable(page, 'item_specs');
+  await failStatements(page, 'item_specs');
   await page
     .getByRole('button', { name: /^Ball valve/ })
     .first()
@@ -79,6 +70,25 @@ test.describe('a long catalog', () => {
     name: `Washer ${index}`,
   }));
   test.use({ environmentOptions: { feeds: { ...sampleFeeds, items: [...sampleFeeds.items, ...washers] } } });
+
+  test('is traversed by Tab beyond the first rows, and resumes at the opened item after Back', async ({
+    page,
+    signIn,
+  }) => {
+    await signIn('agent');
+    await page.getByRole('button', { name: 'Add: Ball valve' }).focus();
+    await expect(async () => {
+      await page.keyboard.press('Tab');
+      expect(await page.locator(':focus').textContent()).toContain('Washer 30');
+    }).toPass({ intervals: [0], timeout: 30_000 });
+
+    await page.keyboard.press('Enter');
+    await page.getByRole('button', { name: 'Back' }).press('Enter');
+    await expect(getCatalogItem(page, 'W-30')).toBeVisible();
+    await page.keyboard.press('Tab');
+
+    await expect(page.getByRole('button', { name: 'Add: Washer 30' })).toBeFocused();
+  });
 
   test('keeps its scroll position while another screen is open', async ({ page, signIn }) => {
     await signIn('agent');

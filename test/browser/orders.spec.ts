@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { wholesaleFeeds } from '../support/wholesale-feeds';
-import { chooseCustomer, getButton, getVisibleText } from './support/catalog-page';
+import { chooseCustomer, expectAccessibleSheets, getButton, getVisibleText } from './support/catalog-page';
 import { expect, expectAccessible, test } from './support/fixtures';
 
 test.use({ environmentOptions: { feeds: wholesaleFeeds } });
@@ -11,6 +11,11 @@ async function reviewThreeValves(page: Page) {
   await getButton(page, 'Add: Ball valve').click();
   await getButton(page, 'Increase: Ball valve').click({ clickCount: 2 });
   await getButton(page, /1 line · €24\.00/).click();
+}
+
+async function editPrice(page: Page, fieldName: 'Unit price' | 'Discount', text: string) {
+  await getButton(page, /^Edit price/).click();
+  await getField(page, fieldName).fill(text);
 }
 
 test('acceptance 2: an order submitted offline is queued, and is sent when the connection returns', async ({
@@ -32,6 +37,7 @@ test('acceptance 2: an order submitted offline is queued, and is sent when the c
   await getButton(page, 'Back').click();
   await page.getByRole('tab', { name: 'Orders' }).click();
   await expect(getButton(page, /1 waiting/)).toBeVisible();
+  await expectAccessible(page);
 
   await goOnline();
   await expect(getVisibleText(page, 'Sent')).toBeVisible();
@@ -40,36 +46,65 @@ test('acceptance 2: an order submitted offline is queued, and is sent when the c
   ]);
 });
 
-test('acceptance 3: the quick edit refuses 7.00 and accepts 7.20 on a reserved price of 8.00', async ({
-  page,
-  signIn,
-}) => {
-  await signIn('agent');
-  await chooseCustomer(page, 'Rossi Srl');
-  await reviewThreeValves(page);
-  await getButton(page, /^Edit price/).click();
+test.describe('an agent’s draft of 3 valves at 8.00', () => {
+  test.beforeEach(async ({ page, signIn }) => {
+    await signIn('agent');
+    await chooseCustomer(page, 'Rossi Srl');
+    await reviewThreeValves(page);
+  });
 
-  await getField(page, 'Unit price').fill('7.00');
-  await getButton(page, 'Apply').click();
-  await expect(page.getByRole('dialog').getByText('Below allowed price')).toBeVisible();
-  await expectAccessible(page);
+  test('acceptance 3: the quick edit refuses 7.00 and accepts 7.20 on a reserved price of 8.00', async ({ page }) => {
+    await editPrice(page, 'Unit price', '7.00');
+    await getButton(page, 'Apply').click();
+    await expect(page.getByRole('dialog').getByText('Below allowed price')).toBeVisible();
+    await expectAccessible(page);
 
-  await getField(page, 'Unit price').fill('7,20');
-  await getButton(page, 'Apply').click();
-  await expect(getButton(page, 'Edit price: Ball valve, €7.20')).toBeVisible();
-});
+    await getField(page, 'Unit price').fill('7,20');
+    await getButton(page, 'Apply').click();
+    await expect(getButton(page, 'Edit price: Ball valve, €7.20')).toBeVisible();
+  });
 
-test('acceptance 4: 3 × 8.00 less 5% gives a line total of 22.80', async ({ page, signIn }) => {
-  await signIn('agent');
-  await chooseCustomer(page, 'Rossi Srl');
-  await reviewThreeValves(page);
-  await getButton(page, /^Edit price/).click();
-  await getField(page, 'Discount').fill('5');
-  await page.keyboard.press('Enter');
+  test('acceptance 4: 3 × 8.00 less 5% gives a line total of 22.80', async ({ page }) => {
+    await editPrice(page, 'Discount', '5');
+    await page.keyboard.press('Enter');
 
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await expect(page.getByRole('group', { name: 'Ball valve' })).toContainText('€22.80');
-  await expectAccessible(page);
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await expect(page.getByRole('group', { name: 'Ball valve' })).toContainText('€22.80');
+    await expectAccessible(page);
+  });
+
+  test('an exception is announced before Submit and then waits for approval', async ({ page }) => {
+    await editPrice(page, 'Unit price', '7.00');
+    await getButton(page, 'Ask for an exception').click();
+    await getField(page, 'Reason for the exception').fill('Matches a competitor');
+    await getButton(page, 'Apply with exception').click();
+
+    await getButton(page, 'Submit order').click();
+    await expect(page.getByRole('dialog')).toContainText('VT-120: Below allowed price');
+    await expectAccessible(page);
+    await getButton(page, 'Submit for approval').click();
+    await expect(getVisibleText(page, 'Waiting for approval')).toBeVisible();
+  });
+
+  test('a signature is removed when the draft changes', async ({ page }) => {
+    await getButton(page, 'Add signature').click();
+    const pad = await page.getByRole('img', { name: 'Sign here' }).boundingBox();
+    await page.mouse.move(pad.x + 20, pad.y + 20);
+    await page.mouse.down();
+    await page.mouse.move(pad.x + 200, pad.y + 100, { steps: 5 });
+    await page.mouse.up();
+    await expectAccessible(page);
+    await getButton(page, 'Save').click();
+    await expect(page.getByRole('img', { name: 'Signature' })).toBeVisible();
+
+    await getButton(page, 'Increase: Ball valve').click();
+    await expect(page.getByRole('img', { name: 'Signature' })).toBeHidden();
+  });
+
+  test('the editor’s sheets are accessible', async ({ page }) => {
+    await getButton(page, 'More: Ball valve').click();
+    await expectAccessibleSheets(page, ['Why this price?', 'Line note', 'Free goods', 'Order actions', /^Ship to/]);
+  });
 });
 
 test('7 of a 6-pack is refused with the quantities that would pass', async ({ page, signIn }) => {
@@ -112,6 +147,10 @@ test('a customer submits the Cart offline and sees the order accepted', async ({
 
 test('the Cart does not offer usual items to a customer with no purchases', async ({ page, signIn }) => {
   await signIn('customer', { customerCode: 'C0043' });
+  await page.getByRole('tab', { name: 'Cart' }).click();
+  await expect(getVisibleText(page, 'Your cart is empty')).toBeVisible();
+  await expectAccessible(page);
+  await getButton(page, 'Open the catalog').click();
   await getButton(page, 'Add: Ball valve').click();
   await getButton(page, /^1 line/).click();
 
@@ -138,48 +177,27 @@ test('closing a sheet returns the focus to the control that opened it', async ({
   await expect(getButton(page, 'Ball valve: 1')).toBeFocused();
 });
 
-test('a blocked customer is flagged before the first line', async ({ page, signIn }) => {
+test('the focus stays on an item when Add becomes a stepper, and when the line is removed', async ({
+  page,
+  signIn,
+}) => {
+  await signIn('customer');
+  await getButton(page, 'Add: Ball valve').press('Enter');
+  await expect(getButton(page, 'Increase: Ball valve')).toBeFocused();
+  await getButton(page, 'Decrease: Ball valve').press('Enter');
+  await expect(getButton(page, 'Add: Ball valve')).toBeFocused();
+});
+
+test('a blocked customer is flagged before the first line, without moving the list', async ({ page, signIn }) => {
   await signIn('agent');
+  const searchField = page.getByRole('searchbox', { name: 'Search items' });
+  const initialBox = await searchField.boundingBox();
   await chooseCustomer(page, 'C0046');
-  await expect(page.getByRole('alert')).toContainText('Customer blocked');
-  await getButton(page, 'Details').click();
+  expect(await searchField.boundingBox()).toEqual(initialBox);
+
+  await getButton(page, 'Customer blocked').click();
   await expect(page.getByRole('dialog')).toContainText('it will wait for approval');
   await expectAccessible(page);
-});
-
-test('an exception is announced before Submit and then waits for approval', async ({ page, signIn }) => {
-  await signIn('agent');
-  await chooseCustomer(page, 'Rossi Srl');
-  await reviewThreeValves(page);
-  await getButton(page, /^Edit price/).click();
-  await getField(page, 'Unit price').fill('7.00');
-  await getButton(page, 'Ask for an exception').click();
-  await getField(page, 'Reason for the exception').fill('Matches a competitor');
-  await getButton(page, 'Apply with exception').click();
-
-  await getButton(page, 'Submit order').click();
-  await expect(page.getByRole('dialog')).toContainText('VT-120: Below allowed price');
-  await expectAccessible(page);
-  await getButton(page, 'Submit for approval').click();
-  await expect(getVisibleText(page, 'Waiting for approval')).toBeVisible();
-});
-
-test('a signature is removed when the draft changes', async ({ page, signIn }) => {
-  await signIn('agent');
-  await chooseCustomer(page, 'Rossi Srl');
-  await reviewThreeValves(page);
-  await getButton(page, 'Add signature').click();
-  const pad = await page.getByRole('img', { name: 'Sign here' }).boundingBox();
-  await page.mouse.move(pad.x + 20, pad.y + 20);
-  await page.mouse.down();
-  await page.mouse.move(pad.x + 200, pad.y + 100, { steps: 5 });
-  await page.mouse.up();
-  await expectAccessible(page);
-  await getButton(page, 'Save').click();
-  await expect(page.getByRole('img', { name: 'Signature' })).toBeVisible();
-
-  await getButton(page, 'Increase: Ball valve').click();
-  await expect(page.getByRole('img', { name: 'Signature' })).toBeHidden();
 });
 
 test.describe('on a wide screen', () => {
@@ -207,6 +225,9 @@ test.describe('on a wide screen', () => {
     await getButton(page, /Waiting for approval/).click();
     await expect(getVisibleText(page, 'The customer is blocked')).toBeVisible();
     await expectAccessible(page);
+    await page.keyboard.press('Tab');
+    await expect(getButton(page, 'Order copy')).toBeFocused();
+    await expectAccessibleSheets(page, ['Date', 'Reject']);
 
     await getButton(page, 'Approve').click();
     await expect(getVisibleText(page, 'Approved')).toBeVisible();

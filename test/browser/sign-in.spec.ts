@@ -65,6 +65,8 @@ test('an invalid reset link says so and leads to requesting another', async ({ p
   await page.getByRole('button', { name: 'Back to sign in' }).click();
   await page.getByLabel('Email').fill('agent@acme.example');
   await page.getByRole('button', { name: 'Forgot your password?' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await expectAccessible(page);
   await page.getByRole('button', { name: 'Send link' }).click();
 
   await expect(page.getByText('Ask your office for a reset link')).toBeVisible();
@@ -74,7 +76,8 @@ test('a second tab waits until the first one closes', async ({ page, context, si
   await signIn('agent');
   const secondPage = await context.newPage();
   await secondPage.goto('/');
-  await expect(secondPage.getByText('Open in another tab')).toBeVisible();
+  await expect(secondPage.getByText('Already open in another tab')).toBeVisible();
+  await expectAccessible(secondPage);
 
   await page.close();
 

@@ -18,23 +18,25 @@ export function AppErrorBoundary({ onBack, children }: AppErrorBoundaryProps) {
   const { device } = usePlatform();
 
   const renderFallback = ({ resetErrorBoundary }: FallbackProps) => (
-    <Column fill padding="xl" align="center" role="alert">
+    <Column fill role="alert">
       <EmptyState
+        scroll
         icon="triangle-alert"
         title={t('errorTitle')}
         message={t('errorMessage')}
         action={{ label: translateCommon('retry'), onPress: resetErrorBoundary }}
-      />
-      {onBack && (
-        <Button
-          icon="arrow-left"
-          label={translateCommon('back')}
-          onPress={() => {
-            onBack();
-            resetErrorBoundary();
-          }}
-        />
-      )}
+      >
+        {onBack && (
+          <Button
+            variant="plain"
+            label={translateCommon('back')}
+            onPress={() => {
+              onBack();
+              resetErrorBoundary();
+            }}
+          />
+        )}
+      </EmptyState>
     </Column>
   );
 

@@ -56,12 +56,15 @@ export function Startup() {
   if (state === 'failed') {
     const retry = { label: translateCommon('retry'), onPress: () => void runStartup(platform) };
     return (
-      <EmptyState
-        icon="triangle-alert"
-        title={t('startFailedTitle')}
-        message={t('startFailedMessage')}
-        action={retry}
-      />
+      <SafeFrame>
+        <EmptyState
+          scroll
+          icon="triangle-alert"
+          title={t('startFailedTitle')}
+          message={t('startFailedMessage')}
+          action={retry}
+        />
+      </SafeFrame>
     );
   }
   if (isLocked) {

@@ -24,7 +24,7 @@ function describeStatus(
   if (attention > 0) return { label: t('attention', { count: attention }), icon: 'circle-alert', tone: 'bad' };
   if (pending > 0) {
     const waiting = t('waiting', { count: pending });
-    if (trouble === 'offline') return { label: `${t('offline')} · ${waiting}`, icon: 'cloud-off', tone: 'warn' };
+    if (trouble === 'offline') return { label: `${t('offline')}\n${waiting}`, icon: 'cloud-off', tone: 'warn' };
     return { label: waiting, icon: 'cloud-upload', tone: 'warn' };
   }
   if (trouble) return { label: t(trouble === 'offline' ? 'offline' : 'notSynced'), icon: 'cloud-off', tone: 'neutral' };
@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     marginRight: space.md,
     borderRadius: radius.md,
   },
-  chip: { flexDirection: 'row', alignItems: 'center', gap: 6, padding: 3, paddingLeft: 10, borderRadius: 24 },
+  chip: { flexDirection: 'row', alignItems: 'center', gap: 6, padding: 3, paddingLeft: 10, borderRadius: radius.round },
   label: { flexShrink: 1 },
-  avatar: { padding: 6, borderRadius: radius.lg },
+  avatar: { padding: 6, borderRadius: radius.round },
 });

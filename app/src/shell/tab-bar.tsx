@@ -51,6 +51,9 @@ interface TabButtonProps {
   onPress: () => void;
 }
 
+/** The longest label then fills a fifth of a small phone's width. */
+const MAX_LABEL_FONT_SCALE = 1.1;
+
 const useNoBadge = (): TabBadge => ({ count: 0, color: 'accent' });
 
 function TabButton({ name, isSelected, isInRail, onPress }: TabButtonProps) {
@@ -78,7 +81,7 @@ function TabButton({ name, isSelected, isInRail, onPress }: TabButtonProps) {
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
       >
         {t(name)}
       </Text>
@@ -95,7 +98,7 @@ const useStyles = createStyles((colors) => ({
   indicator: {
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
-    borderRadius: radius.lg,
+    borderRadius: radius.round,
     backgroundColor: colors.canvas,
   },
   selected: { backgroundColor: colors.accentSoft },

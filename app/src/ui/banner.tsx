@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { MAX_BAR_FONT_SCALE } from './appearance';
 import { Icon } from './icon';
 import type { IconName } from './icons';
 import { Text } from './text';
@@ -17,7 +18,7 @@ export interface BannerProps {
   tone?: Tone;
   icon?: IconName;
   action?: Action;
-  /** Square corners, for a banner that spans the screen. */
+  /** A bar that spans the screen, with square corners. */
   fullWidth?: boolean;
 }
 
@@ -39,29 +40,36 @@ export function Banner({
 }: BannerProps) {
   const colors = useColors();
   const { foreground, background } = toneColors[tone];
+  const textProps = {
+    variant: 'small',
+    color: foreground,
+    maxFontSizeMultiplier: fullWidth ? MAX_BAR_FONT_SCALE : undefined,
+  } as const;
   useAnnouncement(tone === 'bad' ? message : undefined);
   return (
     <View
       role={tone === 'bad' ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.banner, !fullWidth && styles.rounded, { backgroundColor: colors[background] }]}
+      style={[
+        styles.banner,
+        fullWidth ? styles.bar : styles.rounded,
+        { backgroundColor: colors[background], borderColor: colors.rule },
+      ]}
     >
       <View style={styles.content}>
         <Icon name={icon} color={foreground} />
         <View style={styles.texts}>
           {!!title && (
-            <Text variant="small" strong color={foreground}>
+            <Text {...textProps} strong>
               {title}
             </Text>
           )}
-          <Text variant="small" color={foreground}>
-            {message}
-          </Text>
+          <Text {...textProps}>{message}</Text>
         </View>
       </View>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="small" strong color={foreground} style={styles.actionLabel}>
+          <Text {...textProps} strong style={styles.actionLabel}>
             {action.label}
           </Text>
         </Touchable>
@@ -79,10 +87,11 @@ const styles = StyleSheet.create({
     columnGap: space.md,
     paddingHorizontal: space.lg,
   },
+  bar: { borderBottomWidth: 1 },
   rounded: { borderRadius: radius.md },
   content: {
     flexDirection: 'row',
-    ...createFlexStyle(180),
+    ...createFlexStyle(170),
     gap: space.md,
     paddingVertical: space.md,
   },

@@ -1,3 +1,4 @@
+import type { ReactNode, Ref } from 'react';
 import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-native';
 import { CountBadge } from './badge';
 import { Icon } from './icon';
@@ -30,34 +31,53 @@ const foregroundColors: Record<ButtonVariant, ColorName> = {
   danger: 'bad',
 };
 
-export function Button({
-  label,
-  accessibilityLabel,
-  variant = 'secondary',
-  icon,
-  disabled,
-  loading,
-  style,
-  onPress,
-}: ButtonProps) {
+interface BaseButtonProps extends Omit<ButtonProps, 'label'> {
+  ref?: Ref<View>;
+  /** Undefined shows only the icon. */
+  label?: string;
+  children?: ReactNode;
+}
+
+export function BaseButton(props: BaseButtonProps) {
+  const {
+    ref,
+    label,
+    accessibilityLabel,
+    variant = 'secondary',
+    icon,
+    disabled,
+    loading,
+    style,
+    onPress,
+    children,
+  } = props;
   const styles = useStyles();
   const colors = useColors();
   const color = foregroundColors[variant];
+  const hasLabel = label !== undefined;
   return (
     <Touchable
+      ref={ref}
       aria-label={accessibilityLabel ?? label}
       aria-busy={loading}
-      disabled={disabled || loading}
-      onPress={() => onPress()}
-      style={[styles.control, styles.labelled, styles[variant], style]}
+      // `loading` does not disable the button, because a disabled control loses the focus.
+      disabled={disabled}
+      onPress={() => !loading && onPress()}
+      style={[styles.control, hasLabel && styles.labelled, styles[variant], style]}
     >
-      {loading ? <ActivityIndicator aria-hidden color={colors[color]} /> : icon && <Icon name={icon} color={color} />}
-      <Text strong color={color} align="center" style={styles.label}>
-        {label}
-      </Text>
+      {loading && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {!loading && icon && <Icon name={icon} color={color} size={hasLabel ? 20 : 22} />}
+      {hasLabel && (
+        <Text strong color={color} align="center" style={styles.label}>
+          {label}
+        </Text>
+      )}
+      {children}
     </Touchable>
   );
 }
+
+export const Button: (props: ButtonProps) => ReactNode = BaseButton;
 
 export interface IconButtonProps extends Omit<ButtonProps, 'icon' | 'accessibilityLabel'> {
   icon: IconName;
@@ -66,34 +86,16 @@ export interface IconButtonProps extends Omit<ButtonProps, 'icon' | 'accessibili
 }
 
 /** `label` is the accessible name. */
-export function IconButton({
-  label,
-  icon,
-  variant = 'plain',
-  count = 0,
-  disabled,
-  loading,
-  style,
-  onPress,
-}: IconButtonProps) {
+export function IconButton({ label, variant = 'plain', count = 0, ...props }: IconButtonProps) {
   const styles = useStyles();
-  const colors = useColors();
-  const color = foregroundColors[variant];
   return (
-    <Touchable
-      aria-label={label}
-      aria-busy={loading}
-      disabled={disabled || loading}
-      onPress={() => onPress()}
-      style={[styles.control, styles[variant], style]}
-    >
-      {loading ? <ActivityIndicator aria-hidden color={colors[color]} /> : <Icon name={icon} color={color} size={22} />}
+    <BaseButton {...props} accessibilityLabel={label} variant={variant}>
       {count > 0 && (
         <View style={styles.count}>
           <CountBadge count={count} color="accent" />
         </View>
       )}
-    </Touchable>
+    </BaseButton>
   );
 }
 

@@ -55,13 +55,21 @@ export function ChipRow({ children }: { children: ReactNode }) {
 }
 
 const useStyles = createStyles((colors) => ({
-  target: { minHeight: MIN_TARGET_SIZE, maxWidth: '100%', justifyContent: 'center', borderRadius: radius.md },
+  target: {
+    minHeight: MIN_TARGET_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+    borderRadius: radius.md,
+  },
   chip: {
+    minWidth: MIN_TARGET_SIZE,
     minHeight: 34,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     borderWidth: 1,
     borderColor: colors.rule,
     borderRadius: radius.md,

@@ -1,22 +1,27 @@
-import { ActivityIndicator, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
 import type { Action } from './banner';
 import { Button } from './button';
 import { Icon } from './icon';
 import type { IconName } from './icons';
 import { useKitLabels } from './kit-labels';
 import { Text } from './text';
-import { createStyles, space, useColors } from './theme';
+import { createStyles, radius, space, useColors } from './theme';
 
 export interface EmptyStateProps {
   icon: IconName;
   title: string;
   message?: string;
   action?: Action;
+  /** Set where no parent scrolls, so that `action` is reachable in landscape and with large text. */
+  scroll?: boolean;
+  /** Shown under `action`. */
+  children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+export function EmptyState({ icon, title, message, action, scroll, children }: EmptyStateProps) {
   const styles = useStyles();
-  return (
+  const content = (
     <View style={styles.container}>
       <View style={styles.icon}>
         <Icon name={icon} color="muted" size={28} />
@@ -30,8 +35,10 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
         </Text>
       )}
       {action && <Button variant="soft" style={styles.action} {...action} />}
+      {children}
     </View>
   );
+  return scroll ? <ScrollView contentContainerStyle={styles.scrollContent}>{content}</ScrollView> : content;
 }
 
 export function LoadingState() {
@@ -47,7 +54,8 @@ export function LoadingState() {
 
 const useStyles = createStyles((colors) => ({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.xxl },
-  icon: { padding: space.lg, marginBottom: space.sm, borderRadius: 30, backgroundColor: colors.sunken },
+  icon: { padding: space.lg, marginBottom: space.sm, borderRadius: radius.round, backgroundColor: colors.sunken },
+  scrollContent: { flexGrow: 1 },
   text: { maxWidth: 360 },
   action: { marginTop: space.md },
 }));

@@ -1,11 +1,12 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { use, useRef, useState, type ReactNode } from 'react';
 import { View, type StyleProp, type TextInput as NativeTextInput, type ViewStyle } from 'react-native';
+import { MAX_BAR_FONT_SCALE, MaxFontScaleContext } from './appearance';
 import { IconButton } from './button';
 import { Icon } from './icon';
 import { useKitLabels } from './kit-labels';
 import { Text } from './text';
 import { TextInput, type TextInputProps } from './text-input';
-import { createStyles, fontFamilies, MAX_FONT_SCALE, MIN_TARGET_SIZE, radius, space, useColors } from './theme';
+import { createStyles, fontFamilies, MIN_TARGET_SIZE, radius, space, useColors } from './theme';
 import { useAnnouncement } from './use-announcement';
 
 export interface FieldProps {
@@ -61,7 +62,7 @@ function Input({
     <View style={[styles.box, boxStyle, props.editable === false && styles.disabled, isFocused && styles.focused]}>
       {leading}
       <TextInput
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={use(MaxFontScaleContext)}
         placeholderTextColor={colors.muted}
         style={[styles.input, props.multiline && styles.multiline]}
         onFocus={(event) => {
@@ -123,6 +124,7 @@ export function SearchField({ label, style, ...props }: SearchFieldProps) {
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       boxStyle={[styles.search, style]}
       leading={<Icon name="search" color="muted" />}
       trailing={
@@ -145,9 +147,10 @@ export const useFieldStyles = createStyles((colors) => ({
     borderColor: colors.edge,
     borderRadius: radius.md,
     backgroundColor: colors.surface,
+    outlineColor: colors.accent,
   },
-  focused: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -1, outlineColor: colors.accent },
-  invalid: { borderColor: colors.bad },
+  focused: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -1 },
+  invalid: { borderColor: colors.bad, outlineColor: colors.bad },
   disabled: { backgroundColor: colors.sunken },
   input: {
     flex: 1,

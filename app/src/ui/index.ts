@@ -1,3 +1,4 @@
+export { AppearanceProvider, MAX_BAR_FONT_SCALE, useFontScale, useScheme } from './appearance';
 export { Badge, CountBadge } from './badge';
 export { Banner, type Action, type BannerProps } from './banner';
 export { Button, IconButton, type ButtonProps, type ButtonVariant } from './button';
@@ -24,3 +25,4 @@ export { Figure, Text } from './text';
 export * from './theme';
 export { ToastProvider, useToast } from './toast';
 export { Touchable } from './touchable';
+export { LIST_CELL_TEST_ID, VirtualList } from './virtual-list';

@@ -149,7 +149,7 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'flex-end',
     columnGap: space.md,
   },
-  texts: { ...createFlexStyle(96), gap: 2 },
+  texts: { ...createFlexStyle(120), gap: 2 },
   selected: { backgroundColor: colors.accentSoft },
   pressed: { backgroundColor: colors.sunken },
   disabled: { opacity: 0.45 },

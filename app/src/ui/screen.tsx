@@ -1,9 +1,10 @@
 import { createContext, use, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { MAX_BAR_FONT_SCALE, MaxFontScaleContext } from './appearance';
 import { IconButton } from './button';
 import { useKitLabels } from './kit-labels';
 import { Text } from './text';
-import { createStyles, MAX_BAR_FONT_SCALE, MAX_CONTENT_WIDTH, space } from './theme';
+import { createStyles, MAX_CONTENT_WIDTH, space } from './theme';
 
 /** What the navigator adds to the header of the screen that it hosts. */
 export interface ScreenChrome {
@@ -12,6 +13,9 @@ export interface ScreenChrome {
   status?: ReactNode;
   banners?: ReactNode;
 }
+
+/** A tab's title shares a phone's width with an action and the sync status. */
+const MAX_TAB_TITLE_FONT_SCALE = 1.1;
 
 export const NO_CHROME: ScreenChrome = {};
 export const ScreenChromeContext = createContext(NO_CHROME);
@@ -54,12 +58,12 @@ export function Screen({
             variant={isTab ? 'title' : 'heading'}
             role="heading"
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            maxFontSizeMultiplier={isTab ? MAX_TAB_TITLE_FONT_SCALE : MAX_BAR_FONT_SCALE}
           >
             {title}
           </Text>
           {!!subtitle && (
-            <Text variant="caption" color="muted" numberOfLines={1}>
+            <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {subtitle}
             </Text>
           )}
@@ -80,7 +84,9 @@ export function Screen({
       </ScreenChromeContext>
       {!!footer && (
         <View style={styles.footer}>
-          <View style={[column, styles.footerContent]}>{footer}</View>
+          <View style={[column, styles.footerContent]}>
+            <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{footer}</MaxFontScaleContext>
+          </View>
         </View>
       )}
     </View>

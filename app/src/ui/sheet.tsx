@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE, MaxFontScaleContext } from './appearance';
 import { Button, IconButton } from './button';
 import { useKitLabels } from './kit-labels';
 import { SheetWindow } from './sheet-window';
@@ -34,13 +35,27 @@ export function Sheet({ title, onClose, footer, scroll = true, fullHeight, child
 
   const headerBar = (
     <View style={styles.header}>
-      <Text variant="heading" role="heading" aria-level={2} numberOfLines={3} style={styles.title}>
+      <Text
+        variant="heading"
+        role="heading"
+        aria-level={2}
+        numberOfLines={3}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </Text>
       <IconButton icon="x" label={translate('close')} onPress={onClose} />
     </View>
   );
-  const footerBar = !!footer && <View style={styles.footer}>{footer}</View>;
+  const footerBar = !!footer && (
+    <View style={styles.footer}>
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{footer}</MaxFontScaleContext>
+    </View>
+  );
+
+  // The control that opens a sheet may be in a bar, whose limit the content would inherit.
+  const content = <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>;
 
   return (
     <SheetWindow label={title} onRequestClose={onClose}>
@@ -71,11 +86,11 @@ export function Sheet({ title, onClose, footer, scroll = true, fullHeight, child
             {scroll ? (
               <ScrollView keyboardShouldPersistTaps="handled">
                 {scrollsBars && headerBar}
-                <View style={styles.content}>{children}</View>
+                <View style={styles.content}>{content}</View>
                 {scrollsBars && footerBar}
               </ScrollView>
             ) : (
-              children
+              content
             )}
             {!scrollsBars && footerBar}
           </View>
@@ -122,14 +137,14 @@ const useStyles = createStyles((colors) => ({
   backdrop: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, backgroundColor: 'rgba(8, 10, 13, 0.55)' },
   overlay: { flex: 1, pointerEvents: 'box-none' },
   alignBottom: { justifyContent: 'flex-end' },
-  alignCenter: { justifyContent: 'center', alignItems: 'center', paddingBottom: space.xl },
+  alignCenter: { justifyContent: 'center', alignItems: 'center' },
   panel: { flexShrink: 1, overflow: 'hidden', backgroundColor: colors.surface },
   sheet: { borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
   dialog: {
     width: 480,
     maxHeight: 720,
     borderRadius: radius.lg,
-    borderWidth: StyleSheet.hairlineWidth,
+    borderWidth: 1,
     borderColor: colors.rule,
   },
   fullHeight: { flexGrow: 1 },

@@ -1,5 +1,7 @@
+import { use } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { fontFamilies, MAX_FONT_SCALE, typography, useColors, type ColorName } from './theme';
+import { MaxFontScaleContext } from './appearance';
+import { fontFamilies, getMaxFontScale, typography, useColors, type ColorName } from './theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -8,24 +10,29 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-export function Text({ variant = 'body', color = 'ink', strong, align, style, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  color = 'ink',
+  strong,
+  align,
+  maxFontSizeMultiplier,
+  style,
+  ...props
+}: TextProps) {
   const colors = useColors();
+  const defaultMaxScale = Math.min(use(MaxFontScaleContext), getMaxFontScale(variant));
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier ?? defaultMaxScale}
       style={[styles[variant], strong && styles.strong, { color: colors[color], textAlign: align }, style]}
       {...props}
     />
   );
 }
 
-/** Keeps an amount in the millions on one line of a phone. */
-const MAX_DISPLAY_FIGURE_SCALE = 1.25;
-
 /** A formatted number: tabular, right-aligned and never truncated. */
 export function Figure({ style, ...props }: Omit<TextProps, 'numberOfLines'>) {
-  const maxScale = props.variant === 'display' ? MAX_DISPLAY_FIGURE_SCALE : MAX_FONT_SCALE;
-  return <Text align="right" maxFontSizeMultiplier={maxScale} style={[styles.figure, style]} {...props} />;
+  return <Text align="right" style={[styles.figure, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({

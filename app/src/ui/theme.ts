@@ -1,16 +1,14 @@
 import { palettes, type Palette } from '@aco/domain/palette';
-import { PixelRatio, StyleSheet, useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
+import { PixelRatio, StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
+import { MAX_FONT_SCALE, useScheme } from './appearance';
 
 export type ColorName = keyof Palette;
 export type Tone = 'neutral' | 'accent' | 'good' | 'warn' | 'bad';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
-export const radius = { sm: 4, md: 8, lg: 16 } as const;
+export const radius = { sm: 4, md: 8, lg: 16, round: 999 } as const;
 export const MIN_TARGET_SIZE = 48;
 export const MAX_CONTENT_WIDTH = 760;
-export const MAX_FONT_SCALE = 2;
-/** For bars that do not scroll, which would otherwise leave no room for the content. */
-export const MAX_BAR_FONT_SCALE = 1.5;
 
 export const fontFamilies = { regular: 'Inter_400Regular', strong: 'Inter_600SemiBold' } as const;
 
@@ -23,6 +21,12 @@ export const typography = {
   caption: { fontFamily: fontFamilies.regular, fontSize: 12, lineHeight: 16 },
 } satisfies Record<string, TextStyle>;
 
+/** Keeps an amount in the millions, or a long word of a title, on one line of a phone. */
+const MAX_FONT_SIZE = 35;
+
+export const getMaxFontScale = (variant: keyof typeof typography): number =>
+  MAX_FONT_SIZE / typography[variant].fontSize;
+
 export const toneColors: Record<Tone, { foreground: ColorName; background: ColorName }> = {
   neutral: { foreground: 'muted', background: 'sunken' },
   accent: { foreground: 'accent', background: 'accentSoft' },
@@ -30,8 +34,6 @@ export const toneColors: Record<Tone, { foreground: ColorName; background: Color
   warn: { foreground: 'warn', background: 'warnSoft' },
   bad: { foreground: 'bad', background: 'badSoft' },
 };
-
-export const useScheme = (): 'light' | 'dark' => (useColorScheme() === 'dark' ? 'dark' : 'light');
 
 export const useColors = (): Palette => palettes[useScheme()];
 

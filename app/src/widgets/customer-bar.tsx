@@ -23,13 +23,13 @@ const texts = defineTexts({
   },
 });
 
-/** States whose prices are shown. Staff press it to change the customer, and see the credit notice under it. */
+/** States whose prices are shown. Staff press it to change the customer, and see any credit warning in it. */
 export function CustomerBar({ trailing }: { trailing?: ReactNode }) {
   const styles = useStyles();
   const t = useTexts(texts);
   const customerRef = useActiveCustomerRef();
   const account = useDatedAccount();
-  // One query, so that the notice does not shift the list after the bar has named the customer.
+  // One query, so that a warning is never shown beside another customer's name.
   const { customer, credit } =
     useQuery(
       async (db) => ({
@@ -44,7 +44,6 @@ export function CustomerBar({ trailing }: { trailing?: ReactNode }) {
 
   const content = customer !== undefined && (
     <>
-      <Icon name="store" color="accent" size={18} />
       <Text
         variant="small"
         strong
@@ -68,9 +67,9 @@ export function CustomerBar({ trailing }: { trailing?: ReactNode }) {
         ) : (
           <Row style={styles.content}>{content}</Row>
         )}
+        {credit && <CreditNotice compact credit={credit} />}
         {trailing}
       </Row>
-      {credit && <CreditNotice credit={credit} />}
       {isPickerOpen && (
         <CustomerPicker
           selectedRefs={customer ? [customer.ref] : []}
@@ -91,7 +90,8 @@ const useStyles = createStyles((colors) => ({
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    gap: space.xs,
+    paddingVertical: space.xs,
     paddingLeft: space.lg,
     paddingRight: space.sm,
   },

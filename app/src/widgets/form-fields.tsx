@@ -10,7 +10,7 @@ const texts = defineTexts({
   it: { show: 'Mostra i caratteri', hide: 'Nascondi i caratteri' },
 });
 
-interface FormFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
+export interface FormFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
 }

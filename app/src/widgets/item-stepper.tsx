@@ -7,7 +7,7 @@ import { setQuantity } from '../core/drafts/change-quantity';
 import { useAccount, useReadOnly } from '../hooks/account';
 import { useActiveCustomerRef, useChooseCustomer } from '../hooks/active-customer';
 import { defineTexts, useFormats, useTexts } from '../i18n';
-import { Button, Stepper } from '../ui';
+import { Stepper } from '../ui';
 import { CustomerPicker } from './customer-picker';
 import { orderTexts } from './ordering/order-texts';
 import { QuantitySheet } from './ordering/quantity-sheet';
@@ -29,10 +29,11 @@ export interface ItemStepperProps {
   priceOnRequest?: boolean;
   /** The orderable quantity that Add puts in the draft. Defaults to the smallest. */
   firstQty?: Decimal;
+  autoFocus?: boolean;
 }
 
 /** Add, which turns into a stepper on the active customer's draft. */
-export function ItemStepper({ item, qty, priceOnRequest, firstQty }: ItemStepperProps) {
+export function ItemStepper({ item, qty, priceOnRequest, firstQty, autoFocus }: ItemStepperProps) {
   const account = useAccount();
   const t = useTexts(texts);
   const tOrder = useTexts(orderTexts);
@@ -57,9 +58,10 @@ export function ItemStepper({ item, qty, priceOnRequest, firstQty }: ItemStepper
     else stepLine({ customerRef: ref, itemCode }, 1);
   }
 
-  function handleAdd() {
-    if (!customerRef) setDialog({ kind: 'customer', itemCode });
-    else addFirstLine(customerRef);
+  function handleIncrement() {
+    if (!target) setDialog({ kind: 'customer', itemCode });
+    else if (qty) stepLine(target, 1);
+    else addFirstLine(target.customerRef);
   }
 
   function handleSelectCustomer(ref: CustomerRef) {
@@ -68,29 +70,19 @@ export function ItemStepper({ item, qty, priceOnRequest, firstQty }: ItemStepper
   }
 
   if (priceOnRequest && !isStaffView && qty === undefined) return null;
-  const addLabel = firstQty ? t('addQty', { qty: formats.quantity(firstQty) }) : t('add');
   return (
     <>
-      {target && qty ? (
-        <Stepper
-          label={item.name}
-          value={formats.quantity(qty)}
-          decrementIcon={stepQty(item, qty, -1) === null ? 'trash' : 'minus'}
-          disabled={isReadOnly}
-          onIncrement={() => stepLine(target, 1)}
-          onDecrement={() => stepLine(target, -1)}
-          onPressValue={() => setDialog({ kind: 'quantity', itemCode })}
-        />
-      ) : (
-        <Button
-          variant="soft"
-          icon="plus"
-          label={addLabel}
-          accessibilityLabel={`${addLabel}: ${item.name}`}
-          disabled={isReadOnly}
-          onPress={handleAdd}
-        />
-      )}
+      <Stepper
+        label={item.name}
+        value={qty && formats.quantity(qty)}
+        addLabel={firstQty ? t('addQty', { qty: formats.quantity(firstQty) }) : t('add')}
+        isAtMinimum={!!qty && stepQty(item, qty, -1) === null}
+        autoFocus={autoFocus}
+        disabled={isReadOnly}
+        onIncrement={handleIncrement}
+        onDecrement={() => target && stepLine(target, -1)}
+        onPressValue={() => setDialog({ kind: 'quantity', itemCode })}
+      />
       {dialogKind === 'customer' && (
         <CustomerPicker title={tOrder('askCustomer')} onSelect={handleSelectCustomer} onClose={closeDialog} />
       )}

@@ -18,7 +18,7 @@ import { useProblemText } from './ordering/use-problem-text';
 const texts = defineTexts({
   en: {
     reserved: 'Reserved price',
-    list: 'Price list {{priceList}}',
+    list: 'List price',
     base: 'Base price',
     customerDiscount: 'Customer discount',
     classDiscount: 'Discount class {{discountClass}}',
@@ -32,7 +32,7 @@ const texts = defineTexts({
   },
   it: {
     reserved: 'Prezzo riservato',
-    list: 'Listino {{priceList}}',
+    list: 'Prezzo di listino',
     base: 'Prezzo base',
     customerDiscount: 'Sconto cliente',
     classDiscount: 'Classe sconto {{discountClass}}',
@@ -46,22 +46,25 @@ const texts = defineTexts({
   },
 });
 
-function PriceSteps({ line, price }: { line: LinePricing['line']; price: Price | null }) {
+function PriceSteps({ pricing: { line, terms, sale, priceListName } }: { pricing: LinePricing }) {
   const t = useTexts(texts);
   const tOrder = useTexts(orderTexts);
   const formats = useFormats();
+  const price = resolvePrice(terms, sale, line.qty);
   const lineNet = netUnitPrice(line);
   const lineKey = line.priceOverridden ? 'typedPrice' : line.discountOverridden ? 'typedDiscount' : 'earlierPrice';
 
-  const appendValidity = (scope: string, row: Validity | undefined) =>
-    [scope, row?.validTo && tOrder('promotionUntil', { date: formats.day(row.validTo) })].filter(Boolean).join(' · ');
+  const formatConditions = (row: Validity | undefined, ...scopes: string[]) =>
+    [...scopes, row?.validTo && tOrder('promotionUntil', { date: formats.day(row.validTo) })]
+      .filter(Boolean)
+      .join(' · ');
 
   function renderSource({ source, unitPrice }: Price) {
     const tier = source.kind === 'list' ? source.row : null;
-    const scope =
+    const qtyScope =
       tier && Big(tier.minQty).gt(1) ? tOrder('fromQty', { qty: formats.unitQuantity(tier.minQty, line.unit) }) : '';
-    const title = t(source.kind, { priceList: tier?.priceList ?? '' });
-    return <ListRow title={title} subtitle={appendValidity(scope, source.row)} trailing={formats.price(unitPrice)} />;
+    const subtitle = formatConditions(source.row, tier ? priceListName : '', qtyScope);
+    return <ListRow title={t(source.kind)} subtitle={subtitle} trailing={formats.price(unitPrice)} />;
   }
 
   function renderStandingDiscount(row: StandingDiscount) {
@@ -72,7 +75,7 @@ function PriceSteps({ line, price }: { line: LinePricing['line']; price: Price |
         ? t('onCategory', { category: row.category })
         : t('onEverything');
     return (
-      <ListRow title={title} subtitle={appendValidity(scope, row)} trailing={`−${formats.discount(row.discount)}`} />
+      <ListRow title={title} subtitle={formatConditions(row, scope)} trailing={`−${formats.discount(row.discount)}`} />
     );
   }
 
@@ -123,9 +126,7 @@ export function PriceExplanation({ target, onClose }: { target: LineTarget; onCl
   const errorText = pricing ? order.errorText : getProblemText({ code: 'item-not-found' });
   return (
     <Sheet title={tOrder('whyPrice')} onClose={onClose}>
-      {pricing && (
-        <PriceSteps line={pricing.line} price={resolvePrice(pricing.terms, pricing.sale, pricing.line.qty)} />
-      )}
+      {pricing && <PriceSteps pricing={pricing} />}
       {pricing && renderNextBreak(pricing)}
       {!!errorText && <Banner tone="bad" message={errorText} />}
     </Sheet>

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { expect, expectAccessible } from './fixtures';
 
 export const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
@@ -14,3 +15,14 @@ export async function chooseCustomer(page: Page, name: string) {
 }
 
 export const openItem = (page: Page, name: string) => getButton(page, new RegExp(`^${name}(?!:)`)).click();
+
+/** Opens the sheet of each button in turn, checks it with axe and closes it with Escape. */
+export async function expectAccessibleSheets(page: Page, buttonNames: (string | RegExp)[]) {
+  for (const name of buttonNames) {
+    await getButton(page, name).click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await expectAccessible(page);
+    await page.keyboard.press('Escape');
+    await expect(getButton(page, name)).toBeFocused();
+  }
+}

@@ -5,7 +5,9 @@ import { resolvePrice, type ItemTerms, type Sale } from '@aco/domain/pricing';
 import { checkQty, getSmallestQty } from '@aco/domain/quantities';
 import type { Item } from '@aco/domain/records/catalog';
 import Big from 'big.js';
+import { eq } from 'drizzle-orm';
 import type { Db } from '../db/store';
+import { priceLists } from '../db/tables';
 import { readTerms, saleTo } from '../prices/terms';
 import type { Account } from '../session/account';
 import { refuseWith, succeedWith, type DraftResult } from './draft-result';
@@ -28,12 +30,19 @@ export interface LinePricing {
   line: EditableLine;
   terms: ItemTerms<Item>;
   sale: Sale;
+  /** The name of the customer's price list. Empty if there is none, and for a customer user, who receives no names. */
+  priceListName: string;
 }
 
 /** Uses `target.newLineQty` if it is orderable, and the smallest quantity otherwise. */
 function createNewLine(item: Item, sale: Sale, target: LineTarget) {
   const qty = 'itemCode' in target ? target.newLineQty : undefined;
   return { ...createLine(item, sale), qty: qty && !checkQty(item, qty) ? qty : getSmallestQty(item) };
+}
+
+async function readPriceListName(db: Db, code: string): Promise<string> {
+  const [priceList] = await db.select().from(priceLists).where(eq(priceLists.code, code));
+  return priceList ? priceList.name || code : '';
 }
 
 /** For an item that is not in the draft, `line` is the one that Add would create. Null if the item is withdrawn. */
@@ -45,12 +54,13 @@ export async function readLinePricing(db: Db, account: Account, target: LineTarg
   if (!terms) return null;
   const sale = saleTo(account, customer);
   const newLine = createNewLine(terms.item, sale, target);
-  return { line: line ?? priceLine(newLine, terms, sale) ?? newLine, terms, sale };
+  const priceListName = await readPriceListName(db, customer?.priceList ?? '');
+  return { line: line ?? priceLine(newLine, terms, sale) ?? newLine, terms, sale, priceListName };
 }
 
 /** The line that `input` would give. It writes nothing, so the price edit calls it at every keystroke. */
 export function previewPrice(
-  { line, terms, sale }: LinePricing,
+  { line, terms, sale }: Omit<LinePricing, 'priceListName'>,
   { unitPrice, discount }: PriceInput,
 ): DraftResult<{ line: EditableLine; belowFloor: boolean }> {
   if (unitPrice !== undefined && Big(unitPrice).lte(0)) return refuseWith('price-not-positive');

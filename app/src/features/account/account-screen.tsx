@@ -1,7 +1,9 @@
-import { useProfile } from '../../hooks/account';
+import { readStatement } from '../../core/documents/statement';
+import { useProfile, useToday } from '../../hooks/account';
+import { useQuery } from '../../hooks/use-query';
 import { useTexts } from '../../i18n';
-import { Badge, Column, Row, Screen, Text } from '../../ui';
-import { CustomerLedgerLinks } from '../../widgets/customer-ledger-links';
+import { Badge, Column, LoadingState, Row, Screen, Text } from '../../ui';
+import { LedgerSection } from './ledger-section';
 import { SettingsSection } from './settings-section';
 import { SignOutButton } from './sign-out-button';
 import { SyncSection } from './sync-section';
@@ -10,6 +12,20 @@ import { accountTexts } from './texts';
 export function AccountScreen() {
   const t = useTexts(accountTexts);
   const { user, company } = useProfile();
+  const today = useToday();
+  const statement = useQuery(
+    async (db) => (user.role === 'customer' ? readStatement(db, user.customerCode, today) : null),
+    [user, today],
+  );
+
+  // A balance that arrived after the buttons would move them from under a finger.
+  if (user.role === 'customer' && !statement) {
+    return (
+      <Screen title={t('title')}>
+        <LoadingState />
+      </Screen>
+    );
+  }
   return (
     <Screen title={t('title')} maxContentWidth={640}>
       <Column gap="sm">
@@ -22,7 +38,7 @@ export function AccountScreen() {
           <Badge label={company.name} />
         </Row>
       </Column>
-      {user.role === 'customer' && <CustomerLedgerLinks customerCode={user.customerCode} />}
+      {statement && <LedgerSection customerCode={user.customerCode} statement={statement} />}
       <SyncSection />
       <SettingsSection />
       <SignOutButton />

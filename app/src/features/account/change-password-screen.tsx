@@ -1,4 +1,4 @@
-import { changePassword, MIN_PASSWORD_LENGTH, newPassword } from '@aco/domain/protocol/passwords';
+import { changePassword } from '@aco/domain/protocol/passwords';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -8,20 +8,20 @@ import { useGoBack } from '../../hooks/use-go-back';
 import { troubleTexts, useTexts } from '../../i18n';
 import { Banner, Button, Column, Screen, Text, useToast } from '../../ui';
 import { FormPasswordField } from '../../widgets/form-fields';
+import { NewPasswordField, newPasswordTexts, useNewPasswordSchema } from '../../widgets/new-password-field';
 import { accountTexts } from './texts';
 
 export function ChangePasswordScreen() {
   const t = useTexts(accountTexts);
-  const translateTrouble = useTexts(troubleTexts);
+  const tPassword = useTexts(newPasswordTexts);
+  const tTrouble = useTexts(troubleTexts);
   const { api } = useAccount();
   const goBack = useGoBack();
   const showToast = useToast();
 
-  const lengthHint = t('passwordLength', { count: MIN_PASSWORD_LENGTH });
   const schema = z.object({
     currentPassword: z.string().min(1, t('currentPasswordMissing')),
-    // The messages of `newPassword` are the API's, and are not translated.
-    newPassword: z.string().refine((text) => newPassword.safeParse(text).success, lengthHint),
+    newPassword: useNewPasswordSchema(),
   });
   const { control, formState, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(schema),
@@ -36,7 +36,7 @@ export function ChangePasswordScreen() {
     } else if (answer.why === 'refused' && answer.refusal.error === 'wrong-password') {
       setError('currentPassword', { message: t('currentPasswordWrong') }, { shouldFocus: true });
     } else {
-      setError('root', { message: translateTrouble(answer.why === 'refused' ? 'unreachable' : answer.why) });
+      setError('root', { message: tTrouble(answer.why === 'refused' ? 'unreachable' : answer.why) });
     }
   }
   const submit = useAction(handleSubmit(savePassword));
@@ -45,7 +45,7 @@ export function ChangePasswordScreen() {
   return (
     <Screen title={t('changePassword')} maxContentWidth={480}>
       <Column gap="lg">
-        <Text color="muted">{t('otherDevices')}</Text>
+        <Text color="muted">{tPassword('otherDevices')}</Text>
         <FormPasswordField
           control={control}
           name="currentPassword"
@@ -55,16 +55,8 @@ export function ChangePasswordScreen() {
           submitBehavior="submit"
           onSubmitEditing={() => setFocus('newPassword')}
         />
-        <FormPasswordField
-          control={control}
-          name="newPassword"
-          label={t('newPassword')}
-          hint={lengthHint}
-          autoComplete="new-password"
-          enterKeyHint="go"
-          onSubmitEditing={() => submit.run()}
-        />
-        {!!errorMessage && <Banner icon="cloud-off" message={errorMessage} />}
+        <NewPasswordField control={control} name="newPassword" onSubmitEditing={() => submit.run()} />
+        {!!errorMessage && <Banner tone="bad" message={errorMessage} />}
         <Button variant="primary" label={t('changePassword')} loading={submit.isRunning} onPress={submit.run} />
       </Column>
     </Screen>

@@ -41,7 +41,7 @@ function SignOutSheet({ uploadCount, draftCount, onClose }: UnsentWork & { onClo
   );
   return (
     <Sheet title={t('signOutTitle')} onClose={onClose} footer={buttons}>
-      {hasUnsentWork && <Banner tone="warn" title={warnings.join(' ')} message={t('unsentKept')} />}
+      {hasUnsentWork && <Banner tone="warn" title={warnings.join('\n')} message={t('unsentKept')} />}
       <Text>{t('signOutMessage')}</Text>
     </Sheet>
   );

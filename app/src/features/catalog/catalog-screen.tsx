@@ -56,5 +56,5 @@ export function CatalogScreen() {
   ) : (
     <DraftPane />
   );
-  return <ListDetail narrowPane="detail" list={list} detail={detail} />;
+  return <ListDetail narrowPane="detail" list={list} detail={detail} selectedKey={selectedCode} />;
 }

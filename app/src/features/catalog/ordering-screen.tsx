@@ -36,6 +36,7 @@ export function OrderingScreen({ title, actions, renderContent }: OrderingScreen
         {customer && renderContent(customer)}
         {customer === null && (
           <EmptyState
+            scroll
             icon="store"
             title={tOrder('askCustomer')}
             action={{ label: t('chooseCustomer'), onPress: () => setPickerOpen(true) }}

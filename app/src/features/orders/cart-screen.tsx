@@ -37,7 +37,13 @@ export function CartScreen() {
       {draft === undefined ? (
         <LoadingState />
       ) : (
-        <EmptyState icon="shopping-cart" title={t('emptyCart')} message={t('emptyMessage')} action={openCatalog} />
+        <EmptyState
+          scroll
+          icon="shopping-cart"
+          title={t('emptyCart')}
+          message={t('emptyMessage')}
+          action={openCatalog}
+        />
       )}
     </Screen>
   );

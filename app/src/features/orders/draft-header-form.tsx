@@ -7,7 +7,7 @@ import { updateHeader, type HeaderChange } from '../../core/drafts/change-detail
 import type { Draft } from '../../core/drafts/tables';
 import { useAccount, useProfile, useReadOnly, useToday } from '../../hooks/account';
 import { usePlatform } from '../../hooks/platform';
-import { useTexts } from '../../i18n';
+import { useFormats, useTexts } from '../../i18n';
 import { Column, Select, Text, TextField } from '../../ui';
 import { useDraftCommand } from '../../widgets/ordering/use-draft-command';
 import { useProblemText } from '../../widgets/ordering/use-problem-text';
@@ -21,6 +21,7 @@ export function DraftHeaderForm({ draft, shipTos }: { draft: Draft; shipTos: rea
   const today = useToday();
   const isReadOnly = useReadOnly();
   const t = useTexts(editorTexts);
+  const formats = useFormats();
   const getProblemText = useProblemText();
   const runCommand = useDraftCommand();
   const [typedValues, setTypedValues] = useState<HeaderChange>({});
@@ -56,12 +57,16 @@ export function DraftHeaderForm({ draft, shipTos }: { draft: Draft; shipTos: rea
         />
       )}
       <Column gap="xs">
-        <DayInput
-          label={t('deliveryDate')}
-          min={today}
-          value={deliveryDate}
-          onChange={(day) => saveField('deliveryDate', day)}
-        />
+        {isReadOnly ? (
+          <TextField label={t('deliveryDate')} editable={false} value={formats.day(deliveryDate)} />
+        ) : (
+          <DayInput
+            label={t('deliveryDate')}
+            min={today}
+            value={deliveryDate}
+            onChange={(day) => saveField('deliveryDate', day)}
+          />
+        )}
         {!!deliveryDate && deliveryDate < today && (
           <Text variant="small" color="bad" role="alert">
             {getProblemText({ code: 'delivery-date-past' })}

@@ -1,5 +1,5 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { listOrders, type OrderFilter, type OrderListRow } from '../../core/orders/list-orders';
 import { useAccount, useProfile } from '../../hooks/account';
@@ -8,7 +8,17 @@ import { useQuery } from '../../hooks/use-query';
 import { useRouteParams } from '../../hooks/use-route-params';
 import { useStartOrder } from '../../hooks/use-start-order';
 import { defineTexts, useTexts } from '../../i18n';
-import { Banner, Divider, EmptyState, IconButton, ListDetail, LoadingState, Screen, useBreakpoint } from '../../ui';
+import {
+  Banner,
+  Divider,
+  EmptyState,
+  IconButton,
+  ListDetail,
+  LoadingState,
+  Screen,
+  useBreakpoint,
+  VirtualList,
+} from '../../ui';
 import { CustomerPicker } from '../../widgets/customer-picker';
 import { OrderRow } from '../../widgets/order-list';
 import { orderTexts } from '../../widgets/ordering/order-texts';
@@ -39,8 +49,8 @@ const texts = defineTexts({
     noMatches: 'Nessun ordine trovato',
     clearFilters: 'Azzera i filtri',
     noSelection: 'Scegli un ordine per vederlo qui',
-    approvals_one: '{{count}} ordine attende la tua approvazione',
-    approvals_other: '{{count, number}} ordini attendono la tua approvazione',
+    approvals_one: '{{count}} ordine da approvare',
+    approvals_other: '{{count, number}} ordini da approvare',
     show: 'Mostra',
   },
 });
@@ -82,12 +92,13 @@ export function OrdersScreen() {
   const emptyState =
     status || customerRef || from || to ? (
       <EmptyState
+        scroll
         icon="search"
         title={t('noMatches')}
         action={{ label: t('clearFilters'), onPress: () => applyFilter({}) }}
       />
     ) : (
-      <EmptyState icon="clipboard-list" title={t('empty')} message={t('emptyHint')} action={newOrder} />
+      <EmptyState scroll icon="clipboard-list" title={t('empty')} message={t('emptyHint')} action={newOrder} />
     );
 
   const list = (
@@ -110,11 +121,10 @@ export function OrdersScreen() {
       {!orders && <LoadingState />}
       {orders?.length === 0 && emptyState}
       {!!orders?.length && (
-        <FlashList
+        <VirtualList
           ref={listRef}
           data={orders}
           keyExtractor={(order) => order.id}
-          maintainVisibleContentPosition={{ disabled: true }}
           ItemSeparatorComponent={Divider}
           ListFooterComponent={Divider}
           onEndReached={orders.length === limit ? () => setLimit(limit * 2) : undefined}
@@ -136,5 +146,5 @@ export function OrdersScreen() {
   ) : (
     <EmptyState icon="clipboard-list" title={t('noSelection')} />
   );
-  return <ListDetail list={list} detail={detail} />;
+  return <ListDetail list={list} detail={detail} selectedKey={selectedId} />;
 }

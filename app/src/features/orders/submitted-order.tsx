@@ -1,12 +1,11 @@
 import { formatAddress } from '@aco/domain/contact-links';
 import { orderTotals } from '@aco/domain/order-totals';
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 import type { OrderDetail } from '../../core/orders/find-order';
 import { getDisplayStatus } from '../../core/orders/list-orders';
 import { useProfile } from '../../hooks/account';
 import { useFormats, useTexts } from '../../i18n';
-import { Column, ContentColumn, Divider, Field, Row, Screen, Text } from '../../ui';
+import { Column, ContentColumn, Divider, Field, Row, Screen, Text, VirtualList } from '../../ui';
 import { OrderStatusBadge } from '../../widgets/order-status-badge';
 import { OrderTotals } from '../../widgets/ordering/order-totals';
 import { DecisionButtons } from './decision-buttons';
@@ -83,10 +82,9 @@ export function SubmittedOrder({ order, ...handlers }: OrderActionsProps) {
       footer={canDecide && <DecisionButtons orderId={order.id} />}
     >
       <ContentColumn>
-        <FlashList
+        <VirtualList
           data={order.lines}
           renderItem={({ item: line }) => <OrderLineRow line={line} />}
-          maintainVisibleContentPosition={{ disabled: true }}
           ItemSeparatorComponent={Divider}
           ListHeaderComponent={listHeader}
           ListFooterComponent={<OrderSummary order={order} />}

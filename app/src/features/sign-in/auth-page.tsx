@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Image, ScrollView, View } from 'react-native';
 import appIcon from '../../../assets/icon.png';
-import { Column, createStyles, radius, Row, space, Text, useBreakpoint } from '../../ui';
+import { Column, createStyles, MAX_BAR_FONT_SCALE, radius, Row, space, Text, useBreakpoint } from '../../ui';
 
 /** The layout of the screens shown outside the tabs. */
 export function AuthPage({ title, intro, children }: { title: string; intro: string; children: ReactNode }) {
@@ -12,7 +12,7 @@ export function AuthPage({ title, intro, children }: { title: string; intro: str
       <View style={[styles.content, !isCompact && styles.card]}>
         <Row gap="md">
           <Image aria-hidden source={appIcon} style={styles.icon} />
-          <Text variant="heading" color="accent" style={styles.productName}>
+          <Text variant="heading" color="accent" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.productName}>
             Agent Catalog Order
           </Text>
         </Row>

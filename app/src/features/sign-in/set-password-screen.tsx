@@ -1,4 +1,4 @@
-import { MIN_PASSWORD_LENGTH, newPassword, setPassword } from '@aco/domain/protocol/passwords';
+import { setPassword } from '@aco/domain/protocol/passwords';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
@@ -14,7 +14,8 @@ import { useGoBack } from '../../hooks/use-go-back';
 import { useRouteParams } from '../../hooks/use-route-params';
 import { commonTexts, troubleTexts, useTexts } from '../../i18n';
 import { Banner, Button, useToast } from '../../ui';
-import { FormPasswordField, FormTextField } from '../../widgets/form-fields';
+import { FormTextField } from '../../widgets/form-fields';
+import { NewPasswordField, newPasswordTexts, useNewPasswordSchema } from '../../widgets/new-password-field';
 import { AuthPage } from './auth-page';
 import { signInTexts } from './texts';
 
@@ -29,8 +30,9 @@ export function InvitationScreen() {
 
 export function ResetPasswordScreen() {
   const t = useTexts(signInTexts);
+  const tPassword = useTexts(newPasswordTexts);
   return (
-    <AuthPage title={t('newPasswordTitle')} intro={t('newPasswordIntro')}>
+    <AuthPage title={t('newPasswordTitle')} intro={tPassword('otherDevices')}>
       <SetPasswordForm />
     </AuthPage>
   );
@@ -64,14 +66,12 @@ function SetPasswordForm() {
     goBack();
   }
 
-  const lengthHint = t('passwordLength', { count: MIN_PASSWORD_LENGTH });
   const schema = z.object({
     link: z
       .string()
       .transform(parsePasswordLink)
       .pipe(z.custom<PasswordLink>(Boolean, t('linkInvalid'))),
-    // The messages of `newPassword` are the API's, and are not translated.
-    password: z.string().refine((text) => newPassword.safeParse(text).success, lengthHint),
+    password: useNewPasswordSchema(),
   });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),
@@ -93,15 +93,7 @@ function SetPasswordForm() {
           autoCorrect={false}
         />
       )}
-      <FormPasswordField
-        control={control}
-        name="password"
-        label={t('newPassword')}
-        hint={lengthHint}
-        autoComplete="new-password"
-        enterKeyHint="go"
-        onSubmitEditing={() => submit.run()}
-      />
+      <NewPasswordField control={control} name="password" onSubmitEditing={() => submit.run()} />
       {!!errorMessage && <Banner tone="bad" message={errorMessage} />}
       <Button variant="primary" label={t('savePassword')} loading={submit.isRunning} onPress={submit.run} />
       <Button variant="plain" label={openAccount ? tCommon('cancel') : t('backToSignIn')} onPress={goBack} />

@@ -45,6 +45,7 @@ export function SignInForm({ onSignedIn }: { onSignedIn?: () => void }) {
         control={form.control}
         name="password"
         label={t('password')}
+        autoFocus={openAccount !== null}
         autoComplete="current-password"
         enterKeyHint="go"
         onSubmitEditing={() => submit.run()}

@@ -30,7 +30,7 @@ export function RenewSessionScreen() {
   return (
     <AuthPage title={t('renewTitle')} intro={t('renewIntro')}>
       <SignInForm onSignedIn={() => navigation.goBack()} />
-      <Button label={tCommon('cancel')} onPress={() => navigation.goBack()} />
+      <Button variant="plain" label={tCommon('cancel')} onPress={() => navigation.goBack()} />
     </AuthPage>
   );
 }

@@ -1,7 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useState, type ReactElement, type Ref } from 'react';
 import { toLineTarget } from '../../core/drafts/edit-line';
 import type { ReviewedLine } from '../../core/drafts/review-lines';
+import { VirtualList } from '../../ui';
 import { PriceEdit } from '../price-edit';
 import { PriceExplanation } from '../price-explanation';
 import { DraftLineRow, type LineDialog } from './draft-line-row';
@@ -40,12 +41,11 @@ export function DraftLineList({ ref, lines, header, footer, onEndReached }: Draf
 
   return (
     <>
-      <FlashList
+      <VirtualList
         ref={ref}
         data={lines}
         keyExtractor={({ line }) => String(line.id)}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         onEndReached={onEndReached}

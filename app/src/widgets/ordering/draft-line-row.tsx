@@ -58,13 +58,14 @@ export interface DraftLineRowProps {
 
 function LineWarnings({ holds, stockWarning }: ReviewedLine) {
   const getHoldText = useHoldText();
+  if (holds.length === 0 && !stockWarning) return null;
   return (
-    <>
+    <Row gap="xs" wrap>
       {holds.map((hold) => (
         <Badge key={hold.code} tone="warn" icon="triangle-alert" label={getHoldText(hold)} />
       ))}
       {stockWarning && <StockWarning availableQty={stockWarning.available} />}
-    </>
+    </Row>
   );
 }
 
@@ -85,7 +86,7 @@ export const DraftLineRow = memoizeRow(function DraftLineRow(props: DraftLineRow
   const isSale = line.kind === 'sale';
   const isEditable = Boolean(item?.active) && !isReadOnly;
   const canEditPrice = isStaffView && isEditable;
-  const isSmallestQty = item && stepQty(getPacking(line.kind, item), line.qty, -1) === null;
+  const isSmallestQty = !!item && stepQty(getPacking(line.kind, item), line.qty, -1) === null;
   const price = formatLinePrice(formats, line);
   const details = [
     line.itemCode,
@@ -98,7 +99,7 @@ export const DraftLineRow = memoizeRow(function DraftLineRow(props: DraftLineRow
       <Row gap="md" align="flex-start">
         <Row fill wrap align="flex-start" justify="flex-end" style={styles.summary}>
           <Column style={styles.name}>
-            <Text numberOfLines={3}>{line.name}</Text>
+            <Text>{line.name}</Text>
             <Text variant="caption" color="muted">
               {details.filter(Boolean).join(' · ')}
             </Text>
@@ -113,12 +114,12 @@ export const DraftLineRow = memoizeRow(function DraftLineRow(props: DraftLineRow
           onPress={() => onExpand(isExpanded ? null : line.id)}
         />
       </Row>
-      <Row wrap justify="flex-end">
+      <Row wrap justify="flex-end" style={styles.controls}>
         <Row style={styles.price}>
           {isSale ? (
             <Chip
               label={price}
-              trailingIcon={line.discount ? undefined : canEditPrice ? 'pencil' : 'info'}
+              trailingIcon={canEditPrice ? 'pencil' : 'info'}
               accessibilityLabel={t(canEditPrice ? 'editPrice' : 'explainPrice', { name: line.name, price })}
               onPress={() => openDialog(canEditPrice ? 'price' : 'explanation')}
             />
@@ -129,7 +130,7 @@ export const DraftLineRow = memoizeRow(function DraftLineRow(props: DraftLineRow
         <Stepper
           label={isSale ? line.name : `${line.name}, ${tOrder('freeGoods')}`}
           value={formats.quantity(line.qty)}
-          decrementIcon={isSmallestQty ? 'trash' : 'minus'}
+          isAtMinimum={isSmallestQty}
           disabled={!isEditable}
           onIncrement={() => stepLine(target, 1)}
           onDecrement={() => stepLine(target, -1)}
@@ -143,7 +144,7 @@ export const DraftLineRow = memoizeRow(function DraftLineRow(props: DraftLineRow
         </Text>
       )}
       {isExpanded && (
-        <Row wrap style={styles.actions}>
+        <Row wrap style={styles.controls}>
           {isSale && <Chip icon="info" label={tOrder('whyPrice')} onPress={() => openDialog('explanation')} />}
           <Chip icon="pencil" label={tOrder('lineNote')} onPress={() => openDialog('note')} />
           {isSale && canEditPrice && (
@@ -168,5 +169,5 @@ const useStyles = createStyles((colors) => ({
   // The negative margins keep the 48 pt target from making the row taller.
   more: { margin: -space.md },
   price: { flexGrow: 1, flexShrink: 1 },
-  actions: { columnGap: space.sm },
+  controls: { columnGap: space.sm },
 }));

@@ -1,6 +1,6 @@
 import type { Decimal } from '@aco/domain/decimal';
 import { useFormats } from '../../i18n';
-import { Figure, Text } from '../../ui';
+import { Figure, getMaxFontScale, Text } from '../../ui';
 
 /** Digits after the second decimal are smaller, so that a net price of 1.593 is not misread as thousands. */
 export function PriceFigure({ price, large }: { price: Decimal; large?: boolean }) {
@@ -10,7 +10,11 @@ export function PriceFigure({ price, large }: { price: Decimal; large?: boolean 
     <Figure variant={large ? 'display' : 'heading'}>
       {leadingText}
       {!!extraDigits && (
-        <Text variant={large ? 'heading' : 'caption'} strong>
+        <Text
+          variant={large ? 'heading' : 'caption'}
+          strong
+          maxFontSizeMultiplier={large ? getMaxFontScale('display') : undefined}
+        >
           {extraDigits}
         </Text>
       )}

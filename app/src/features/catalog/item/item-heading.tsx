@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { ItemDetail } from '../../../core/catalog/item-detail';
-import { Column, Row, Text, useBreakpoint } from '../../../ui';
+import { Column, Row, Text, useBreakpoint, useIsShortWindow } from '../../../ui';
 import { ItemPicture } from '../../../widgets/item-picture';
 import { StockLabel } from '../list/item-labels';
 
@@ -14,10 +14,11 @@ export function ItemHeading({
   children: ReactNode;
 }) {
   const { item, imageHash, availability } = detail;
-  const isNarrow = useBreakpoint() === 'compact' || isPane;
+  const isShort = useIsShortWindow();
+  const isSmall = useBreakpoint() === 'compact' || isPane || isShort;
   return (
     <Column gap="md">
-      {imageHash !== null && <ItemPicture fullResolution hash={imageHash} size={isNarrow ? 180 : 320} width="100%" />}
+      {imageHash !== null && <ItemPicture fullResolution hash={imageHash} size={isSmall ? 180 : 320} width="100%" />}
       <Column gap="xs">
         <Text selectable variant="title" role="heading" aria-level={2}>
           {item.name}

@@ -13,7 +13,7 @@ import { useChooseCustomer } from '../../../hooks/active-customer';
 import type { ActiveSale } from '../../../hooks/use-sale';
 import { useStaffView } from '../../../widgets/ordering/use-staff-view';
 import { useFormats, useTexts } from '../../../i18n';
-import { Button, Column, createFlexStyle, Row, Text } from '../../../ui';
+import { Button, Column, Row, Text } from '../../../ui';
 import { CustomerPicker } from '../../../widgets/customer-picker';
 import { DecimalField } from '../../../widgets/decimal-field';
 import { ItemStepper } from '../../../widgets/item-stepper';
@@ -114,6 +114,8 @@ export function OrderFooter({ line, ...formProps }: AddFormProps & { line: Draft
   const { item, availability } = formProps.detail;
   const availableQty = isStaffView && hasStock ? availability.availableQty : null;
   const qty = line?.qty ?? formProps.typedQty;
+  // The stepper takes over the focus of the form that it replaces.
+  const [startedWithForm] = useState(line === null);
 
   return (
     <>
@@ -121,7 +123,7 @@ export function OrderFooter({ line, ...formProps }: AddFormProps & { line: Draft
         <StockWarning availableQty={availableQty} />
       )}
       {line ? (
-        <Row gap="sm" justify="space-between" wrap>
+        <Row gap="sm" justify="flex-end" wrap>
           <Column style={styles.summary}>
             <Text strong>
               {t('inOrder')} · {formats.money(line.total)}
@@ -131,7 +133,7 @@ export function OrderFooter({ line, ...formProps }: AddFormProps & { line: Draft
             </Text>
           </Column>
           <Column gap="xs">
-            <ItemStepper item={item} qty={line.qty} />
+            <ItemStepper item={item} qty={line.qty} autoFocus={startedWithForm} />
             <PackCaption item={item} qty={line.qty} align="center" />
           </Column>
         </Row>
@@ -143,7 +145,7 @@ export function OrderFooter({ line, ...formProps }: AddFormProps & { line: Draft
 }
 
 const styles = StyleSheet.create({
-  quantity: createFlexStyle(110),
+  quantity: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
   button: { flexGrow: 2 },
-  summary: createFlexStyle(140),
+  summary: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 });

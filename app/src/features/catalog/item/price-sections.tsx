@@ -15,7 +15,7 @@ import { PriceExplanation } from '../../../widgets/price-explanation';
 import { PriceFigure } from '../../../widgets/ordering/price-figure';
 import { itemTexts } from './texts';
 
-function PriceActions({ target }: Pick<PriceEditProps, 'target'>) {
+function PriceActions({ target, hasPrice }: Pick<PriceEditProps, 'target'> & { hasPrice: boolean }) {
   const t = useTexts(itemTexts);
   const tOrder = useTexts(orderTexts);
   const isStaffView = useStaffView();
@@ -24,7 +24,7 @@ function PriceActions({ target }: Pick<PriceEditProps, 'target'>) {
   return (
     <Row wrap style={{ columnGap: space.sm }}>
       {isStaffView && !isReadOnly && <Chip icon="pencil" label={t('editPrice')} onPress={() => setOpenSheet('edit')} />}
-      <Chip icon="info" label={tOrder('whyPrice')} onPress={() => setOpenSheet('explanation')} />
+      {hasPrice && <Chip icon="info" label={tOrder('whyPrice')} onPress={() => setOpenSheet('explanation')} />}
       {openSheet === 'edit' && <PriceEdit target={target} onClose={() => setOpenSheet(null)} />}
       {openSheet === 'explanation' && <PriceExplanation target={target} onClose={() => setOpenSheet(null)} />}
     </Row>
@@ -45,6 +45,7 @@ export function PriceSummary({
   const tOrder = useTexts(orderTexts);
   const formats = useFormats();
   const isPresenting = useIsPresenting();
+  const isStaffView = useStaffView();
   const price = resolvePrice(terms, sale, qty);
   const nextTier = nextBreak(terms, sale, qty);
   const priceBasis = [
@@ -64,6 +65,7 @@ export function PriceSummary({
       ) : (
         <Text variant="heading">{tOrder('priceOnRequest')}</Text>
       )}
+      {!price && !isStaffView && <Text color="muted">{t('askAgent')}</Text>}
       {!!price?.discount && <Text color="muted">{formatLinePrice(formats, price)}</Text>}
       {!!price?.promotionEnds && (
         <Badge tone="accent" icon="tag" label={tOrder('promotionUntil', { date: formats.day(price.promotionEnds) })} />
@@ -77,7 +79,10 @@ export function PriceSummary({
         </Text>
       )}
       {sale.customer && item.active && !isPresenting && (
-        <PriceActions target={{ customerRef: sale.customer.ref, itemCode: item.code, newLineQty: qty }} />
+        <PriceActions
+          hasPrice={price !== null}
+          target={{ customerRef: sale.customer.ref, itemCode: item.code, newLineQty: qty }}
+        />
       )}
     </Column>
   );

@@ -10,6 +10,7 @@ import {
   Text,
   Touchable,
   typography,
+  useFontScale,
 } from '../../../ui';
 import { ItemPicture } from '../../../widgets/item-picture';
 import { ItemStepper } from '../../../widgets/item-stepper';
@@ -19,7 +20,11 @@ import type { ItemCellProps } from './item-row';
 
 export const ItemCard = memoizeRow(function ItemCard({ row, draftQty, isSelected, onOpen }: ItemCellProps) {
   const styles = useStyles();
+  const fontScale = useFontScale();
   const { item, price } = row;
+  // Reserves the stepper and the pack caption, so that the prices in a row of cards align.
+  const stepperHeight = Math.max(MIN_TARGET_SIZE, typography.body.lineHeight * fontScale + 2 * space.sm);
+  const footerHeight = stepperHeight + space.xs + typography.caption.lineHeight * fontScale;
   return (
     <View testID="catalog-item" style={[styles.card, isSelected && styles.selected]}>
       <Touchable onPress={() => onOpen(item.code)} style={styles.summary}>
@@ -32,16 +37,16 @@ export const ItemCard = memoizeRow(function ItemCard({ row, draftQty, isSelected
         </Column>
         <Row align="baseline" justify="space-between" wrap style={styles.figures}>
           <PriceLabel price={price} />
-          <StockLabel availability={row.availability} />
+          <StockLabel variant="caption" availability={row.availability} />
         </Row>
         <View style={styles.badge}>
           <PromotionBadge price={price} />
         </View>
       </Touchable>
-      <View style={styles.stepper}>
+      <Column gap="xs" style={{ minHeight: footerHeight }}>
         <ItemStepper item={item} qty={draftQty} priceOnRequest={!price} />
         <PackCaption item={item} qty={draftQty} align="center" />
-      </View>
+      </Column>
     </View>
   );
 });
@@ -59,7 +64,5 @@ const useStyles = createStyles((colors) => ({
   summary: { flexGrow: 1, gap: space.sm },
   texts: { flexGrow: 1 },
   figures: { columnGap: space.sm },
-  // Reserves the line of the pack caption, so that the prices in a row of cards align.
-  stepper: { gap: space.xs, minHeight: MIN_TARGET_SIZE + space.xs + typography.caption.lineHeight },
   badge: { position: 'absolute', top: space.sm, left: space.sm, right: space.sm },
 }));

@@ -1,11 +1,20 @@
 import type { Sale } from '@aco/domain/pricing';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { CatalogFilter } from '../../../core/catalog/catalog-filter';
 import type { CatalogRow } from '../../../core/catalog/catalog-rows';
 import { useDraftQuantities } from '../../../hooks/use-draft-quantities';
-import { Column, LoadingState, searchListProps, space, useBreakpoint, useIsShortWindow } from '../../../ui';
+import {
+  Column,
+  LoadingState,
+  searchListProps,
+  space,
+  useBreakpoint,
+  useFontScale,
+  useIsShortWindow,
+  VirtualList,
+} from '../../../ui';
 import { ItemCard } from './item-card';
 import { ItemRow } from './item-row';
 import { useCatalogRows } from './use-catalog-rows';
@@ -29,19 +38,19 @@ export function ItemList({ sale, filter, header, renderEmptyState, selectedCode,
   const draftQuantities = useDraftQuantities(result?.rows.map(({ item }) => item.code) ?? []);
   const isShort = useIsShortWindow();
   const isGrid = useBreakpoint() !== 'compact' && !isShort;
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { width, firstVisibleIndex, handleLayout, handleScroll } = useListViewport(listRef);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [result?.filter]);
 
-  const columnCount = isGrid ? Math.max(Math.floor(width / (MIN_CARD_WIDTH * Math.max(fontScale, 1))), 1) : 1;
+  const columnCount = isGrid ? Math.max(Math.floor(width / (MIN_CARD_WIDTH * fontScale)), 1) : 1;
   const Cell = isGrid ? ItemCard : ItemRow;
   return (
     <Column fill onLayout={handleLayout}>
       {result && width > 0 ? (
-        <FlashList
+        <VirtualList
           // FlashList keeps stale row heights when the column count changes.
           key={columnCount}
           ref={listRef}
@@ -52,7 +61,6 @@ export function ItemList({ sale, filter, header, renderEmptyState, selectedCode,
           numColumns={columnCount}
           keyExtractor={({ item }) => item.code}
           {...searchListProps}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={isGrid ? styles.grid : undefined}
           ListHeaderComponent={header}
           ListHeaderComponentStyle={isGrid && styles.gridHeader}

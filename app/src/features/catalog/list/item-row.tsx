@@ -2,7 +2,17 @@ import type { Decimal } from '@aco/domain/decimal';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import type { CatalogRow } from '../../../core/catalog/catalog-rows';
-import { Column, createFlexStyle, createStyles, memoizeRow, Row, space, Text, Touchable } from '../../../ui';
+import {
+  Column,
+  createFlexStyle,
+  createStyles,
+  memoizeRow,
+  Row,
+  space,
+  Text,
+  Touchable,
+  useFontScale,
+} from '../../../ui';
 import { ItemPicture } from '../../../widgets/item-picture';
 import { ItemStepper } from '../../../widgets/item-stepper';
 import { PackCaption } from '../../../widgets/ordering/pack-caption';
@@ -25,6 +35,7 @@ interface ItemRowProps extends ItemCellProps {
 
 export const ItemRow = memoizeRow(function ItemRow({ row, draftQty, firstQty, onOpen, children }: ItemRowProps) {
   const styles = useStyles();
+  const fontScale = useFontScale();
   const { item, price } = row;
   const openItem = () => onOpen(item.code);
   // These areas enlarge the name's touch target. One pressable around the whole row would nest the stepper's buttons.
@@ -37,7 +48,7 @@ export const ItemRow = memoizeRow(function ItemRow({ row, draftQty, firstQty, on
       <Column fill>
         <Touchable onPress={openItem} style={styles.heading}>
           <Row align="flex-start" wrap style={styles.line}>
-            <Text numberOfLines={3} style={styles.name}>
+            <Text numberOfLines={Math.round(3 * fontScale)} style={styles.name}>
               {item.name}
             </Text>
             <PriceLabel price={price} />

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useState } from 'react';
 import { readUsualItems } from '../../../core/catalog/usual-items';
 import type { Buyer } from '../../../core/customers/find-customer';
@@ -7,7 +6,7 @@ import { useAccount, useToday } from '../../../hooks/account';
 import { useDraftQuantities } from '../../../hooks/use-draft-quantities';
 import { useQuery } from '../../../hooks/use-query';
 import { useTexts } from '../../../i18n';
-import { Button, Chip, ChipRow, Column, IconButton, LoadingState, MIN_TARGET_SIZE } from '../../../ui';
+import { Button, Chip, ChipRow, Column, IconButton, LoadingState, MIN_TARGET_SIZE, VirtualList } from '../../../ui';
 import { orderTexts } from '../../../widgets/ordering/order-texts';
 import { OrderingScreen } from '../ordering-screen';
 import { catalogTexts } from '../texts';
@@ -56,11 +55,10 @@ function UsualItemList({ customer, onOpenCatalog }: { customer: Buyer; onOpenCat
     </Column>
   );
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       keyExtractor={({ item }) => item.code}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       // Keeps the rows in position when the last chip disappears.
       ListHeaderComponentStyle={{ minHeight: MIN_TARGET_SIZE }}
