@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CustomerRef } from '../core/customers/find-customer';
@@ -17,6 +17,7 @@ import {
   searchListProps,
   Sheet,
   space,
+  VirtualList,
 } from '../ui';
 import { CustomerStatusBadges } from './customer-status';
 
@@ -136,7 +137,7 @@ export function CustomerPicker(props: CustomerPickerProps) {
         />
       )}
       <Divider />
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={search.rows}
         renderItem={renderRow}
@@ -144,7 +145,6 @@ export function CustomerPicker(props: CustomerPickerProps) {
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={renderEmptyState()}
         onEndReached={search.loadMore}
-        maintainVisibleContentPosition={{ disabled: true }}
         {...searchListProps}
       />
     </Sheet>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CustomerRef } from '../../core/customers/find-customer';
@@ -18,6 +18,7 @@ import {
   SearchField,
   searchListProps,
   space,
+  VirtualList,
 } from '../../ui';
 import { CustomerRow } from './customer-row';
 
@@ -104,7 +105,7 @@ export function CustomerList({ selectedRef, onOpen }: CustomerListProps) {
         />
       </ChipRow>
       <Divider />
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={search.rows}
         keyExtractor={(row) => row.ref}
@@ -112,7 +113,6 @@ export function CustomerList({ selectedRef, onOpen }: CustomerListProps) {
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={renderEmptyState()}
         onEndReached={search.loadMore}
-        maintainVisibleContentPosition={{ disabled: true }}
         {...searchListProps}
       />
     </Screen>

@@ -41,6 +41,7 @@ export function CustomersScreen() {
     <ListDetail
       list={<CustomerList selectedRef={isWide ? selectedRef : undefined} onOpen={openCustomer} />}
       detail={detail}
+      selectedKey={routeRef}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { buildDocumentPdfPath } from '@aco/domain/protocol/documents';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { findCustomer } from '../../core/customers/find-customer';
@@ -18,6 +18,7 @@ import {
   SearchField,
   searchListProps,
   space,
+  VirtualList,
 } from '../../ui';
 import { CustomerNotFound } from '../../widgets/customer-not-found';
 import { DocumentRow } from '../../widgets/ledger/document-row';
@@ -101,7 +102,7 @@ export function DocumentsScreen() {
           ))}
         </ChipRow>
         <Divider />
-        <FlashList
+        <VirtualList
           ref={listRef}
           data={documents}
           keyExtractor={buildDocumentPdfPath}
@@ -109,7 +110,6 @@ export function DocumentsScreen() {
           ItemSeparatorComponent={Divider}
           ListEmptyComponent={renderEmptyState()}
           onEndReached={() => documents?.length === limit && setLimit(limit * 2)}
-          maintainVisibleContentPosition={{ disabled: true }}
           {...searchListProps}
         />
       </ContentColumn>

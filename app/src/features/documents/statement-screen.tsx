@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { findCustomer } from '../../core/customers/find-customer';
 import { getStatementRowKey, readStatement } from '../../core/documents/statement';
 import { useToday } from '../../hooks/account';
 import { useQuery } from '../../hooks/use-query';
 import { useRouteParams } from '../../hooks/use-route-params';
 import { useTexts } from '../../i18n';
-import { ContentColumn, Divider, EmptyState, LoadingState, Screen } from '../../ui';
+import { ContentColumn, Divider, EmptyState, LoadingState, Screen, VirtualList } from '../../ui';
 import { CustomerNotFound } from '../../widgets/customer-not-found';
 import { StatementButton } from '../../widgets/exports/statement-button';
 import { BalanceSummary } from '../../widgets/ledger/balance-summary';
@@ -28,7 +27,7 @@ export function StatementScreen() {
       footer={<StatementButton customerCode={customerCode} />}
     >
       <ContentColumn>
-        <FlashList
+        <VirtualList
           data={statement?.rows}
           keyExtractor={getStatementRowKey}
           renderItem={({ item: row }) => <ReceivableRow row={row} />}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { FlatList, StyleSheet } from 'react-native';
 import type { CustomerRef } from '../../core/customers/find-customer';
 import { listCustomerSummaries, type CustomerSummary } from '../../core/map/pins';
@@ -16,6 +15,7 @@ import {
   searchListProps,
   Sheet,
   space,
+  VirtualList,
 } from '../../ui';
 import { OverdueBadge } from '../../widgets/customer-status';
 import { mapTexts } from './texts';
@@ -44,7 +44,7 @@ export function SearchableCustomerList({ search, selectedRef, onSelect }: Search
     <Column fill>
       <SearchField label={t('search')} value={search.text} onChangeText={search.setText} style={styles.search} />
       <Divider />
-      <FlashList
+      <VirtualList
         key={search.text}
         data={search.rows}
         keyExtractor={(row) => row.ref}
@@ -54,7 +54,6 @@ export function SearchableCustomerList({ search, selectedRef, onSelect }: Search
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={search.rows ? <EmptyState icon="users" title={t('noMatches')} /> : <LoadingState />}
         onEndReached={search.loadMore}
-        maintainVisibleContentPosition={{ disabled: true }}
         {...searchListProps}
       />
     </Column>

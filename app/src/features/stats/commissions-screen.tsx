@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import {
   getCommissionStatement,
@@ -27,6 +26,7 @@ import {
   Row,
   Screen,
   Text,
+  VirtualList,
 } from '../../ui';
 import { CommissionStatementButton } from '../../widgets/exports/commission-statement-button';
 import { FilterChip, PeriodChip } from './filter-chips';
@@ -95,7 +95,7 @@ function StatementList({ agentCode, from, to, onShowAllTime }: CommissionFilter 
     return <EmptyState icon="wallet" title={t('noCommissions')} action={action} />;
   }
   return (
-    <FlashList
+    <VirtualList
       // The rows are not focusable, so a keyboard scrolls the list through the list itself.
       tabIndex={0}
       data={statement.rows}
