@@ -7,6 +7,11 @@ describe('formats', () => {
   const english = createFormats({ language: 'en', tag: 'en-GB' }, 'EUR');
   const italian = createFormats({ language: 'it', tag: 'it-IT' }, 'EUR');
 
+  test('an Italian day or month that is a title starts with a capital', () => {
+    expect(italian.longDay('2027-01-09')).toBe('Sabato 9 gennaio 2027');
+    expect(italian.month('2027-01')).toBe('Gennaio 2027');
+  });
+
   test.each([
     ['money', '24999750', '€24,999,750.00', '24.999.750,00\u00a0€'],
     ['money', '-25', '−€25.00', '−25,00\u00a0€'],

@@ -13,6 +13,9 @@ function createDateFormatter(tag: string, options: Intl.DateTimeFormatOptions) {
     instant === '' ? '' : (formatter ??= new Intl.DateTimeFormat(tag, options)).format(new Date(instant));
 }
 
+/** Italian day and month names are lower case, except at the start of a title. */
+const capitalize = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
 /**
  * Formatters for one locale and ISO 4217 `currency`. `Intl` supplies only the separators and the currency pattern:
  * the digits stay text, so no amount passes through a float.
@@ -36,6 +39,8 @@ export function createFormats({ language, tag }: Locale, currency: string) {
     formatDigits(canonical(kind, value), prefix, suffix);
   const createDayFormatter = (options: Intl.DateTimeFormatOptions): ((day: Day) => string) =>
     createDateFormatter(tag, { ...options, timeZone: 'UTC' });
+  const formatLongDay = createDayFormatter({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' });
+  const formatMonth = createDayFormatter({ month: 'long', year: 'numeric' });
   const formatQuantity = createDecimalFormatter('qty');
   const formatNumber = (value: number, fractionDigits = 0) => formatDigits(value.toFixed(fractionDigits));
 
@@ -69,9 +74,9 @@ export function createFormats({ language, tag }: Locale, currency: string) {
     /** `8 Jan` */
     shortDay: createDayFormatter({ day: 'numeric', month: 'short' }),
     /** `Friday 8 January 2027` */
-    longDay: createDayFormatter({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' }),
+    longDay: (day: Day) => capitalize(formatLongDay(day)),
     /** `January 2027`, for a day or `YYYY-MM`. */
-    month: createDayFormatter({ month: 'long', year: 'numeric' }),
+    month: (day: Day) => capitalize(formatMonth(day)),
     /** `Jan`, for a day or `YYYY-MM`. */
     shortMonth: createDayFormatter({ month: 'short' }),
     /** In the device's time zone. */

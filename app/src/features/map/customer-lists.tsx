@@ -40,6 +40,14 @@ interface SearchableListProps {
 /** Stands beside the map on a wide screen, and replaces it where no map can be drawn. */
 export function SearchableCustomerList({ search, selectedRef, onSelect }: SearchableListProps) {
   const t = useTexts(mapTexts);
+
+  function renderEmptyState() {
+    if (!search.rows) return <LoadingState />;
+    if (!search.text && !search.overdueOnly) return <EmptyState icon="users" title={t('empty')} />;
+    const action = { label: t('showAll'), onPress: search.clearFilters };
+    return <EmptyState icon="search" title={t('noMatches')} action={action} />;
+  }
+
   return (
     <Column fill>
       <SearchField label={t('search')} value={search.text} onChangeText={search.setText} style={styles.search} />
@@ -52,7 +60,7 @@ export function SearchableCustomerList({ search, selectedRef, onSelect }: Search
           <CustomerRow row={row} selected={row.ref === selectedRef} onPress={() => onSelect(row.ref)} />
         )}
         ItemSeparatorComponent={Divider}
-        ListEmptyComponent={search.rows ? <EmptyState icon="users" title={t('noMatches')} /> : <LoadingState />}
+        ListEmptyComponent={renderEmptyState()}
         onEndReached={search.loadMore}
         {...searchListProps}
       />

@@ -22,16 +22,10 @@ export function CustomerPanel({ customer, placement, onClose }: CustomerPanelPro
   const { country } = useProfile().company;
 
   if (placement.hint) {
-    return (
-      <MapPanel title={name} subtitle={t(placement.hint)} onClose={placement.cancel}>
-        <Button
-          variant="primary"
-          label={t('savePin')}
-          loading={placement.save.isRunning}
-          onPress={placement.save.run}
-        />
-      </MapPanel>
+    const saveButton = (
+      <Button variant="primary" label={t('savePin')} loading={placement.save.isRunning} onPress={placement.save.run} />
     );
+    return <MapPanel title={name} subtitle={t(placement.hint)} footer={saveButton} onClose={placement.cancel} />;
   }
   return (
     <MapPanel title={name} subtitle={formatAddress(customer, country)} onClose={onClose}>

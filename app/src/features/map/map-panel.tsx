@@ -2,18 +2,20 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { BackHandler, Platform, ScrollView, View } from 'react-native';
 import { commonTexts, useTexts } from '../../i18n';
-import { Column, createStyles, IconButton, Row, space, Text } from '../../ui';
+import { Column, createStyles, IconButton, MAX_BAR_FONT_SCALE, Row, space, Text } from '../../ui';
 
 interface MapPanelProps {
   title: string;
   subtitle: string;
   /** Called by the close button and Android's Back. */
   onClose: () => void;
-  children: ReactNode;
+  /** Stays visible while the rest scrolls. */
+  footer?: ReactNode;
+  children?: ReactNode;
 }
 
 /** A sheet that is not modal, so the map above it stays visible and usable. */
-export function MapPanel({ title, subtitle, onClose, children }: MapPanelProps) {
+export function MapPanel({ title, subtitle, onClose, footer, children }: MapPanelProps) {
   const t = useTexts(commonTexts);
   const styles = useStyles();
   const panelRef = useRef<View>(null);
@@ -37,7 +39,13 @@ export function MapPanel({ title, subtitle, onClose, children }: MapPanelProps) 
       <ScrollView>
         <Row align="flex-start" style={styles.header}>
           <Column fill style={styles.titles}>
-            <Text variant="heading" role="heading" aria-level={2}>
+            <Text
+              variant="heading"
+              role="heading"
+              aria-level={2}
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {title}
             </Text>
             {!!subtitle && (
@@ -48,10 +56,13 @@ export function MapPanel({ title, subtitle, onClose, children }: MapPanelProps) 
           </Column>
           <IconButton icon="x" label={t('close')} onPress={onClose} />
         </Row>
-        <Column gap="sm" style={styles.content}>
-          {children}
-        </Column>
+        {!!children && (
+          <Column gap="sm" style={styles.content}>
+            {children}
+          </Column>
+        )}
       </ScrollView>
+      {!!footer && <View style={styles.content}>{footer}</View>}
     </View>
   );
 }

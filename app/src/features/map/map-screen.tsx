@@ -9,7 +9,7 @@ import { useCustomerSearch } from '../../hooks/use-customer-search';
 import { useQuery } from '../../hooks/use-query';
 import { useRouteParams } from '../../hooks/use-route-params';
 import { useTexts } from '../../i18n';
-import { IconButton, LoadingState, Screen, useBreakpoint } from '../../ui';
+import { IconButton, LoadingState, Screen, useBreakpoint, useIsShortWindow } from '../../ui';
 import { CustomerPicker } from '../../widgets/customer-picker';
 import { useBaseMap } from '../../widgets/map/use-base-map';
 import { DownloadAreaButton } from './download-area-button';
@@ -23,7 +23,10 @@ export function MapScreen() {
   const baseMap = useBaseMap();
   const search = useCustomerSearch();
   const [isSearching, setSearching] = useState(false);
-  const showsList = useBreakpoint() === 'wide' || baseMap.isUnavailable;
+  const breakpoint = useBreakpoint();
+  // On a phone in landscape, a panel under the map would leave no map.
+  const isLandscapePhone = useIsShortWindow() && breakpoint === 'medium';
+  const showsList = breakpoint === 'wide' || isLandscapePhone || baseMap.isUnavailable;
 
   const { overdueOnly } = search;
   const selectedRef = useRouteParams<'Map'>()?.customer ?? '';

@@ -23,12 +23,12 @@ import {
   Figure,
   ListRow,
   LoadingState,
-  Row,
   Screen,
   Text,
   VirtualList,
 } from '../../ui';
 import { CommissionStatementButton } from '../../widgets/exports/commission-statement-button';
+import { FigureRow } from '../../widgets/figure-row';
 import { FilterChip, PeriodChip } from './filter-chips';
 import { texts } from './texts';
 
@@ -45,15 +45,13 @@ function Totals({ totals }: Pick<CommissionStatement, 'totals'>) {
   return (
     <>
       <Column gap="xs" padding="lg">
-        <Row accessible wrap justify="space-between">
-          <Text strong>{t('commissionTotal')}</Text>
+        <FigureRow label={<Text strong>{t('commissionTotal')}</Text>}>
           <Figure variant="title">{formats.money(totals.amount)}</Figure>
-        </Row>
+        </FigureRow>
         {details.map(({ label, amount }) => (
-          <Row key={label} accessible wrap justify="space-between">
-            <Text color="muted">{label}</Text>
+          <FigureRow key={label} label={<Text color="muted">{label}</Text>}>
             <Figure>{formats.money(amount)}</Figure>
-          </Row>
+          </FigureRow>
         ))}
       </Column>
       <Divider />
@@ -92,7 +90,7 @@ function StatementList({ agentCode, from, to, onShowAllTime }: CommissionFilter 
   if (!statement) return <LoadingState />;
   if (statement.rows.length === 0) {
     const action = from ? { label: t('showAllTime'), onPress: onShowAllTime } : undefined;
-    return <EmptyState icon="wallet" title={t('noCommissions')} action={action} />;
+    return <EmptyState scroll icon="wallet" title={t('noCommissions')} action={action} />;
   }
   return (
     <VirtualList

@@ -76,7 +76,7 @@ export const texts = defineTexts({
     showFigures: 'Mostra le cifre',
     showChart: 'Mostra il grafico',
     chartLabel: 'Grafico del fatturato. Scegli Mostra le cifre per leggerne i valori.',
-    samePeriod: 'Stesso periodo, anno prima',
+    samePeriod: 'Pari periodo anno prima',
     yearTotal: 'Tutto il {{year}}',
     yearEarlier: 'Anno prima',
     yearEarlierAmount: 'Anno prima: {{amount}}',

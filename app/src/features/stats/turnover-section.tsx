@@ -4,6 +4,7 @@ import { LAST_12_MONTHS, type Period } from '../../core/stats/periods';
 import type { Turnover, TurnoverPoint } from '../../core/stats/turnover';
 import { useFormats, useTexts } from '../../i18n';
 import { Badge, Column, Figure, ListRow, Row, Section, Text, useColors, type ColorName } from '../../ui';
+import { FigureRow } from '../../widgets/figure-row';
 import { usePeriodFormatter } from './filter-chips';
 import { texts } from './texts';
 import { TurnoverChart } from './turnover-chart';
@@ -22,14 +23,17 @@ function ChangeBadge({ percent }: { percent: string }) {
 function ComparisonRow({ label, amount }: { label: string; amount: string }) {
   const formats = useFormats();
   return (
-    <Row accessible wrap justify="space-between">
-      <Text variant="small" color="muted">
-        {label}
-      </Text>
+    <FigureRow
+      label={
+        <Text variant="small" color="muted">
+          {label}
+        </Text>
+      }
+    >
       <Figure variant="small" color="muted">
         {formats.money(amount)}
       </Figure>
-    </Row>
+    </FigureRow>
   );
 }
 

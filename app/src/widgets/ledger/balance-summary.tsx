@@ -1,8 +1,9 @@
 import type { Statement } from '../../core/documents/statement';
 import { useStatus } from '../../hooks/account';
 import { useFormats, useTexts } from '../../i18n';
-import { Column, Figure, Row, Text } from '../../ui';
+import { Column, Figure, Text } from '../../ui';
 import { OverdueBadge } from '../customer-status';
+import { FigureRow } from '../figure-row';
 import { ledgerTexts } from './ledger-texts';
 
 /** The balance, its overdue part, and the time that the figures date from. */
@@ -12,17 +13,15 @@ export function BalanceSummary({ statement }: { statement: Statement }) {
   const asOf = useStatus(({ dataAsOf, clockOffset }) => (dataAsOf === null ? null : dataAsOf + clockOffset));
   return (
     <Column role="group" aria-label={t('balance')} padding="lg" gap="sm">
-      <Row justify="space-between" gap="sm" wrap>
-        <Text strong>{t('balance')}</Text>
+      <FigureRow label={<Text strong>{t('balance')}</Text>}>
         <Figure variant="display">{formats.money(statement.balance)}</Figure>
-      </Row>
+      </FigureRow>
       {statement.hasOverdue && (
-        <Row justify="space-between" gap="sm" wrap>
-          <OverdueBadge />
+        <FigureRow label={<OverdueBadge />}>
           <Figure strong color="bad">
             {formats.money(statement.overdueAmount)}
           </Figure>
-        </Row>
+        </FigureRow>
       )}
       {asOf !== null && (
         <Text variant="caption" color="muted">
