@@ -2,6 +2,7 @@
 import { join, resolve } from 'node:path';
 import { generateSW } from 'workbox-build';
 import { appDirectory, exportApp } from './export-app';
+import { writeCompressedFiles } from './write-compressed-files';
 import { writeVendorFiles } from './write-vendor-files';
 
 const outputDirectory = resolve(process.argv[2] ?? join(appDirectory, 'dist'));
@@ -28,3 +29,6 @@ const { count, size, warnings } = await generateSW({
 // A warning means that a file was left out, so the app would fail offline.
 if (warnings.length > 0) throw new Error(warnings.join('\n'));
 console.log(`The service worker precaches ${count} files, ${(size / 1e6).toFixed(1)} MB`);
+
+// Last, so that the service worker does not precache them.
+await writeCompressedFiles(outputDirectory);

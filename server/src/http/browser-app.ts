@@ -14,7 +14,7 @@ const isPageNavigation = ({ method, headers }: FastifyRequest) =>
 export async function registerBrowserApp(server: Server, appDirectory: string | undefined): Promise<void> {
   await server.register(async (scope) => {
     if (appDirectory) {
-      await scope.register(fastifyStatic, { root: resolve(appDirectory), cacheControl: false });
+      await scope.register(fastifyStatic, { root: resolve(appDirectory), cacheControl: false, preCompressed: true });
       scope.addHook('onSend', async (request, reply) => {
         const isImmutable = reply.statusCode < 400 && hasContentHash(request.url) && !isPageNavigation(request);
         reply.header('cache-control', isImmutable ? 'public, max-age=31536000, immutable' : 'no-cache');
