@@ -603,6 +603,7 @@ CREATE INDEX "new_customers_pull" ON "new_customers" USING btree ("company_id","
 CREATE INDEX "orders_pull" ON "orders" USING btree ("company_id","xid","id");--> statement-breakpoint
 CREATE INDEX "orders_customer" ON "orders" USING btree ("company_id","customer_code","date");--> statement-breakpoint
 CREATE INDEX "orders_unanswered" ON "orders" USING btree ("company_id","received_at") WHERE status = 'sent';--> statement-breakpoint
+CREATE INDEX "orders_rejected" ON "orders" USING btree ("company_id","received_at") WHERE status = 'rejected';--> statement-breakpoint
 CREATE INDEX "orders_received" ON "orders" USING btree ("company_id","received_at");--> statement-breakpoint
 CREATE INDEX "orders_staged" ON "orders" USING btree ("company_id") WHERE export_state = 'staged';--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_credit_sequence" ON "orders" USING btree ("company_id","customer_code","credit_sequence") WHERE credit_sequence is not null;--> statement-breakpoint
@@ -618,6 +619,7 @@ CREATE INDEX "tours_pull" ON "tours" USING btree ("company_id","xid","id");--> s
 CREATE INDEX "warehouses_pull" ON "warehouses" USING btree ("company_id","xid","code");--> statement-breakpoint
 CREATE INDEX "easyfatt_image_names_file" ON "easyfatt_image_names" USING btree ("company_id","file_name");--> statement-breakpoint
 CREATE INDEX "import_runs_latest" ON "import_runs" USING btree ("company_id","sequence");--> statement-breakpoint
+CREATE INDEX "import_runs_held" ON "import_runs" USING btree ("company_id","sequence") WHERE status = 'held';--> statement-breakpoint
 CREATE INDEX "mail_queue_due" ON "mail_queue" USING btree ("next_attempt_at") WHERE next_attempt_at is not null;--> statement-breakpoint
 CREATE INDEX "customer_agents_pull" ON "customer_agents" USING btree ("company_id","xid");--> statement-breakpoint
 CREATE INDEX "tombstones_pull" ON "tombstones" USING btree ("company_id","xid");

@@ -111,6 +111,9 @@ export const orders = pgTable(
     index('orders_unanswered')
       .on(table.companyId, table.receivedAt)
       .where(sql`status = 'sent'`),
+    index('orders_rejected')
+      .on(table.companyId, table.receivedAt)
+      .where(sql`status = 'rejected'`),
     index('orders_received').on(table.companyId, table.receivedAt),
     index('orders_staged')
       .on(table.companyId)

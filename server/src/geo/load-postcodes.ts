@@ -1,6 +1,6 @@
 import { open } from 'node:fs/promises';
 import * as f from '@aco/domain/records/fields';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import Papa from 'papaparse';
 import { z } from 'zod';
 import { companies } from '../companies/tables';
@@ -69,7 +69,11 @@ export async function loadPostcodes({ db, geocoder }: Context, path: string): Pr
   const report: PostcodeReport = { countries: [], rowCount: 0, skippedCount: 0, skippedLineNumbers: [] };
   await db.transaction(async (transaction) => {
     const batch: PostcodeRow[] = [];
-    const flushBatch = () => transaction.insert(postcodes).values(batch.splice(0)).onConflictDoNothing();
+    const flushBatch = () =>
+      transaction.execute(sql`
+        insert into ${postcodes}
+        select * from json_populate_recordset(null::${postcodes}, ${JSON.stringify(batch.splice(0))})
+        on conflict do nothing`);
     for await (const { lineNumber, row } of readRows(path)) {
       if (!row) {
         report.skippedCount += 1;

@@ -45,6 +45,14 @@ test('the order file has everything that was entered', async () => {
   ]);
 });
 
+test('the orders of one batch are numbered in the order of their arrival', async () => {
+  const { agent, context, company, getOrder } = await createCompany();
+  const ids = [(await agent.postOrder()).id, (await agent.postOrder()).id, (await agent.postOrder()).id];
+  const expected = ids.map((id, index) => ({ id, exportNumber: index + 1 }));
+  expect((await stageWaiting(context, company, 'connector')).orders).toMatchObject(expected);
+  expect(await Promise.all(ids.map((id) => getOrder(id)))).toMatchObject(expected);
+});
+
 test('a chain is exported as typed, with its exact single equivalent', async () => {
   const { agent, erp } = await createCompany();
   await agent.postOrder({ itemCode: 'CF-250', qty: '1000', unitPrice: '12.40', discount: '35+10+5+2' });

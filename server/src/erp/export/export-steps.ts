@@ -83,17 +83,33 @@ export async function stageOrdersWithCustomers(
   });
 }
 
+const matchStaged = (table: typeof orders | typeof newCustomers, companyId: number, target?: string) =>
+  and(
+    eq(table.companyId, companyId),
+    eq(table.exportState, 'staged'),
+    target === undefined ? undefined : eq(table.exportTarget, target),
+  );
+
+export const listStagedCustomers = (
+  { db }: Context,
+  company: StoredCompany,
+  target?: string,
+): Promise<StoredNewCustomer[]> =>
+  db
+    .select()
+    .from(newCustomers)
+    .where(matchStaged(newCustomers, company.id, target))
+    .orderBy(newCustomers.receivedAt);
+
 /** Lists the records that are staged for `target`, or for any target if it is omitted. */
-export async function listStaged({ db }: Context, company: StoredCompany, target?: string): Promise<ExportBatch> {
-  const matchStaged = (table: typeof orders | typeof newCustomers) =>
-    and(
-      eq(table.companyId, company.id),
-      eq(table.exportState, 'staged'),
-      target === undefined ? undefined : eq(table.exportTarget, target),
-    );
+export async function listStaged(context: Context, company: StoredCompany, target?: string): Promise<ExportBatch> {
   return {
-    customers: await db.select().from(newCustomers).where(matchStaged(newCustomers)).orderBy(newCustomers.receivedAt),
-    orders: await db.select().from(orders).where(matchStaged(orders)).orderBy(orders.exportNumber),
+    customers: await listStagedCustomers(context, company, target),
+    orders: await context.db
+      .select()
+      .from(orders)
+      .where(matchStaged(orders, company.id, target))
+      .orderBy(orders.exportNumber),
   };
 }
 

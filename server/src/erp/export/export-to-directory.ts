@@ -36,10 +36,11 @@ async function writeTemporaryFiles(
   };
   for (const kind of recordKinds) {
     await mkdir(join(stagingDirectory, kind), { recursive: true });
-    for (const { id, document } of documents[kind]) {
+    const writes = documents[kind].map(({ id, document }) => {
       const path = join(stagingDirectory, kind, `${id}.${format}.tmp`);
-      await writeFile(path, serializeDocument(document, format), { flush: true });
-    }
+      return writeFile(path, serializeDocument(document, format), { flush: true });
+    });
+    await Promise.all(writes);
     await syncDirectory(join(stagingDirectory, kind));
   }
   await syncDirectory(stagingDirectory);

@@ -1,10 +1,10 @@
-import { and, eq, isNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { StoredCompany } from '../../companies/tables';
 import type { Context } from '../../context';
 import { matchNewCustomer, matchPendingCustomers, type StoredNewCustomer } from '../../customers/find-new-customer';
 import type { Db } from '../../db/connect';
 import { newCustomers, orders } from '../../db/tables';
-import { updateOrder, type StoredOrder } from '../../orders/find-order';
+import type { StoredOrder } from '../../orders/find-order';
 import { allocateNumbers } from '../../restore/allocate-numbers';
 import { readJournalEntry } from '../../restore/journal';
 import { reconcileOrder } from '../../restore/reconcile-order';
@@ -74,20 +74,22 @@ export async function stageOrders(
     .for('update', { skipLocked: true });
 
   // The journal is read for every order, because the restore of a disk snapshot goes undetected.
+  const journalEntries = await Promise.all(
+    waitingOrders.map(({ id }) => readJournalEntry(context, company, 'orders', id)),
+  );
   const newOrders: StoredOrder[] = [];
-  for (const order of waitingOrders) {
-    if (await readJournalEntry(context, company, 'orders', order.id)) {
-      await reconcileOrder(context, transaction, company, order);
-    } else newOrders.push(order);
+  for (const [index, order] of waitingOrders.entries()) {
+    if (journalEntries[index]) await reconcileOrder(context, transaction, company, order);
+    else newOrders.push(order);
   }
   if (newOrders.length === 0) return [];
 
   const firstNumber = await allocateNumbers(context, transaction, company, 'export-number', newOrders.length);
-  const stagedOrders: StoredOrder[] = [];
-  for (const [index, order] of newOrders.entries()) {
-    const changes = { ...fields, exported: true, exportNumber: firstNumber + index };
-    await updateOrder(transaction, order, changes);
-    stagedOrders.push({ ...order, ...changes });
-  }
-  return stagedOrders;
+  const ids = newOrders.map((order) => order.id);
+  const changes = { ...fields, exported: true };
+  await transaction
+    .update(orders)
+    .set({ ...changes, exportNumber: sql`${firstNumber} + array_position(${sql.param(ids)}::text[], id) - 1` })
+    .where(and(eq(orders.companyId, company.id), inArray(orders.id, ids)));
+  return newOrders.map((order, index) => ({ ...order, ...changes, exportNumber: firstNumber + index }));
 }

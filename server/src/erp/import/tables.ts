@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, jsonb, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import type { FeedName } from './feeds';
 import type { BatchHold, FeedCounts } from './import-result';
@@ -24,7 +25,12 @@ export const importRuns = pgTable(
     problems: jsonb().$type<Problem[]>().notNull(),
     problemCount: integer().notNull(),
   },
-  (table) => [index('import_runs_latest').on(table.companyId, table.sequence)],
+  (table) => [
+    index('import_runs_latest').on(table.companyId, table.sequence),
+    index('import_runs_held')
+      .on(table.companyId, table.sequence)
+      .where(sql`status = 'held'`),
+  ],
 );
 
 export type ImportRun = typeof importRuns.$inferSelect;

@@ -4,7 +4,7 @@ import type { StoredCompany } from '../../../companies/tables';
 import type { Context } from '../../../context';
 import type { Db } from '../../../db/connect';
 import { agents, customers, newCustomers, orders, shipTos } from '../../../db/tables';
-import { completeExport, listStaged, stageOrdersWithCustomers } from '../../export/export-steps';
+import { completeExport, listStagedCustomers, stageOrdersWithCustomers } from '../../export/export-steps';
 import { PROVISIONAL_SOURCE } from '../../import/connector';
 import { serializeElement, serializeOpeningTag, XML_DECLARATION } from '../../xml/write-xml';
 import { DOCUMENTS_ROOT, OWN_CREATOR } from '../format';
@@ -81,10 +81,10 @@ async function completeDownloaded(context: Context, company: StoredCompany, page
   const stagedOrders = page.map(({ order }) => order).filter((order) => order.exportState === 'staged');
   if (stagedOrders.length === 0) return;
   const customerIds = new Set(stagedOrders.map((order) => order.newCustomerId));
-  const staged = await listStaged(context, company, EASYFATT);
+  const stagedCustomers = await listStagedCustomers(context, company, EASYFATT);
   await completeExport(context, company, {
     orders: stagedOrders,
-    customers: staged.customers.filter(({ id }) => customerIds.has(id)),
+    customers: stagedCustomers.filter(({ id }) => customerIds.has(id)),
   });
 }
 
