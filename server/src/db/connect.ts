@@ -47,11 +47,14 @@ function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
   };
 }
 
+/** Longer than a device's polling interval, so that a pull finds a connection with its statements prepared. */
+const IDLE_TIMEOUT_MS = 120_000;
+
 /** Connects and migrates. Close it with `db.$client.end()`. */
 export async function openDatabase(connectionString: string, log: Logger): Promise<Database> {
   // A statement, which the pool awaits, because PgBouncer refuses the startup parameter `options`.
   const onConnect = (client: pg.ClientBase): unknown => client.query('set jit = off');
-  const pool = new pg.Pool({ connectionString, max: 16, onConnect });
+  const pool = new pg.Pool({ connectionString, max: 16, idleTimeoutMillis: IDLE_TIMEOUT_MS, onConnect });
   // A lost connection also fails the query that was using it; an unhandled `error` event would end the process.
   const logConnectionError = (error: Error) => log.warn({ reason: error.message }, 'Lost a database connection');
   pool.on('error', logConnectionError).on('connect', (client) => client.on('error', logConnectionError));

@@ -1,5 +1,5 @@
 import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { gzip, gzipSync } from 'node:zlib';
 import { pullLine } from '@aco/domain/protocol/pull';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
@@ -30,7 +30,12 @@ const SHARED_BYTES = 64 * 1024 * 1024;
 /** Leaves most of the connection pool to orders when every device pulls an import at once. */
 const MAX_CONCURRENT_PAGES = 4;
 
-const pack = (text: string) => promisify(gzip)(text, { level: 3 });
+/** Below this, handing a text to the thread pool costs more than compressing it. */
+const MIN_ASYNC_GZIP_LENGTH = 4_000;
+const gzipAsync = promisify(gzip);
+
+const compressText = (text: string) =>
+  text.length < MIN_ASYNC_GZIP_LENGTH ? Promise.resolve(gzipSync(text)) : gzipAsync(text, { level: 3 });
 
 /** Creates the function that returns the next page of a pull. */
 export function createPull(context: Pick<Context, 'db' | 'now'>) {
@@ -53,7 +58,7 @@ export function createPull(context: Pick<Context, 'db' | 'now'>) {
     let page = sharedPages.get(pageKey);
     if (!page) {
       const { text, next } = await fillPage({ db, viewer, changes: null, until }, position);
-      page = { gzipped: await pack(text + pullLine('more')), next };
+      page = { gzipped: await compressText(text + pullLine('more')), next };
       if (partsOf(viewer.role, true)[position.part]?.shared) sharedPages.set(pageKey, page);
     }
     return { ...page, until, progress: page.next ? progressAt(plan, viewer.role, page.next) : 1 };
@@ -66,10 +71,11 @@ export function createPull(context: Pick<Context, 'db' | 'now'>) {
     // A row that changes again between two pages leaves their window. So only a window that opens and ends
     // within one transaction proves that the device has everything.
     const lastLine = unfinished || next ? pullLine('more') : pullLine('done', '', JSON.stringify(end));
-    return { gzipped: await pack(text + lastLine), next, until, progress: 1 };
+    // Not awaited, so that the connection is free during the compression.
+    return { gzipped: compressText(text + lastLine), next, until, progress: 1 };
   }
 
-  const readPage = (caller: Caller, cursorText: string | null): Promise<Page> =>
+  const readPage = (caller: Caller, cursorText: string | null) =>
     context.db.transaction(
       async (db) => {
         const outlook = await readOutlook(db, caller, context.now());
@@ -85,5 +91,8 @@ export function createPull(context: Pick<Context, 'db' | 'now'>) {
     );
 
   const limitConcurrency = pLimit(MAX_CONCURRENT_PAGES);
-  return (caller: Caller, cursorText: string | null) => limitConcurrency(readPage, caller, cursorText);
+  return async (caller: Caller, cursorText: string | null): Promise<Page> => {
+    const page = await limitConcurrency(readPage, caller, cursorText);
+    return { ...page, gzipped: await page.gzipped };
+  };
 }

@@ -43,15 +43,15 @@ function wireRow(record: RecordName, fieldNames: readonly string[], viewer: View
 const beyond = (order: SQL[], after: unknown[] | null) =>
   after ? sql`(${listOf(order)}) > (${listOf(after.map((value) => sql`${value}`))})` : undefined;
 
-/** PostgreSQL writes the JSON, and the server parses only the last row. */
+/** PostgreSQL writes the JSON. The server parses only the last row, which follows the last tab: JSON escapes all others. */
 async function gather(db: Db, rows: SQL, lastSortValues: SQL) {
   const result = await db.execute<{ lines: string | null; count: number; last: unknown[] }>(
-    sql`select string_agg(line, chr(10)) as lines, count(*)::int as count, ${lastSortValues} as last from (${rows}) page`,
+    sql`select string_agg(line, ',' || chr(9)) as lines, count(*)::int as count, ${lastSortValues} as last from (${rows}) page`,
   );
   const [page] = result.rows;
   if (!page?.lines) return null;
-  const lastRow = JSON.parse(page.lines.slice(page.lines.lastIndexOf('\n') + 1)) as unknown[];
-  return { json: `[${page.lines.replaceAll('\n', ',')}]`, count: page.count, last: page.last, lastRow };
+  const lastRow = JSON.parse(page.lines.slice(page.lines.lastIndexOf('\t') + 1)) as unknown[];
+  return { json: `[${page.lines}]`, count: page.count, last: page.last, lastRow };
 }
 
 /** The rows that changed, and all those of customers who moved. Undefined if there can be none. */

@@ -12,7 +12,7 @@ export async function enableAutoCheckpoint(db: Db): Promise<void> {
 
 async function resumeCheckpoints(db: Db): Promise<void> {
   await enableAutoCheckpoint(db);
-  await db.run(sql`pragma wal_checkpoint(truncate)`);
+  await db.run(sql`pragma wal_checkpoint`);
 }
 
 /** Postpones the checkpoint of the large transaction `db` until `store` is idle, so that no screen waits for it. */
