@@ -46,6 +46,7 @@ test.each([
   ['active', 'FALSE', 'no'],
   ['discount', '35 + 10,5%', '35+10.5'],
   ['discount', '5.00000000', '5'],
+  ['barcode', '8001234567897.0', '8001234567897'],
   ['country', 'Italia', 'IT'],
   ['country', 'germany', 'DE'],
   ['country', 'UK', 'GB'],

@@ -116,7 +116,13 @@ function createTextReader({ kind, schema }: f.Field): CellReader {
 function createBarcodeReader(field: f.Field): CellReader {
   const readText = createTextReader(field);
   const groupedDigits = /^\d{1,3}([.,\u00a0\u202f]\d{3}){2,}$/;
-  return (cell, format) => (groupedDigits.test(String(cell)) ? cellMessages.ruinedCode(cell) : readText(cell, format));
+  // An exporter that stores the column as a float appends `.0`.
+  const wholeFloat = /^(\d{7,14})[.,]0+$/;
+  return (cell, format) => {
+    const text = String(cell);
+    if (groupedDigits.test(text)) return cellMessages.ruinedCode(cell);
+    return wholeFloat.exec(text)?.[1] ?? readText(cell, format);
+  };
 }
 
 const createWordReader =

@@ -39,7 +39,9 @@ function ActivityPage(list: ListProps<AuditRow>) {
   ];
   return (
     <ListPage {...list} texts={texts}>
-      <Table label={texts.title} columns={columns} rows={list.result.rows} />
+      <div class="equal-columns">
+        <Table label={texts.title} columns={columns} rows={list.result.rows} />
+      </div>
     </ListPage>
   );
 }

@@ -131,6 +131,9 @@ td.numeric,
 .no-wrap {
   white-space: nowrap;
 }
+.equal-columns table {
+  table-layout: fixed;
+}
 .scrollable {
   overflow-x: auto;
 }
@@ -179,9 +182,18 @@ td.numeric,
   flex-wrap: wrap;
   gap: inherit;
 }
-.columns > * {
+.columns .section {
+  display: flex;
   flex: 1 1 18rem;
+  flex-direction: column;
   min-width: 0;
+}
+.columns form {
+  flex: auto;
+  align-content: stretch;
+}
+.columns .button {
+  align-self: end;
 }
 .totals {
   display: grid;

@@ -102,6 +102,9 @@ form,
 main {
   padding: 24px 16px;
 }
+main > form {
+  gap: inherit;
+}
 .section {
   padding: 16px;
   border: 1px solid var(--rule);
@@ -146,6 +149,7 @@ main {
   padding: 4px 8px 8px;
   overflow-x: auto;
   border-bottom: 1px solid var(--rule);
+  font-size: 0.875rem;
 }
 .navigation a {
   display: flex;
@@ -183,6 +187,12 @@ main {
 }
 
 /* Breakpoints are in em, so that large text gets the narrow layout. */
+@media (width >= 36em) {
+  .navigation {
+    flex-wrap: wrap;
+  }
+}
+
 @media (width >= 62em) {
   .signed-in {
     display: grid;
@@ -193,10 +203,11 @@ main {
     padding: 32px 24px 16px;
   }
   .navigation {
-    flex-direction: column;
+    flex-flow: column;
     gap: 0;
     padding: 4px 12px;
     border: 0;
+    font-size: 1rem;
   }
   .signed-in main {
     grid-area: 1 / 2 / 3;

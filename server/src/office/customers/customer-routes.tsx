@@ -94,7 +94,7 @@ export function registerCustomerPage(server: Server, context: Context): void {
     const texts = getTexts(request, customerTexts);
     if (answer.status === 'released') {
       const isFound = await releaseCustomer(context.db, getAdmin(request), id);
-      return isFound ? redirectWithNotice(reply, `/office/customers/${id}`, texts.answerSaved) : sendNotFound(reply);
+      return isFound ? redirectWithNotice(reply, `/office/customers/${id}`, texts.released) : sendNotFound(reply);
     }
 
     const result = await answerByHand(context, getAdmin(request), id, answer);

@@ -62,9 +62,9 @@ export function RunPage({ run, page }: { run: ImportRun; page: number }) {
           entries={[
             [texts.status, <RunBadge run={run} />],
             [texts.channel, origin],
-            [texts.files, run.files.join(', ')],
           ]}
         />
+        <DescriptionList entries={[[texts.files, run.files.join(', ')]]} />
       </Section>
       <ResultSections result={run} isPublished={run.status === 'published'} page={page} />
     </Page>
