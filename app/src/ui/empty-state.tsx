@@ -38,7 +38,12 @@ export function EmptyState({ icon, title, message, action, scroll, children }: E
       {children}
     </View>
   );
-  return scroll ? <ScrollView contentContainerStyle={styles.scrollContent}>{content}</ScrollView> : content;
+  if (!scroll) return content;
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
+      {content}
+    </ScrollView>
+  );
 }
 
 export function LoadingState() {

@@ -9,7 +9,6 @@ import Camera from 'lucide-react-native/icons/camera';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Circle from 'lucide-react-native/icons/circle';
@@ -18,7 +17,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Clock from 'lucide-react-native/icons/clock';
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Copy from 'lucide-react-native/icons/copy';
@@ -34,7 +32,6 @@ import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import KeyboardIcon from 'lucide-react-native/icons/keyboard';
 import Languages from 'lucide-react-native/icons/languages';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import List from 'lucide-react-native/icons/list';
@@ -55,7 +52,6 @@ import Percent from 'lucide-react-native/icons/percent';
 import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
 import Presentation from 'lucide-react-native/icons/presentation';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
@@ -97,7 +93,6 @@ export const icons = {
   'chart-column': ChartColumn,
   check: Check,
   'chevron-down': ChevronDown,
-  'chevron-left': ChevronLeft,
   'chevron-right': ChevronRight,
   'chevron-up': ChevronUp,
   circle: Circle,
@@ -106,7 +101,6 @@ export const icons = {
   'circle-x': CircleX,
   'clipboard-list': ClipboardList,
   clock: Clock,
-  'cloud-check': CloudCheck,
   'cloud-off': CloudOff,
   'cloud-upload': CloudUpload,
   copy: Copy,
@@ -122,7 +116,6 @@ export const icons = {
   image: ImageIcon,
   info: Info,
   'key-round': KeyRound,
-  keyboard: KeyboardIcon,
   languages: Languages,
   'layout-grid': LayoutGrid,
   list: List,
@@ -143,7 +136,6 @@ export const icons = {
   phone: Phone,
   plus: Plus,
   presentation: Presentation,
-  'receipt-text': ReceiptText,
   'refresh-cw': RefreshCw,
   repeat: Repeat,
   'rotate-ccw-clock': RotateCcwClock,

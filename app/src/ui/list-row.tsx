@@ -22,7 +22,6 @@ export interface ListRowProps {
   /** Marks a row that opens another screen. */
   chevron?: boolean;
   color?: ColorName;
-  accessibilityLabel?: string;
 }
 
 export function ListRow(props: ListRowProps) {
@@ -51,7 +50,6 @@ export function ListRow(props: ListRowProps) {
   return (
     <Pressable
       role={role}
-      aria-label={props.accessibilityLabel}
       aria-checked={role === 'button' ? undefined : Boolean(selected)}
       disabled={props.disabled}
       onPress={() => onPress()}
@@ -73,10 +71,9 @@ export interface SwitchRowProps {
   icon?: IconName;
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
-export function SwitchRow({ label, hint, icon, value, onChange, disabled }: SwitchRowProps) {
+export function SwitchRow({ label, hint, icon, value, onChange }: SwitchRowProps) {
   const colors = useColors();
   // react-native-web colours the thumb of an enabled switch through its own `activeThumbColor` prop.
   const thumbColors = { thumbColor: palettes.light.surface, activeThumbColor: palettes.light.surface };
@@ -86,7 +83,6 @@ export function SwitchRow({ label, hint, icon, value, onChange, disabled }: Swit
       accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
-      disabled={disabled}
       hitSlop={space.md}
       trackColor={{ false: colors.edge, true: colors.accent }}
       ios_backgroundColor={colors.edge}
@@ -94,7 +90,7 @@ export function SwitchRow({ label, hint, icon, value, onChange, disabled }: Swit
     />
   );
   return (
-    <Pressable accessible={false} tabIndex={-1} disabled={disabled} onPress={() => onChange(!value)}>
+    <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
       <ListRow
         title={label}
         subtitle={hint}

@@ -106,23 +106,14 @@ export interface ConfirmSheetProps extends Pick<SheetProps, 'title' | 'onClose'>
   confirmLabel: string;
   onConfirm: () => void;
   destructive?: boolean;
-  loading?: boolean;
 }
 
 /** For actions that cannot be undone. Others run at once and offer Undo in a toast. */
-export function ConfirmSheet({
-  title,
-  message,
-  confirmLabel,
-  destructive,
-  loading,
-  onConfirm,
-  onClose,
-}: ConfirmSheetProps) {
+export function ConfirmSheet({ title, message, confirmLabel, destructive, onConfirm, onClose }: ConfirmSheetProps) {
   const translate = useKitLabels();
   const buttons = (
     <>
-      <Button variant={destructive ? 'danger' : 'primary'} label={confirmLabel} loading={loading} onPress={onConfirm} />
+      <Button variant={destructive ? 'danger' : 'primary'} label={confirmLabel} onPress={onConfirm} />
       <Button variant="plain" label={translate('cancel')} onPress={onClose} />
     </>
   );

@@ -2,6 +2,7 @@ import { changePassword } from '@aco/domain/protocol/passwords';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { getTrouble } from '../../core/session/http';
 import { useAccount } from '../../hooks/account';
 import { useAction } from '../../hooks/use-action';
 import { useGoBack } from '../../hooks/use-go-back';
@@ -36,7 +37,7 @@ export function ChangePasswordScreen() {
     } else if (answer.why === 'refused' && answer.refusal.error === 'wrong-password') {
       setError('currentPassword', { message: t('currentPasswordWrong') }, { shouldFocus: true });
     } else {
-      setError('root', { message: tTrouble(answer.why === 'refused' ? 'unreachable' : answer.why) });
+      setError('root', { message: tTrouble(getTrouble(answer.why)) });
     }
   }
   const submit = useAction(handleSubmit(savePassword));

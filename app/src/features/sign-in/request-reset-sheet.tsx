@@ -2,7 +2,7 @@ import { requestPasswordReset } from '@aco/domain/protocol/passwords';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { jsonRequest, send } from '../../core/session/http';
+import { getTrouble, jsonRequest, send } from '../../core/session/http';
 import { usePlatform } from '../../hooks/platform';
 import { useAction } from '../../hooks/use-action';
 import { troubleTexts, useTexts } from '../../i18n';
@@ -18,8 +18,7 @@ export function RequestResetSheet({ defaultValues, onClose }: { defaultValues: A
 
   async function requestLink({ serverUrl, email }: AccountValues): Promise<BannerProps> {
     const response = await send(device.network, serverUrl, jsonRequest(requestPasswordReset, { email }));
-    if (!response.ok)
-      return { tone: 'bad', message: tTrouble(response.why === 'refused' ? 'unreachable' : response.why) };
+    if (!response.ok) return { tone: 'bad', message: tTrouble(getTrouble(response.why)) };
     if (!response.value.mailEnabled) return { tone: 'warn', message: t('mailDisabled') };
     return { tone: 'good', message: t('linkSent', { email }) };
   }
