@@ -11,7 +11,7 @@ import { createRandom } from './random';
 
 export type InvoiceLine = Record<'itemCode' | 'name' | 'qty' | 'unitPrice' | 'discount' | 'vatRate' | 'amount', string>;
 
-export interface PurchaseHabits {
+interface PurchaseHabits {
   /** What the customer reorders, at its usual quantity and at the price that the feeds give it. */
   usualLines: InvoiceLine[];
   reservedPrices: CustomerPrice[];

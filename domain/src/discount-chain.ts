@@ -6,7 +6,7 @@ import { limits } from './limits';
 export type DiscountChain = string;
 
 export type ChainProblem = 'not-a-chain' | 'step-too-large' | 'too-many-steps';
-export type TypedChain = { ok: true; chain: DiscountChain } | { ok: false; problem: ChainProblem };
+type TypedChain = { ok: true; chain: DiscountChain } | { ok: false; problem: ChainProblem };
 
 /** Reads a chain as people and ERPs write it: `35 + 10`, `5,5%`, `20%+5%`. */
 export function readChain(typed: string): TypedChain {

@@ -8,7 +8,7 @@ import type { Customer } from './records/customers';
 import type { Hold, OrderLine } from './records/orders';
 
 export type CheckedTerms = ItemTerms<PricedItem & Pick<Item, 'active'>>;
-export type CheckedLine = Omit<OrderLine, 'name' | 'unit' | 'note'>;
+type CheckedLine = Omit<OrderLine, 'name' | 'unit' | 'note'>;
 
 /** The typed price and the discount count together, unrounded. An item priced on request has no floor but zero. */
 export function isBelowFloor(line: Pick<OrderLine, 'unitPrice' | 'discount'>, price: Price | null): boolean {

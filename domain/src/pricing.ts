@@ -44,7 +44,7 @@ export interface Price {
   promotionEnds: Day;
 }
 
-export const isValidOn = (day: Day, { validFrom, validTo }: Validity): boolean =>
+const isValidOn = (day: Day, { validFrom, validTo }: Validity): boolean =>
   validFrom <= day && (validTo === '' || day <= validTo);
 
 const compareDays = (a: Day, b: Day) => Number(a > b) - Number(a < b);

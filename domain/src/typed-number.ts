@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { decimalKinds, type Decimal, type DecimalKind } from './decimal';
 
-export type TypedNumber =
+type TypedNumber =
   | { reads: 'number'; value: Decimal }
   | { reads: 'ambiguous'; asDecimal: Decimal; asThousands: Decimal }
   | { reads: 'too-precise'; decimals: number }

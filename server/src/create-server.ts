@@ -14,7 +14,7 @@ import type { Server } from './http/server-type';
 import { detectRestore } from './restore/detect-restore';
 import { routeRegistrars } from './routes';
 
-export interface ServerOptions {
+interface ServerOptions {
   /** The web build of the app, served at `/`. */
   appDirectory?: string;
   /** Comma-separated addresses or CIDR ranges whose `X-Forwarded-*` headers are trusted. */

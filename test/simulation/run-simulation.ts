@@ -11,7 +11,7 @@ import { startRestartableServer } from './restartable-server';
 import { createSimulatedErp } from './simulated-erp';
 import { createSimulatedUser } from './simulated-user';
 
-export interface SimulationOptions {
+interface SimulationOptions {
   seed: number;
   roundCount: number;
   /** For one user in one round. */

@@ -30,7 +30,7 @@ export const createHistory = () => ({
   stopsByTourId: new Map<string, unknown>(),
 });
 
-export interface Actor {
+interface Actor {
   device: TestDevice;
   random: Random;
   history: ReturnType<typeof createHistory>;

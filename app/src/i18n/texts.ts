@@ -3,7 +3,7 @@ import { createInstance } from 'i18next';
 export const languages = ['en', 'it'] as const;
 export type Language = (typeof languages)[number];
 
-export const i18n = createInstance({
+const i18n = createInstance({
   lng: 'en',
   fallbackLng: 'en',
   resources: {},

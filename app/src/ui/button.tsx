@@ -7,7 +7,7 @@ import { Text } from './text';
 import { createStyles, MIN_TARGET_SIZE, radius, space, useColors, type ColorName } from './theme';
 import { Touchable } from './touchable';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'soft' | 'plain' | 'danger';
+type ButtonVariant = 'primary' | 'secondary' | 'soft' | 'plain' | 'danger';
 
 export interface ButtonProps {
   label: string;
@@ -79,7 +79,7 @@ export function BaseButton(props: BaseButtonProps) {
 
 export const Button: (props: ButtonProps) => ReactNode = BaseButton;
 
-export interface IconButtonProps extends Omit<ButtonProps, 'icon' | 'accessibilityLabel'> {
+interface IconButtonProps extends Omit<ButtonProps, 'icon' | 'accessibilityLabel'> {
   icon: IconName;
   /** Shown on the corner when above zero. */
   count?: number;

@@ -6,7 +6,7 @@ import { Text } from './text';
 import { createStyles, MIN_TARGET_SIZE, radius, space } from './theme';
 import { Touchable } from './touchable';
 
-export interface ChipProps {
+interface ChipProps {
   label: string;
   onPress: () => void;
   /** When defined, the chip is a toggle with the checkbox role. */

@@ -8,7 +8,7 @@ import { useKitLabels } from './kit-labels';
 import { Text } from './text';
 import { createStyles, radius, space, useColors } from './theme';
 
-export interface EmptyStateProps {
+interface EmptyStateProps {
   icon: IconName;
   title: string;
   message?: string;

@@ -97,7 +97,7 @@ export function TextField({ label, hint, error, style, ...props }: TextFieldProp
   );
 }
 
-export interface SearchFieldProps extends Omit<InputProps, 'ref'> {
+interface SearchFieldProps extends Omit<InputProps, 'ref'> {
   /** The accessible name, and the default placeholder. */
   label: string;
   value: string;

@@ -1,11 +1,11 @@
 export { AppearanceProvider, MAX_BAR_FONT_SCALE, useFontScale, useScheme } from './appearance';
 export { Badge, CountBadge } from './badge';
 export { Banner, type Action, type BannerProps } from './banner';
-export { Button, IconButton, type ButtonProps, type ButtonVariant } from './button';
+export { Button, IconButton, type ButtonProps } from './button';
 export { Chip, ChipRow } from './chip';
 export { ContentColumn } from './content-column';
 export { EmptyState, LoadingState } from './empty-state';
-export { Field, SearchField, TextField, useFieldStyles, type FieldProps, type TextFieldProps } from './field';
+export { Field, SearchField, TextField, useFieldStyles, type TextFieldProps } from './field';
 export { Icon } from './icon';
 export type { IconName } from './icons';
 export { KitLabelsContext } from './kit-labels';

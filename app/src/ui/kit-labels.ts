@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 
-export type KitLabel = 'back' | 'close' | 'clear' | 'cancel' | 'undo' | 'search' | 'loading' | 'increase' | 'decrease';
+type KitLabel = 'back' | 'close' | 'clear' | 'cancel' | 'undo' | 'search' | 'loading' | 'increase' | 'decrease';
 
 /** Translates the few labels that the kit's own controls need. */
 export const KitLabelsContext = createContext<((label: KitLabel) => string) | null>(null);

@@ -1,7 +1,7 @@
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { space, useColors } from './theme';
 
-export interface FlexProps extends ViewProps {
+interface FlexProps extends ViewProps {
   gap?: keyof typeof space;
   padding?: keyof typeof space;
   align?: ViewStyle['alignItems'];

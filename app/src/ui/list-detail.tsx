@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { NO_CHROME, ScreenChromeContext } from './screen';
 import { createStyles, useBreakpoint } from './theme';
 
-export interface ListDetailProps {
+interface ListDetailProps {
   list: ReactNode;
   /** Rendered only at the `wide` breakpoint. At the others, navigate to the detail's own route. */
   detail: ReactNode;

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { createStyles, useColors, type ColorName } from './theme';
 
-export interface ProgressBarProps {
+interface ProgressBarProps {
   /** The accessible name. */
   label: string;
   /** Clamped to the range 0 to 1. */

@@ -20,7 +20,7 @@ const MAX_TAB_TITLE_FONT_SCALE = 1.1;
 export const NO_CHROME: ScreenChrome = {};
 export const ScreenChromeContext = createContext(NO_CHROME);
 
-export interface ScreenProps {
+interface ScreenProps {
   title: string;
   subtitle?: string;
   /** Icon buttons at the right of the header. */

@@ -6,7 +6,7 @@ import { Text } from './text';
 import { createStyles, MIN_TARGET_SIZE, radius, space } from './theme';
 import { Touchable } from './touchable';
 
-export interface SectionProps {
+interface SectionProps {
   title?: string;
   action?: Action;
   footer?: string;

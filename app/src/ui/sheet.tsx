@@ -9,7 +9,7 @@ import { Text } from './text';
 import { createStyles, radius, space, useBreakpoint, useIsShortWindow } from './theme';
 import { ToastHost } from './toast';
 
-export interface SheetProps {
+interface SheetProps {
   title: string;
   /** Called by the close button, the backdrop, Escape and Android's Back. */
   onClose: () => void;
@@ -101,7 +101,7 @@ export function Sheet({ title, onClose, footer, scroll = true, fullHeight, child
   );
 }
 
-export interface ConfirmSheetProps extends Pick<SheetProps, 'title' | 'onClose'> {
+interface ConfirmSheetProps extends Pick<SheetProps, 'title' | 'onClose'> {
   message: string;
   confirmLabel: string;
   onConfirm: () => void;

@@ -6,7 +6,7 @@ import { Figure } from './text';
 import { createStyles, MIN_TARGET_SIZE, radius, space } from './theme';
 import { Touchable } from './touchable';
 
-export interface StepperProps {
+interface StepperProps {
   /** What is counted. The three controls are named "Decrease: label", "label: value" and "Increase: label". */
   label: string;
   /** Already formatted. While undefined, only the increment button is shown, with `addLabel`. */

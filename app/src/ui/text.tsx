@@ -3,7 +3,7 @@ import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } fro
 import { MaxFontScaleContext } from './appearance';
 import { fontFamilies, getMaxFontScale, typography, useColors, type ColorName } from './theme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   color?: ColorName;
   strong?: boolean;

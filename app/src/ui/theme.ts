@@ -57,7 +57,7 @@ export const createFlexStyle = (minWidth: number) => ({
   flexBasis: minWidth * Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE),
 });
 
-export type Breakpoint = 'compact' | 'medium' | 'wide';
+type Breakpoint = 'compact' | 'medium' | 'wide';
 
 export function useBreakpoint(): Breakpoint {
   const { width } = useWindowDimensions();

@@ -16,7 +16,7 @@ import { Text } from './text';
 import { createStyles, MIN_TARGET_SIZE, radius, space } from './theme';
 import { Touchable } from './touchable';
 
-export interface Toast {
+interface Toast {
   message: string;
   onUndo?: () => void;
   tone?: 'bad';

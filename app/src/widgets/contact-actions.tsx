@@ -9,7 +9,7 @@ const texts = defineTexts({
   it: { call: 'Chiama', email: 'Email', navigate: 'Naviga', noApp: 'Nessuna app del dispositivo può aprirlo.' },
 });
 
-export interface ContactActionsProps {
+interface ContactActionsProps {
   /** Completes the buttons' accessible names. */
   name: string;
   phone?: string;

@@ -17,7 +17,7 @@ const texts = defineTexts({
   },
 });
 
-export interface DecimalFieldProps extends Omit<TextFieldProps, 'value' | 'onChange' | 'onChangeText'> {
+interface DecimalFieldProps extends Omit<TextFieldProps, 'value' | 'onChange' | 'onChangeText'> {
   kind: DecimalKind;
   value: Decimal | null;
   /** `value` is null for empty text, and for invalid or ambiguous text, in which case `isValid` is false. */

@@ -27,7 +27,7 @@ function useImageUri(kind: 'thumbnails' | 'pictures', hash: string | null): stri
   return loaded?.hash === hash ? loaded.uri : null;
 }
 
-export interface ItemPictureProps {
+interface ItemPictureProps {
   /** Null shows a placeholder. */
   hash: string | null;
   /** The height, and the default width. */

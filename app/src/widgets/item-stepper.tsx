@@ -22,7 +22,7 @@ const texts = defineTexts({
   it: { add: 'Aggiungi', addQty: 'Aggiungi {{qty}}' },
 });
 
-export interface ItemStepperProps {
+interface ItemStepperProps {
   item: PackedItem & Pick<Item, 'code' | 'name'>;
   /** From `useDraftQuantities`; undefined while the item is not in the draft. */
   qty: Decimal | undefined;

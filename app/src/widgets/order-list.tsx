@@ -15,7 +15,7 @@ const texts = defineTexts({
   },
 });
 
-export interface OrderRowProps {
+interface OrderRowProps {
   order: OrderListRow;
   /** False in a list of one customer's orders, where the date is the title. */
   showCustomer: boolean;

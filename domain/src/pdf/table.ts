@@ -1,6 +1,6 @@
 import { contentArea, getLineHeight, textStyles, type PdfWriter, type TextStyle } from './pdf-writer';
 
-export interface TableColumn {
+interface TableColumn {
   title?: string;
   /** In points. One column omits it and takes the remaining width. */
   width?: number;

@@ -24,7 +24,7 @@ export type PullEnd = z.infer<typeof pullEnd>;
  * - `more` ends a page that another must follow.
  * - `done` ends the last page, and `data` is a `pullEnd`. Only now do the steps add up to a state that the server had.
  */
-export type PullStep = 'reset' | 'forget' | 'delete' | 'put' | 'more' | 'done';
+type PullStep = 'reset' | 'forget' | 'delete' | 'put' | 'more' | 'done';
 
 export const pullLine = (step: PullStep, record: RecordName | '' = '', dataJson = 'null'): string =>
   `["${step}","${record}",${dataJson}]\n`;

@@ -6,7 +6,7 @@ import { order } from './orders';
 import { customerPrice, priceList, priceListRow, standingDiscount } from './prices';
 import { tour } from './tours';
 
-export interface RecordType<F extends Fields = Fields> {
+interface RecordType<F extends Fields = Fields> {
   fields: F;
   /** The primary key in both databases, after the company on the server. */
   key: readonly string[];

@@ -13,7 +13,6 @@ export const agent = {
   yearlyTarget: f.orNull(f.money),
   ...reach,
 };
-export type Agent = f.RowOf<typeof agent>;
 
 export const customer = {
   code: f.code,
@@ -72,4 +71,3 @@ export const newCustomer = {
   /** The precision of `lat` and `lng`. */
   pinPrecision: f.oneOf(['', ...pinPrecisions]),
 };
-export type NewCustomer = f.RowOf<typeof newCustomer>;

@@ -20,7 +20,7 @@ export const orderLine = {
 };
 export type OrderLine = f.RowOf<typeof orderLine>;
 
-export const holdCodes = [
+const holdCodes = [
   'item-withdrawn',
   'price-changed',
   'below-floor',

@@ -24,7 +24,7 @@ const viesResponse = z.union([
 ]);
 type ViesResponse = z.infer<typeof viesResponse>;
 
-export interface ViesOptions {
+interface ViesOptions {
   /** The full URL of the `check-vat-number` operation. */
   url: string;
   log: Logger;

@@ -8,7 +8,7 @@ export interface Actor {
   company: StoredCompany;
 }
 
-export type AuditEntry = Pick<typeof auditLog.$inferInsert, 'action' | 'subjectId' | 'subjectName' | 'details'>;
+type AuditEntry = Pick<typeof auditLog.$inferInsert, 'action' | 'subjectId' | 'subjectName' | 'details'>;
 
 export async function recordAudit(db: Db, { user, company }: Actor, entry: AuditEntry): Promise<void> {
   await db.insert(auditLog).values({ ...entry, companyId: company.id, actorEmail: user.email });

@@ -8,14 +8,14 @@ import { hashSecret } from './tokens';
 const MAX_FAILURE_COUNT = 10;
 export const FAILURE_WINDOW_MS = 15 * MINUTE_MS;
 
-export interface Credentials {
+interface Credentials {
   email: string;
   password: string;
   ipAddress: string;
 }
 
 export type CredentialsError = 'wrong-credentials' | 'too-many-attempts';
-export type CredentialsResult = { ok: true; user: StoredUser } | { ok: false; error: CredentialsError };
+type CredentialsResult = { ok: true; user: StoredUser } | { ok: false; error: CredentialsError };
 
 export const normalizeEmail = (email: string): string => email.trim().toLowerCase();
 

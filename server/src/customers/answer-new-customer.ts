@@ -16,7 +16,7 @@ export type NewCustomerAnswer =
   | { status: 'linked'; erpCode: string }
   | { status: 'rejected'; reason: string };
 
-export type NewCustomerAnswerResult =
+type NewCustomerAnswerResult =
   | { ok: true; changed: boolean }
   | { ok: false; error: 'not-found' | 'already-answered' | 'erp-code-missing' | 'erp-code-unknown' };
 

@@ -22,7 +22,7 @@ import {
 } from './find-new-customer';
 import { linkRestoredCustomer } from './link-restored-customer';
 
-export type ReceiveCustomerResult = { ok: true; customer: StoredNewCustomer } | { ok: false; error: 'id-conflict' };
+type ReceiveCustomerResult = { ok: true; customer: StoredNewCustomer } | { ok: false; error: 'id-conflict' };
 
 const hashContent = (submitted: SubmittedCustomer, authorId: string) =>
   createHash('sha256')

@@ -9,7 +9,7 @@ import type { Formats } from '../i18n/formats';
 import type { CourtesyCopyTexts } from './courtesy-copy-texts';
 import type { DocumentContent } from './document-content';
 
-export interface CourtesyCopyBody {
+interface CourtesyCopyBody {
   document: ErpDocument;
   content: DocumentContent;
   texts: CourtesyCopyTexts;

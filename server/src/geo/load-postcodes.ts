@@ -26,7 +26,7 @@ const postcodeRow = z.object({
 });
 type PostcodeRow = z.output<typeof postcodeRow>;
 
-export interface PostcodeReport {
+interface PostcodeReport {
   countries: string[];
   rowCount: number;
   skippedCount: number;

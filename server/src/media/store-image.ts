@@ -9,8 +9,8 @@ const PICTURE_SIZE = 1280;
 const THUMBNAIL_SIZE = 320;
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp', 'gif'];
 
-export type ImageProblem = 'not-an-image' | 'too-many-pixels';
-export type StoredImage = { ok: true; hash: string } | { ok: false; problem: ImageProblem };
+type ImageProblem = 'not-an-image' | 'too-many-pixels';
+type StoredImage = { ok: true; hash: string } | { ok: false; problem: ImageProblem };
 
 /** Baseline JPEG on white, which jsPDF embeds on a phone without decoding it. */
 const renderJpeg = (content: MediaContent, size: number) =>

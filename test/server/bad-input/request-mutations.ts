@@ -39,7 +39,7 @@ function replaceValue(container, [key, ...remainingPath]: string[], value: unkno
   return Array.isArray(container) ? container.with(Number(key), child) : { ...container, [key]: child };
 }
 
-export interface Mutation {
+interface Mutation {
   /** Replaces one parameter, header, field, file name or file content. */
   field?: { path: string[]; value: unknown };
   /** Inserts `bytes` at a fraction of the encoded body's length, and optionally drops the rest. */

@@ -1,14 +1,14 @@
 /** `agent` has the customer of `customer`, and `otherAgent` that of `otherCustomer`. */
 export const appCallerKinds = ['manager', 'agent', 'otherAgent', 'customer', 'otherCustomer'] as const;
 export const callerKinds = ['admin', 'apiKey', ...appCallerKinds] as const;
-export type AppCallerKind = (typeof appCallerKinds)[number];
+type AppCallerKind = (typeof appCallerKinds)[number];
 export type CallerKind = (typeof callerKinds)[number] | 'anonymous';
 
 /** Ends every seeded text. An HTML response that contains it has not escaped that text. */
 export const INJECTED_TAG = '<injected>';
 
 /** A value that occurs in exactly one field of one company. */
-export interface Marker {
+interface Marker {
   name: string;
   companyCode: string;
   /** The app users who may see it. The company's office and ERP may see every marker. */

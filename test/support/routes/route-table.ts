@@ -6,7 +6,7 @@ import { listAdminRoutes, listPublicOfficeRoutes, ONE_PIXEL_GIF } from './office
 import type { RouteTargets } from './seed-company';
 import type { RouteInput } from './route-client';
 
-export interface RouteEntry {
+interface RouteEntry {
   /** A method and a path pattern. */
   route: string;
   /** Every other kind of caller must be refused. */

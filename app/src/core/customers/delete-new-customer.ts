@@ -9,7 +9,7 @@ import { outbox } from '../sync/tables';
 import { discardCustomerForm } from './customer-form';
 import { findUncodedCustomer } from './uncoded-customers';
 
-export type DeleteCustomerResult = { ok: true } | { ok: false; error: 'read-only' | 'not-pending' | 'has-orders' };
+type DeleteCustomerResult = { ok: true } | { ok: false; error: 'read-only' | 'not-pending' | 'has-orders' };
 
 async function hasSubmittedOrders(db: Db, account: Account, id: string): Promise<boolean> {
   const mirroredCount = await db.$count(orders, and(matchCustomer(orders, id), isNotTakenBack));

@@ -9,7 +9,7 @@ import { discardCustomerForm } from './customer-form';
 import { findVatDuplicate, type VatDuplicate } from './find-vat-duplicate';
 import { findUncodedCustomer } from './uncoded-customers';
 
-export type SaveCustomerResult =
+type SaveCustomerResult =
   | { ok: true; id: string }
   | { ok: false; error: 'read-only' | 'not-pending' }
   | { ok: false; error: 'duplicate-vat'; duplicate: VatDuplicate };

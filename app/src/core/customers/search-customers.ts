@@ -25,7 +25,7 @@ export interface CustomerListRow {
   overdue: boolean;
 }
 
-export interface CustomerQuery {
+interface CustomerQuery {
   /** Every word must occur in the name, code, city or VAT number. */
   text: string;
   today: Day;

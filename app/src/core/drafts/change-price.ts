@@ -18,7 +18,7 @@ import { saveException } from './save-exception';
 import { saveLine, type EditableLine } from './save-line';
 import type { DraftLine } from './tables';
 
-export interface PriceInput {
+interface PriceInput {
   /** A typed price is net: it clears the standing discount. If omitted, the resolved price applies. */
   unitPrice?: Decimal;
   /** A chain as typed, such as `35 + 10`. If omitted, the standing discount applies, or none on a typed price. */

@@ -7,7 +7,7 @@ import { findDraft, readDraftLines } from './read-draft';
 import { replaceLines } from './save-line';
 import { draftLines, drafts, type Draft, type DraftLine } from './tables';
 
-export interface DeletedDraft {
+interface DeletedDraft {
   draft: Draft;
   lines: DraftLine[];
 }

@@ -10,7 +10,7 @@ import { getPacking, priceLine } from './price-line';
 export type LineChange = Pick<OrderLine, 'itemCode' | 'name'> &
   ({ kind: 'removed' } | { kind: 'net-price' | 'quantity' | 'vat-rate'; before: Decimal; after: Decimal });
 
-export interface RepriceOptions {
+interface RepriceOptions {
   termsByItem: ReadonlyMap<string, ItemTerms<Item>>;
   sale: Sale;
   /** Whether typed prices and discounts stay. */

@@ -6,7 +6,7 @@ import { buildWorkbookParts, cellStyleIndexes, escapeXml, SHEET_NAMESPACE, type 
 
 export type XlsxCell = { text: string; style?: CellStyle } | { number: Decimal; style?: CellStyle } | { day: Day };
 
-export interface SheetLayout {
+interface SheetLayout {
   columnWidths: readonly number[];
   /** The first rows of the sheet, which stay visible while it scrolls. */
   headerRows: readonly XlsxCell[][];

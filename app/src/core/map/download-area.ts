@@ -12,7 +12,7 @@ export interface MapArea {
   byteCount: number;
 }
 
-export type AreaDownloadResult = { ok: true } | { ok: false; error: Trouble | 'cancelled' };
+type AreaDownloadResult = { ok: true } | { ok: false; error: Trouble | 'cancelled' };
 
 interface DownloadOptions {
   signal?: AbortSignal;

@@ -4,8 +4,7 @@ import { findCustomer, type CustomerRef } from '../customers/find-customer';
 import type { Account } from '../session/account';
 import { enqueue } from '../sync/outbox';
 
-export type SavePinResult =
-  { ok: true } | { ok: false; error: 'read-only' | 'customer-not-found' | 'invalid-position' };
+type SavePinResult = { ok: true } | { ok: false; error: 'read-only' | 'customer-not-found' | 'invalid-position' };
 
 /** Six decimals are about 10 cm. */
 const roundDegrees = (degrees: number) => Number(degrees.toFixed(6));

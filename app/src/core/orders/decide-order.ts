@@ -2,7 +2,7 @@ import type { BodyOf } from '@aco/domain/protocol/endpoint';
 import { decideOrder } from '@aco/domain/protocol/orders';
 import type { Account } from '../session/account';
 
-export type DecisionOutcome = 'decided' | 'already-decided' | 'read-only' | 'unreachable';
+type DecisionOutcome = 'decided' | 'already-decided' | 'read-only' | 'unreachable';
 
 /** A manager's decision needs a connection: a queued one could conflict with another manager's or with a take-back. */
 export async function sendDecision(account: Account, decision: BodyOf<typeof decideOrder>): Promise<DecisionOutcome> {

@@ -11,7 +11,7 @@ import { outbox } from '../sync/tables';
 import { findOrder, type OrderDetail } from './find-order';
 import { pickHeader } from './order-header';
 
-export interface TakeBack {
+interface TakeBack {
   draftId: string;
   /** The draft stays hidden until the server consents; see `settleTakeBack`. */
   awaitsConsent: boolean;

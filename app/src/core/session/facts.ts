@@ -6,7 +6,7 @@ import type { MapArea } from '../map/download-area';
 import { facts } from './tables';
 
 /** The single values that an account keeps. Times are by the device's clock, in milliseconds. */
-export interface Facts {
+interface Facts {
   cursor: string;
   /** The server's epoch at the last pull. It outlives a sign-out, like the outbox that depends on it. */
   epoch: string;

@@ -18,7 +18,7 @@ export interface Credentials {
 }
 
 export type SignInFailure = 'wrong-credentials' | Exclude<Trouble, 'signed-out'>;
-export type SignInResult = { ok: true; account: Account } | { ok: false; why: SignInFailure };
+type SignInResult = { ok: true; account: Account } | { ok: false; why: SignInFailure };
 
 /** With `open`, the account whose session has ended, the same user carries on in it without closing anything. */
 export async function signIn(

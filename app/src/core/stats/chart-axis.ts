@@ -1,4 +1,4 @@
-export interface ChartAxis {
+interface ChartAxis {
   /** 1, 2 or 5 times a power of ten. */
   step: number;
   positiveStepCount: number;

@@ -7,7 +7,7 @@ import { lastPurchases } from './tables';
 
 export const INACTIVE_AFTER_DAYS = 90;
 
-export interface InactiveCustomer {
+interface InactiveCustomer {
   code: string;
   name: string;
   lastPurchaseDate: Day;

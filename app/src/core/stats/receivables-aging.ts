@@ -11,7 +11,7 @@ import { matchAgent, sumMoney } from './sales-filter';
 const agingBuckets = ['not-due', '1-30', '31-60', '61-90', 'over-90'] as const;
 export type AgingBucket = (typeof agingBuckets)[number];
 
-export interface AgingFilter {
+interface AgingFilter {
   /** The customer's current agent; '' selects every agent. */
   agentCode: string;
   today: Day;

@@ -6,7 +6,7 @@ import { isNotTakenBack, readOutboxOrders, type DeviceOrder } from '../orders/ou
 import type { Account } from '../session/account';
 import { matchAgent, sumMoney } from './sales-filter';
 
-export interface UnansweredOrders {
+interface UnansweredOrders {
   /** Oldest first. */
   orders: Pick<DeviceOrder, 'id' | 'number' | 'date' | 'customerName' | 'status' | 'held' | 'totalNet'>[];
   orderCount: number;

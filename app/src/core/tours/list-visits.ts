@@ -7,7 +7,7 @@ import type { Db } from '../db/store';
 import { tours } from '../db/tables';
 import { listTours } from './stored-tours';
 
-export interface CustomerVisit extends TourStop {
+interface CustomerVisit extends TourStop {
   tour: Tour;
 }
 

@@ -10,7 +10,7 @@ import { findTour } from './stored-tours';
 import { resolveStops, type StopDetail } from './tour-detail';
 import { queueTour, updateTour, type TourResult } from './write-tour';
 
-export interface TourPlan {
+interface TourPlan {
   date: Day;
   /** In the order in which the user chose them. */
   customerRefs: readonly CustomerRef[];

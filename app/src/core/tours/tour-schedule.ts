@@ -5,7 +5,7 @@ import type { Db } from '../db/store';
 import { tours } from '../db/tables';
 import { listTours, type TourQuery } from './stored-tours';
 
-export interface TourGroup {
+interface TourGroup {
   period: 'today' | 'upcoming' | 'earlier';
   tours: Tour[];
   hasMore: boolean;

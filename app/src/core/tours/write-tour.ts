@@ -11,7 +11,7 @@ import { findTour } from './stored-tours';
 export type TourError = 'read-only' | 'not-found' | 'not-own' | 'no-stops' | 'too-many-stops' | 'invalid-input';
 export type TourResult = { ok: true; id: string } | { ok: false; error: TourError };
 
-export type TourChange = (tour: Tour, db: Db) => Partial<SubmittedTour> | Promise<Partial<SubmittedTour>>;
+type TourChange = (tour: Tour, db: Db) => Partial<SubmittedTour> | Promise<Partial<SubmittedTour>>;
 
 /** Validates `tour` and queues it. An entry holds the whole tour, so it replaces all but one that may be in flight. */
 export async function queueTour(db: Db, account: Account, tour: SubmittedTour): Promise<TourResult> {

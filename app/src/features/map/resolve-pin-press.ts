@@ -3,7 +3,7 @@ import type { CustomerRef } from '../../core/customers/find-customer';
 import { MAX_MAP_ZOOM, type MapPress } from '../../hooks/map-engine';
 import { findPressedMarker } from '../../widgets/map/markers';
 
-export type PinPressTarget =
+type PinPressTarget =
   | { kind: 'customer'; ref: CustomerRef }
   | { kind: 'cluster'; center: Position; zoom: number }
   /** A cluster that no zoom separates. */

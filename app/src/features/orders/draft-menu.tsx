@@ -11,7 +11,7 @@ import { useDraftCommand } from '../../widgets/ordering/use-draft-command';
 import { useStaffView } from '../../widgets/ordering/use-staff-view';
 import { editorTexts } from './editor-texts';
 
-export interface DraftMenuProps {
+interface DraftMenuProps {
   draftId: string;
   customerRef: CustomerRef;
   onDeleted?: () => void;

@@ -4,7 +4,7 @@ import { Chip, ChipRow } from '../../ui';
 import { orderTexts } from '../../widgets/ordering/order-texts';
 import { editorTexts } from './editor-texts';
 
-export interface DraftShortcutsProps {
+interface DraftShortcutsProps {
   hasUsualItems: boolean;
   /** Makes the edited draft the one that the next screen adds to. */
   beforeNavigate?: () => void;

@@ -29,7 +29,7 @@ import { DraftShortcuts } from './draft-shortcuts';
 import { DraftSignature } from './draft-signature';
 import { editorTexts } from './editor-texts';
 
-export interface OrderEditorProps {
+interface OrderEditorProps {
   draft: Draft;
   onDeleted?: () => void;
   onSubmitted?: (orderId: string) => void;

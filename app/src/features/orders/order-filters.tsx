@@ -42,7 +42,7 @@ const texts = defineTexts({
 
 const PRESET_DAY_COUNTS = [1, 7, 30];
 
-export interface OrderFiltersProps {
+interface OrderFiltersProps {
   filter: OrderFilter;
   onChange: (filter: OrderFilter) => void;
 }

@@ -10,7 +10,7 @@ import { detailTexts } from './detail-texts';
 import { OrderEditor } from './order-editor';
 import { SubmittedOrder } from './submitted-order';
 
-export interface OrderViewProps {
+interface OrderViewProps {
   /** Pass it as `key` too: the view's state belongs to one order. */
   orderId: string;
   /** Shows a draft made from this order in the same place. */

@@ -7,7 +7,7 @@ import { fontFamilies } from '../../ui';
 
 type Scheme = keyof typeof palettes;
 
-export interface BaseStyleOptions {
+interface BaseStyleOptions {
   scheme: Scheme;
   outlineUri: string;
   fontUris: Record<keyof typeof fontFamilies, string>;

@@ -7,7 +7,7 @@ import { fontFamilies } from '../../ui';
 
 type SymbolLayout = NonNullable<SymbolLayerSpecification['layout']>;
 
-export interface Marker {
+interface Marker {
   position: Position;
   properties: Record<string, unknown>;
 }

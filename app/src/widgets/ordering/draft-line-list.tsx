@@ -10,7 +10,7 @@ import { FreeGoodsSheet } from './free-goods-sheet';
 import { LineNoteSheet } from './line-note-sheet';
 import { QuantitySheet } from './quantity-sheet';
 
-export interface DraftLineListProps {
+interface DraftLineListProps {
   ref?: Ref<FlashListRef<ReviewedLine>>;
   lines: readonly ReviewedLine[];
   header?: ReactElement;

@@ -48,7 +48,7 @@ const texts = defineTexts({
   },
 });
 
-export interface DraftLineRowProps {
+interface DraftLineRowProps {
   reviewed: ReviewedLine;
   isExpanded: boolean;
   /** Null collapses the row. */

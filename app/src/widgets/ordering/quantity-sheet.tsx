@@ -12,7 +12,7 @@ import { useSheetCommand } from './use-draft-command';
 import { useLineCommands } from './use-line-commands';
 import { usePackText, type PackedItem } from './use-pack-text';
 
-export interface QuantitySheetProps {
+interface QuantitySheetProps {
   target: LineTarget;
   item: PackedItem & { name: string };
   initialQty: Decimal;

@@ -12,10 +12,10 @@ import { parseDay } from './parse-day';
 import { parseNumber } from './parse-number';
 import { parseCountry, parseDocumentType, parseFlag, parseReplyStatus, type Vocabulary } from './vocabularies';
 
-export type CellProblem = Message & { isAmbiguous?: true };
+type CellProblem = Message & { isAmbiguous?: true };
 
 /** Converts a trimmed, non-empty cell to its stored text. `format` is undefined until the column has been scanned. */
-export type CellReader = (cell: Cell, format: CellFormat | undefined) => string | CellProblem;
+type CellReader = (cell: Cell, format: CellFormat | undefined) => string | CellProblem;
 
 export const numberUnits = { money: 'currency', price: 'currency', percent: 'percent', qty: 'none' } as const;
 

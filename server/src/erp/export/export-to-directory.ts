@@ -15,7 +15,7 @@ import { serializeDocument } from './serialize-document';
 // Each batch has its own staging directory, whose path is the batch's export target. It lies inside the output
 // directory, so that a rename is atomic, but outside the subdirectories that the ERP empties.
 
-export interface ExportReport {
+interface ExportReport {
   orderCount: number;
   customerCount: number;
 }

@@ -4,7 +4,7 @@ import { documents } from '../../db/tables';
 import { PROVISIONAL_SOURCE } from '../import/connector';
 import { getDocumentKey, type SalesDocument } from '../sales-documents/sales-document';
 
-export interface MatchedInvoices {
+interface MatchedInvoices {
   /** No stored document has their type, year and number. */
   added: SalesDocument[];
   /** Another source has supplied the document, but perhaps not its lines or its PDF. They take its customer and date. */

@@ -7,7 +7,7 @@ import { customers } from '../../db/tables';
 
 /** `vatNumber` is normalized. */
 type TaxIdentity = Pick<Customer, 'vatNumber' | 'taxCode' | 'postcode'>;
-export type CustomerIdentity = TaxIdentity & { code: string };
+type CustomerIdentity = TaxIdentity & { code: string };
 
 /** In order of code, so that the same customer wins a tie in every import. */
 export async function readCustomerIdentities(

@@ -9,7 +9,7 @@ export interface FeedColumn {
   defaultValue: string | null;
 }
 
-export interface Feed {
+interface Feed {
   /** Null for replies, which are applied instead of stored. */
   record: RecordName | null;
   columns: FeedColumn[];

@@ -37,7 +37,7 @@ export function getPriceConditions(feed: FeedName): { hasPrice: SQL; hasPriceMov
   };
 }
 
-export type RowCountsByDay = Map<string, number>;
+type RowCountsByDay = Map<string, number>;
 
 /** The stored rows of the stage's source for each day. Empty unless the feed is history. */
 export async function countRowsByDay(

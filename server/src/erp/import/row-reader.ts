@@ -5,14 +5,14 @@ import type { FeedPart, FeedRow } from './connector';
 import { feeds } from './feeds';
 import { rowRules, type RowProblem, type RowValues } from './row-rules';
 
-export interface ParsedRow {
+interface ParsedRow {
   values: RowValues;
   problems: RowProblem[];
   /** Some cell could not be read for lack of a format. */
   isAmbiguous: boolean;
 }
 
-export type RowReader = (row: FeedRow, formats: Record<string, CellFormat> | undefined) => ParsedRow;
+type RowReader = (row: FeedRow, formats: Record<string, CellFormat> | undefined) => ParsedRow;
 
 export function createRowReader(part: FeedPart, timeZone: string): RowReader {
   const { columns } = feeds[part.feed];

@@ -14,7 +14,7 @@ export interface XmlHandlers {
   onClose?: (name: string, text: string) => void;
 }
 
-export interface XmlParser {
+interface XmlParser {
   write: (text: string) => void;
   close: () => void;
 }

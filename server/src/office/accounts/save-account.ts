@@ -21,7 +21,7 @@ export const accountForm = z.object({
 
 export type AccountValues = z.infer<typeof accountForm>;
 export type AccountError = 'email' | 'emailTaken' | 'agentCode' | 'customerCode' | 'ownRole';
-export type SaveAccountResult = { ok: true; user: StoredUser } | { ok: false; errors: AccountError[] };
+type SaveAccountResult = { ok: true; user: StoredUser } | { ok: false; errors: AccountError[] };
 
 async function validateAccount(db: Db, admin: Admin, values: AccountValues, current?: StoredUser) {
   const { data, error } = userInput.safeParse(values);

@@ -16,7 +16,7 @@ const omitEmptyFields = (fields: Record<string, string>) =>
  * `column.N.<name>` is an encoded header, and `value.N.<name>` a fixed value.
  */
 export const mappingBody = z.record(z.string(), f.name.schema).transform(omitEmptyFields);
-export type MappingFields = z.output<typeof mappingBody>;
+type MappingFields = z.output<typeof mappingBody>;
 
 export const encodeHeader = (header: string, negate = false): string => `${negate ? '-' : '+'}${header}`;
 

@@ -14,7 +14,7 @@ import { createCompanyElement, createOrderElement, type OrderWithCustomer } from
 const PAGE_SIZE = 100;
 
 /** All bounds are inclusive. */
-export interface OrderRange {
+interface OrderRange {
   firstDate: Day;
   lastDate: Day;
   firstNumber: number;

@@ -5,7 +5,7 @@ import { findElement, getText, listChildren, type XmlElement } from '../../xml/x
 // Values pass through as text, so the importer checks them as it checks a spreadsheet's. No supplier element is read.
 
 export const catalogFeeds = ['items', 'item_specs', 'price_list_rows', 'stock'] as const;
-export type ProductRecords = Record<(typeof catalogFeeds)[number], FeedRecord[]>;
+type ProductRecords = Record<(typeof catalogFeeds)[number], FeedRecord[]>;
 
 export interface CatalogOptions {
   priceListNames: string[];

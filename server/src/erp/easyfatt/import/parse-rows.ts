@@ -7,7 +7,7 @@ import { removeVat } from '../../sales-documents/sales-document';
 import { findElement, getText, listChildren, type XmlElement } from '../../xml/xml-element';
 import { InvalidValueError, parseDecimal, readOptionalCode, readOptionalDecimal } from '../../xml/xml-values';
 
-export interface EasyfattRow {
+interface EasyfattRow {
   line: DocumentLine;
   commissionRate: Decimal | null;
 }

@@ -1,7 +1,7 @@
 import type { TrytonClient } from '../rpc/client';
 import { isTrytonError } from '../tryton-error';
 
-export type CreateResult = { ok: true; id: number } | { ok: false; reason: string };
+type CreateResult = { ok: true; id: number } | { ok: false; reason: string };
 
 /** A business error is returned, since nothing was created. Any other failure throws, since the record may exist. */
 export async function createRecord(client: TrytonClient, model: string, values: object): Promise<CreateResult> {

@@ -8,15 +8,15 @@ import Big from 'big.js';
 // from unrounded amounts. Each of these can move a total by a cent or more from the one that the buyer saw. This module
 // chooses the last decimals of the unit prices so that Tryton's arithmetic gives the order's own totals.
 
-export type PricedLine = Pick<OrderLine, 'qty' | 'unitPrice' | 'discount' | 'vatRate'>;
+type PricedLine = Pick<OrderLine, 'qty' | 'unitPrice' | 'discount' | 'vatRate'>;
 
 /** The quantity and unit price of one sale line in Tryton. */
-export interface LinePart {
+interface LinePart {
   quantity: Big;
   price: Big;
 }
 
-export interface FittedLine<Line extends PricedLine = PricedLine> {
+interface FittedLine<Line extends PricedLine = PricedLine> {
   line: Line;
   /** One part, unless no single price gives the totals. */
   parts: LinePart[];

@@ -45,7 +45,7 @@ const partySchema = idRecord.extend({
 type Address = z.infer<typeof addressSchema>;
 type Party = z.infer<typeof partySchema>;
 
-export interface CustomerLookups {
+interface CustomerLookups {
   agentIndex: AgentIndex;
   priceLists: PriceListVariants;
   products: Product[];

@@ -12,7 +12,7 @@ const CALL_TIMEOUT_MS = 4 * MINUTE_MS;
 
 /** Clauses such as `['code', '=', 'C1']`. They are combined with AND, unless the first element is `'OR'`. */
 export type Domain = readonly unknown[];
-export type CallContext = Record<string, unknown>;
+type CallContext = Record<string, unknown>;
 
 /** A search includes deactivated records only with this context. */
 export const INCLUDE_INACTIVE = { active_test: false };
@@ -87,7 +87,7 @@ export class TrytonClient {
   }
 }
 
-export type TrytonLogin = Pick<TrytonSettings, 'url' | 'database' | 'username' | 'password'>;
+type TrytonLogin = Pick<TrytonSettings, 'url' | 'database' | 'username' | 'password'>;
 
 export async function logIn({ url, database, username, password }: TrytonLogin): Promise<TrytonClient> {
   const databaseUrl = `${url.replace(/\/$/, '')}/${encodeURIComponent(database)}/`;
