@@ -2,8 +2,8 @@
 import { join } from 'node:path';
 import { chromium, type Browser, type Page, type ViewportSize } from '@playwright/test';
 import sharp from 'sharp';
-import { getButton } from '../test/browser/support/catalog-page';
 import { findChromium } from '../test/browser/support/find-chromium';
+import { getButton } from '../test/browser/support/locators';
 import { demoAccounts } from './demo/accounts';
 import { SAMPLE_CUSTOMER_CODE } from './demo/customers';
 

@@ -1,7 +1,7 @@
 import { sessions } from '@aco/server/auth/tables';
-import { getButton } from './support/catalog-page';
 import { failStatements } from './support/fail-statements';
 import { expect, expectAccessible, submitSignInForm, test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 const HOUR_MS = 3_600_000;
 

@@ -1,13 +1,7 @@
 import { getRelativeDay, sampleFeeds } from '../support/sample-feeds';
-import {
-  chooseCustomer,
-  expectAccessibleSheets,
-  getButton,
-  getItemCells,
-  getVisibleText,
-  openItem,
-} from './support/catalog-page';
+import { chooseCustomer, expectAccessibleSheets, getItemCells, openItem } from './support/catalog-page';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { getButton, getVisibleText } from './support/locators';
 
 test('acceptance 1: the catalog shows the reserved price of the selected customer', async ({ page, signIn }) => {
   await signIn('agent');

@@ -3,9 +3,8 @@ import type { Page } from '@playwright/test';
 import { fakeVatNumbers } from '../../dev/fake-vat-registry';
 import { sampleFeeds } from '../support/sample-feeds';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { getButton, getField } from './support/locators';
 
-const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const openCustomersTab = (page: Page) => page.getByRole('tab', { name: 'Customers' }).click();
 
 async function openForm(page: Page) {

@@ -2,8 +2,8 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createBarcodeVideo } from './support/barcode-video';
-import { getButton, getVisibleText } from './support/catalog-page';
 import { test as baseTest, expect, expectAccessible } from './support/fixtures';
+import { getButton, getVisibleText } from './support/locators';
 
 const VALVE_BARCODE = '8001234567897';
 

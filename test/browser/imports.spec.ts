@@ -3,10 +3,10 @@ import { join } from 'node:path';
 import { getErpDirectory } from '@aco/server/erp/erp-directories';
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, submitSignInForm, test } from './support/fixtures';
+import { clickButton } from './support/locators';
 
 test.use({ environmentOptions: { feeds: {} } });
 
-const clickButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
 const expectHeading = (page: Page, name: string) => expect(page.getByRole('heading', { name })).toBeVisible();
 
 async function uploadFiles(page: Page, files: Record<string, string | Buffer>) {

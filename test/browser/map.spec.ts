@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { mapFeeds, openTestTileArchive } from '../support/map-fixtures';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { clickButton } from './support/locators';
 
 /** Every pin is in Bologna, so the map opens with one stacked pin at its centre. */
 const customers = mapFeeds.customers.map((row) => ({ ...row, city: row.city && 'Bologna' }));
@@ -12,7 +13,6 @@ const WATER_COLOR = 'cbdfea';
 
 const getMap = (page: Page) => page.getByRole('region', { name: 'Map of customers' });
 const openMapTab = (page: Page) => page.getByRole('tab', { name: 'Map' }).click();
-const clickButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
 
 async function readCornerColor(page: Page) {
   const corner = sharp(await getMap(page).screenshot()).extract({ left: 10, top: 10, width: 1, height: 1 });

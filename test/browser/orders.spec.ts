@@ -1,11 +1,10 @@
 import type { Page } from '@playwright/test';
 import { wholesaleFeeds } from '../support/wholesale-feeds';
-import { chooseCustomer, expectAccessibleSheets, getButton, getVisibleText } from './support/catalog-page';
+import { chooseCustomer, expectAccessibleSheets } from './support/catalog-page';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { getButton, getField, getVisibleText } from './support/locators';
 
 test.use({ environmentOptions: { feeds: wholesaleFeeds } });
-
-const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
 async function reviewThreeValves(page: Page) {
   await getButton(page, 'Add: Ball valve').click();

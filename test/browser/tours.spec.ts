@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 import { mapFeeds } from '../support/map-fixtures';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { clickButton } from './support/locators';
 
 // Playwright denies the location permission unless a test grants it.
 test.use({ environmentOptions: { feeds: mapFeeds } });
 
-const clickButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
 const getStops = (page: Page) => page.getByRole('button', { name: /^\d\. / });
 
 /** The sortable grid positions its rows itself, so their order in the document says nothing. */

@@ -1,10 +1,8 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible } from './fixtures';
+import { getButton } from './locators';
 
-export const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-
-export const getVisibleText = (page: Page, text: string | RegExp) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
+export { getButton };
 
 export const getItemCells = (page: Page) => page.getByTestId('catalog-item').filter({ visible: true });
 
