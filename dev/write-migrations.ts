@@ -16,7 +16,7 @@ function generate(dialect: string, schema: string, out: string) {
 // Tables with short rows are declared WITHOUT ROWID, which halves the cost of an insert.
 // drizzle-kit has no option for it.
 const withLongRows: RecordName[] = ['items', 'customers', 'orders', 'newCustomers', 'tours'];
-const derivedTables = ['tourCustomers', 'dailyTurnover', 'rankings', 'lastPurchases'];
+const derivedTables = ['catalogTrigrams', 'tourCustomers', 'dailyTurnover', 'rankings', 'lastPurchases'];
 const clusteredTables = [...recordNames.filter((record) => !withLongRows.includes(record)), ...derivedTables].map(
   snakeCase,
 );

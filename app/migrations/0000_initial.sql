@@ -25,6 +25,11 @@ CREATE TABLE `catalog_price_scopes` (
 	`day` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `catalog_trigrams` (
+	`trigram` text PRIMARY KEY NOT NULL,
+	`entry_count` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `customer_forms` (
 	`replaces_id` text PRIMARY KEY NOT NULL,
 	`details` text NOT NULL

@@ -23,6 +23,8 @@ describe('text search', () => {
     ['m8', ['VI-008']],
     ['x', ['VI-008']],
     ['vite m', ['VI-008']],
+    ['v 12', ['AD-001', 'VT-120']],
+    ['λ', ['PL-001']],
     ['50%', ['CF-250']],
     ['valvola ½"', ['VT-120']],
     ['v_te', []],
@@ -147,6 +149,7 @@ describe('incremental updates', () => {
 
   test.each([
     [{ basePrice: '9' }, { searchText: 'valve' }],
+    [{ name: 'Valve XL' }, { searchText: 'xl' }],
     [{ category: 'Valves' }, { category: 'Valves' }],
     [{ barcode: '036000291452' }, { searchText: '036000291452' }],
     [{ packBarcode: '18001234567894' }, { searchText: '18001234567894' }],

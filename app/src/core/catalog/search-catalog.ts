@@ -15,7 +15,7 @@ import {
   type PageRange,
   type SearchCriteria,
 } from './search-query';
-import { buildShortWordQuery, buildTrigramQuery, hasMoreHits } from './trigram-query';
+import { buildTrigramQuery, hasMoreHits } from './trigram-query';
 
 export const MAX_SEARCH_LENGTH = 200;
 
@@ -42,23 +42,18 @@ async function findExactCodes(db: Db, criteria: SearchCriteria): Promise<string[
  */
 async function findMatchingCodes(db: Db, criteria: PageCriteria): Promise<string[]> {
   const { words, sort, offset, limit } = criteria;
-  if (words.length === 0) return readCodes(db, selectPageByScan(criteria));
+  const trigramQuery = await buildTrigramQuery(db, words);
+  if (!trigramQuery) return readCodes(db, selectPageByScan(criteria));
 
-  let trigramQuery = buildTrigramQuery(words);
-  for (let hitLimit = Math.max(FIRST_HIT_LIMIT, offset + limit); ; hitLimit *= LIMIT_GROWTH_FACTOR) {
-    if (trigramQuery && (sort === 'name' || !(await hasMoreHits(db, trigramQuery, hitLimit)))) {
-      return readCodes(db, selectPageFromHits(criteria, trigramQuery));
-    }
-
+  let hitLimit = Math.max(FIRST_HIT_LIMIT, offset + limit);
+  while (sort !== 'name' && (await hasMoreHits(db, trigramQuery, hitLimit))) {
     const [lastRow] = await db.values<[SqlValue]>(selectSortKey(criteria, hitLimit * getRowsPerHit(sort)));
     const lastKey = lastRow?.[0] ?? null;
     const codes = await readCodes(db, selectPageByScan(criteria, lastKey));
     if (codes.length === limit || lastKey === null) return codes;
-
-    // Looking up a short word is slow if it is common, so that waits until a scan has failed.
-    trigramQuery ||= await buildShortWordQuery(db, words);
-    if (!trigramQuery) return readCodes(db, selectPageByScan(criteria));
+    hitLimit *= LIMIT_GROWTH_FACTOR;
   }
+  return readCodes(db, selectPageFromHits(criteria, trigramQuery));
 }
 
 /** Returns the codes of the active items that match `filter`: exact code or barcode matches, then `filter.sort` order. */

@@ -8,6 +8,8 @@ const ID_SPACING = 2 ** 16;
 /** With the trailing spaces every character starts a trigram, which is how shorter words are looked up. */
 const indexedText = sql`name_key || ' ' || code_key || '  '`;
 
+const trigramIndex = sql`fts5(text, tokenize = 'trigram case_sensitive 1', content = '', detail = none, columnsize = 0)`;
+
 /** Computes the index keys of the active items that meet `condition`, in `catalog_staged_items`. */
 async function stageItems(db: Db, condition: SQL): Promise<void> {
   await db.run(sql`
@@ -51,6 +53,24 @@ async function insertEntries(db: Db): Promise<void> {
   await db.run(sql`insert into catalog_search (rowid, text) select ${id}, ${indexedText} from ${from}`);
 }
 
+/** Adds the terms of an FTS5 table to `catalog_trigrams`. */
+async function countTrigrams(db: Db, schema: SQL, table: SQL): Promise<void> {
+  await db.run(sql`create virtual table temp.catalog_terms using fts5vocab(${schema}, ${table}, row)`);
+  await db.run(sql`
+    insert into catalog_trigrams (trigram, entry_count) select term, doc from catalog_terms where true
+    on conflict do update set entry_count = entry_count + excluded.entry_count`);
+  await db.run(sql`drop table catalog_terms`);
+}
+
+/** Indexes the staged items once more on their own, so that the whole of `catalog_search` need not be read. */
+async function countStagedTrigrams(db: Db): Promise<void> {
+  await db.run(sql`create virtual table temp.catalog_staged_search using ${trigramIndex}`);
+  await db.run(sql`
+    insert into catalog_staged_search (rowid, text) select rowid, ${indexedText} from catalog_staged_items`);
+  await countTrigrams(db, sql`temp`, sql`catalog_staged_search`);
+  await db.run(sql`drop table catalog_staged_search`);
+}
+
 async function dropTemporaryTables(db: Db): Promise<void> {
   await db.run(sql`drop table catalog_staged_items`);
   await db.run(sql`drop table catalog_sorted_items`);
@@ -69,16 +89,15 @@ async function runWithoutEntryIndexes(db: Db, write: (db: Db) => Promise<void>):
 
 export async function rebuildSearchIndex(db: Db): Promise<void> {
   await db.run(sql`delete from catalog_entries`);
+  await db.run(sql`delete from catalog_trigrams`);
   await db.run(sql`drop table if exists catalog_search`);
-  await db.run(sql`
-    create virtual table catalog_search
-    using fts5(text, tokenize = 'trigram case_sensitive 1', content = '', detail = none, columnsize = 0)`);
-  await db.run(sql`create virtual table if not exists catalog_trigrams using fts5vocab(catalog_search, row)`);
+  await db.run(sql`create virtual table catalog_search using ${trigramIndex}`);
   await stageItems(db, sql`true`);
   await allocateIds(db);
   await runWithoutEntryIndexes(db, insertEntries);
-  await dropTemporaryTables(db);
   await db.run(sql`insert into catalog_search (catalog_search) values ('optimize')`);
+  await countTrigrams(db, sql`main`, sql`catalog_search`);
+  await dropTemporaryTables(db);
 }
 
 /** Reindexes the items in the subquery `itemCodes`. Returns false if the index must be rebuilt instead. */
@@ -96,7 +115,10 @@ export async function updateSearchIndex(db: Db, itemCodes: SQL): Promise<boolean
   await db.run(sql`delete from catalog_staged_items where code in (select code from catalog_entries)`);
 
   const hasFreeIds = await allocateIds(db);
-  if (hasFreeIds) await insertEntries(db);
+  if (hasFreeIds) {
+    await insertEntries(db);
+    await countStagedTrigrams(db);
+  }
   await dropTemporaryTables(db);
   return hasFreeIds;
 }

@@ -1,4 +1,4 @@
-// Derived from the mirror. search-index.ts creates the FTS5 tables, because drizzle cannot declare virtual tables, and
+// Derived from the mirror. search-index.ts creates the FTS5 table, because drizzle cannot declare virtual tables, and
 // price-cache.ts creates a table for each price scope.
 import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
@@ -32,6 +32,13 @@ export const catalogEntries = sqliteTable(
       .where(sql`pack_barcode_key is not null`),
   ],
 );
+
+/** The terms of the trigram index. Its fts5vocab table is no substitute: SQLite 3.55 reads all of that for a range. */
+export const catalogTrigrams = sqliteTable('catalog_trigrams', {
+  trigram: text().primaryKey(),
+  /** Includes the entries that were removed since the last rebuild. */
+  entryCount: integer().notNull(),
+});
 
 /** The customers and days whose net prices are cached. */
 export const catalogPriceScopes = sqliteTable('catalog_price_scopes', {

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { Db } from '../db/store';
 
 /** A word that starts more trigrams than this is too common for the index to be faster than a scan. */
-const MAX_ALTERNATIVE_COUNT = 32;
+const MAX_ALTERNATIVE_COUNT = 40;
 
 /** Returns the fewest trigrams that cover `word`; none if it has one or two characters. */
 function listCoveringTrigrams(word: string): string[] {
@@ -16,27 +16,23 @@ function listCoveringTrigrams(word: string): string[] {
 
 const quoteTerm = (term: string) => `"${term}"`;
 
-/** Matches every trigram that starts with `shortWord`. Returns '' if there are too many. */
-async function expandShortWord(db: Db, shortWord: string): Promise<string> {
-  const trigrams = await db.values<[string]>(sql`
-    select term from catalog_trigrams where term >= ${shortWord} and term <= ${`${shortWord}\u{10ffff}`}
-    limit ${MAX_ALTERNATIVE_COUNT + 1}`);
-  if (trigrams.length > MAX_ALTERNATIVE_COUNT) return '';
+/** Returns the trigrams that start with the rarest of `shortWords`, or null if every word starts too many. */
+async function expandRarestWord(db: Db, shortWords: readonly string[]): Promise<string[] | null> {
   // Folded text has no punctuation, so "???" matches nothing.
-  return `(${trigrams.flat().map(quoteTerm).join(' OR ') || '"???"'})`;
+  const [row] = await db.values<[string]>(sql`
+    select json_group_array(coalesce(trigram, '???')) from json_each(${JSON.stringify(shortWords)}) word
+    left join catalog_trigrams on trigram between word.value and word.value || char(0x10ffff)
+    group by word.key having count(*) <= ${MAX_ALTERNATIVE_COUNT} order by total(entry_count) limit 1`);
+  return row ? (JSON.parse(row[0]) as string[]) : null;
 }
 
-/** Builds an FTS5 query that every entry containing all the folded `words` matches; '' if none has three characters. */
-export function buildTrigramQuery(words: readonly string[]): string {
-  return [...new Set(words.flatMap(listCoveringTrigrams))].map(quoteTerm).join(' AND ');
-}
-
-/** The same for `words` of one or two characters; '' if they are too common for the index to help. */
-export async function buildShortWordQuery(db: Db, words: readonly string[]): Promise<string> {
-  const maxLength = Math.max(...words.map((word) => word.length));
-  const clauses: string[] = [];
-  for (const word of new Set(words)) if (word.length === maxLength) clauses.push(await expandShortWord(db, word));
-  return clauses.filter(Boolean).join(' AND ');
+/** Builds an FTS5 query that every entry containing all the folded `words` matches; null if the index cannot help. */
+export async function buildTrigramQuery(db: Db, words: readonly string[]): Promise<string | null> {
+  if (words.length === 0) return null;
+  const trigrams = new Set(words.flatMap(listCoveringTrigrams));
+  if (trigrams.size > 0) return [...trigrams].map(quoteTerm).join(' AND ');
+  const alternatives = await expandRarestWord(db, words);
+  return alternatives && alternatives.map(quoteTerm).join(' OR ');
 }
 
 export async function hasMoreHits(db: Db, trigramQuery: string, hitCount: number): Promise<boolean> {
