@@ -39,6 +39,7 @@ export function createFormats({ language, tag }: Locale, currency: string) {
     formatDigits(canonical(kind, value), prefix, suffix);
   const createDayFormatter = (options: Intl.DateTimeFormatOptions): ((day: Day) => string) =>
     createDateFormatter(tag, { ...options, timeZone: 'UTC' });
+  const formatDay = createDayFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
   const formatLongDay = createDayFormatter({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' });
   const formatMonth = createDayFormatter({ month: 'long', year: 'numeric' });
   const formatQuantity = createDecimalFormatter('qty');
@@ -70,7 +71,9 @@ export function createFormats({ language, tag }: Locale, currency: string) {
     fileSize: (byteCount: number) =>
       byteCount < 1e6 ? `${formatNumber(Math.ceil(byteCount / 1e3))} kB` : `${formatNumber(byteCount / 1e6, 1)} MB`,
     /** `8 Jan 2027`. Like the other day formatters, it gives '' for ''. */
-    day: createDayFormatter({ day: 'numeric', month: 'short', year: 'numeric' }),
+    day: formatDay,
+    /** `day` with no-break spaces, for a line of text that may wrap. */
+    nonBreakingDay: (day: Day) => formatDay(day).replaceAll(' ', '\u00a0'),
     /** `8 Jan` */
     shortDay: createDayFormatter({ day: 'numeric', month: 'short' }),
     /** `Friday 8 January 2027` */

@@ -25,10 +25,18 @@ export function CustomerPanel({ customer, placement, onClose }: CustomerPanelPro
     const saveButton = (
       <Button variant="primary" label={t('savePin')} loading={placement.save.isRunning} onPress={placement.save.run} />
     );
-    return <MapPanel title={name} subtitle={t(placement.hint)} footer={saveButton} onClose={placement.cancel} />;
+    return (
+      <MapPanel
+        key="placement"
+        title={name}
+        subtitle={t(placement.hint)}
+        footer={saveButton}
+        onClose={placement.cancel}
+      />
+    );
   }
   return (
-    <MapPanel title={name} subtitle={formatAddress(customer, country)} onClose={onClose}>
+    <MapPanel key={customer.ref} title={name} subtitle={formatAddress(customer, country)} onClose={onClose}>
       <Row gap="xs" wrap>
         <Badge icon={pin ? 'map-pin' : 'map-pin-off'} label={t(pin?.precision ?? 'notOnMap')} />
         {overdue && <OverdueBadge />}

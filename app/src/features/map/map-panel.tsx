@@ -21,7 +21,7 @@ export function MapPanel({ title, subtitle, onClose, footer, children }: MapPane
   const panelRef = useRef<View>(null);
 
   // In tab order the panel follows the whole customer list.
-  useEffect(() => panelRef.current?.focus(), [title, subtitle]);
+  useEffect(() => panelRef.current?.focus(), []);
 
   useFocusEffect(
     useCallback(() => {
@@ -49,7 +49,7 @@ export function MapPanel({ title, subtitle, onClose, footer, children }: MapPane
               {title}
             </Text>
             {!!subtitle && (
-              <Text variant="small" color="muted">
+              <Text variant="small" color="muted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
                 {subtitle}
               </Text>
             )}

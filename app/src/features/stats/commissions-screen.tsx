@@ -65,7 +65,7 @@ function InvoiceRow({ row }: { row: CommissionRow }) {
   return (
     <ListRow
       title={row.customerName || row.docNo}
-      subtitle={row.customerName ? `${row.docNo} · ${formats.day(row.docDate)}` : formats.day(row.docDate)}
+      subtitle={row.customerName ? `${row.docNo} · ${formats.nonBreakingDay(row.docDate)}` : formats.day(row.docDate)}
       trailing={
         <Column gap="xs" align="flex-end">
           <Figure strong>{formats.money(row.amount)}</Figure>

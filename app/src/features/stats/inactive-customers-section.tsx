@@ -24,7 +24,7 @@ export function InactiveCustomersSection({ agentCode }: { agentCode: string }) {
         <ListRow
           key={code}
           title={name}
-          subtitle={t('lastPurchase', { date: formats.day(lastPurchaseDate) })}
+          subtitle={t('lastPurchase', { date: formats.nonBreakingDay(lastPurchaseDate) })}
           chevron
           onPress={() => navigation.navigate('Customer', { customer: code })}
         />

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { getChartAxis } from '../../core/stats/chart-axis';
 import type { TurnoverPoint } from '../../core/stats/turnover';
@@ -17,7 +17,6 @@ const MIN_PERIOD_LABEL_WIDTH = 34;
 function Bars({ points, plotWidth }: { points: TurnoverPoint[]; plotWidth: number }) {
   const colors = useColors();
   const formats = useFormats();
-  const { fontScale } = useWindowDimensions();
   const { fontFamily, fontSize } = typography.caption;
 
   const groupWidth = plotWidth / points.length;
@@ -60,8 +59,9 @@ function Bars({ points, plotWidth }: { points: TurnoverPoint[]; plotWidth: numbe
       yAxisThickness={0}
       yAxisLabelWidth={AXIS_LABEL_WIDTH}
       yAxisLabelContainerStyle={styles.axisLabel}
-      // The axis has a fixed width, and the library cannot turn font scaling off for its labels.
-      yAxisTextStyle={{ fontFamily, fontSize: fontSize / fontScale, color: colors.muted }}
+      // The axis has a fixed width.
+      allowFontScaling={false}
+      yAxisTextStyle={{ fontFamily, fontSize, color: colors.muted }}
       formatYLabel={formatAxisLabel}
       disablePress
       disableScroll
@@ -117,7 +117,7 @@ export function TurnoverChart({ points }: { points: TurnoverPoint[] }) {
 
 const styles = StyleSheet.create({
   chart: { minHeight: PLOT_HEIGHT + LABELS_HEIGHT, overflow: 'hidden' },
-  axisLabel: { alignItems: 'flex-end', paddingRight: space.xs },
+  axisLabel: { justifyContent: 'flex-end', paddingRight: space.xs },
   periodLabels: { marginLeft: AXIS_LABEL_WIDTH },
   periodLabel: { flex: 1 },
 });

@@ -29,7 +29,7 @@ export function UnansweredOrdersSection({ agentCode }: { agentCode: string }) {
         <ListRow
           key={order.id}
           title={order.customerName}
-          subtitle={`${order.number} · ${formats.day(order.date)}`}
+          subtitle={`${order.number} · ${formats.nonBreakingDay(order.date)}`}
           trailing={formats.money(order.totalNet)}
           onPress={() => navigation.navigate('Order', { order: order.id })}
         >

@@ -15,12 +15,12 @@ import {
   ListRow,
   LoadingState,
   ProgressBar,
-  Row,
   Section,
   Sheet,
   Text,
   type IconName,
 } from '../../ui';
+import { FigureRow } from '../figure-row';
 import { exportButtonTexts } from './texts';
 import { useExport } from './use-export';
 
@@ -116,10 +116,9 @@ function ExportProgress({ progress, onCancel }: { progress: number; onCancel: ()
   return (
     <>
       <Column gap="sm">
-        <Row justify="space-between" wrap>
-          <Text color="muted">{t(progress < 1 ? 'preparing' : 'finishing')}</Text>
+        <FigureRow label={<Text color="muted">{t(progress < 1 ? 'preparing' : 'finishing')}</Text>}>
           <Figure strong>{`${Math.floor(progress * 100)}%`}</Figure>
-        </Row>
+        </FigureRow>
         <ProgressBar label={t('preparing')} value={progress} />
       </Column>
       <Button label={t('cancel')} onPress={onCancel} />

@@ -8,7 +8,6 @@ import { troubleTexts, useFormats, useTexts } from '../../i18n';
 import { Icon, ListRow, Text, useColors, useToast } from '../../ui';
 import { ledgerTexts } from './ledger-texts';
 
-const NO_BREAK_SPACE = '\u00a0';
 const iconByType = { invoice: 'file-text', delivery_note: 'truck', credit_note: 'undo-2' } as const;
 
 /** A press opens the document's PDF in the share sheet. */
@@ -33,7 +32,7 @@ export function DocumentRow({ document }: { document: ListedDocument }) {
   return (
     <ListRow
       title={document.number}
-      subtitle={`${t(document.type)} · ${formats.day(document.date).replaceAll(' ', NO_BREAK_SPACE)}`}
+      subtitle={`${t(document.type)} · ${formats.nonBreakingDay(document.date)}`}
       leading={
         openPdf.isRunning ? (
           <ActivityIndicator aria-label={t('downloading')} color={colors.accent} />

@@ -9,11 +9,11 @@ export function ReceivableRow({ row }: { row: StatementRow }) {
   return (
     <ListRow
       title={row.docNo}
-      subtitle={t('due', { day: formats.day(row.dueDate) })}
+      subtitle={t('due', { day: formats.nonBreakingDay(row.dueDate) })}
       trailing={<Figure strong>{formats.money(row.outstanding)}</Figure>}
     >
       <Text variant="caption" color="muted">
-        {t('issued', { day: formats.day(row.docDate) })}
+        {t('issued', { day: formats.nonBreakingDay(row.docDate) })}
       </Text>
       {row.outstanding !== row.amount && (
         <Text variant="caption" color="muted">
