@@ -22,6 +22,9 @@ export interface BannerProps {
   fullWidth?: boolean;
 }
 
+/** With less room beside it, the action wraps under the message. */
+const MIN_CONTENT_WIDTH = 180;
+
 const defaultIcons: Record<Tone, IconName> = {
   neutral: 'info',
   accent: 'info',
@@ -56,7 +59,7 @@ export function Banner({
         { backgroundColor: colors[background], borderColor: colors.rule },
       ]}
     >
-      <View style={styles.content}>
+      <View style={[styles.content, fullWidth && styles.barContent]}>
         <Icon name={icon} color={foreground} />
         <View style={styles.texts}>
           {!!title && (
@@ -91,10 +94,11 @@ const styles = StyleSheet.create({
   rounded: { borderRadius: radius.md },
   content: {
     flexDirection: 'row',
-    ...createFlexStyle(170),
+    ...createFlexStyle(MIN_CONTENT_WIDTH),
     gap: space.md,
     paddingVertical: space.md,
   },
+  barContent: { flexBasis: MIN_CONTENT_WIDTH },
   texts: { flex: 1 },
   action: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, maxWidth: '100%', justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },

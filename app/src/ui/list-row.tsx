@@ -11,8 +11,10 @@ export interface ListRowProps {
   subtitle?: string;
   icon?: IconName;
   leading?: ReactNode;
-  /** A string is shown as a figure. In a pressable row it must not be a control. */
+  /** Wraps under the texts when they need the width. A string is shown as a figure. */
   trailing?: ReactNode;
+  /** An icon or switch that stays at the right edge. In a pressable row, neither it nor `trailing` may be a control. */
+  accessory?: ReactNode;
   /** Shown under the subtitle, such as badges. */
   children?: ReactNode;
   onPress?: () => void;
@@ -43,6 +45,7 @@ export function ListRow(props: ListRowProps) {
         </View>
         {typeof trailing === 'string' ? <Figure>{trailing}</Figure> : trailing}
       </View>
+      {props.accessory}
       {props.chevron && <Icon name="chevron-right" color="muted" size={18} />}
     </>
   );
@@ -95,7 +98,7 @@ export function SwitchRow({ label, hint, icon, value, onChange }: SwitchRowProps
         title={label}
         subtitle={hint}
         icon={icon}
-        trailing={
+        accessory={
           <Pressable accessible={false} tabIndex={-1}>
             {control}
           </Pressable>

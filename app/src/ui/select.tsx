@@ -46,7 +46,7 @@ export function OptionSheet<Value extends string | number>({
             role="radio"
             title={option.label}
             selected={option.value === value}
-            trailing={option.value === value && <Icon name="check" color="accent" />}
+            accessory={option.value === value && <Icon name="check" color="accent" />}
             onPress={() => {
               onClose();
               onChange(option.value);

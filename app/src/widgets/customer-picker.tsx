@@ -73,7 +73,7 @@ const PickerRow = memoizeRow(function PickerRow(props: PickerRowProps) {
       selected={isSelected}
       disabled={isLocked}
       leading={multiple && <Icon name={isSelected ? 'square-check' : 'square'} color="accent" />}
-      trailing={!multiple && isSelected && <Icon name="check" color="accent" />}
+      accessory={!multiple && isSelected && <Icon name="check" color="accent" />}
       onPress={() => {
         if (!multiple) onClose();
         onSelect(row.ref);

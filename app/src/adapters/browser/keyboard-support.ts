@@ -12,6 +12,7 @@ function recordFocus({ target }: FocusEvent): void {
 
 /** When Back removes the focused control, Tab continues from the control that opened the screen. */
 function restoreLostFocus(): void {
+  if (focusHistory[0]?.isConnected) return;
   // `focus` has no effect on an element that is hidden or removed.
   for (const element of focusHistory) if (document.activeElement === document.body) element.focus();
 }

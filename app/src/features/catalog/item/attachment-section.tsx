@@ -41,7 +41,7 @@ function AttachmentRow({ attachment: { name, hash, bytes } }: { attachment: Atta
       icon="paperclip"
       title={name}
       subtitle={open.isRunning && !isCached ? tCommon('loading') : details}
-      trailing={isCached ? <Icon name="circle-check" color="good" /> : <Icon name="download" color="muted" />}
+      accessory={isCached ? <Icon name="circle-check" color="good" /> : <Icon name="download" color="muted" />}
       disabled={open.isRunning}
       onPress={open.run}
     />

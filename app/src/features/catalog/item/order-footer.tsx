@@ -34,7 +34,13 @@ interface AddFormProps {
   onChangeQty: (qty: Decimal | null) => void;
 }
 
-function AddForm({ detail: { item, terms }, sale, typedQty, onChangeQty }: AddFormProps) {
+function AddForm({
+  detail: { item, terms },
+  sale,
+  typedQty,
+  onChangeQty,
+  onAdd,
+}: AddFormProps & { onAdd: () => void }) {
   const t = useTexts(itemTexts);
   const tOrder = useTexts(orderTexts);
   const account = useAccount();
@@ -56,6 +62,7 @@ function AddForm({ detail: { item, terms }, sale, typedQty, onChangeQty }: AddFo
   }
 
   function handleAdd() {
+    onAdd();
     if (sale.customer) addLine(sale.customer.ref);
     else setOpenSheet('customer');
   }
@@ -115,7 +122,7 @@ export function OrderFooter({ line, ...formProps }: AddFormProps & { line: Draft
   const availableQty = isStaffView && hasStock ? availability.availableQty : null;
   const qty = line?.qty ?? formProps.typedQty;
   // The stepper takes over the focus of the form that it replaces.
-  const [startedWithForm] = useState(line === null);
+  const [isAddedByForm, setAddedByForm] = useState(false);
 
   return (
     <>
@@ -133,12 +140,12 @@ export function OrderFooter({ line, ...formProps }: AddFormProps & { line: Draft
             </Text>
           </Column>
           <Column gap="xs">
-            <ItemStepper item={item} qty={line.qty} autoFocus={startedWithForm} />
+            <ItemStepper item={item} qty={line.qty} autoFocus={isAddedByForm} />
             <PackCaption item={item} qty={line.qty} align="center" />
           </Column>
         </Row>
       ) : (
-        <AddForm {...formProps} />
+        <AddForm {...formProps} onAdd={() => setAddedByForm(true)} />
       )}
     </>
   );
