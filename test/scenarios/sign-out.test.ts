@@ -1,4 +1,7 @@
+import { createStore } from 'jotai';
 import { expect, test } from 'vitest';
+import { accountAtom } from '../../app/src/hooks/account';
+import { signOutAtom } from '../../app/src/hooks/sign-out';
 import { updateRows } from '../support/feed-files';
 import { sampleFeeds } from '../support/sample-feeds';
 import { useTestEnvironment } from '../support/use-test-environment';
@@ -52,4 +55,16 @@ test('a pull that completes during the sign-out does not save its cursor', async
   await agent.sync();
 
   expect((await agent.dumpMirror()).items).toHaveLength(sampleFeeds.items.length);
+});
+
+test('a sign-out that cannot erase the data does not look complete', async () => {
+  const agent = await (await useTestEnvironment()).signIn('agent');
+  const atoms = createStore();
+  atoms.set(accountAtom, agent.account);
+  agent.controls.beforeSql = (statement) => {
+    if (statement === 'commit') throw new Error('The disk is full');
+  };
+
+  await expect(atoms.set(signOutAtom)).rejects.toThrow('The disk is full');
+  expect(atoms.get(accountAtom)).toBe(agent.account);
 });

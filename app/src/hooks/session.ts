@@ -2,7 +2,7 @@ import { atom, useSetAtom } from 'jotai';
 import type { Device } from '../core/device';
 import type { Account } from '../core/session/account';
 import { readFact } from '../core/session/facts';
-import { resumeAccount, signIn, signOut, type Credentials, type SignInFailure } from '../core/session/sign-in';
+import { resumeAccount, signIn, type Credentials, type SignInFailure } from '../core/session/sign-in';
 import { accountAtom } from './account';
 import { chosenCustomerAtom } from './active-customer';
 import { usePlatform } from './platform';
@@ -11,7 +11,6 @@ import { isPresentingAtom } from './presentation-mode';
 
 /** True from launch until the biometric check or a password sign-in succeeds. */
 export const isLockedAtom = atom(false);
-export const isSigningOutAtom = atom(false);
 
 const activateAccountAtom = atom(null, async (_get, set, account: Account) => {
   set(chosenCustomerAtom, await account.store.read((db) => readFact(db, 'activeCustomer')));
@@ -38,25 +37,9 @@ const signInAtom = atom(null, async (get, set, device: Device, credentials: Cred
   return null;
 });
 
-const signOutAtom = atom(null, async (get, set) => {
-  const account = get(accountAtom);
-  if (!account) return;
-  // The account's screens unmount first, because its profile and store are about to go.
-  set(isSigningOutAtom, true);
-  set(accountAtom, null);
-  try {
-    await signOut(account);
-    await set(updatePreferencesAtom, account.device.secrets, { biometricUnlock: false });
-  } finally {
-    set(isSigningOutAtom, false);
-  }
-});
-
 /** The returned function resolves to null on success. */
 export function useSignIn(): (credentials: Credentials) => Promise<SignInFailure | null> {
   const { device } = usePlatform();
   const dispatchSignIn = useSetAtom(signInAtom);
   return (credentials) => dispatchSignIn(device, credentials);
 }
-
-export const useSignOut = (): (() => Promise<void>) => useSetAtom(signOutAtom);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { countUnsentWork, type UnsentWork } from '../../core/session/unsent-work';
 import { useAccount } from '../../hooks/account';
-import { useSignOut } from '../../hooks/session';
+import { useSignOut } from '../../hooks/sign-out';
 import { useAction } from '../../hooks/use-action';
 import { commonTexts, useTexts } from '../../i18n';
 import { Banner, Button, Sheet, Text } from '../../ui';

@@ -1,6 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 import { useAccount, useStatus } from '../../hooks/account';
-import { useSignOut } from '../../hooks/session';
+import { useSignOut } from '../../hooks/sign-out';
 import { useAction } from '../../hooks/use-action';
 import { commonTexts, troubleTexts, useTexts } from '../../i18n';
 import { Banner, Button, Column, Figure, ProgressBar, Row, Text, useColors } from '../../ui';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { usePlatform } from '../../hooks/platform';
-import { isSigningOutAtom } from '../../hooks/session';
+import { isSigningOutAtom } from '../../hooks/sign-out';
 import { commonTexts, useTexts } from '../../i18n';
 import { Button, LoadingState } from '../../ui';
 import { AuthPage } from './auth-page';
