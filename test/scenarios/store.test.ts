@@ -5,6 +5,7 @@ import { sql } from 'drizzle-orm';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { deferCheckpoint } from '../../app/src/core/db/checkpoint';
 import { createConnection, MAX_CACHED_STATEMENTS } from '../../app/src/core/db/create-connection';
+import shippedMigrations from '../../app/src/core/db/migrations.json' with { type: 'json' };
 import { openStore } from '../../app/src/core/db/open-store';
 import { IDLE_DELAY_MS, type Db } from '../../app/src/core/db/store';
 import { openSqlite } from '../support/node-sqlite';
@@ -26,6 +27,15 @@ test('write flushes to disk, also after writeWithoutFlush', async () => {
   await store.writeWithoutFlush(async () => undefined);
 
   expect(await store.write((db) => db.values(sql`pragma synchronous`))).toEqual([[SYNCHRONOUS_FULL]]);
+});
+
+test('a migration drops the shadow table of a record that the app no longer has', async () => {
+  const connection = openSqlite(':memory:');
+  await openStore(connection);
+  await connection.execute('create table shadow_removed_records (code text)', []);
+  await openStore(connection, [...shippedMigrations, []]);
+
+  expect(await connection.execute("select name from sqlite_schema where name glob 'shadow_*'", [])).toEqual([]);
 });
 
 describe('a deferred checkpoint', () => {

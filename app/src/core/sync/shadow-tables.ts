@@ -24,8 +24,12 @@ export async function createShadowTables(db: Db): Promise<void> {
   }
 }
 
+/** Reads the names from the schema, because an earlier version of the app may have had other records. */
 export async function dropShadowTables(db: Db): Promise<void> {
-  for (const name of mirrorTableNames) await db.run(sql.raw(`drop table if exists ${SHADOW_PREFIX}${name}`));
+  const tables = await db.values<[name: string]>(
+    sql`select name from sqlite_schema where type = 'table' and name glob ${`${SHADOW_PREFIX}*`}`,
+  );
+  for (const [name] of tables) await db.run(sql.raw(`drop table ${name}`));
 }
 
 export async function replaceMirrorWithShadowTables(db: Db): Promise<void> {
