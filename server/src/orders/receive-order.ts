@@ -91,9 +91,10 @@ function storeOrderForNewCustomer(context: Context, submission: Submission, id: 
   return context.db.transaction(async (transaction) => {
     const { caller } = submission;
     const customer = await resolveNewCustomer(transaction, caller.company.id, id);
+    const isPermitted = hasReceipt(submission) || (customer && mayOrderForNewCustomer(caller, customer));
+    if (!isPermitted) return { ok: false, error: 'customer-not-found' };
     // Another device may still offer the customer again.
-    if (!customer && hasReceipt(submission)) return storeOrder(context, transaction, submission);
-    if (!customer || !mayOrderForNewCustomer(caller, customer)) return { ok: false, error: 'customer-not-found' };
+    if (!customer) return storeOrder(context, transaction, submission);
 
     const resolved = { newCustomerId: customer.id, customerCode: customer.erpCode, customerName: customer.name };
     const submitted = { ...submission.submitted, ...resolved };

@@ -1,10 +1,12 @@
 import { headers } from '@aco/domain/protocol/endpoint';
+import { users } from '@aco/server/auth/tables';
 import { orders } from '@aco/server/db/tables';
 import { installation } from '@aco/server/pull/tables';
 import { declareRestore } from '@aco/server/restore/detect-restore';
 import { eq, sql } from 'drizzle-orm';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { buildOrderBody, createApiClient } from '../../support/api-client';
+import { queueCustomer } from '../../support/customer-fixtures';
 import { updateRows } from '../../support/feed-files';
 import { sampleFeeds } from '../../support/sample-feeds';
 import { readOrder } from '../orders/order-fixtures';
@@ -71,6 +73,20 @@ describe("after a restore, agent A1's order for agent A2's customer", () => {
 
     expect(await offerAgain(body)).toMatchObject({ status: 404, body: { id: body.id } });
   });
+});
+
+test("an order for a pending customer is accepted on its receipt when a restore undoes its author's promotion", async () => {
+  const { agent, context, createUser } = await createCompany();
+  const newCustomerId = await queueCustomer(agent);
+  await agent.sync();
+  const author = await createUser('manager');
+  const client = await createApiClient(author);
+  const body = buildOrderBody({}, { customerCode: '', newCustomerId });
+  const { receipt } = (await client.post('/orders', body)).body;
+  await context.db.delete(orders).where(eq(orders.id, body.id));
+  await context.db.update(users).set({ role: 'agent', agentCode: 'A2' }).where(eq(users.id, author.id));
+
+  expect((await client.post('/orders', body, { [headers.orderReceipt]: receipt })).status).toBe(200);
 });
 
 describe('an order without a receipt, for a customer assigned after the backup', () => {
