@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import shippedMigrations from '../../../app/src/core/db/migrations.json' with { type: 'json' };
 import { openStore } from '../../../app/src/core/db/open-store';
 import { submitDraft } from '../../../app/src/core/orders/submit-draft';
+import { forgetCursor } from '../../../app/src/core/sync/staging';
 import { updateRows } from '../../support/feed-files';
 import { sampleFeeds } from '../../support/sample-feeds';
 import type { TestDevice } from '../../support/test-device';
@@ -36,6 +37,11 @@ async function crashAtEachStatement(
 
 const readStatuses = async (device: TestDevice) => (await readOrderList(device)).map((order) => order.status);
 
+const pullKinds = [
+  ['an incremental pull', async () => {}],
+  ['a full download', (device: TestDevice) => device.account.store.write(forgetCursor)],
+] as const;
+
 describe('a crash at any SQL statement', () => {
   test('of submit leaves either the whole draft or the whole queued order', async () => {
     const { agent } = await createCompany();
@@ -59,8 +65,9 @@ describe('a crash at any SQL statement', () => {
     expect(await erp.receiveOrderIds()).toEqual([id]);
   });
 
-  test('of a pull leaves either the old or the new state of the server', async () => {
+  test.each(pullKinds)('of %s leaves either the old or the new state of the server', async (_kind, preparePull) => {
     const { agent, importFeeds, signIn } = await createCompany();
+    await preparePull(agent);
     const oldMirror = await agent.dumpMirror();
     await importFeeds({
       items: updateRows(sampleFeeds.items.slice(0, -1), { code: 'VT-120' }, { base_price: '11.00' }),
@@ -127,8 +134,9 @@ describe('a full disk', () => {
     expect(await readOrderList(agent)).toMatchObject([{ id, status: 'draft', lineCount: 100 }]);
   });
 
-  test('fails a pull and keeps the mirror, until there is space again', async () => {
+  test.each(pullKinds)('fails %s and keeps the mirror, until there is space again', async (_kind, preparePull) => {
     const { agent, importFeeds } = await createCompany();
+    await preparePull(agent);
     const oldMirror = await agent.dumpMirror();
     await importFeeds({ items: manyItems });
     await fillDisk(agent);
