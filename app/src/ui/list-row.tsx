@@ -6,7 +6,7 @@ import type { IconName } from './icons';
 import { Figure, Text } from './text';
 import { createFlexStyle, createStyles, space, useColors, type ColorName } from './theme';
 
-export interface ListRowProps {
+interface ListRowProps {
   title: string;
   subtitle?: string;
   icon?: IconName;
@@ -68,7 +68,7 @@ export function ListRow(props: ListRowProps) {
   );
 }
 
-export interface SwitchRowProps {
+interface SwitchRowProps {
   label: string;
   hint?: string;
   icon?: IconName;
@@ -108,7 +108,7 @@ export function SwitchRow({ label, hint, icon, value, onChange }: SwitchRowProps
   );
 }
 
-export interface ValueRowProps {
+interface ValueRowProps {
   label: string;
   value: string;
   strong?: boolean;

@@ -58,7 +58,7 @@ export function OptionSheet<Value extends string | number>({
   );
 }
 
-export interface SelectProps<Value> extends ChoiceProps<Value>, FieldProps {
+interface SelectProps<Value> extends ChoiceProps<Value>, FieldProps {
   /** Shown while `value` matches no option. */
   placeholder?: string;
   disabled?: boolean;

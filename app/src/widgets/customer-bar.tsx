@@ -73,9 +73,8 @@ export function CustomerBar({ trailing }: { trailing?: ReactNode }) {
       {isPickerOpen && (
         <CustomerPicker
           selectedRefs={customer ? [customer.ref] : []}
-          clearLabel={t('clear')}
           onSelect={chooseCustomer}
-          onClear={() => chooseCustomer(null)}
+          clearAction={{ label: t('clear'), onPress: () => chooseCustomer(null) }}
           onClose={() => setPickerOpen(false)}
         />
       )}

@@ -18,6 +18,7 @@ import {
   Sheet,
   space,
   VirtualList,
+  type Action,
 } from '../ui';
 import { CustomerStatusBadges } from './customer-status';
 
@@ -25,7 +26,6 @@ const texts = defineTexts({
   en: {
     title: 'Choose a customer',
     search: 'Search customers',
-    noCustomer: 'No customer',
     empty: 'No customers yet',
     noMatches: 'No customers match',
     searchHint: 'Search by name, code, city or VAT number.',
@@ -34,7 +34,6 @@ const texts = defineTexts({
   it: {
     title: 'Scegli un cliente',
     search: 'Cerca clienti',
-    noCustomer: 'Nessun cliente',
     empty: 'Ancora nessun cliente',
     noMatches: 'Nessun cliente trovato',
     searchHint: 'Cerca per nome, codice, città o partita IVA.',
@@ -42,16 +41,15 @@ const texts = defineTexts({
   },
 });
 
-export interface CustomerPickerProps {
+interface CustomerPickerProps {
   title?: string;
   selectedRefs?: readonly CustomerRef[];
   /** Shown as selected, and disabled. */
   lockedRefs?: readonly CustomerRef[];
   /** With `multiple` it is called for selected rows too, and the caller toggles. */
   onSelect: (ref: CustomerRef) => void;
-  /** Adds a first row, labelled `clearLabel`, that selects no customer. */
-  onClear?: () => void;
-  clearLabel?: string;
+  /** Adds a first row that selects no customer. */
+  clearAction?: Action;
   onClose: () => void;
   /** Shows checkboxes, and keeps the sheet open after a selection. */
   multiple?: boolean;
@@ -86,7 +84,7 @@ const PickerRow = memoizeRow(function PickerRow(props: PickerRowProps) {
 
 /** A searchable sheet of the user's customers, pending ones included. It is open while it is mounted. */
 export function CustomerPicker(props: CustomerPickerProps) {
-  const { selectedRefs = [], lockedRefs = [], onSelect, onClear, onClose, multiple } = props;
+  const { selectedRefs = [], lockedRefs = [], onSelect, clearAction, onClose, multiple } = props;
   const t = useTexts(texts);
   const search = useCustomerSearch();
   const listRef = useRef<FlashListRef<CustomerListRow>>(null);
@@ -126,13 +124,13 @@ export function CustomerPicker(props: CustomerPickerProps) {
         }}
         style={styles.search}
       />
-      {onClear && search.text === '' && (
+      {clearAction && search.text === '' && (
         <ListRow
-          title={props.clearLabel ?? t('noCustomer')}
+          title={clearAction.label}
           color="accent"
           onPress={() => {
             onClose();
-            onClear();
+            clearAction.onPress();
           }}
         />
       )}

@@ -6,7 +6,7 @@ import { queueOrderMail } from './queue-order-mail';
 
 export type OrderAnswer = { status: 'accepted'; erpNumber?: string } | { status: 'rejected'; reason: string };
 
-export type OrderAnswerResult =
+type OrderAnswerResult =
   { ok: true; changed: boolean } | { ok: false; error: 'not-found' | 'already-answered' | 'order-held' };
 
 /** A cumulative reply file repeats old answers, including the acceptance of an order that the ERP later cancelled. */

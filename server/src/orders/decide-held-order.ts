@@ -3,13 +3,13 @@ import type { Context } from '../context';
 import { answerOrder } from './answer-order';
 import { lockOrder, updateOrder, type StoredOrder } from './find-order';
 
-export interface HoldDecision {
+interface HoldDecision {
   id: string;
   decision: 'approve' | 'reject';
   reason: string;
 }
 
-export type HoldDecisionResult =
+type HoldDecisionResult =
   { ok: true; status: StoredOrder['status'] } | { ok: false; error: 'order-not-found' | 'order-not-held' };
 
 function isRepeatedDecision({ status, holds }: StoredOrder, decision: HoldDecision['decision']): boolean {

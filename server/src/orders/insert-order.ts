@@ -4,7 +4,7 @@ import type { Db } from '../db/connect';
 import { prepareOnce } from '../db/prepare-once';
 import { orders } from '../db/tables';
 
-export type NewOrder = Order & { companyId: number; contentHash: string; creditSequence: number | null };
+type NewOrder = Order & { companyId: number; contentHash: string; creditSequence: number | null };
 
 const placeholders = Object.fromEntries(
   ['companyId', 'contentHash', 'creditSequence', ...Object.keys(order)].map((name) => [name, sql.placeholder(name)]),

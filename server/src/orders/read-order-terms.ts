@@ -25,7 +25,7 @@ const customerFields = [
 
 export type OrderCustomer = Pick<Customer, (typeof customerFields)[number]>;
 
-export interface OrderTermsQuery {
+interface OrderTermsQuery {
   companyId: number;
   orderId: string;
   customerCode: string;

@@ -17,8 +17,8 @@ import { mayOrderForCustomer, mayOrderForNewCustomer } from './may-order-for';
 import { queueOrderMail } from './queue-order-mail';
 import { readOrderTerms, type OrderTerms } from './read-order-terms';
 
-export type ReceiveOrderError = 'id-conflict' | 'customer-not-found' | 'total-too-large';
-export type ReceiveOrderResult =
+type ReceiveOrderError = 'id-conflict' | 'customer-not-found' | 'total-too-large';
+type ReceiveOrderResult =
   { ok: true; order: Order & { contentHash: string } } | { ok: false; error: ReceiveOrderError };
 
 /** What a device reports about its earlier uploads of an order. */

@@ -11,7 +11,7 @@ const PAGE_CHARACTERS = 2_000_000;
 /** Records whose rows can be long are read a few at a time, so that a page stays near its size. */
 const rowsAtOnce: Partial<Record<RecordName, number>> = { items: 2_500, orders: 100, tours: 500 };
 
-export interface Part {
+interface Part {
   step: 'delete' | 'put';
   record: RecordName;
   /** The same rows go to every user of the role. */

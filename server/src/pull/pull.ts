@@ -13,7 +13,7 @@ import { planFirstDownload, progressAt, type FirstDownload } from './first-downl
 import { readOutlook, type Outlook } from './outlook';
 import { includesSnapshot, type Snapshot } from './snapshot';
 
-export interface Page {
+interface Page {
   gzipped: Buffer;
   cursor: string;
   progress: number;

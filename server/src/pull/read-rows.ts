@@ -16,18 +16,13 @@ export interface Window {
 }
 
 /** Rows as the JSON text that goes on the wire, and the sort values of the last one. */
-export interface Rows {
+interface Rows {
   json: string;
   count: number;
   last: unknown[];
 }
 
-export type ReadRows = (
-  window: Window,
-  record: RecordName,
-  after: unknown[] | null,
-  limit: number,
-) => Promise<Rows | null>;
+type ReadRows = (window: Window, record: RecordName, after: unknown[] | null, limit: number) => Promise<Rows | null>;
 
 function wireRow(record: RecordName, fieldNames: readonly string[], viewer: Viewer): SQL {
   const { fields } = recordType(record);

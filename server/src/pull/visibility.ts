@@ -17,7 +17,7 @@ export interface Viewer {
 type ForViewer = (viewer: Viewer) => SQL;
 
 /** Which rows a role receives, and what it gets in place of the fields that it may not see. */
-export interface Share<Field extends PropertyKey = string> {
+interface Share<Field extends PropertyKey = string> {
   rows?: ForViewer;
   masks?: Partial<Record<Field, ForViewer>>;
 }

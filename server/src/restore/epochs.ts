@@ -4,7 +4,7 @@ import { addMilliseconds, DAY_MS } from '../durations';
 import { installation } from '../pull/tables';
 
 /** The time allowed after a restore for the ERP's files and the devices to bring back the lost customers. */
-export const RECOVERY_DAYS = 14;
+const RECOVERY_DAYS = 14;
 
 /** Whether a restore has ended `epoch`, which a device reports. Undefined stands for the current one. */
 export async function isEarlierEpoch(db: Db, epoch: string | undefined): Promise<boolean> {

@@ -2,8 +2,6 @@ import type { Page } from '@playwright/test';
 import { expect, expectAccessible } from './fixtures';
 import { getButton } from './locators';
 
-export { getButton };
-
 export const getItemCells = (page: Page) => page.getByTestId('catalog-item').filter({ visible: true });
 
 export async function chooseCustomer(page: Page, name: string) {

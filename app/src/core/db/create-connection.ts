@@ -9,7 +9,7 @@ export interface PreparedStatement {
 }
 
 /** What a SQLite library must provide. */
-export interface SqliteDriver {
+interface SqliteDriver {
   prepare(sql: string): PreparedStatement | Promise<PreparedStatement>;
   close(): void | Promise<void>;
 }

@@ -7,7 +7,7 @@ import type { Trouble } from '../session/http';
 import { countOutbox, type OutboxCounts } from './outbox';
 
 /** The part of the status that the database holds. Times are by the device's clock, in milliseconds. */
-export interface SavedStatus extends OutboxCounts {
+interface SavedStatus extends OutboxCounts {
   /** Null until the first download is complete. */
   profile: Profile | null;
   lastPullAt: number | null;

@@ -3,7 +3,7 @@ import type { Store } from '../db/store';
 import type { Device } from '../device';
 import type { Api } from '../session/api';
 import { readFact, writeFact } from '../session/facts';
-import type { Trouble } from '../session/http';
+import { getTrouble, type Trouble } from '../session/http';
 import { countOutbox } from './outbox';
 import { pullChanges } from './pull';
 import { readSavedStatus, type LiveStatus } from './status';
@@ -39,7 +39,7 @@ export function createSync(device: Device, store: Store, api: Api, status: LiveS
     const uploadFailure = await runUpload();
     if (uploadFailure) return uploadFailure;
     const pullResult = await runPull();
-    if (!pullResult.ok) return pullResult.why === 'refused' ? 'unreachable' : pullResult.why;
+    if (!pullResult.ok) return getTrouble(pullResult.why);
     return pullResult.value.restored ? uploadAndPull() : null;
   }
 

@@ -131,9 +131,8 @@ export function OrderFilters({ filter, onChange }: OrderFiltersProps) {
       {openSheet === 'customer' && (
         <CustomerPicker
           selectedRefs={customerRef ? [customerRef] : []}
-          clearLabel={t('allCustomers')}
           onSelect={(ref) => onChange({ ...filter, customerRef: ref })}
-          onClear={() => onChange({ ...filter, customerRef: undefined })}
+          clearAction={{ label: t('allCustomers'), onPress: () => onChange({ ...filter, customerRef: undefined }) }}
           onClose={closeSheet}
         />
       )}

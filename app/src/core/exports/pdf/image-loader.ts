@@ -16,8 +16,11 @@ export function createImageLoader(account: Account): ImageLoader {
     if (cachedBytes) return { alias: file.urlPath, bytes: cachedBytes };
     if (hasTimedOut) return null;
 
-    const timeout = new Promise<null>((resolve) => setTimeout(() => resolve(null), DOWNLOAD_TIMEOUT_MS));
-    const response = await Promise.race([loadFile(account, file), timeout]);
+    let timer: ReturnType<typeof setTimeout>;
+    const timeout = new Promise<null>((resolve) => {
+      timer = setTimeout(() => resolve(null), DOWNLOAD_TIMEOUT_MS);
+    });
+    const response = await Promise.race([loadFile(account, file), timeout]).finally(() => clearTimeout(timer));
     hasTimedOut ||= response === null;
     return response?.ok ? { alias: file.urlPath, bytes: response.value } : null;
   };
