@@ -158,6 +158,9 @@ td.numeric,
     text-align: right;
     white-space: normal;
   }
+  .stackable .no-wrap {
+    white-space: normal;
+  }
   .stackable td p:not(.hint) {
     text-align: left;
   }

@@ -126,6 +126,7 @@ input::file-selector-button {
   align-items: center;
   gap: 12px;
   min-height: 48px;
+  overflow-wrap: anywhere;
 }
 .checkbox input {
   flex: none;

@@ -15,7 +15,7 @@ import { Table, type Column } from '../kit/table';
 import { useFormats, usePageState, useTexts } from '../page-state';
 import { useColumnLabel } from './column-labels';
 import { feedLabels } from './feed-labels';
-import { importTexts } from './texts';
+import { importTexts, keywordLabels } from './texts';
 
 const PROBLEMS_PER_PAGE = 50;
 const changeTones = { added: 'good', changed: 'info', removed: 'warn' } as const;
@@ -37,10 +37,11 @@ export function HoldNotice({ holds }: { holds: BatchHold[] }) {
 
 function ExampleValue({ example, column, index }: { example: RowExample; column: FeedColumn; index: number }) {
   const texts = useTexts(importTexts);
+  const keywords = useTexts(keywordLabels);
   function localizeValue(stored = ''): string {
     if (isDecimalKind(column.field.kind)) return stored.replace('.', texts.decimalMark);
     const isKeyword = column.field.kind === 'flag' || column.name === 'type';
-    return isKeyword ? (texts.keywords[stored] ?? stored) : stored;
+    return isKeyword ? (keywords[stored] ?? stored) : stored;
   }
 
   const value = localizeValue(example.values[index]);

@@ -20,6 +20,12 @@ export const channelLabels = defineTexts<Record<string, string>>({
   },
 });
 
+/** The stored values of flags and document types. */
+export const keywordLabels = defineTexts<Record<string, string>>({
+  en: { invoice: 'Invoice', delivery_note: 'Delivery note', credit_note: 'Credit note' },
+  it: { yes: 'sì', invoice: 'Fattura', delivery_note: 'DDT', credit_note: 'Nota di credito' },
+});
+
 export const importTexts = defineTexts({
   en: {
     title: 'Imports',
@@ -58,10 +64,6 @@ export const importTexts = defineTexts({
     pendingChanges: 'What would change',
     examples: (feed: string) => `${feed}: some of the rows`,
     decimalMark: '.',
-    keywords: { invoice: 'Invoice', delivery_note: 'Delivery note', credit_note: 'Credit note' } as Record<
-      string,
-      string
-    >,
     problems: 'Problems',
     problemCount: (count: string) => `Problems: ${count}`,
     problemsIntro: 'A row with a problem is set aside: what was stored for it stays as it is.',
@@ -144,7 +146,6 @@ export const importTexts = defineTexts({
     pendingChanges: 'Cosa cambierebbe',
     examples: (feed) => `${feed}: alcune righe`,
     decimalMark: ',',
-    keywords: { yes: 'sì', invoice: 'Fattura', delivery_note: 'DDT', credit_note: 'Nota di credito' },
     problems: 'Problemi',
     problemCount: (count) => `Problemi: ${count}`,
     problemsIntro:
