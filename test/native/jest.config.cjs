@@ -46,5 +46,5 @@ function createProject(platform) {
   };
 }
 
-// With one worker, the second platform finds the first one's files in the cache.
+// Worker processes look up their module resolver by `id`, so they would resolve both projects for one platform.
 module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000, maxWorkers: 1 };

@@ -54,11 +54,16 @@ describe('database', () => {
     ]);
   });
 
-  test('finalizes a statement that fails', async () => {
+  test('finalizes a failed statement at once, and the cached ones on close', async () => {
     const connection = await openDatabase('failing');
+    const { openStatements } = connections.at(-1);
+    const cachedCount = openStatements.size;
 
     await expect(connection.execute('select json(?)', ['{'])).rejects.toMatchObject({ message: 'malformed JSON' });
-    expect(connections.at(-1).openStatements.size).toBe(0);
+    expect(openStatements.size).toBe(cachedCount);
+
+    await connection.close();
+    expect(openStatements.size).toBe(0);
   });
 });
 
