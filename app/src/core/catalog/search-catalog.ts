@@ -1,6 +1,6 @@
 import { foldText } from '@aco/domain/fold-text';
 import type { Sale } from '@aco/domain/pricing';
-import type { SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/store';
 import type { SqlValue } from '../device';
 import { hasPriceRange, sortsByPrice, type CatalogFilter, type CatalogSort } from './catalog-filter';
@@ -27,7 +27,11 @@ const getRowsPerHit = (sort: CatalogSort) => (sort === 'code' ? 1 : 3);
 
 const allRows: PageRange = { offset: 0, limit: Number.MAX_SAFE_INTEGER };
 
-const readCodes = async (db: Db, query: SQL) => (await db.values<[string]>(query)).flat();
+/** One JSON array, because an export reads every match and each row has a cost in the database adapter. */
+async function readCodes(db: Db, query: SQL): Promise<string[]> {
+  const [row] = await db.values<[string]>(sql`with page (code) as (${query}) select json_group_array(code) from page`);
+  return JSON.parse(row?.[0] ?? '[]') as string[];
+}
 
 async function findExactCodes(db: Db, criteria: SearchCriteria): Promise<string[]> {
   const codes = (await findExactMatches(db, criteria.searchText)).map((match) => match.itemCode);
