@@ -152,7 +152,7 @@ td.numeric,
     flex-wrap: wrap;
     align-items: baseline;
     justify-content: end;
-    gap: 0 16px;
+    gap: 4px 16px;
     padding: 4px 0;
     overflow-wrap: anywhere;
     text-align: right;

@@ -32,7 +32,7 @@ html {
   overflow-wrap: break-word;
 }
 h1 {
-  font-size: 1.75rem;
+  font-size: min(1.75rem, 12vw);
   line-height: 1.2;
   font-weight: 600;
   letter-spacing: -0.01em;
