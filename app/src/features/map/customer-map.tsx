@@ -9,6 +9,7 @@ import { useTexts } from '../../i18n';
 import { Column, IconButton, space, useColors, useToast } from '../../ui';
 import { MapCanvas } from '../../widgets/map/map-canvas';
 import type { BaseMapState } from '../../widgets/map/use-base-map';
+import { DownloadAreaButton } from './download-area-button';
 import { createPinOverlay, createRingOverlay } from './pin-overlays';
 import { PlacementPin } from './placement-pin';
 import { resolvePinPress } from './resolve-pin-press';
@@ -62,6 +63,11 @@ export function CustomerMap(props: CustomerMapProps) {
 
   return (
     <MapCanvas label={t('mapLabel')} baseMap={props.baseMap} overlays={overlays} camera={camera} onMove={props.onMove}>
+      {props.baseMap.hasStreets && (
+        <Column style={styles.download}>
+          <DownloadAreaButton />
+        </Column>
+      )}
       {isPlacing ? (
         <PlacementPin />
       ) : (
@@ -81,5 +87,6 @@ export function CustomerMap(props: CustomerMapProps) {
 }
 
 const styles = StyleSheet.create({
+  download: { position: 'absolute', left: space.md, top: space.md },
   controls: { position: 'absolute', right: space.md, bottom: space.md },
 });

@@ -92,7 +92,7 @@ export function DownloadAreaButton() {
   );
   return (
     <>
-      <IconButton icon="download" label={t('downloadArea')} onPress={openSheet} />
+      <IconButton variant="secondary" icon="download" label={t('downloadArea')} onPress={openSheet} />
       {isOpen && (
         <Sheet title={t('downloadArea')} onClose={() => setOpen(false)} footer={footer}>
           <Text color="muted">{t('areaHint')}</Text>

@@ -12,7 +12,6 @@ import { useTexts } from '../../i18n';
 import { IconButton, LoadingState, Screen, useBreakpoint, useIsShortWindow } from '../../ui';
 import { CustomerPicker } from '../../widgets/customer-picker';
 import { useBaseMap } from '../../widgets/map/use-base-map';
-import { DownloadAreaButton } from './download-area-button';
 import { MapContent } from './map-content';
 import { mapTexts } from './texts';
 
@@ -35,14 +34,9 @@ export function MapScreen() {
   const unpinnedRefs = useQuery((db) => listUnpinnedRefs(db), []);
   const selectCustomer = useCallback((customer?: CustomerRef) => navigation.setParams({ customer }), [navigation]);
 
-  const actions = (
-    <>
-      {!showsList && <IconButton icon="search" label={t('search')} onPress={() => setSearching(true)} />}
-      {baseMap.hasStreets && !baseMap.isUnavailable && <DownloadAreaButton />}
-    </>
-  );
+  const searchButton = <IconButton icon="search" label={t('search')} onPress={() => setSearching(true)} />;
   return (
-    <Screen title={t('title')} scroll={false} actions={actions}>
+    <Screen title={t('title')} scroll={false} actions={!showsList && searchButton}>
       {pins && unpinnedRefs && selected !== undefined ? (
         <MapContent
           baseMap={baseMap}
