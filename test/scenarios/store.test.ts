@@ -7,7 +7,7 @@ import { deferCheckpoint } from '../../app/src/core/db/checkpoint';
 import { createConnection, MAX_CACHED_STATEMENTS } from '../../app/src/core/db/create-connection';
 import shippedMigrations from '../../app/src/core/db/migrations.json' with { type: 'json' };
 import { openStore } from '../../app/src/core/db/open-store';
-import { IDLE_DELAY_MS, type Db } from '../../app/src/core/db/store';
+import { IDLE_DELAY_MS } from '../../app/src/core/db/store';
 import { openSqlite } from '../support/node-sqlite';
 
 const SYNCHRONOUS_FULL = 2;
