@@ -22,9 +22,6 @@ export interface BannerProps {
   fullWidth?: boolean;
 }
 
-/** With less room beside it, the action wraps under the message. */
-const MIN_CONTENT_WIDTH = 180;
-
 const defaultIcons: Record<Tone, IconName> = {
   neutral: 'info',
   accent: 'info',
@@ -59,7 +56,7 @@ export function Banner({
         { backgroundColor: colors[background], borderColor: colors.rule },
       ]}
     >
-      <View style={[styles.content, fullWidth && styles.barContent]}>
+      <View style={[styles.content, fullWidth && styles.barContent, !!title && styles.titledContent]}>
         <Icon name={icon} color={foreground} />
         <View style={styles.texts}>
           {!!title && (
@@ -94,11 +91,14 @@ const styles = StyleSheet.create({
   rounded: { borderRadius: radius.md },
   content: {
     flexDirection: 'row',
-    ...createFlexStyle(MIN_CONTENT_WIDTH),
+    ...createFlexStyle(180),
     gap: space.md,
     paddingVertical: space.md,
   },
-  barContent: { flexBasis: MIN_CONTENT_WIDTH },
+  // Not scaled with the text, so that a short action stays beside the message.
+  barContent: { flexBasis: 210 },
+  // A banner with a title has a long message, which needs most of a phone's width.
+  titledContent: createFlexStyle(260),
   texts: { flex: 1 },
   action: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, maxWidth: '100%', justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },

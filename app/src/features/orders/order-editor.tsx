@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { makeDraftCurrent } from '../../core/drafts/change-details';
 import type { LineCheckCache } from '../../core/drafts/check-draft-lines';
 import { reviewContent, type DraftReview } from '../../core/drafts/review-draft';
@@ -13,7 +13,7 @@ import { useChooseCustomer } from '../../hooks/active-customer';
 import { useHasPurchases } from '../../hooks/use-has-purchases';
 import { useQuery } from '../../hooks/use-query';
 import { useFormats, useTexts } from '../../i18n';
-import { Column, ContentColumn, Divider, EmptyState, Figure, LoadingState, Row, Screen, Text } from '../../ui';
+import { Column, ContentColumn, Divider, EmptyState, Figure, LoadingState, Row, Screen, space, Text } from '../../ui';
 import { OrderCopyButton } from '../../widgets/exports/order-copy-button';
 import { DraftLineList } from '../../widgets/ordering/draft-line-list';
 import { orderTexts } from '../../widgets/ordering/order-texts';
@@ -58,6 +58,7 @@ export function OrderEditor({ draft, onDeleted, onSubmitted }: OrderEditorProps)
   const chooseCustomer = useChooseCustomer();
   const isStaffView = useStaffView();
   const hasUsualItems = useHasPurchases(getCustomerRef(draft));
+  const detailsRef = useRef<View>(null);
   const listRef = useRef<FlashListRef<ReviewedLine>>(null);
   const [checkCache] = useState<LineCheckCache>(() => new Map());
   const review = useQuery(
@@ -83,7 +84,10 @@ export function OrderEditor({ draft, onDeleted, onSubmitted }: OrderEditorProps)
     runCommand(makeDraftCurrent(account, id));
   }
 
-  const scrollToDetails = () => listRef.current?.scrollToEnd({ animated: false });
+  function showDetails() {
+    detailsRef.current?.focus();
+    listRef.current?.scrollToEnd({ animated: false });
+  }
 
   const listHeader = (
     <>
@@ -92,7 +96,7 @@ export function OrderEditor({ draft, onDeleted, onSubmitted }: OrderEditorProps)
         <DraftShortcuts
           hasUsualItems={hasUsualItems}
           beforeNavigate={activateDraft}
-          onShowDetails={lines.length > 0 ? scrollToDetails : undefined}
+          onShowDetails={lines.length > 0 ? showDetails : undefined}
         />
       )}
       <Divider />
@@ -106,13 +110,13 @@ export function OrderEditor({ draft, onDeleted, onSubmitted }: OrderEditorProps)
     </>
   );
   const listFooter = (
-    <Column gap="lg" padding="lg">
+    <View ref={detailsRef} tabIndex={-1} style={styles.details}>
       <OrderTotals totals={totals} />
       <Divider />
       <DraftHeaderForm draft={draft} shipTos={review.shipTos} />
       {isStaffView && <DraftSignature draft={draft} />}
       {isStaffView && <DraftCopyButton review={{ ...review, draft }} />}
-    </Column>
+    </View>
   );
   const footer = (
     <Row gap="lg" wrap>
@@ -150,4 +154,7 @@ export function OrderEditor({ draft, onDeleted, onSubmitted }: OrderEditorProps)
   );
 }
 
-const styles = StyleSheet.create({ submit: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  details: { gap: space.lg, padding: space.lg, outlineOffset: -2 },
+  submit: { flexGrow: 1 },
+});
