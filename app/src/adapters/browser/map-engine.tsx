@@ -22,6 +22,25 @@ function mergeStyle(baseStyle: StyleSpecification, overlays: MapOverlay[]): Styl
   return { ...baseStyle, sources, layers: [...baseStyle.layers, ...overlays.flatMap(({ layers }) => layers)] };
 }
 
+type MapContent = Pick<MapViewProps, 'baseStyle' | 'overlays'>;
+
+const serializeLayout = (overlays: MapOverlay[]) =>
+  JSON.stringify(overlays.map(({ id, options, layers }) => [id, options, layers]));
+
+/** `setStyle` clones and compares the features of every source, so a change of data alone goes to its own source. */
+function updateContent(map: BrowserMap, { baseStyle, overlays }: MapContent, previous: MapContent | null): void {
+  const isSameLayout =
+    previous?.baseStyle === baseStyle && serializeLayout(previous.overlays) === serializeLayout(overlays);
+  if (!isSameLayout || !overlays.every(({ id }) => map.getSource(id))) {
+    map.setStyle(mergeStyle(baseStyle, overlays));
+    return;
+  }
+  for (const [index, { id, geoJson }] of overlays.entries()) {
+    if (geoJson === previous.overlays[index]?.geoJson) continue;
+    void map.getSource<GeoJSONSource>(id)?.setData(JSON.parse(geoJson) as FeatureCollection);
+  }
+}
+
 function moveCamera(map: BrowserMap, camera: MapCamera): void {
   const duration = camera.durationMs ?? 0;
   // A panel may have changed the container's size in the same render, and a later resize would end the animation.
@@ -65,6 +84,7 @@ async function createMap(container: HTMLElement, signal: AbortSignal): Promise<B
 
 function MapView({ label, baseStyle, overlays, camera, onMove, onUnavailable }: MapViewProps) {
   const containerRef = useRef<HTMLDivElement>(null);
+  const contentRef = useRef<MapContent>(null);
   const [map, setMap] = useState<BrowserMap | null>(null);
   const handleClick = useEffectEvent((event: MapMouseEvent) => dispatchPress(event, overlays));
   const handleMove = useEffectEvent((movedMap: BrowserMap) => onMove?.(movedMap.getCenter().wrap()));
@@ -84,8 +104,11 @@ function MapView({ label, baseStyle, overlays, camera, onMove, onUnavailable }: 
     return () => abortController.abort();
   }, []);
 
-  // setStyle applies only the differences.
-  useEffect(() => void map?.setStyle(mergeStyle(baseStyle, overlays)), [map, baseStyle, overlays]);
+  useEffect(() => {
+    if (!map) return;
+    updateContent(map, { baseStyle, overlays }, contentRef.current);
+    contentRef.current = { baseStyle, overlays };
+  }, [map, baseStyle, overlays]);
   useEffect(() => void (map && moveCamera(map, camera)), [map, camera]);
   useEffect(() => map?.getCanvas().setAttribute('aria-label', label), [map, label]);
 
