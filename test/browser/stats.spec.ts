@@ -49,6 +49,10 @@ test("a past year's chart has its figures as text, a negative month included", a
 
   await expect(page.getByText('June 2019')).toBeVisible();
   await expect(page.getByText('−€150.00')).toBeVisible();
+
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await expect(page.getByRole('button', { name: '1–30 days overdue' })).toBeInViewport();
+  await expect(page.getByText('June 2019')).toBeVisible();
 });
 
 test('an agent sees their goal at once and their commission only after a tap', async ({ page, signIn }) => {

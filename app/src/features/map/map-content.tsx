@@ -3,7 +3,7 @@ import type { CustomerRef } from '../../core/customers/find-customer';
 import type { MapCustomer, PinCollection } from '../../core/map/pins';
 import type { useCustomerSearch } from '../../hooks/use-customer-search';
 import { useFormats, useTexts } from '../../i18n';
-import { Banner, Column, createStyles, Row } from '../../ui';
+import { Banner, Column, createStyles } from '../../ui';
 import type { BaseMapState } from '../../widgets/map/use-base-map';
 import { CustomerGroupSheet, SearchableCustomerList } from './customer-lists';
 import { CustomerMap } from './customer-map';
@@ -56,28 +56,23 @@ export function MapContent({ baseMap, pins, unpinnedRefs, selected, search, show
     return t(unpinnedRefs.length > 0 ? 'noPins' : 'noCustomers');
   }
 
-  const chips = (
-    <MapChips
-      unpinnedRefs={unpinnedRefs}
-      overdueOnly={search.overdueOnly}
-      onOverdueOnlyChange={search.setOverdueOnly}
-      onSelect={onSelect}
-    />
-  );
   const panel = selected && <CustomerPanel customer={selected} placement={placement} onClose={() => onSelect()} />;
+  // `MapChips` has one parent in both layouts, so a rotation keeps its sheets and a running download.
   return (
-    <Row fill align="stretch">
-      {showsList && (
-        <Column fill={baseMap.isUnavailable} style={!baseMap.isUnavailable && styles.sidebar}>
-          {chips}
-          {baseMap.isUnavailable && <Banner fullWidth icon="list" message={t('unavailable')} />}
-          <SearchableCustomerList search={search} selectedRef={selected?.ref} onSelect={onSelect} />
-          {panel}
-        </Column>
-      )}
+    <Column fill style={showsList && styles.sideBySide}>
+      <Column fill={baseMap.isUnavailable} style={showsList && !baseMap.isUnavailable && styles.sidebar}>
+        <MapChips
+          unpinnedRefs={unpinnedRefs}
+          overdueOnly={search.overdueOnly}
+          onOverdueOnlyChange={search.setOverdueOnly}
+          onSelect={onSelect}
+        />
+        {baseMap.isUnavailable && <Banner fullWidth icon="list" message={t('unavailable')} />}
+        {showsList && <SearchableCustomerList search={search} selectedRef={selected?.ref} onSelect={onSelect} />}
+        {showsList && panel}
+      </Column>
       {!baseMap.isUnavailable && (
         <Column fill>
-          {!showsList && chips}
           {!pins.bounds && !selected && <Banner fullWidth message={getEmptyMessage()} />}
           <CustomerMap
             baseMap={baseMap}
@@ -100,10 +95,11 @@ export function MapContent({ baseMap, pins, unpinnedRefs, selected, search, show
           onClose={() => setStackedRefs(null)}
         />
       )}
-    </Row>
+    </Column>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  sideBySide: { flexDirection: 'row' },
   sidebar: { width: SIDEBAR_WIDTH, borderRightWidth: 1, borderRightColor: colors.rule },
 }));

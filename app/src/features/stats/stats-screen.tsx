@@ -1,11 +1,12 @@
 import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { ALL_TIME, getPeriodRange, LAST_12_MONTHS } from '../../core/stats/periods';
 import type { SalesFilter } from '../../core/stats/sales-filter';
 import { readTurnover } from '../../core/stats/turnover';
 import { useProfile, useToday } from '../../hooks/account';
 import { useQuery } from '../../hooks/use-query';
 import { useTexts } from '../../i18n';
-import { Column, EmptyState, LoadingState, Row, Screen, Section, useBreakpoint } from '../../ui';
+import { Column, EmptyState, LoadingState, Screen, Section, useBreakpoint } from '../../ui';
 import { GoalsSection } from './goals-section';
 import { InactiveCustomersSection } from './inactive-customers-section';
 import { RankingSection } from './ranking-section';
@@ -70,50 +71,29 @@ export function StatsScreen() {
     [period, today, agentCode, category],
   );
 
-  const turnover = (
-    <TurnoverPanel
-      filter={filter}
-      period={period}
-      onShowAllTime={() => setSelection({ ...selection, period: ALL_TIME })}
-    />
-  );
-  const goals = <GoalsSection agentCode={agentCode} />;
-  const rankings = (
-    <>
-      <RankingSection dimension="customer" filter={filter} />
-      <RankingSection dimension="item" filter={filter} />
-    </>
-  );
-  const followUps = (
-    <>
-      <UnansweredOrdersSection agentCode={selection.agentCode} />
-      <ReceivablesSection agentCode={agentCode} />
-      <InactiveCustomersSection agentCode={agentCode} />
-    </>
-  );
-
+  // Both layouts share one tree, so a rotation keeps the state of each section.
   return (
     <Screen title={t('title')} maxContentWidth={isWide ? TWO_COLUMN_WIDTH : undefined}>
       <StatsFilters selection={selection} onChange={setSelection} />
-      {isWide ? (
-        <Row gap="xl" align="flex-start">
-          <Column fill gap="xl">
-            {turnover}
-            {rankings}
-          </Column>
-          <Column fill gap="xl">
-            {goals}
-            {followUps}
-          </Column>
-        </Row>
-      ) : (
-        <Column gap="xl">
-          {turnover}
-          {goals}
-          {rankings}
-          {followUps}
+      <Column gap="xl" style={isWide && styles.sideBySide}>
+        <Column fill={isWide} gap="xl">
+          <TurnoverPanel
+            filter={filter}
+            period={period}
+            onShowAllTime={() => setSelection({ ...selection, period: ALL_TIME })}
+          />
+          <GoalsSection agentCode={agentCode} />
+          <RankingSection dimension="customer" filter={filter} />
+          <RankingSection dimension="item" filter={filter} />
         </Column>
-      )}
+        <Column fill={isWide} gap="xl">
+          <UnansweredOrdersSection agentCode={selection.agentCode} />
+          <ReceivablesSection agentCode={agentCode} />
+          <InactiveCustomersSection agentCode={agentCode} />
+        </Column>
+      </Column>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ sideBySide: { flexDirection: 'row' } });
