@@ -228,6 +228,15 @@ test.describe('on a wide screen', () => {
     await expect(getButton(page, 'Order copy')).toBeFocused();
     await expectAccessibleSheets(page, ['Date', 'Reject']);
 
+    await getButton(page, 'Reject').click();
+    const reasonField = page.getByRole('dialog').getByRole('textbox');
+    await reasonField.fill('Unpaid');
+    await page.setViewportSize({ width: 800, height: 1280 });
+    await reasonField.pressSequentially(' invoices');
+    await expect(reasonField).toHaveValue('Unpaid invoices');
+    await page.setViewportSize({ width: 1280, height: 800 });
+    await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+
     await getButton(page, 'Approve').click();
     await expect(getVisibleText(page, 'Approved')).toBeVisible();
     expect(await environment.erp.receiveOrderIds()).toEqual([orderId]);

@@ -1,7 +1,15 @@
-import { useEffect, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { createContext, use, useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { NO_CHROME, ScreenChromeContext } from './screen';
 import { createStyles, useBreakpoint } from './theme';
+
+const RetainDetailContext = createContext<(() => () => void) | null>(null);
+
+/** Keeps the enclosing detail pane, if any, mounted until the caller unmounts. Below `wide` it covers the list. */
+export function useRetainDetailPane() {
+  const retainDetail = use(RetainDetailContext);
+  useEffect(() => retainDetail?.(), [retainDetail]);
+}
 
 interface ListDetailProps {
   list: ReactNode;
@@ -15,8 +23,14 @@ interface ListDetailProps {
 
 export function ListDetail({ list, detail, selectedKey, narrowPane = 'list' }: ListDetailProps) {
   const styles = useStyles();
+  const [retainCount, setRetainCount] = useState(0);
   const isSplit = useBreakpoint() === 'wide' && Boolean(detail);
+  const splitStyle = [styles.besideList, narrowPane === 'detail' ? styles.narrow : styles.fill];
   const detailRef = useRef<View>(null);
+  const retainDetail = useCallback(() => {
+    setRetainCount((count) => count + 1);
+    return () => setRetainCount((count) => count - 1);
+  }, []);
 
   useEffect(() => {
     if (selectedKey) detailRef.current?.focus();
@@ -25,13 +39,11 @@ export function ListDetail({ list, detail, selectedKey, narrowPane = 'list' }: L
   return (
     <View style={styles.panes}>
       <View style={isSplit && narrowPane === 'list' ? styles.narrow : styles.fill}>{list}</View>
-      {isSplit && (
-        <View
-          ref={detailRef}
-          tabIndex={-1}
-          style={[styles.detail, narrowPane === 'detail' ? styles.narrow : styles.fill]}
-        >
-          <ScreenChromeContext value={NO_CHROME}>{detail}</ScreenChromeContext>
+      {(isSplit || retainCount > 0) && (
+        <View ref={detailRef} tabIndex={-1} style={[styles.detail, isSplit ? splitStyle : StyleSheet.absoluteFill]}>
+          <RetainDetailContext value={retainDetail}>
+            <ScreenChromeContext value={NO_CHROME}>{detail}</ScreenChromeContext>
+          </RetainDetailContext>
         </View>
       )}
     </View>
@@ -42,5 +54,6 @@ const useStyles = createStyles((colors) => ({
   panes: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
   narrow: { width: 390 },
-  detail: { borderLeftWidth: 1, borderLeftColor: colors.rule, backgroundColor: colors.canvas, outlineOffset: -2 },
+  besideList: { borderLeftWidth: 1, borderLeftColor: colors.rule },
+  detail: { backgroundColor: colors.canvas, outlineOffset: -2 },
 }));

@@ -51,8 +51,8 @@ export function CatalogScreen() {
       {!showsDraftPane && <DraftBar />}
     </Screen>
   );
-  const detail = selectedCode ? (
-    <ItemPane key={selectedCode} itemCode={selectedCode} onClose={() => selectItem()} />
+  const detail = routeItemCode ? (
+    <ItemPane key={routeItemCode} itemCode={routeItemCode} onClose={() => selectItem()} />
   ) : (
     <DraftPane />
   );
