@@ -6,7 +6,7 @@ import { useEffect, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { discardCustomerForm, writeCustomerForm, type FormDefaults } from '../../core/customers/customer-form';
 import { saveNewCustomer } from '../../core/customers/save-new-customer';
-import { useAccount } from '../../hooks/account';
+import { useAccount, useReadOnly } from '../../hooks/account';
 import { useAction } from '../../hooks/use-action';
 import { useTexts } from '../../i18n';
 import { Banner, Button, Screen, useBreakpoint, useToast } from '../../ui';
@@ -18,6 +18,7 @@ export function NewCustomerForm({ title, defaults }: { title: string; defaults: 
   const { replacesId, initialDetails, unsavedDetails } = defaults;
   const t = useTexts(formTexts);
   const account = useAccount();
+  const isReadOnly = useReadOnly();
   const navigation = useNavigation();
   const showToast = useToast();
   const isWide = useBreakpoint() === 'wide';
@@ -59,7 +60,15 @@ export function NewCustomerForm({ title, defaults }: { title: string; defaults: 
   return (
     <Screen
       title={title}
-      footer={<Button variant="primary" label={t('save')} loading={submitForm.isRunning} onPress={submitForm.run} />}
+      footer={
+        <Button
+          variant="primary"
+          label={t('save')}
+          disabled={isReadOnly}
+          loading={submitForm.isRunning}
+          onPress={submitForm.run}
+        />
+      }
     >
       {isRestored && <Banner message={t('restored')} action={{ label: t('startOver'), onPress: resetForm.run }} />}
       <FormProvider {...form}>
