@@ -83,8 +83,10 @@ test.describe('a long catalog', () => {
     }).toPass({ intervals: [0], timeout: 30_000 });
 
     await page.keyboard.press('Enter');
+    await expect(page.getByRole('heading').first()).toBeFocused();
     await page.getByRole('button', { name: 'Back' }).press('Enter');
     await expect(getCatalogItem(page, 'W-30')).toBeVisible();
+    await expect(page.locator(':focus')).toContainText('Washer 30');
     await page.keyboard.press('Tab');
 
     await expect(page.getByRole('button', { name: 'Add: Washer 30' })).toBeFocused();

@@ -1,8 +1,12 @@
 import { LIST_CELL_TEST_ID } from '../../ui';
 
 const MAX_FOCUS_HISTORY_LENGTH = 100;
+/** The navigators set `aria-hidden` on every screen except the current one. */
+const VISIBLE_SELECTOR = ':not([aria-hidden=true] *)';
 
 let focusHistory: HTMLElement[] = [];
+let screenTitle: HTMLElement | null = null;
+let isUsingKeyboard = false;
 
 function recordFocus({ target }: FocusEvent): void {
   if (!(target instanceof HTMLElement)) return;
@@ -10,7 +14,19 @@ function recordFocus({ target }: FocusEvent): void {
   focusHistory = [target, ...earlierElements].slice(0, MAX_FOCUS_HISTORY_LENGTH);
 }
 
-/** When Back removes the focused control, Tab continues from the control that opened the screen. */
+/** After a navigation by keyboard, focuses the control last used on the current screen, or else its title. */
+function focusCurrentScreen(): void {
+  const previousTitle = screenTitle;
+  screenTitle = document.querySelector<HTMLElement>(`[role=main] [role=heading]${VISIBLE_SELECTOR}`);
+  if (!isUsingKeyboard || !screenTitle || screenTitle === previousTitle) return;
+
+  screenTitle.tabIndex = -1;
+  screenTitle.style.outline = 'none';
+  const lastUsedControl = focusHistory.find((element) => element.isConnected && element.matches(VISIBLE_SELECTOR));
+  (lastUsedControl ?? screenTitle).focus({ preventScroll: true });
+}
+
+/** When an action removes the focused control, Tab continues from the previously focused one. */
 function restoreLostFocus(): void {
   if (focusHistory[0]?.isConnected) return;
   // `focus` has no effect on an element that is hidden or removed.
@@ -40,10 +56,17 @@ function pressOnSpace(event: KeyboardEvent): void {
 
 export function enableKeyboardSupport(): void {
   document.addEventListener('focusin', recordFocus);
+  document.addEventListener('pointerdown', () => (isUsingKeyboard = false), { capture: true });
+  new MutationObserver(focusCurrentScreen).observe(document.body, {
+    subtree: true,
+    childList: true,
+    attributeFilter: ['aria-hidden'],
+  });
   // In the capture phase, because a text input stops its key events from bubbling.
   document.addEventListener(
     'keydown',
     (event) => {
+      isUsingKeyboard = true;
       if (event.key === ' ') pressOnSpace(event);
       if (event.key !== 'Tab') return;
       restoreLostFocus();
