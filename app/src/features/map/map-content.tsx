@@ -57,7 +57,7 @@ export function MapContent({ baseMap, pins, unpinnedRefs, selected, search, show
   }
 
   const panel = selected && <CustomerPanel customer={selected} placement={placement} onClose={() => onSelect()} />;
-  // `MapChips` has one parent in both layouts, so a rotation keeps its sheets and a running download.
+  // `MapChips` has one parent in both layouts, so a rotation keeps its open sheet.
   return (
     <Column fill style={showsList && styles.sideBySide}>
       <Column fill={baseMap.isUnavailable} style={showsList && !baseMap.isUnavailable && styles.sidebar}>
