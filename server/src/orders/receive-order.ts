@@ -15,7 +15,7 @@ import { matchOrder } from './find-order';
 import { insertOrder } from './insert-order';
 import { mayOrderForCustomer, mayOrderForNewCustomer } from './may-order-for';
 import { queueOrderMail } from './queue-order-mail';
-import { readOrderTerms, type OrderTerms } from './read-order-terms';
+import { readOrderTerms } from './read-order-terms';
 
 type ReceiveOrderError = 'id-conflict' | 'customer-not-found' | 'total-too-large';
 type ReceiveOrderResult =
