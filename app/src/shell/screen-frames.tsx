@@ -4,10 +4,11 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsPresenting } from '../hooks/presentation-mode';
 import { useGoBack } from '../hooks/use-go-back';
-import { ScreenChromeContext, useBreakpoint, type ScreenChrome } from '../ui';
+import { ScreenChromeContext, type ScreenChrome } from '../ui';
 import { AppErrorBoundary } from './error-boundary';
 import { StatusBanner } from './status-banner';
 import { SyncChip } from './sync-chip';
+import { useHasTabRail } from './tab-bar';
 
 /** Keeps `children` clear of the system bars and the keyboard. The tab bar pads `tabBarEdge` itself. */
 export function SafeFrame({ tabBarEdge, children }: { tabBarEdge?: 'bottom' | 'left'; children: ReactNode }) {
@@ -48,10 +49,10 @@ const tabChrome: ScreenChrome = { isTab: true, status: <SyncChip />, banners: <S
 
 export function TabScreenFrame({ children }: { children: ReactNode }) {
   const navigation = useNavigation();
-  const isWide = useBreakpoint() === 'wide';
+  const hasRail = useHasTabRail();
   const clearSelection = () => navigation.dispatch(CommonActions.replaceParams({}));
   return (
-    <SafeFrame tabBarEdge={isWide ? 'left' : 'bottom'}>
+    <SafeFrame tabBarEdge={hasRail ? 'left' : 'bottom'}>
       <AppErrorBoundary onBack={clearSelection}>
         <ScreenChromeContext value={tabChrome}>{children}</ScreenChromeContext>
       </AppErrorBoundary>

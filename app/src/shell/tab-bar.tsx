@@ -2,7 +2,18 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 import type { TabRoutes } from '../hooks/routes';
 import { useTexts } from '../i18n';
-import { CountBadge, createStyles, Icon, radius, space, Text, Touchable, useBreakpoint, type IconName } from '../ui';
+import {
+  CountBadge,
+  createStyles,
+  Icon,
+  radius,
+  space,
+  Text,
+  Touchable,
+  useBreakpoint,
+  useIsLandscapePhone,
+  type IconName,
+} from '../ui';
 import type { TabBadge } from './screen-definition';
 import { tabScreens } from './screens';
 import { shellTexts } from './texts';
@@ -19,12 +30,18 @@ export const tabIcons: Record<keyof TabRoutes, IconName> = {
   MyAccount: 'user',
 };
 
-/** A bottom bar, or a rail at the `wide` breakpoint. Its height follows the labels, which the default bar clips. */
+/** A wide window has room for a rail, and a phone in landscape has too little height for a bottom bar. */
+export function useHasTabRail(): boolean {
+  const isLandscapePhone = useIsLandscapePhone();
+  return useBreakpoint() === 'wide' || isLandscapePhone;
+}
+
+/** A bottom bar or a rail. Its height follows the labels, which the default bar clips. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
-  const isRail = useBreakpoint() === 'wide';
+  const isRail = useHasTabRail();
   const barStyle = isRail
-    ? [styles.rail, { paddingTop: insets.top + space.sm, paddingLeft: insets.left }]
+    ? [styles.rail, { paddingTop: insets.top + space.sm, paddingBottom: insets.bottom, paddingLeft: insets.left }]
     : [styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }];
   return (
     <View role="tablist" style={barStyle}>
@@ -94,7 +111,7 @@ const useStyles = createStyles((colors) => ({
   rail: { gap: space.xs, borderRightWidth: 1, borderRightColor: colors.rule, backgroundColor: colors.canvas },
   button: { alignItems: 'center', gap: 2, paddingVertical: 6, outlineOffset: -2 },
   barButton: { flex: 1 },
-  railButton: { width: 88, paddingVertical: space.sm },
+  railButton: { width: 88, flexBasis: 64, flexShrink: 1, justifyContent: 'center', paddingVertical: 0 },
   indicator: {
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,

@@ -1,23 +1,22 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useProfile } from '../hooks/account';
 import type { TabRoutes } from '../hooks/routes';
-import { useBreakpoint } from '../ui';
 import { TabScreenFrame } from './screen-frames';
 import { tabScreens } from './screens';
-import { TabBar, tabIcons } from './tab-bar';
+import { TabBar, tabIcons, useHasTabRail } from './tab-bar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const tabNames = Object.keys(tabIcons) as (keyof TabRoutes)[];
 
 export function TabNavigator() {
   const { role } = useProfile().user;
-  const isWide = useBreakpoint() === 'wide';
+  const hasRail = useHasTabRail();
   return (
     <Tabs.Navigator
       backBehavior="history"
       tabBar={(props) => <TabBar {...props} />}
       screenLayout={({ children }) => <TabScreenFrame>{children}</TabScreenFrame>}
-      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+      screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}
     >
       {tabNames.map((name) => {
         const screen = tabScreens[name];

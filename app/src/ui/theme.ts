@@ -67,3 +67,8 @@ export function useBreakpoint(): Breakpoint {
 
 /** True on a phone in landscape. */
 export const useIsShortWindow = (): boolean => useWindowDimensions().height < 500;
+
+export function useIsLandscapePhone(): boolean {
+  const breakpoint = useBreakpoint();
+  return useIsShortWindow() && breakpoint === 'medium';
+}

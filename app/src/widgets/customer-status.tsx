@@ -2,6 +2,7 @@ import { rejectionReasons } from '@aco/domain/protocol/customers';
 import type { CustomerListRow } from '../core/customers/search-customers';
 import { defineTexts, useTexts } from '../i18n';
 import { Badge, Row } from '../ui';
+import { useDescribeRefusal } from './use-describe-refusal';
 
 const texts = defineTexts({
   en: { pending: 'Pending', rejected: 'Rejected', blocked: 'Blocked', overdue: 'Overdue', ...rejectionReasons },
@@ -18,8 +19,9 @@ const texts = defineTexts({
 /** Translates the server's own rejection reasons. The ERP's and the office's are returned as written. */
 export function useRejectionText(reason: string): string {
   const t = useTexts(texts);
+  const describeRefusal = useDescribeRefusal();
   if (reason === rejectionReasons.duplicateVat) return t('duplicateVat');
-  return reason === rejectionReasons.priceListNotAllowed ? t('priceListNotAllowed') : reason;
+  return reason === rejectionReasons.priceListNotAllowed ? t('priceListNotAllowed') : describeRefusal(reason);
 }
 
 export function OverdueBadge() {

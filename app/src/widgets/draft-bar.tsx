@@ -11,6 +11,7 @@ import {
   space,
   Text,
   Touchable,
+  useIsShortWindow,
 } from '../ui';
 import { orderTexts } from './ordering/order-texts';
 
@@ -21,9 +22,10 @@ export function DraftBar() {
   const formats = useFormats();
   const draft = useCurrentDraft();
   const openDraft = useOpenDraft();
+  const isShortWindow = useIsShortWindow();
   if (!draft?.lineCount) return null;
   return (
-    <Column testID="draft-bar" style={styles.bar}>
+    <Column testID="draft-bar" style={[styles.bar, isShortWindow && styles.shortBar]}>
       <Touchable style={styles.button} onPress={() => openDraft(draft.id)}>
         <Text color="onAccent" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.summary}>
           {t('lines', { count: draft.lineCount })} · {formats.money(draft.totals.net)}
@@ -41,6 +43,7 @@ export function DraftBar() {
 
 const useStyles = createStyles((colors) => ({
   bar: { padding: space.sm, borderTopWidth: 1, borderTopColor: colors.rule, backgroundColor: colors.canvas },
+  shortBar: { paddingVertical: 2 },
   button: {
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',

@@ -3,6 +3,7 @@ import { defineTexts, useFormats, useTexts } from '../i18n';
 import { Badge, Figure, ListRow, Row, Text } from '../ui';
 import { OrderStatusBadge } from './order-status-badge';
 import { orderTexts } from './ordering/order-texts';
+import { useDescribeRefusal } from './use-describe-refusal';
 
 const texts = defineTexts({
   en: {
@@ -27,6 +28,7 @@ export function OrderRow({ order, showCustomer, selected, onPress }: OrderRowPro
   const t = useTexts(texts);
   const tOrder = useTexts(orderTexts);
   const formats = useFormats();
+  const describeRefusal = useDescribeRefusal();
   const day = formats.day(order.date);
   const details = [order.number, showCustomer && day, tOrder('lines', { count: order.lineCount })];
   return (
@@ -48,7 +50,7 @@ export function OrderRow({ order, showCustomer, selected, onPress }: OrderRowPro
       </Row>
       {order.status === 'rejected' && !!order.error && (
         <Text variant="small" color="bad" numberOfLines={2}>
-          {order.error}
+          {describeRefusal(order.error)}
         </Text>
       )}
     </ListRow>

@@ -113,7 +113,7 @@ describe('taking back an order', () => {
     agent.controls.interceptor = async (path, forward) =>
       path === '/orders' ? Response.json(refusal, { status: 403 }) : forward();
     await agent.sync();
-    expect(await readOrder(agent, orderId)).toMatchObject({ status: 'rejected', error: 'Not your customer' });
+    expect(await readOrder(agent, orderId)).toMatchObject({ status: 'rejected', error: 'forbidden' });
     await takeBackOrder(agent.account, orderId);
     expect(await readOrderList(agent)).toMatchObject([{ status: 'draft', needsAttention: false }]);
   });

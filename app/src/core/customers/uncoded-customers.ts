@@ -15,7 +15,7 @@ export interface UncodedCustomer extends NewCustomerDetails {
 
 function convertEntry({ payload, state, reply, refusal }: Entry<'newCustomer'>): UncodedCustomer {
   if (state === 'queued') return { ...payload, status: 'queued', reason: '' };
-  if (refusal) return { ...payload, status: 'rejected', reason: refusal.message };
+  if (refusal) return { ...payload, status: 'rejected', reason: refusal.error };
   return { ...payload, status: reply?.status === 'rejected' ? 'rejected' : 'pending', reason: reply?.reason ?? '' };
 }
 

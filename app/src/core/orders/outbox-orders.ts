@@ -51,7 +51,7 @@ function toDeviceOrder(
     holds: [],
     exported: false,
     erpNumber: '',
-    error: refusal?.message ?? '',
+    error: refusal?.error ?? '',
     lineCount: lines.length,
     lines,
   };

@@ -9,7 +9,7 @@ import { useCustomerSearch } from '../../hooks/use-customer-search';
 import { useQuery } from '../../hooks/use-query';
 import { useRouteParams } from '../../hooks/use-route-params';
 import { useTexts } from '../../i18n';
-import { IconButton, LoadingState, Screen, useBreakpoint, useIsShortWindow } from '../../ui';
+import { IconButton, LoadingState, Screen, useBreakpoint, useIsLandscapePhone } from '../../ui';
 import { CustomerPicker } from '../../widgets/customer-picker';
 import { useBaseMap } from '../../widgets/map/use-base-map';
 import { MapContent } from './map-content';
@@ -24,7 +24,7 @@ export function MapScreen() {
   const [isSearching, setSearching] = useState(false);
   const breakpoint = useBreakpoint();
   // On a phone in landscape, a panel under the map would leave no map.
-  const isLandscapePhone = useIsShortWindow() && breakpoint === 'medium';
+  const isLandscapePhone = useIsLandscapePhone();
   const showsList = breakpoint === 'wide' || isLandscapePhone || baseMap.isUnavailable;
 
   const { overdueOnly } = search;

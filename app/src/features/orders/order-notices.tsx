@@ -7,6 +7,7 @@ import { ListBanner } from '../../widgets/ordering/list-banner';
 import { orderTexts } from '../../widgets/ordering/order-texts';
 import { useDraftCommand } from '../../widgets/ordering/use-draft-command';
 import { useSummaryTexts } from '../../widgets/ordering/use-summary-texts';
+import { useDescribeRefusal } from '../../widgets/use-describe-refusal';
 import { detailTexts } from './detail-texts';
 
 /** What the order's status means, and what the user can do about it. */
@@ -14,6 +15,7 @@ function StatusNotice({ order }: { order: OrderDetail }) {
   const account = useAccount();
   const { user } = useProfile();
   const t = useTexts(detailTexts);
+  const describeRefusal = useDescribeRefusal();
   const { describeHolds } = useSummaryTexts();
   const holdTexts = describeHolds(order.holds, { showLimit: user.role === 'manager' });
 
@@ -25,7 +27,9 @@ function StatusNotice({ order }: { order: OrderDetail }) {
     return <Banner tone="warn" icon="cloud-upload" title={t('queuedTitle')} message={t('queuedMessage')} />;
   }
   if (order.status === 'rejected' && !order.isReceived && order.upload?.refusal) {
-    return <ListBanner tone="bad" title={t('refusedTitle')} messages={[order.error, t('refusedMessage')]} />;
+    return (
+      <ListBanner tone="bad" title={t('refusedTitle')} messages={[describeRefusal(order.error), t('refusedMessage')]} />
+    );
   }
   if (order.status === 'rejected') {
     return (
@@ -48,6 +52,7 @@ export function OrderNotices({ order }: { order: OrderDetail }) {
   const account = useAccount();
   const t = useTexts(detailTexts);
   const tOrder = useTexts(orderTexts);
+  const describeRefusal = useDescribeRefusal();
   const runCommand = useDraftCommand();
   const dismiss = { label: t('dismiss'), onPress: () => runCommand(dismissRefusals(account, order.id)) };
   return (
@@ -63,7 +68,9 @@ export function OrderNotices({ order }: { order: OrderDetail }) {
           message={t('takeBackPendingMessage')}
         />
       )}
-      {order.isReceived && upload?.refusal && <Banner tone="bad" message={upload.refusal.message} action={dismiss} />}
+      {order.isReceived && upload?.refusal && (
+        <Banner tone="bad" message={describeRefusal(upload.refusal.error)} action={dismiss} />
+      )}
       <StatusNotice order={order} />
       {!!order.exceptionReason && <Banner title={tOrder('exceptionReason')} message={order.exceptionReason} />}
     </>
