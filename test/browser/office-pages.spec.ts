@@ -1,10 +1,10 @@
 import { createPasswordLinkByEmail } from '@aco/server/auth/passwords';
 import { saveMapping } from '@aco/server/erp/sheets/saved-mappings';
-import AxeBuilder from '@axe-core/playwright';
 import { seedCompany } from '../support/routes/seed-company';
 import { encodeRequest } from '../support/routes/route-client';
 import { buildRouteTable } from '../support/routes/route-table';
 import type { TestEnvironment } from '../support/test-environment';
+import { findAxeViolations } from './support/find-axe-violations';
 import { expect, submitSignInForm, test } from './support/fixtures';
 
 /** These serve files or JSON, or redirect to another page. */
@@ -46,15 +46,18 @@ for (const [width, colorScheme, locale] of [
             .soft(await page.evaluate('document.documentElement.scrollWidth'), `${url}, ${fontSize}px text`)
             .toBe(width);
         }
-        const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-        expect
-          .soft(
-            violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
-            url,
-          )
-          .toEqual([]);
+        expect.soft(await findAxeViolations(page), url).toEqual([]);
       }
       expect(consoleErrors.splice(0)).toEqual([expect.stringMatching(/404.*\/office\/unknown/)]);
     });
   });
 }
+
+test('axe reports a button without a name', async ({ page }) => {
+  await page.setContent('<button></button>');
+
+  expect(await findAxeViolations(page)).toContainEqual({
+    impact: 'critical',
+    description: expect.stringMatching(/^button-name/),
+  });
+});

@@ -20,6 +20,9 @@ const disabledFeatures = [
   'PreconnectToSearch',
 ];
 
+// A test's page lives for seconds, so V8's optimizing compilers and GC threads cost more CPU time than they save.
+const v8Flags = ['--max-opt=1', '--no-wasm-tier-up', '--no-wasm-dynamic-tiering', '--single-threaded-gc'];
+
 export default defineConfig({
   testDir: '.',
   outputDir: '../../test-results',
@@ -31,7 +34,10 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
-    launchOptions: { executablePath: findChromium(), args: [`--disable-features=${disabledFeatures.join()}`] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [`--disable-features=${disabledFeatures.join()}`, `--js-flags=${v8Flags.join(' ')}`],
+    },
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/Rome',

@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
 import { proxyToMetro } from '../../../dev/proxy-to-metro';
 import {
@@ -7,6 +6,7 @@ import {
   type TestEnvironmentOptions,
   type TestRole,
 } from '../../support/test-environment';
+import { findAxeViolations } from './find-axe-violations';
 
 export { expect };
 
@@ -36,11 +36,8 @@ export async function submitSignInForm(page: Page, { email, password }: { email:
 
 /** Fails if axe finds a serious or critical violation on the current screen. */
 export async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  const seriousViolations = violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
-  expect(seriousViolations).toEqual([]);
+  const violations = await findAxeViolations(page);
+  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
 }
 
 export const test = base.extend<Fixtures>({
