@@ -36,6 +36,8 @@ export async function submitSignInForm(page: Page, { email, password }: { email:
 
 /** Fails if axe finds a serious or critical violation on the current screen. */
 export async function expectAccessible(page: Page) {
+  // react-native-web gives a modal its role only when it has faded in.
+  await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
   const violations = await findAxeViolations(page);
   expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
 }
