@@ -2,11 +2,14 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { addUser } from '@aco/server/auth/add-user';
+import { users } from '@aco/server/auth/tables';
 import { addCompany } from '@aco/server/companies/add-company';
 import type { Context } from '@aco/server/context';
 import { createServer } from '@aco/server/create-server';
 import { exportToDirectory } from '@aco/server/erp/export/export-to-directory';
 import { importBatch } from '@aco/server/erp/import/import-batch';
+import { hashSync } from '@node-rs/argon2';
+import { eq } from 'drizzle-orm';
 import { pino } from 'pino';
 import { fakeVatRegistry } from '../../dev/fake-vat-registry';
 import { fakeGeocoder } from './fake-geocoder';
@@ -17,6 +20,9 @@ import { createTestDevice, type TestDevice } from './test-device';
 import { createTestErp } from './test-erp';
 
 export const TEST_PASSWORD = 'test-password-123';
+
+/** At argon2's lowest cost, because the tests create and sign in hundreds of users. */
+const hashTestPassword = (password: string) => hashSync(password, { memoryCost: 8, timeCost: 1 });
 
 /** What a user of each role is linked to in `sampleFeeds`. */
 const defaultLinks = { admin: {}, manager: {}, agent: { agentCode: 'A1' }, customer: { customerCode: 'C0042' } };
@@ -79,7 +85,9 @@ export async function startTestEnvironment({ feeds = sampleFeeds, ...options }: 
       userCount += 1;
       const email = `${role}${userCount}@${code}.example`;
       const input = { email, password: TEST_PASSWORD, role, ...defaultLinks[role], ...fields };
-      const { id } = await addUser(context, company, input);
+      const { id } = await addUser(context, company, { ...input, password: undefined });
+      const passwordHash = input.password ? hashTestPassword(input.password) : null;
+      await context.db.update(users).set({ passwordHash }).where(eq(users.id, id));
       return { id, serverUrl, email: input.email, password: input.password };
     }
 
