@@ -1,3 +1,4 @@
+import { signInFailures } from '@aco/server/auth/tables';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { callRoute, encodeRequest, sendRequest, type RouteResponse } from '../../support/routes/route-client';
@@ -71,6 +72,8 @@ test('every page still renders the values that those requests stored', async () 
 });
 
 test('a device still pulls the values that those requests stored', async () => {
+  // A long run sends enough wrong passwords to reach the agent's sign-in limit.
+  await getFixture().environment.context.db.delete(signInFailures);
   const device = getFixture().environment.createDevice();
   await device.signIn(getFixture().first.getCredentials('agent'));
   await device.sync();
