@@ -119,6 +119,8 @@ test('presentation mode shows one customer’s catalog until the agent ends it',
   await expectBuyerView();
   await page.goBack();
   await expectBuyerView();
+  await page.goto('/invitation');
+  await expectBuyerView();
   await openItem(page, 'Ball valve');
   await expect(getButton(page, 'Add to order')).toBeVisible();
   await expectBuyerView();

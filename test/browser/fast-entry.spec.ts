@@ -15,7 +15,11 @@ const test = baseTest.extend({
     writeFileSync(videoPath, createBarcodeVideo(VALVE_BARCODE));
     await use({
       ...launchOptions,
-      args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${videoPath}`],
+      args: [
+        ...launchOptions.args,
+        '--use-fake-device-for-media-stream',
+        `--use-file-for-fake-video-capture=${videoPath}`,
+      ],
     });
     rmSync(directory, { recursive: true });
   },

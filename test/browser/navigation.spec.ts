@@ -1,4 +1,5 @@
 import { getRelativeDay, sampleFeeds } from '../support/sample-feeds';
+import { delayStatements } from './support/delay-statements';
 import { failStatements } from './support/fail-statements';
 import { expect, expectAccessible, test } from './support/fixtures';
 
@@ -43,6 +44,20 @@ test('reload keeps the open screen, and Back leaves it', async ({ page, signIn }
   await page.goBack();
 
   await expect(page.getByRole('tab', { name: 'Catalog', selected: true })).toBeVisible();
+});
+
+test('Back works when the screen finishes loading during the press', async ({ page, signIn }) => {
+  await signIn('agent');
+  const resumeStatements = await delayStatements(page, 'item_specs');
+  await page.getByRole('button', { name: /^Ball valve/ }).click();
+
+  await page.getByRole('button', { name: 'Back' }).focus();
+  await page.keyboard.down('Space');
+  await resumeStatements();
+  await expect(page.getByText('Brass body')).toBeVisible();
+  await page.keyboard.up('Space');
+
+  await expect(getCatalogItem(page, 'VT-120')).toBeVisible();
 });
 
 test('an error on a screen shows a way back and keeps the draft', async ({ page, signIn, consoleErrors }) => {

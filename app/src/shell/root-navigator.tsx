@@ -3,7 +3,7 @@ import type { Role } from '@aco/domain/records/company';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAtomValue } from 'jotai';
-import { useMemo, type ComponentType } from 'react';
+import { useMemo, type ComponentType, type ReactElement } from 'react';
 import { FirstDownloadScreen } from '../features/sign-in/first-download-screen';
 import { InvitationScreen, ResetPasswordScreen } from '../features/sign-in/set-password-screen';
 import { SignInScreen } from '../features/sign-in/sign-in-screen';
@@ -33,6 +33,13 @@ function listRouteNames(isSignedIn: boolean, role: Role | undefined, isPresentin
   return ['Tabs', ...stackNames.filter((name) => stackScreens[name]?.roles.includes(role))];
 }
 
+function renderScreenFrame({ route, children }: { route: { name: keyof Routes }; children: ReactElement }) {
+  if (route.name === 'Tabs') return children;
+  const definition = stackScreens[route.name];
+  const hasBackButton = definition !== undefined && !definition.hidesBackButton;
+  return <StackScreenFrame hasBackButton={hasBackButton}>{children}</StackScreenFrame>;
+}
+
 function createNavigationTheme(scheme: 'light' | 'dark'): Theme {
   const { accent, canvas, ink, rule, bad } = palettes[scheme];
   const colors = { primary: accent, background: canvas, card: canvas, text: ink, border: rule, notification: bad };
@@ -47,12 +54,7 @@ export function RootNavigator() {
   const isPresenting = useIsPresenting();
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
-      <Stack.Navigator
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ route, children }) =>
-          route.name === 'Tabs' ? children : <StackScreenFrame>{children}</StackScreenFrame>
-        }
-      >
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenFrame}>
         {/* A new key discards the open screens, so that none outlives its user, role or mode. */}
         <Stack.Group navigationKey={[account?.userId, role, isPresenting].join()}>
           {listRouteNames(account !== null, role, isPresenting).map((name) => {
@@ -60,8 +62,9 @@ export function RootNavigator() {
             return component && <Stack.Screen key={name} name={name} component={component} />;
           })}
         </Stack.Group>
-        <Stack.Screen name="Invitation" component={InvitationScreen} />
-        <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+        {/* These show the signed-in user's email, which may be what ends a presentation. */}
+        {!isPresenting && <Stack.Screen name="Invitation" component={InvitationScreen} />}
+        {!isPresenting && <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -7,6 +7,8 @@ export interface ScreenDefinition {
   /** The URL path under `/app/`. Parameters go in the query string. */
   path: string;
   roles: readonly Role[];
+  /** For a stack screen that has its own way out. */
+  hidesBackButton?: boolean;
 }
 
 export interface TabBadge {

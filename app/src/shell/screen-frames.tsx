@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsPresenting } from '../hooks/presentation-mode';
 import { useGoBack } from '../hooks/use-go-back';
-import { ScreenChromeContext, type ScreenChrome } from '../ui';
+import { BackButton, ScreenChromeContext, type ScreenChrome } from '../ui';
 import { AppErrorBoundary } from './error-boundary';
 import { StatusBanner } from './status-banner';
 import { SyncChip } from './sync-chip';
@@ -29,16 +29,17 @@ export function SafeFrame({ tabBarEdge, children }: { tabBarEdge?: 'bottom' | 'l
   );
 }
 
-export function StackScreenFrame({ children }: { children: ReactNode }) {
+export function StackScreenFrame({ hasBackButton, children }: { hasBackButton: boolean; children: ReactNode }) {
   const goBack = useGoBack();
   const isPresenting = useIsPresenting();
   const chrome = useMemo(
-    () => ({ onBack: goBack, banners: !isPresenting && <StatusBanner /> }),
-    [goBack, isPresenting],
+    () => ({ hasBackButton, banners: !isPresenting && <StatusBanner /> }),
+    [hasBackButton, isPresenting],
   );
   return (
     <SafeFrame>
       <AppErrorBoundary onBack={goBack}>
+        {hasBackButton && <BackButton onPress={goBack} />}
         <ScreenChromeContext value={chrome}>{children}</ScreenChromeContext>
       </AppErrorBoundary>
     </SafeFrame>

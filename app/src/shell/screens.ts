@@ -48,7 +48,7 @@ export const stackScreens: { [Name in keyof Routes]?: ScreenDefinition } = {
   Tour: { component: TourScreen, path: 'tour', roles: staffRoles },
   Commissions: { component: CommissionsScreen, path: 'commissions', roles: staffRoles },
   ChangePassword: { component: ChangePasswordScreen, path: 'change-password', roles: allRoles },
-  RenewSession: { component: RenewSessionScreen, path: 'renew-session', roles: allRoles },
+  RenewSession: { component: RenewSessionScreen, path: 'renew-session', roles: allRoles, hidesBackButton: true },
   Order: { component: OrderScreen, path: 'order', roles: allRoles },
   Customer: { component: CustomerScreen, path: 'customer', roles: staffRoles },
   NewCustomer: { component: NewCustomerScreen, path: 'new-customer', roles: staffRoles },
@@ -58,6 +58,6 @@ export const stackScreens: { [Name in keyof Routes]?: ScreenDefinition } = {
   UsualItems: { component: UsualItemsScreen, path: 'usual-items', roles: allRoles },
   FastEntry: { component: FastEntryScreen, path: 'fast-entry', roles: allRoles },
   // No role navigates to it: the root navigator shows it in presentation mode.
-  Presentation: { component: PresentationScreen, path: 'presentation', roles: [] },
+  Presentation: { component: PresentationScreen, path: 'presentation', roles: [], hidesBackButton: true },
   Account: { component: AccountScreen, path: 'account', roles: staffRoles },
 };

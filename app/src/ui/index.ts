@@ -13,7 +13,7 @@ export { Column, Divider, Row } from './layout';
 export { ListDetail } from './list-detail';
 export { ListRow, SwitchRow, ValueRow } from './list-row';
 export { ProgressBar } from './progress-bar';
-export { Screen, ScreenChromeContext, type ScreenChrome } from './screen';
+export { BackButton, Screen, ScreenChromeContext, type ScreenChrome } from './screen';
 export { memoizeRow } from './memoize-row';
 export { searchListProps } from './search-list-props';
 export { Section } from './section';

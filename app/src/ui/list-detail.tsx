@@ -26,6 +26,7 @@ export function ListDetail({ list, detail, selectedKey, narrowPane = 'list' }: L
   const [retainCount, setRetainCount] = useState(0);
   const isSplit = useBreakpoint() === 'wide' && Boolean(detail);
   const splitStyle = [styles.besideList, narrowPane === 'detail' ? styles.narrow : styles.fill];
+  const { hasBackButton } = use(ScreenChromeContext);
   const detailRef = useRef<View>(null);
   const retainDetail = useCallback(() => {
     setRetainCount((count) => count + 1);
@@ -42,7 +43,7 @@ export function ListDetail({ list, detail, selectedKey, narrowPane = 'list' }: L
       {(isSplit || retainCount > 0) && (
         <View ref={detailRef} tabIndex={-1} style={[styles.detail, isSplit ? splitStyle : StyleSheet.absoluteFill]}>
           <RetainDetailContext value={retainDetail}>
-            <ScreenChromeContext value={NO_CHROME}>{detail}</ScreenChromeContext>
+            <ScreenChromeContext value={isSplit ? NO_CHROME : { hasBackButton }}>{detail}</ScreenChromeContext>
           </RetainDetailContext>
         </View>
       )}

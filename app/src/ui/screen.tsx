@@ -4,12 +4,13 @@ import { MAX_BAR_FONT_SCALE, MaxFontScaleContext } from './appearance';
 import { IconButton } from './button';
 import { useKitLabels } from './kit-labels';
 import { Text } from './text';
-import { createStyles, MAX_CONTENT_WIDTH, space } from './theme';
+import { createStyles, MAX_CONTENT_WIDTH, MIN_TARGET_SIZE, space } from './theme';
 
 /** What the navigator adds to the header of the screen that it hosts. */
 export interface ScreenChrome {
   isTab?: boolean;
-  onBack?: () => void;
+  /** The header leaves room for the navigator's `BackButton`. */
+  hasBackButton?: boolean;
   status?: ReactNode;
   banners?: ReactNode;
 }
@@ -47,12 +48,11 @@ export function Screen({
 }: ScreenProps) {
   const styles = useStyles();
   const translate = useKitLabels();
-  const { isTab, onBack, status, banners } = use(ScreenChromeContext);
+  const { isTab, hasBackButton, status, banners } = use(ScreenChromeContext);
   const column = [styles.column, { maxWidth: maxContentWidth }];
   return (
     <View style={styles.screen}>
-      <View style={[styles.header, onBack && styles.headerWithBack]}>
-        {onBack && <IconButton icon="arrow-left" label={translate('back')} onPress={onBack} />}
+      <View style={[styles.header, hasBackButton && styles.headerWithBack]}>
         <View style={styles.titles}>
           <Text
             variant={isTab ? 'title' : 'heading'}
@@ -93,6 +93,17 @@ export function Screen({
   );
 }
 
+/** Drawn over the header, and not by `Screen`, which may remount when its data loads and would cancel a press. */
+export function BackButton({ onPress }: { onPress: () => void }) {
+  const styles = useStyles();
+  const translate = useKitLabels();
+  return (
+    <View style={styles.backButton}>
+      <IconButton icon="arrow-left" label={translate('back')} onPress={onPress} />
+    </View>
+  );
+}
+
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.canvas },
   header: {
@@ -104,7 +115,8 @@ const useStyles = createStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.rule,
   },
-  headerWithBack: { paddingLeft: space.xs },
+  headerWithBack: { paddingLeft: space.xs + MIN_TARGET_SIZE },
+  backButton: { position: 'absolute', top: space.xs, left: space.xs, zIndex: 1 },
   titles: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs, paddingRight: space.xs },
   column: { width: '100%', alignSelf: 'center' },
   content: { flexGrow: 1, gap: space.xl, padding: space.lg, paddingBottom: space.xxl },
