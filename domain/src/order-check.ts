@@ -7,8 +7,8 @@ import type { Item } from './records/catalog';
 import type { Customer } from './records/customers';
 import type { Hold, OrderLine } from './records/orders';
 
-export type CheckedTerms = ItemTerms<PricedItem & Pick<Item, 'active'>>;
-type CheckedLine = Omit<OrderLine, 'name' | 'unit' | 'note'>;
+export type CheckedTerms = ItemTerms<PricedItem & Pick<Item, 'active' | 'unit'>>;
+type CheckedLine = Omit<OrderLine, 'name' | 'note'>;
 
 /** The typed price and the discount count together, unrounded. An item priced on request has no floor but zero. */
 export function isBelowFloor(line: Pick<OrderLine, 'unitPrice' | 'discount'>, price: Price | null): boolean {
@@ -34,9 +34,11 @@ export function checkLine(
 ): Hold[] {
   const { itemCode } = line;
   if (!terms?.item.active) return [{ code: 'item-withdrawn', itemCode }];
-  if (line.kind === 'free') return [];
 
   const holds: Hold[] = [];
+  if (line.unit !== terms.item.unit) holds.push({ code: 'unit-changed', itemCode, allowed: terms.item.unit });
+  if (line.kind === 'free') return holds;
+
   const price = resolvedPrice ?? resolvePrice(terms, sale, line.qty);
   if (!followsPrice(line, price, sale)) holds.push({ code: 'price-changed', itemCode, allowed: price?.net });
   else if (isBelowFloor(line, price)) holds.push({ code: 'below-floor', itemCode, allowed: price?.floor });

@@ -78,6 +78,13 @@ describe('outdated line', () => {
     expect(getHoldCodes([{ unitPrice: '8.00', vatRate: '10' }])).toEqual(['vat-rate-changed']);
   });
 
+  test.each([
+    ['a typed price', { unitPrice: '0.45', priceOverridden: true }],
+    ['free goods', { unitPrice: '0.00', kind: 'free' }],
+  ])('with %s is held when the unit differs', (_, line) => {
+    expect(getHoldCodes([line], createTerms({ item: { unit: 'box' } }))).toEqual(['unit-changed']);
+  });
+
   test('is held when the item is inactive', () => {
     expect(getHoldCodes([{}], createTerms({ item: { active: false } }))).toEqual(['item-withdrawn']);
   });

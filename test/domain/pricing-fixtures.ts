@@ -12,6 +12,7 @@ export const createTerms = ({ item = {}, reserved = [], tiers = [], discounts = 
   item: {
     code: 'I1',
     category: 'Valves',
+    unit: 'pcs',
     basePrice: '10.00',
     vatRate: '22',
     active: true,
@@ -40,6 +41,7 @@ export const createTerms = ({ item = {}, reserved = [], tiers = [], discounts = 
 
 export const createLine = (overrides = {}) => ({
   itemCode: 'I1',
+  unit: 'pcs',
   vatRate: '22',
   kind: 'sale' as const,
   qty: '1',

@@ -55,6 +55,12 @@ describe('orders and new customers', () => {
     expect((await office.getPage(`/office/orders/${id}`)).html).toContain('&lt;b>bold');
   });
 
+  test('an order held for its unit shows the current unit', async () => {
+    const { office, agent } = await createCompany();
+    const { id } = await agent.postOrder({ unit: 'box' });
+    expect((await office.getPage(`/office/orders/${id}`)).html).toContain('(allowed: pcs)');
+  });
+
   test('the list has 50 orders a page', async () => {
     const { office, agent } = await createCompany();
     await Promise.all(Array.from({ length: 51 }, () => agent.postOrder()));

@@ -22,6 +22,7 @@ export type OrderLine = f.RowOf<typeof orderLine>;
 
 const holdCodes = [
   'item-withdrawn',
+  'unit-changed',
   'price-changed',
   'below-floor',
   'vat-rate-changed',
@@ -39,7 +40,7 @@ const holdCodes = [
 export const hold = z.object({
   code: z.enum(holdCodes),
   itemCode: z.string().optional(),
-  /** What would have passed: the net price, floor, VAT rate, quantity or credit limit. */
+  /** What would have passed: the unit, net price, floor, VAT rate, quantity or credit limit. */
   allowed: z.string().optional(),
 });
 export type Hold = z.infer<typeof hold>;

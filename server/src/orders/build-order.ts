@@ -48,7 +48,7 @@ export const createEmptyOrder = (id: string, { user }: Caller, now: Date, today:
   lines: [],
 });
 
-/** Fills in what `line` omits. Its quantity, price and discount are never changed. */
+/** Fills in what `line` omits. Its quantity, unit, price, discount and VAT rate are never changed. */
 function buildLine(
   line: SubmittedOrder['lines'][number],
   price: Price | null | undefined,
@@ -63,8 +63,9 @@ function buildLine(
   const expectedDiscount = priceOverridden ? '' : (price?.discount ?? '');
   return {
     itemCode,
+    // The ERP's name takes precedence, so that a device cannot relabel `itemCode`.
     name: terms?.item.name ?? line.name ?? itemCode,
-    unit: terms?.item.unit ?? line.unit ?? '',
+    unit: line.unit ?? terms?.item.unit ?? '',
     vatRate: line.vatRate ? canonical('percent', line.vatRate) : vatRateOf(terms?.item ?? { vatRate: null }, sale),
     kind,
     qty: canonical('qty', line.qty),

@@ -41,7 +41,7 @@ export interface OrderTerms {
   customer: OrderCustomer | undefined;
   credit: CreditUsage | null;
   hasShipTo: boolean;
-  itemTerms: ReadonlyMap<string, CheckedTerms & { item: Pick<Item, 'name' | 'unit'> }>;
+  itemTerms: ReadonlyMap<string, CheckedTerms & { item: Pick<Item, 'name'> }>;
 }
 
 const bindParameter = (name: keyof OrderTermsQuery) => sql.placeholder(name);

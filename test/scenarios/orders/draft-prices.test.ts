@@ -5,7 +5,9 @@ import { setPrice } from '../../../app/src/core/drafts/change-price';
 import { setQuantity } from '../../../app/src/core/drafts/change-quantity';
 import { applyCurrentPrices, moveDraft } from '../../../app/src/core/drafts/reprice-draft';
 import { submitDraft } from '../../../app/src/core/orders/submit-draft';
+import { updateRows } from '../../support/feed-files';
 import { unwrapResult, type TestDevice } from '../../support/test-device';
+import { wholesaleFeeds } from '../../support/wholesale-feeds';
 import {
   coffee,
   createRefusal,
@@ -183,5 +185,44 @@ describe('a draft whose price a pull has raised', () => {
   it('checks a typed price against the new floor', async () => {
     const { device } = await createOutdatedDraft({ unitPrice: '7.50' });
     expect(await readReview(device)).toMatchObject({ outdated: [], holds: [{ code: 'below-floor', allowed: '8.1' }] });
+  });
+});
+
+describe('a draft line whose unit a pull has changed', () => {
+  async function createOutdatedLine(target = valve) {
+    const company = await createCompany();
+    const device = company.agent;
+    const line = unwrapResult(await setPrice(device.account, target, { unitPrice: '7.50' }));
+    await company.importFeeds({ items: updateRows(wholesaleFeeds.items, { code: target.itemCode }, { unit: 'box' }) });
+    await device.sync();
+    return { device, line };
+  }
+
+  it('keeps its unit and reports the change', async () => {
+    const { device } = await createOutdatedLine();
+    expect(await readReview(device)).toMatchObject({
+      lines: [{ line: { unit: 'pcs' } }],
+      outdated: [{ kind: 'unit', before: 'pcs', after: 'box' }, { kind: 'net-price' }],
+      holds: [{ code: 'unit-changed', allowed: 'box' }],
+    });
+  });
+
+  it('loses its typed price when it takes the current unit', async () => {
+    const { device, line } = await createOutdatedLine();
+    await applyCurrentPrices(device.account, line.draftId);
+    expect(await readLines(device)).toMatchObject([{ unit: 'box', unitPrice: '8.00', priceOverridden: false }]);
+  });
+
+  it('is not repriced if the item is priced on request', async () => {
+    const { device, line } = await createOutdatedLine(pump);
+    await applyCurrentPrices(device.account, line.draftId);
+    expect(await readLines(device)).toEqual([line]);
+  });
+
+  it('refuses edits, which would use the prices of the current unit', async () => {
+    const { device } = await createOutdatedLine();
+    expect(await setQuantity(device.account, valve, '2')).toEqual(createRefusal('unit-changed'));
+    expect(await setPrice(device.account, valve, {})).toEqual(createRefusal('unit-changed'));
+    expect(await addFreeGoods(device.account, valve, { qty: '1' })).toEqual(createRefusal('unit-changed'));
   });
 });

@@ -42,6 +42,11 @@ describe('a valid order', () => {
     expect((await findOrders(id))[0].lines[0]).toMatchObject(expectedFlags);
   });
 
+  test('stores the item name of the ERP instead of the submitted one', async () => {
+    const { id } = await (await signInAs('agent')).postOrder({ name: 'Custom pump' });
+    expect((await findOrders(id))[0].lines[0].name).toBe('Ball valve');
+  });
+
   test('cannot be dated in the future', async () => {
     const { id } = await (await signInAs('agent')).postOrder({}, { date: '2099-01-01' });
     expect((await findOrders(id))[0].date).toBe(getRelativeDay(0));
@@ -78,6 +83,7 @@ describe('holds', () => {
     ['below-floor', { unitPrice: '7.20', discount: '10' }, {}],
     ['price-changed', { unitPrice: '7.90', priceOverridden: false }, {}],
     ['item-withdrawn', { itemCode: 'GONE' }, {}],
+    ['unit-changed', { unit: 'box' }, {}],
     ['vat-rate-changed', { vatRate: '4' }, {}],
     ['quantity-not-orderable', { itemCode: 'OL-006', qty: '7', unitPrice: '5.00' }, {}],
     ['free-goods-over-limit', { kind: 'free', unitPrice: '0' }, {}],
@@ -85,6 +91,11 @@ describe('holds', () => {
     ['customer-blocked', {}, { customerCode: 'C0046' }],
   ])('an order is held for %s', async (heldReason, line, order) => {
     expect(await (await signInAs('agent')).postOrder(line, order)).toMatchObject({ status: 'sent', heldReason });
+  });
+
+  test('a line keeps a submitted unit that differs from the unit of its item', async () => {
+    const { id } = await (await signInAs('agent')).postOrder({ unit: 'box' });
+    expect((await findOrders(id))[0].lines[0].unit).toBe('box');
   });
 
   test('a customer user who lowers a price is held, and is not told why', async () => {

@@ -15,8 +15,9 @@ export function addFreeGoods(
   target: LineTarget,
   { qty, exceptionReason }: { qty: Decimal; exceptionReason?: string },
 ): Promise<DraftResult<DraftLine>> {
-  return editLine(account, target, async ({ db, draftId, sale, terms }) => {
+  return editLine(account, target, async ({ db, draftId, sale, line, terms }) => {
     if (sale.role === 'customer') return refuseWith('staff-only');
+    if (line && line.unit !== terms.item.unit) return refuseWith('unit-changed');
     const freeLine = applyQuantity(createLine(terms.item, sale, 'free'), qty, terms, sale);
     if (!freeLine.ok) return freeLine;
     const itemLines = await readItemLines(db, draftId, [terms.item.code]);

@@ -63,6 +63,7 @@ export function previewPrice(
   { line, terms, sale }: Omit<LinePricing, 'priceListName'>,
   { unitPrice, discount }: PriceInput,
 ): DraftResult<{ line: EditableLine; belowFloor: boolean }> {
+  if (line.unit !== terms.item.unit) return refuseWith('unit-changed');
   if (unitPrice !== undefined && Big(unitPrice).lte(0)) return refuseWith('price-not-positive');
   const chain = readChain(discount ?? '');
   if (!chain.ok) return refuseWith(chain.problem);

@@ -10,6 +10,7 @@ type ProblemCode =
   | 'line-not-found'
   | 'customer-not-found'
   | 'item-not-found'
+  | 'unit-changed'
   | 'price-on-request'
   | 'price-not-positive'
   | 'below-floor'

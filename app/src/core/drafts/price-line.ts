@@ -37,9 +37,10 @@ export function priceLine<Line extends OrderLine>(line: Line, terms: ItemTerms, 
 export function applyQuantity<Line extends OrderLine>(
   line: Line,
   qty: Decimal,
-  terms: ItemTerms,
+  terms: ItemTerms<Item>,
   sale: Sale,
 ): DraftResult<Line> {
+  if (line.unit !== terms.item.unit) return refuseWith('unit-changed');
   const storedQty = canonical('qty', qty);
   const problem = checkQty(getPacking(line.kind, terms.item), storedQty);
   if (problem) return { ok: false, problem };

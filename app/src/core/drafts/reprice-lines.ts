@@ -8,12 +8,16 @@ import Big from 'big.js';
 import { getPacking, priceLine } from './price-line';
 
 export type LineChange = Pick<OrderLine, 'itemCode' | 'name'> &
-  ({ kind: 'removed' } | { kind: 'net-price' | 'quantity' | 'vat-rate'; before: Decimal; after: Decimal });
+  (
+    | { kind: 'removed' }
+    | { kind: 'unit'; before: string; after: string }
+    | { kind: 'net-price' | 'quantity' | 'vat-rate'; before: Decimal; after: Decimal }
+  );
 
 interface RepriceOptions {
   termsByItem: ReadonlyMap<string, ItemTerms<Item>>;
   sale: Sale;
-  /** Whether typed prices and discounts stay. */
+  /** Whether typed prices and discounts stay. They never carry over to another unit. */
   keepOverrides: boolean;
 }
 
@@ -29,10 +33,14 @@ function repriceLine<Line extends OrderLine>(
   const { item } = terms;
   const qty = roundToOrderableQty(getPacking(line.kind, item), line.qty);
   const refreshed = { ...line, qty, name: item.name, unit: item.unit, vatRate: vatRateOf(item, sale) };
-  const overrides = keepOverrides ? {} : { priceOverridden: false, discountOverridden: false };
+  const hasSameUnit = line.unit === item.unit;
+  const overrides = keepOverrides && hasSameUnit ? {} : { priceOverridden: false, discountOverridden: false };
   const priced = priceLine({ ...refreshed, ...overrides }, terms, sale);
-  // An item priced on request has no price other than the typed one.
-  return priced ?? (isStaff && line.priceOverridden ? refreshed : null);
+  if (priced) return priced;
+
+  // An item priced on request has no price other than the typed one, which is per `line.unit`.
+  if (!isStaff || !line.priceOverridden) return null;
+  return hasSameUnit ? refreshed : line;
 }
 
 function compareLines(before: OrderLine, after: OrderLine | null): LineChange[] {
@@ -43,7 +51,11 @@ function compareLines(before: OrderLine, after: OrderLine | null): LineChange[] 
     { kind: 'quantity', before: before.qty, after: after.qty },
     { kind: 'vat-rate', before: before.vatRate, after: after.vatRate },
   ] as const;
-  return values.filter((value) => !Big(value.before).eq(value.after)).map((value) => ({ itemCode, name, ...value }));
+  const changes = values
+    .filter((value) => !Big(value.before).eq(value.after))
+    .map((value) => ({ itemCode, name, ...value }));
+  if (before.unit === after.unit) return changes;
+  return [{ itemCode, name, kind: 'unit', before: before.unit, after: after.unit }, ...changes];
 }
 
 /** The lines on today's terms, and how they differ from `lines`. It writes nothing. */

@@ -90,7 +90,7 @@ export const DraftLineRow = memoizeRow(function DraftLineRow(props: DraftLineRow
   const price = formatLinePrice(formats, line);
   const details = [
     line.itemCode,
-    (item && getPackText(item, line.qty)) || line.unit,
+    (item?.unit === line.unit && getPackText(item, line.qty)) || line.unit,
     line.priceOverridden && t('typedPrice'),
   ];
 

@@ -4,6 +4,7 @@ import { defineTexts, useFormats, useTexts, type Formats } from '../../i18n';
 const texts = defineTexts({
   en: {
     'item-withdrawn': 'No longer sold',
+    'unit-changed': 'The unit has changed',
     'price-changed': 'The price has changed',
     'below-floor': 'Below allowed price',
     'vat-rate-changed': 'The VAT rate has changed',
@@ -20,6 +21,7 @@ const texts = defineTexts({
   },
   it: {
     'item-withdrawn': 'Non più in vendita',
+    'unit-changed': 'L’unità di misura è cambiata',
     'price-changed': 'Il prezzo è cambiato',
     'below-floor': 'Sotto il prezzo consentito',
     'vat-rate-changed': 'L’aliquota IVA è cambiata',
@@ -37,6 +39,7 @@ const texts = defineTexts({
 });
 
 function formatAllowed(formats: Formats, code: Hold['code'], allowed: string): string {
+  if (code === 'unit-changed') return allowed;
   if (code === 'vat-rate-changed') return formats.percent(allowed);
   return code === 'quantity-not-orderable' ? formats.quantity(allowed) : formats.price(allowed);
 }
@@ -48,7 +51,7 @@ export function useHoldText(): (hold: Hold, options?: { showLimit: boolean }) =>
   return ({ code, allowed }, options) => {
     const reason = t(code);
     const isLimit = code === 'below-floor' || code === 'over-credit-limit';
-    if (allowed === undefined || (isLimit && !options?.showLimit)) return reason;
+    if (!allowed || (isLimit && !options?.showLimit)) return reason;
     return t(isLimit ? 'withLimit' : 'withCurrent', { reason, value: formatAllowed(formats, code, allowed) });
   };
 }

@@ -6,12 +6,14 @@ import { useHoldText } from './use-hold-text';
 const texts = defineTexts({
   en: {
     removed: '{{name}}: can no longer be ordered',
+    unit: '{{name}}: unit from {{before}} to {{after}}, so check the quantity',
     'net-price': '{{name}}: from {{before}} to {{after}}',
     quantity: '{{name}}: quantity from {{before}} to {{after}}',
     'vat-rate': '{{name}}: VAT from {{before}} to {{after}}',
   },
   it: {
     removed: '{{name}}: non più ordinabile',
+    unit: '{{name}}: unità di misura da {{before}} a {{after}}, controlla la quantità',
     'net-price': '{{name}}: da {{before}} a {{after}}',
     quantity: '{{name}}: quantità da {{before}} a {{after}}',
     'vat-rate': '{{name}}: IVA da {{before}} a {{after}}',
@@ -23,7 +25,12 @@ export function useSummaryTexts() {
   const t = useTexts(texts);
   const formats = useFormats();
   const getHoldText = useHoldText();
-  const formatByKind = { 'net-price': formats.price, quantity: formats.quantity, 'vat-rate': formats.percent };
+  const formatByKind = {
+    unit: (unit: string) => unit || '–',
+    'net-price': formats.price,
+    quantity: formats.quantity,
+    'vat-rate': formats.percent,
+  };
 
   function describeChange(change: LineChange): string {
     if (change.kind === 'removed') return t('removed', { name: change.name });

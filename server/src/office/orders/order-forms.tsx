@@ -1,3 +1,4 @@
+import type { Hold } from '@aco/domain/records/orders';
 import type { StoredOrder } from '../../orders/find-order';
 import { Button, DescriptionList, Section } from '../kit/blocks';
 import { Form, InputField } from '../kit/form';
@@ -7,20 +8,24 @@ import { orderTexts } from './texts';
 function ApprovalSection({ order }: { order: StoredOrder }) {
   const texts = useTexts(orderTexts);
   const { formatNumber, formatPrice } = useFormats();
+
+  function formatAllowed(code: Hold['code'], allowed: string): string {
+    if (code === 'unit-changed') return allowed;
+    return code === 'quantity-not-orderable' || code === 'vat-rate-changed'
+      ? formatNumber(allowed)
+      : formatPrice(allowed);
+  }
+
   return (
     <Section title={texts.approveTitle}>
       <ul>
-        {order.holds.map(({ code, itemCode, allowed }) => {
-          const formatAllowed =
-            code === 'quantity-not-orderable' || code === 'vat-rate-changed' ? formatNumber : formatPrice;
-          return (
-            <li>
-              {itemCode && <strong>{itemCode}: </strong>}
-              {texts.holds[code]}
-              {allowed && ` (${texts.allowed}: ${formatAllowed(allowed)})`}
-            </li>
-          );
-        })}
+        {order.holds.map(({ code, itemCode, allowed }) => (
+          <li>
+            {itemCode && <strong>{itemCode}: </strong>}
+            {texts.holds[code]}
+            {allowed && ` (${texts.allowed}: ${formatAllowed(code, allowed)})`}
+          </li>
+        ))}
       </ul>
       {order.exceptionReason && <DescriptionList entries={[[texts.exceptionReason, order.exceptionReason]]} />}
       <Form action={`/office/orders/${order.id}/approve`}>

@@ -25,6 +25,7 @@ export const orderTexts = defineTexts({
     },
     holds: {
       'item-withdrawn': 'The item is no longer sold',
+      'unit-changed': 'The item’s unit of measure has changed',
       'price-changed': 'The price differs from the customer’s current one',
       'below-floor': 'The price is below the allowed minimum',
       'vat-rate-changed': 'The VAT rate has changed',
@@ -105,6 +106,7 @@ export const orderTexts = defineTexts({
     },
     holds: {
       'item-withdrawn': 'L’articolo non è più in vendita',
+      'unit-changed': 'L’unità di misura dell’articolo è cambiata',
       'price-changed': 'Il prezzo è diverso da quello attuale del cliente',
       'below-floor': 'Il prezzo è sotto il minimo',
       'vat-rate-changed': 'L’aliquota IVA è cambiata',
