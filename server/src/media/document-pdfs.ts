@@ -19,10 +19,19 @@ export async function findDocumentPdfPath(
   return stored ? getMediaPath(context, company, 'documents', stored.hash) : null;
 }
 
-export async function saveDocumentPdfs(db: Db, companyId: number, hashesByName: Map<string, string>): Promise<void> {
+/** With `keepStored`, a name that already has a PDF keeps it. */
+export async function saveDocumentPdfs(
+  db: Db,
+  companyId: number,
+  hashesByName: Map<string, string>,
+  { keepStored }: { keepStored: boolean },
+): Promise<void> {
   if (hashesByName.size === 0) return;
+  const conflictAction = keepStored
+    ? sql`do nothing`
+    : sql`do update set hash = excluded.hash where ${documentPdfs.hash} <> excluded.hash`;
   await db.execute(sql`
     insert into ${documentPdfs} (company_id, name, hash)
     select ${companyId}, key, value from json_each_text(${JSON.stringify(Object.fromEntries(hashesByName))})
-    on conflict (company_id, name) do update set hash = excluded.hash where ${documentPdfs.hash} <> excluded.hash`);
+    on conflict (company_id, name) ${conflictAction}`);
 }

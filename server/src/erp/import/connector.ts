@@ -51,6 +51,8 @@ export interface FeedPart {
   fingerprint?: string;
 }
 
+export type PartOrigin = Pick<FeedPart, 'feed' | 'source' | 'mode' | 'file'>;
+
 export type MediaEntry = { file: string; content: MediaContent } & (
   | { kind: 'image'; itemCode: string }
   | { kind: 'attachment'; itemCode: string; name: string }
@@ -60,6 +62,8 @@ export type MediaEntry = { file: string; content: MediaContent } & (
 /** What courtesy copies print. */
 export interface DocumentDetailsEntry {
   kind: 'document-details';
+  /** The part of `documents` that has the same documents. */
+  origin: PartOrigin;
   details: DocumentDetail[];
 }
 
@@ -96,7 +100,7 @@ export type FeedRecord = Record<string, Cell | null | undefined>;
  * `rowNumbers` is the number of the first record, or that of each.
  */
 export function createFeedPart(
-  origin: Pick<FeedPart, 'feed' | 'source' | 'mode' | 'file'>,
+  origin: PartOrigin,
   records: readonly FeedRecord[],
   rowNumbers: number | readonly number[] = 1,
 ): FeedPart {

@@ -23,6 +23,7 @@ export interface FeedCounts extends RowCounts {
 /** Why a batch needs confirming: it would affect `rowCount` of `totalCount` stored rows. */
 export interface BatchHold {
   feed: FeedName;
+  source: string;
   file: string;
   rule: 'withdrawals' | 'history' | 'prices';
   rowCount: number;

@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, lt, sql } from 'drizzle-orm';
 import { companies, type StoredCompany } from '../../companies/tables';
 import { rejectDuplicateCustomers } from '../../customers/reject-duplicate-customers';
 import type { Db } from '../../db/connect';
@@ -16,6 +16,16 @@ import { mergeProvisionalCustomers } from './merge-provisional-customers';
 import { publishStage, type StageOutcome } from './publish-stage';
 import { setAsideRows } from './set-aside-rows';
 import type { StagedBatch } from './stage-batch';
+import { markSupersededSources } from './supersede-runs';
+
+/** A confirmed batch counts from the time at which it was held, unless a newer one was published since. */
+async function updateLastImportAt(db: Db, companyId: number, { confirmedRun }: StagedBatch, now: Date): Promise<void> {
+  const heldAt = confirmedRun?.finishedAt;
+  await db
+    .update(companies)
+    .set({ lastImportAt: heldAt ?? now })
+    .where(and(eq(companies.id, companyId), heldAt && lt(companies.lastImportAt, heldAt)));
+}
 
 /** Writes a staged batch in the caller's transaction, which the caller rolls back for a dry run or a held batch. */
 export async function publishBatch(
@@ -57,7 +67,7 @@ export async function publishBatch(
   if (batch.hasDocumentDetails) await publishDocumentDetails(db);
   await refreshDerivedRows(db, company.id, changedFeeds);
   if (changedFeeds.has('customers')) await refreshPins(db, transaction.geocoder, company);
-  await saveDocumentPdfs(db, company.id, batch.pdfHashesByName);
+  await saveDocumentPdfs(db, company.id, batch.pdfHashesByName, { keepStored: batch.supersededFeeds.has('documents') });
   await db.execute(sql`set local enable_nestloop = on`);
 
   // Replies lock orders, so they come after the slow work.
@@ -70,12 +80,14 @@ export async function publishBatch(
   for (const feed of batchFeeds) {
     // A file with bad rows is read again each time, so that they are reported each time.
     const hasBadRows = stages.some((stage) => stage.feed === feed && stage.matchColumnSets.length > 0);
-    await saveFingerprint(db, company.id, feed, hasBadRows ? undefined : batch.fingerprints.get(feed));
+    const isComplete = !hasBadRows && !batch.supersededFeeds.has(feed);
+    await saveFingerprint(db, company.id, feed, isComplete ? batch.fingerprints.get(feed) : undefined);
   }
   // `lastImportAt` is the age of prices and stock, so replies and media do not update it.
   if (batchFeeds.some((feed) => isSheetFeedName(feed) && feeds[feed].record)) {
-    await db.update(companies).set({ lastImportAt: now() }).where(eq(companies.id, company.id));
+    await updateLastImportAt(db, company.id, batch, now());
   }
+  await markSupersededSources(db, company.id, batch);
   return {
     feeds: batchFeeds.map((feed) => ({ feed, ...sumCounts(outcomes.filter((outcome) => outcome.feed === feed)) })),
     holds: outcomes.flatMap((outcome) => outcome.holds),

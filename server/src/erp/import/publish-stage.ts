@@ -32,8 +32,8 @@ function countStoredRows(db: Db, companyId: number, { feed, source }: Stage, rec
   );
 }
 
-const createHolds = ({ feed, parts }: Stage, violations: Violation[]): BatchHold[] =>
-  violations.map((violation) => ({ feed, file: parts[0]?.file ?? '', ...violation }));
+const createHolds = ({ feed, source, parts }: Stage, violations: Violation[]): BatchHold[] =>
+  violations.map((violation) => ({ feed, source, file: parts[0]?.file ?? '', ...violation }));
 
 /** Writes the differences between a stage and its record's table. The caller rolls back if the holds stand. */
 export async function publishStage(

@@ -10,8 +10,9 @@ import { feeds } from './feeds';
 import { withImportLock } from './import-lock';
 import { sumCounts, type ImportResult } from './import-result';
 import { publishBatch } from './publish-batch';
-import { closeHeldRun, supersedeHeldRuns } from './run-log';
+import { closeHeldRun, findImportRun } from './run-log';
 import { stageBatch, type ImportProgress, type StagedBatch } from './stage-batch';
+import { supersedeHeldRuns } from './supersede-runs';
 import { importRuns } from './tables';
 
 export interface RunOptions {
@@ -81,7 +82,8 @@ export function runImport(
     const startedAt = context.now();
     // Keeps a large stage in memory. PostgreSQL allocates these buffers only as they are used.
     await connection.execute(sql`set temp_buffers = '256MB'`);
-    const batch = await stageBatch(context, company, connection, entries, options.onProgress);
+    const confirmedRun = confirmedRunId ? await findImportRun(connection, company.id, confirmedRunId) : undefined;
+    const batch = await stageBatch(context, company, connection, entries, confirmedRun, options.onProgress);
     const outcome = await publishOrRollBack(context, company, connection, batch, options);
     const report = { ...outcome, problems: batch.problems.listed, problemCount: batch.problems.count };
     const result = { ...report, ...sumCounts(outcome.feeds), runId: randomUUID() };
@@ -89,7 +91,7 @@ export function runImport(
 
     if (outcome.status !== 'refused') {
       if (confirmedRunId) await closeHeldRun(context, company, confirmedRunId, 'confirmed');
-      await supersedeHeldRuns(context, company, batch.fullFeeds);
+      await supersedeHeldRuns(context, company, batch);
     }
     const files = [...new Set([...batch.files, ...report.problems.map(({ file }) => file)])].slice(0, MAX_LOGGED_FILES);
     await connection.insert(importRuns).values({

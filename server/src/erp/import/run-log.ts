@@ -5,7 +5,6 @@ import type { StoredCompany } from '../../companies/tables';
 import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
 import { getErpDirectory } from '../erp-directories';
-import type { FeedName } from './feeds';
 import { importRuns, type ImportRun } from './tables';
 
 export const getHeldDirectory = (context: Context, company: StoredCompany, runId: string): string =>
@@ -39,15 +38,4 @@ export async function closeHeldRun(
     .where(and(eq(importRuns.companyId, company.id), eq(importRuns.id, runId), eq(importRuns.status, 'held')));
   if (rowCount) await rm(getHeldDirectory(context, company, runId), { recursive: true, force: true });
   return Boolean(rowCount);
-}
-
-/** Once a newer batch has full files of the feeds that a run was held for, confirming it would bring old data back. */
-export async function supersedeHeldRuns(
-  context: Context,
-  company: StoredCompany,
-  fullFeeds: Set<FeedName>,
-): Promise<void> {
-  for (const run of await listHeldRuns(context.db, company.id)) {
-    if (run.holds.every((hold) => fullFeeds.has(hold.feed))) await closeHeldRun(context, company, run.id, 'superseded');
-  }
 }

@@ -9,13 +9,15 @@ import type { FeedName } from './feeds';
 import { BrokenFileError, ProblemList } from './problems';
 import { createStage, type Stage } from './stage';
 import { storeMedia } from './store-media';
+import { createSkippedPartProblem, isSupersededPart, type BatchOrigins } from './supersede-runs';
+import type { ImportRun } from './tables';
 
-export interface StagedBatch {
+export interface StagedBatch extends BatchOrigins {
   stages: Stage[];
-  /** Every feed in the batch, skipped ones included, with the fingerprint that all of its parts share, if any. */
+  /** Every feed of `origins`, unchanged ones included, with the fingerprint that all of its parts share, if any. */
   fingerprints: Map<FeedName, string | undefined>;
-  /** The feeds that have a part in `full` mode. */
-  fullFeeds: Set<FeedName>;
+  /** The feeds with a part that was skipped because a newer batch had superseded it. */
+  supersededFeeds: Set<FeedName>;
   files: Set<string>;
   pdfHashesByName: Map<string, string>;
   hasDocumentDetails: boolean;
@@ -33,12 +35,15 @@ export async function stageBatch(
   company: StoredCompany,
   connection: Connection,
   entries: AsyncIterable<BatchEntry> | Iterable<BatchEntry>,
+  confirmedRun: ImportRun | undefined,
   onProgress?: (progress: ImportProgress) => void,
 ): Promise<StagedBatch> {
   const batch: StagedBatch = {
+    origins: [],
+    confirmedRun,
     stages: [],
     fingerprints: new Map(),
-    fullFeeds: new Set(),
+    supersededFeeds: new Set(),
     files: new Set(),
     pdfHashesByName: new Map(),
     hasDocumentDetails: false,
@@ -59,10 +64,16 @@ export async function stageBatch(
 
   async function stagePart(part: FeedPart): Promise<void> {
     const { feed, source, mode, file, fingerprint } = part;
+    batch.files.add(file);
+    if (isSupersededPart(batch, part)) {
+      batch.supersededFeeds.add(feed);
+      problems.add(createSkippedPartProblem(part));
+      return;
+    }
+
+    batch.origins.push({ feed, source, mode, file });
     const isSharedFingerprint = !fingerprints.has(feed) || fingerprints.get(feed) === fingerprint;
     fingerprints.set(feed, isSharedFingerprint ? fingerprint : undefined);
-    batch.files.add(file);
-    if (mode === 'full') batch.fullFeeds.add(feed);
     if (fingerprint && (await isAlreadyPublished(connection, company.id, feed, fingerprint))) return;
 
     let stage = stages.find(
@@ -77,8 +88,8 @@ export async function stageBatch(
     await copyPart(connection, stage, part, { timeZone: company.timeZone, problems, onRows });
   }
 
-  async function stageDetails({ details }: DocumentDetailsEntry): Promise<void> {
-    if (details.length === 0) return;
+  async function stageDetails({ origin, details }: DocumentDetailsEntry): Promise<void> {
+    if (details.length === 0 || isSupersededPart(batch, origin)) return;
     batch.hasDocumentDetails = true;
     await stageDocumentDetails(connection, company.id, details);
   }

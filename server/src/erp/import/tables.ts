@@ -4,6 +4,11 @@ import type { FeedName } from './feeds';
 import type { BatchHold, FeedCounts } from './import-result';
 import type { Problem } from './problems';
 
+interface LoggedFeed extends FeedCounts {
+  /** The sources of this feed that a newer batch published while the run was held. */
+  supersededSources?: string[];
+}
+
 /** The log of imports. Dry runs are not logged. */
 export const importRuns = pgTable(
   'import_runs',
@@ -20,7 +25,7 @@ export const importRuns = pgTable(
     /** `held` awaits a decision, and then becomes `confirmed`, `discarded` or `superseded`. */
     status: text({ enum: ['published', 'refused', 'held', 'confirmed', 'discarded', 'superseded'] }).notNull(),
     files: jsonb().$type<string[]>().notNull(),
-    feeds: jsonb().$type<FeedCounts[]>().notNull(),
+    feeds: jsonb().$type<LoggedFeed[]>().notNull(),
     holds: jsonb().$type<BatchHold[]>().notNull(),
     problems: jsonb().$type<Problem[]>().notNull(),
     problemCount: integer().notNull(),

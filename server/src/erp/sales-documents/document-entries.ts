@@ -68,6 +68,6 @@ export function createDocumentEntries(
   return [
     createFeedPart({ ...origin, feed: 'documents' }, records),
     createFeedPart({ ...origin, feed: 'sales_lines' }, documents.flatMap(listSalesLines)),
-    { kind: 'document-details', details: documents },
+    { kind: 'document-details', origin: { ...origin, feed: 'documents' }, details: documents },
   ];
 }
