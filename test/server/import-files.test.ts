@@ -132,6 +132,19 @@ describe('a workbook', () => {
     ]);
   });
 
+  test.each([
+    [new Date('9999-12-31'), ''],
+    [99991231, ''],
+    [20270131, '2027-01-31'],
+  ])('reads the end date %j in a date cell as "%s"', async (endDate, expected) => {
+    const rows = [
+      ['valid_to', 'customer_code', 'item_code', 'price'],
+      [endDate, 'C1', 'A', 1],
+    ];
+    const { readColumns } = await createCompany({ 'customer_prices.xlsx': await createWorkbook(rows, ['dd/mm/yyyy']) });
+    expect(await readColumns('customer_prices', 'valid_to')).toEqual([expected]);
+  });
+
   test('that is cut off is refused', async () => {
     const { importFeeds } = await createCompany();
     const content = (await createWorkbook([['code', 'name']])).subarray(0, 2000);

@@ -1,3 +1,4 @@
+import type { Day } from '@aco/domain/days';
 import { canonical, decimalKinds, isDecimalKind, type DecimalKind } from '@aco/domain/decimal';
 import { readChain } from '@aco/domain/discount-chain';
 import * as f from '@aco/domain/records/fields';
@@ -73,6 +74,10 @@ const PLACEHOLDER_DAYS = ['1753-01-01', '1899-12-30', '1900-01-01'];
 /** The same from MySQL, an AS/400 or an empty input mask: `0000-00-00`, `0`, `  /  /  `. */
 const ZERO_DATE = /^[0\s/.:-]+$/;
 
+/** ERPs write 9999-12-31 for "no end". A format with two-digit years prints it as `31/12/99`, which parses as 1999. */
+const isOpenEndDay = (day: Day, text: string) =>
+  day.startsWith('9999-') || (day === '1999-12-31' && /\b99\b/.test(text));
+
 function createDayReader(timeZone: string, isRequired: boolean): CellReader {
   const cache = new LRUCache<string, Readings<DateOrder>>({
     max: 4096,
@@ -86,6 +91,7 @@ function createDayReader(timeZone: string, isRequired: boolean): CellReader {
     if (day ? PLACEHOLDER_DAYS.includes(day) : ZERO_DATE.test(text))
       return isRequired ? cellMessages.notADay(cell) : '';
     if (!day) return cellMessages.notADay(cell);
+    if (!isRequired && isOpenEndDay(day, text)) return '';
     if (dayFirst === monthFirst) return day;
     // Even a cell with one reading needs the column's order: `01/13/2027` among day-first dates is a typing error.
     if (format?.dateOrder) return readings[format.dateOrder] ?? cellMessages.wrongDateOrder(cell);

@@ -21,6 +21,8 @@ const TIME_SUFFIX = /(?:T|,? +)\d{1,2}[:.]\d\d(?:[:.]\d\d(?:[.,]\d+)?)? ?(?:[ap]
 // Midnight UTC is how many systems write a plain day, so it is not treated as an instant.
 const UTC_INSTANT = /^\d{4}-\d\d-\d\d[T ](?!00:00(?::00(?:\.0+)?)?[Z+])[\d:.]+(?:Z|\+00(?::?00)?)$/;
 const SPREADSHEET_EPOCH = '1899-12-30';
+/** The years 1954 to 2119, and 9999-12-31. */
+const SPREADSHEET_SERIAL = /^([2-7]\d{4}|2958465)([.,]\d+)?$/;
 
 function parseMonth(text: string): number {
   if (/^\d{1,2}$/.test(text)) return Number(text);
@@ -41,7 +43,7 @@ const createEqualReadings = (day: Day | null): Readings<DateOrder> => ({ 'day-fi
 /** Reads a date, a timestamp or a spreadsheet's serial number under each order of day and month. */
 export function parseDay(text: string, timeZone: string): Readings<DateOrder> {
   if (text.length > MAX_LENGTH) return createEqualReadings(null);
-  if (/^[2-7]\d{4}([.,]\d+)?$/.test(text)) return createEqualReadings(addDays(SPREADSHEET_EPOCH, parseInt(text, 10)));
+  if (SPREADSHEET_SERIAL.test(text)) return createEqualReadings(addDays(SPREADSHEET_EPOCH, parseInt(text, 10)));
 
   const dateText = text.replace(/\s/g, ' ').replace(TIME_SUFFIX, '');
   const parts = /^((?:19|20|99)\d\d)(\d\d)(\d\d)$/.exec(dateText)?.slice(1) ?? dateText.split(/[-/., ]+/);
@@ -56,6 +58,8 @@ export function parseDay(text: string, timeZone: string): Readings<DateOrder> {
   }
 
   const day = buildDay(first, second, third);
+  // East of UTC, the last instant of 9999 would have a year of five digits.
+  if (first === '9999') return createEqualReadings(day);
   const instant = day && UTC_INSTANT.test(text) ? Date.parse(text.replace(/\+.*/, 'Z')) : NaN;
   return createEqualReadings(Number.isNaN(instant) ? day : dayIn(timeZone, new Date(instant)));
 }

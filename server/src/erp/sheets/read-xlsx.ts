@@ -1,4 +1,4 @@
-import { addDays } from '@aco/domain/days';
+import { addDays, daysBetween } from '@aco/domain/days';
 import Big from 'big.js';
 import type { Cell } from '../cells/cell';
 import type { BatchFile } from '../import/connector';
@@ -11,7 +11,7 @@ import { createTextCollector, parseXmlPart, readWorkbook, type Workbook } from '
 
 // exceljs's streaming reader decodes each chunk of a part separately, which corrupts accented letters at chunk edges.
 
-const MAX_DATE_SERIAL = 2_957_003;
+const MAX_DAY = '9999-12-31';
 const MAX_SAMPLED_SHEETS = 20;
 const MAX_ROW_BYTES = 2 * 1024 ** 2;
 
@@ -22,7 +22,12 @@ function createNumberConverter(numberFormat: string, uses1904Dates: boolean): (v
   const symbols = numberFormat.replace(/"[^"]*"|\[[^\]]*\]|[\\_*]./g, '');
   if (/[dy]/i.test(symbols)) {
     const epoch = uses1904Dates ? '1904-01-01' : '1899-12-30';
-    return (value) => (value >= 1 ? addDays(epoch, Math.floor(Math.min(value, MAX_DATE_SERIAL))) : '');
+    const maxSerial = daysBetween(epoch, MAX_DAY);
+    return (value) => {
+      const serial = Math.floor(value);
+      if (serial > maxSerial) return value;
+      return serial >= 1 ? addDays(epoch, serial) : '';
+    };
   }
   // Four decimals, because three could be read as a group of thousands.
   if (symbols.includes('%'))
