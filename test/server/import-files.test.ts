@@ -182,13 +182,23 @@ describe('a ZIP', () => {
   });
 
   test.each([
-    ['an entry that leaves its directory', createZip({ '../items.csv': items }), /invalid relative path/],
-    ['over 1 GB of content', createZip({ 'items.csv': items }, 2 ** 30 + 1), /limit of 1 GB/],
-    ['more content than it declares', createZip({ 'items.csv': items }, 5), /too many bytes/],
+    ['an entry that leaves its directory', createZip({ '../items.csv': items }), /unsafe/],
+    ['over 1 GB of content', createZip({ 'items.csv': items }, { declaredSize: 2 ** 30 + 1 }), /limit of 1 GB/],
+    [
+      'more content than it declares',
+      createZip({ 'items.csv': items }, { declaredSize: 5 }),
+      /“items.csv” is missing, damaged/,
+    ],
   ])('with %s is refused', async (_, zip, expectedMessage) => {
     const { importFeeds } = await createCompany();
     const { status, problems } = await importFeeds({ 'export.zip': zip });
     expect([status, problems[0].message.en]).toEqual(['refused', expect.stringMatching(expectedMessage)]);
+  });
+
+  test('that is cut off is explained in Italian without the text of the ZIP library', async () => {
+    const { importFeeds } = await createCompany();
+    const { problems } = await importFeeds({ 'export.zip': createZip({ 'items.csv': items }).subarray(0, 50) });
+    expect(problems[0].message.it).toMatch(/^Il file è troncato[^“]*$/);
   });
 
   test('with any byte corrupted is refused or yields the original content', async () => {

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { importBatch } from '@aco/server/erp/import/import-batch';
 import { describe, expect, test } from 'vitest';
 import { writeFeedFiles } from '../support/feed-files';
-import { useImportCompanies } from '../support/import-fixtures';
+import { createZip, useImportCompanies } from '../support/import-fixtures';
 
 const createCompany = useImportCompanies();
 
@@ -32,6 +32,16 @@ describe('several files of sales lines in one batch', () => {
   test('take a document from the newest file, whatever the order of their names', async () => {
     const files = { sales_lines: [createLine('7', 10)], 'sales_lines (1)': [createLine('7', 11)] };
     expect(await importFiles(files)).toEqual(['11.00']);
+  });
+
+  test('take a document from the newest entry of a ZIP, whatever the order of its entries', async () => {
+    const createCsv = (amount) => `date,customer_code,doc_no,amount\n2027-01-04,C1,7,${amount}\n`;
+    const zip = createZip(
+      { 'a/sales_lines.csv': createCsv(11), 'b/sales_lines.csv': createCsv(10) },
+      { modifiedDays: { 'a/sales_lines.csv': '2027-01-06', 'b/sales_lines.csv': '2027-01-05' } },
+    );
+    const { readColumns } = await createCompany({ 'export.zip': zip });
+    expect(await readColumns('sales_lines', 'amount')).toEqual(['11.00']);
   });
 
   test('count a document once if a newer partial file corrects its date', async () => {

@@ -50,8 +50,23 @@ export const createPng = (width: number, height: number, background = '#0b5578')
     .png()
     .toBuffer();
 
-/** Writes a ZIP without checking names or sizes, as no ZIP library would. `declaredSize` falsifies each entry's size. */
-export function createZip(files: Record<string, string | Buffer>, declaredSize?: number): Buffer {
+interface ZipOptions {
+  /** Falsifies each entry's size. */
+  declaredSize?: number;
+  /** The modification date of an entry, as `YYYY-MM-DD`, by its name. */
+  modifiedDays?: Record<string, string>;
+}
+
+function encodeDosDate(day = '1980-01-01'): number {
+  const [year, month, dayOfMonth] = day.split('-').map(Number);
+  return ((year - 1980) << 9) | (month << 5) | dayOfMonth;
+}
+
+/** Writes a ZIP without checking names or sizes, as no ZIP library would. */
+export function createZip(
+  files: Record<string, string | Buffer>,
+  { declaredSize, modifiedDays }: ZipOptions = {},
+): Buffer {
   const encode = (byteCount: number, ...values: number[]) =>
     values.map((value) => {
       const bytes = Buffer.alloc(byteCount);
@@ -65,7 +80,7 @@ export function createZip(files: Record<string, string | Buffer>, declaredSize?:
     const deflated = deflateRawSync(content);
     const size = declaredSize ?? Buffer.byteLength(content);
     const header = [
-      ...encode(2, 20, 0x800, 8, 0, 0),
+      ...encode(2, 20, 0x800, 8, 0, encodeDosDate(modifiedDays?.[fileName])),
       ...encode(4, crc32(content), deflated.length, size),
       ...encode(2, name.length, 0),
     ];

@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createReadStream, existsSync } from 'node:fs';
-import { copyFile, mkdir, rename, rm, writeFile } from 'node:fs/promises';
+import { copyFile, mkdir, rename, rm, utimes, writeFile } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 import type { StoredCompany } from '../companies/tables';
 import type { Context } from '../context';
@@ -33,6 +33,9 @@ export async function writeAtomically(path: string, content: MediaContent): Prom
   await mkdir(dirname(path), { recursive: true });
   try {
     await (typeof content === 'string' ? copyFile(content, temporaryPath) : writeFile(temporaryPath, content));
+    // Newer versions of libuv copy the source's modification time, by which `deleteUnusedMedia` measures a file's age.
+    const storedAt = new Date();
+    await utimes(temporaryPath, storedAt, storedAt);
     await rename(temporaryPath, path);
   } catch (error) {
     await rm(temporaryPath, { force: true });

@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { saveSettings } from '@aco/server/erp/easyfatt/settings';
 import { getErpDirectory } from '@aco/server/erp/erp-directories';
-import { confirmHeldBatch } from '@aco/server/erp/import/import-batch';
+import { confirmHeldBatch, importBatch, redactBatchDirectory } from '@aco/server/erp/import/import-batch';
 import { runErpExchange } from '@aco/server/erp/run-erp-exchange';
 import { describe, expect, test } from 'vitest';
 import { writeFeedFiles } from '../../support/feed-files';
@@ -151,6 +151,21 @@ describe('a documents file', () => {
     await importFeeds(buildFiles({ DocumentType: 'N', Date: '2027-03-01' }));
 
     expect(await readColumns('sales_lines', 'amount')).toEqual(['75.60', '-75.60']);
+  });
+
+  test('in a ZIP keeps its modification date when it is redacted', async () => {
+    const { context, company, readColumns } = await createCompany();
+    const buildFile = (Total) => buildDocuments(buildDocument({ Total }));
+    const zip = createZip(
+      { 'a.DefXml': buildFile('2'), 'b.DefXml': buildFile('1') },
+      { modifiedDays: { 'a.DefXml': '2027-01-06', 'b.DefXml': '2027-01-05' } },
+    );
+    const directory = getErpDirectory(context, company, 'in');
+    writeFeedFiles(directory, { 'export.zip': zip });
+    await redactBatchDirectory(directory);
+    await importBatch(context, company, [directory]);
+
+    expect(await readColumns('documents', 'total')).toEqual(['2.00']);
   });
 
   test('adds the customer of an order', async () => {

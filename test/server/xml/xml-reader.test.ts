@@ -37,7 +37,7 @@ describe('the XML reader', () => {
     ['has a DTD', () => '<!DOCTYPE a [<!ENTITY x "y">]><a><b>&x;</b></a>'],
     ['over 64 levels', () => buildNested(65)],
     ['empty or cut off', () => ''],
-    ['damaged', () => '<a><b></a>'],
+    ['damaged at line 1, column 10.', () => '<a><b></a>'],
     ['over 32 MB', () => `<a><b>${'x'.repeat(33 * 1024 ** 2)}</b></a>`],
     ['“utf-8”', () => Buffer.from('<a><b>caffè</b></a>', 'latin1')],
     ['“unknown”', () => '<?xml version="1.0" encoding="unknown"?><a/>'],

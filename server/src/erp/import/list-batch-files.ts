@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, readdir, stat, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, stat } from 'node:fs/promises';
 import { basename, join, resolve } from 'node:path';
 import type { BatchFile } from './connector';
 import { MEDIA_DIRECTORIES, parseMediaFile } from './media-connector';
@@ -35,7 +35,7 @@ async function unpackZip(file: BatchFile, outputDirectory: string): Promise<Batc
     const files: BatchFile[] = [];
     for (const name of archive.names.filter((each) => !isIgnored(each))) {
       const path = join(outputDirectory, randomUUID());
-      await writeFile(path, archive.readEntry(name));
+      await archive.extractEntry(name, path);
       files.push({ name: name.normalize().replace(/\p{Cc}/gu, ''), path });
     }
     return files;

@@ -1,5 +1,5 @@
 import { SaxesParser } from 'saxes';
-import { BrokenFileError, quoteValue } from '../import/problems';
+import { BrokenFileError } from '../import/problems';
 
 const MAX_DEPTH = 64;
 /** saxes buffers everything between two tags. This leaves room for an embedded PDF. */
@@ -30,9 +30,9 @@ const messages = {
     it: 'L’XML contiene un singolo valore di oltre 32 MB.',
   },
   truncated: { en: 'The XML is empty or cut off.', it: 'L’XML è vuoto o troncato.' },
-  malformed: (reason: string) => ({
-    en: `The XML is damaged: ${quoteValue(reason)}.`,
-    it: `L’XML è danneggiato: ${quoteValue(reason)}.`,
+  malformed: (line: number, column: number) => ({
+    en: `The XML is damaged at line ${line}, column ${column}.`,
+    it: `L’XML è danneggiato alla riga ${line}, colonna ${column}.`,
   }),
 };
 
@@ -45,8 +45,11 @@ export function createXmlParser(fileName: string, handlers: XmlHandlers): XmlPar
   let text = '';
   let bufferedLength = 0;
   let isClosing = false;
-  parser.on('error', ({ message }) => {
-    throw new BrokenFileError(fileName, isClosing ? messages.truncated : messages.malformed(message));
+  parser.on('error', () => {
+    throw new BrokenFileError(
+      fileName,
+      isClosing ? messages.truncated : messages.malformed(parser.line, parser.column),
+    );
   });
   parser.on('doctype', () => {
     throw new BrokenFileError(fileName, messages.doctype);

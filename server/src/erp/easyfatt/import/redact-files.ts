@@ -57,7 +57,7 @@ async function redactZipFile(file: BatchFile, errors: BrokenFileError[]): Promis
       // `openZipArchive` has refused names that lead out of the directory.
       const entry = { name, path: join(outputDirectory, name) };
       await mkdir(dirname(entry.path), { recursive: true });
-      await writeFile(entry.path, archive.readEntry(name));
+      await archive.extractEntry(name, entry.path);
       if (!findEasyfattRoot(entry)) continue;
       hasEasyfattFile = true;
       await redactXmlFile(entry, errors);
