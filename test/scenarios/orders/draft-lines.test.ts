@@ -6,6 +6,7 @@ import { makeDraftCurrent, setLineNote, signDraft, updateHeader } from '../../..
 import { setPrice } from '../../../app/src/core/drafts/change-price';
 import { setQuantity, stepQuantity } from '../../../app/src/core/drafts/change-quantity';
 import { deleteDraft, restoreDraft } from '../../../app/src/core/drafts/delete-draft';
+import { toLineTarget } from '../../../app/src/core/drafts/edit-line';
 import { findDraft, readCurrentDraft, readDraftQuantities } from '../../../app/src/core/drafts/read-draft';
 import { removeLine, restoreLine } from '../../../app/src/core/drafts/remove-line';
 import { moveDraft } from '../../../app/src/core/drafts/reprice-draft';
@@ -93,7 +94,7 @@ describe('quantities', () => {
 
   it('removes the line below the smallest quantity', async () => {
     await stepQuantity(agent.account, oil, 1);
-    expect(unwrapResult(await stepQuantity(agent.account, oil, -1)).removed).toBe(true);
+    expect(unwrapResult(await stepQuantity(agent.account, oil, -1)).removed).not.toBeNull();
     expect(await readLines(agent)).toEqual([]);
   });
 
@@ -129,6 +130,34 @@ describe('quantities', () => {
     const expected = await readLines(agent);
     await restoreLine(agent.account, unwrapResult(await removeLine(agent.account, valve)));
     expect(await readLines(agent)).toEqual(expected);
+  });
+});
+
+describe('Undo', () => {
+  it('replaces the line that Add created for the removed item', async () => {
+    await fillDraft(agent, 'C0042', { 'VT-120': '3' });
+    const removed = unwrapResult(await removeLine(agent.account, valve));
+    await stepQuantity(agent.account, valve, 1);
+    await restoreLine(agent.account, removed);
+    expect(await readLines(agent)).toMatchObject([{ qty: '3' }]);
+  });
+
+  it('keeps a second sale line that the item had before the removal', async () => {
+    const line = unwrapResult(await setQuantity(agent.account, valve, '1'));
+    await agent.account.store.write((db) => replaceLines(db, line.draftId, [line, toOrderLine(line)]));
+    await restoreLine(agent.account, unwrapResult(await removeLine(agent.account, toLineTarget(line))));
+    expect(await readLines(agent)).toHaveLength(2);
+  });
+
+  it('merges a cleared Cart with the items added since', async () => {
+    const cartId = await fillDraft(customer, 'C0042', { 'VT-120': '3' });
+    const deleted = unwrapResult(await deleteDraft(customer.account, cartId));
+    await fillDraft(customer, 'C0042', { 'VT-120': '1', 'TE-100': '2' });
+    await restoreDraft(customer.account, deleted);
+    expect(await readLines(customer)).toMatchObject([
+      { itemCode: 'VT-120', qty: '3' },
+      { itemCode: 'TE-100', qty: '2' },
+    ]);
   });
 });
 

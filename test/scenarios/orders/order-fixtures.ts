@@ -25,19 +25,22 @@ export function useWholesalerFactory() {
 
 /**
  * `useWholesalerFactory` for a file whose tests share an agent and a customer user, which it passes to `onSignedIn`.
- * The agent's clock and drafts are reset after each test.
+ * The agent's clock and all drafts are reset after each test.
  */
 export function useSharedDevices(onSignedIn: (devices: { agent: TestDevice; customer: TestDevice }) => void) {
   const createCompany = useWholesalerFactory();
   let agent: TestDevice;
+  let customer: TestDevice;
   beforeAll(async () => {
     const company = await createCompany();
     agent = company.agent;
-    onSignedIn({ agent, customer: await company.signIn('customer') });
+    customer = await company.signIn('customer');
+    onSignedIn({ agent, customer });
   });
   afterEach(async () => {
     agent.controls.clockSkewMs = 0;
     await deleteAllDrafts(agent);
+    await deleteAllDrafts(customer);
   });
   return createCompany;
 }

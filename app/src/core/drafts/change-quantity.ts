@@ -4,9 +4,14 @@ import type { Account } from '../session/account';
 import { refuseWith, succeedWith, type DraftResult } from './draft-result';
 import { editLine, type LineContext, type LineTarget } from './edit-line';
 import { applyQuantity, createLine, getPacking } from './price-line';
-import { deleteLine } from './remove-line';
+import { deleteLine, type RemovedLine } from './remove-line';
 import { saveLine } from './save-line';
 import type { DraftLine } from './tables';
+
+interface SteppedLine {
+  line: DraftLine;
+  removed: RemovedLine | null;
+}
 
 async function saveQuantity(
   { db, draftId, sale, line, terms }: LineContext,
@@ -26,16 +31,13 @@ export function stepQuantity(
   account: Account,
   target: LineTarget,
   direction: 1 | -1,
-): Promise<DraftResult<{ line: DraftLine; removed: boolean }>> {
-  return editLine<{ line: DraftLine; removed: boolean }>(account, target, async (context) => {
+): Promise<DraftResult<SteppedLine>> {
+  return editLine<SteppedLine>(account, target, async (context) => {
     const { db, line, terms } = context;
     if (!line && direction < 0) return refuseWith('line-not-found');
     const steppedQty = line && stepQty(getPacking(line.kind, terms.item), line.qty, direction);
-    if (line && steppedQty === null) {
-      await deleteLine(db, line.id);
-      return succeedWith({ line, removed: true });
-    }
+    if (line && steppedQty === null) return succeedWith({ line, removed: await deleteLine(db, line) });
     const saved = await saveQuantity(context, steppedQty ?? getSmallestQty(terms.item));
-    return saved.ok ? succeedWith({ line: saved.value, removed: false }) : saved;
+    return saved.ok ? succeedWith({ line: saved.value, removed: null }) : saved;
   });
 }

@@ -1,7 +1,6 @@
 import { stepQuantity } from '../../core/drafts/change-quantity';
 import type { LineTarget } from '../../core/drafts/edit-line';
-import { removeLine, restoreLine } from '../../core/drafts/remove-line';
-import type { DraftLine } from '../../core/drafts/tables';
+import { removeLine, restoreLine, type RemovedLine } from '../../core/drafts/remove-line';
 import { useAccount } from '../../hooks/account';
 import { useTexts } from '../../i18n';
 import { useToast } from '../../ui';
@@ -15,15 +14,18 @@ export function useLineCommands() {
   const runCommand = useDraftCommand();
   const showToast = useToast();
 
-  function offerUndo(line: DraftLine) {
-    showToast({ message: t('lineRemoved', { name: line.name }), onUndo: () => runCommand(restoreLine(account, line)) });
+  function offerUndo(removed: RemovedLine) {
+    showToast({
+      message: t('lineRemoved', { name: removed.line.name }),
+      onUndo: () => runCommand(restoreLine(account, removed)),
+    });
   }
 
   return {
     removeLine: (target: LineTarget) => runCommand(removeLine(account, target), offerUndo),
     stepLine: (target: LineTarget, direction: 1 | -1) =>
-      runCommand(stepQuantity(account, target, direction), ({ line, removed }) => {
-        if (removed) offerUndo(line);
+      runCommand(stepQuantity(account, target, direction), ({ removed }) => {
+        if (removed) offerUndo(removed);
       }),
   };
 }

@@ -1,7 +1,9 @@
 import type { UsualItem } from '../../../core/catalog/usual-items';
 import type { CustomerRef } from '../../../core/customers/find-customer';
 import { addItems } from '../../../core/drafts/add-items';
+import { toLineTarget } from '../../../core/drafts/edit-line';
 import { removeLine } from '../../../core/drafts/remove-line';
+import type { DraftLine } from '../../../core/drafts/tables';
 import { useAccount } from '../../../hooks/account';
 import { useAction } from '../../../hooks/use-action';
 import { useTexts } from '../../../i18n';
@@ -16,17 +18,16 @@ export function AddAllChip({ customerRef, rows }: { customerRef: CustomerRef; ro
   const showToast = useToast();
   const getProblemText = useProblemText();
 
-  const undo = useAction(async (itemCodes: string[]) => {
-    for (const itemCode of itemCodes) await removeLine(account, { customerRef, itemCode });
+  const undo = useAction(async (lines: DraftLine[]) => {
+    for (const line of lines) await removeLine(account, toLineTarget(line));
   });
   const addAll = useAction(async () => {
     const additions = rows.map(({ item, reorderQty }) => ({ itemCode: item.code, qty: reorderQty }));
-    const refusal = (await addItems(account, { customerRef }, additions)).find((result) => !result.ok);
+    const results = await addItems(account, { customerRef }, additions);
+    const refusal = results.find((result) => !result.ok);
     if (refusal) return showToast({ message: getProblemText(refusal.problem), tone: 'bad' });
-    showToast({
-      message: t('added', { count: rows.length }),
-      onUndo: () => undo.run(rows.map(({ item }) => item.code)),
-    });
+    const addedLines = results.filter((result) => result.ok).map((result) => result.value);
+    showToast({ message: t('added', { count: rows.length }), onUndo: () => undo.run(addedLines) });
   });
 
   return rows.length > 1 ? <Chip icon="plus" label={t('addAll', { count: rows.length })} onPress={addAll.run} /> : null;
