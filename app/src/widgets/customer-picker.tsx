@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CustomerRef } from '../core/customers/find-customer';
 import type { CustomerListRow } from '../core/customers/search-customers';
@@ -53,16 +53,20 @@ interface CustomerPickerProps {
   onClose: () => void;
   /** Shows checkboxes, and keeps the sheet open after a selection. */
   multiple?: boolean;
+  /** False if the caller closes the sheet after a selection. */
+  closeOnSelect?: boolean;
+  /** A sheet to show over this one. */
+  children?: ReactNode;
 }
 
-interface PickerRowProps extends Pick<CustomerPickerProps, 'multiple' | 'onSelect' | 'onClose'> {
+interface PickerRowProps extends Pick<CustomerPickerProps, 'multiple' | 'closeOnSelect' | 'onSelect' | 'onClose'> {
   row: CustomerListRow;
   isSelected: boolean;
   isLocked: boolean;
 }
 
 const PickerRow = memoizeRow(function PickerRow(props: PickerRowProps) {
-  const { row, isSelected, isLocked, multiple, onSelect, onClose } = props;
+  const { row, isSelected, isLocked, multiple, closeOnSelect, onSelect, onClose } = props;
   return (
     <ListRow
       role={multiple ? 'checkbox' : 'button'}
@@ -73,7 +77,7 @@ const PickerRow = memoizeRow(function PickerRow(props: PickerRowProps) {
       leading={multiple && <Icon name={isSelected ? 'square-check' : 'square'} color="accent" />}
       accessory={!multiple && isSelected && <Icon name="check" color="accent" />}
       onPress={() => {
-        if (!multiple) onClose();
+        if (closeOnSelect) onClose();
         onSelect(row.ref);
       }}
     >
@@ -85,6 +89,7 @@ const PickerRow = memoizeRow(function PickerRow(props: PickerRowProps) {
 /** A searchable sheet of the user's customers, pending ones included. It is open while it is mounted. */
 export function CustomerPicker(props: CustomerPickerProps) {
   const { selectedRefs = [], lockedRefs = [], onSelect, clearAction, onClose, multiple } = props;
+  const closeOnSelect = props.closeOnSelect ?? !multiple;
   const t = useTexts(texts);
   const search = useCustomerSearch();
   const listRef = useRef<FlashListRef<CustomerListRow>>(null);
@@ -95,6 +100,7 @@ export function CustomerPicker(props: CustomerPickerProps) {
       isSelected={selectedRefs.includes(row.ref) || lockedRefs.includes(row.ref)}
       isLocked={lockedRefs.includes(row.ref)}
       multiple={multiple}
+      closeOnSelect={closeOnSelect}
       onSelect={onSelect}
       onClose={onClose}
     />
@@ -145,6 +151,7 @@ export function CustomerPicker(props: CustomerPickerProps) {
         onEndReached={search.loadMore}
         {...searchListProps}
       />
+      {props.children}
     </Sheet>
   );
 }

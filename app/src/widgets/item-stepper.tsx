@@ -5,11 +5,10 @@ import { useState } from 'react';
 import type { CustomerRef } from '../core/customers/find-customer';
 import { setQuantity } from '../core/drafts/change-quantity';
 import { useAccount, useReadOnly } from '../hooks/account';
-import { useActiveCustomerRef, useChooseCustomer } from '../hooks/active-customer';
+import { useActiveCustomerRef } from '../hooks/active-customer';
 import { defineTexts, useFormats, useTexts } from '../i18n';
 import { Stepper } from '../ui';
-import { CustomerPicker } from './customer-picker';
-import { orderTexts } from './ordering/order-texts';
+import { AddForCustomerSheet } from './ordering/add-for-customer-sheet';
 import { QuantitySheet } from './ordering/quantity-sheet';
 import { useDraftCommand } from './ordering/use-draft-command';
 import { useLineCommands } from './ordering/use-line-commands';
@@ -36,12 +35,10 @@ interface ItemStepperProps {
 export function ItemStepper({ item, qty, priceOnRequest, firstQty, autoFocus }: ItemStepperProps) {
   const account = useAccount();
   const t = useTexts(texts);
-  const tOrder = useTexts(orderTexts);
   const formats = useFormats();
   const runCommand = useDraftCommand();
   const { stepLine } = useLineCommands();
   const customerRef = useActiveCustomerRef();
-  const chooseCustomer = useChooseCustomer();
   const isReadOnly = useReadOnly();
   const isStaffView = useStaffView();
   // The state names its item, because a list may recycle this component for another one.
@@ -64,11 +61,6 @@ export function ItemStepper({ item, qty, priceOnRequest, firstQty, autoFocus }: 
     else addFirstLine(target.customerRef);
   }
 
-  function handleSelectCustomer(ref: CustomerRef) {
-    chooseCustomer(ref);
-    addFirstLine(ref);
-  }
-
   if (priceOnRequest && !isStaffView && qty === undefined) return null;
   return (
     <>
@@ -83,9 +75,7 @@ export function ItemStepper({ item, qty, priceOnRequest, firstQty, autoFocus }: 
         onDecrement={() => target && stepLine(target, -1)}
         onPressValue={() => setDialog({ kind: 'quantity', itemCode })}
       />
-      {dialogKind === 'customer' && (
-        <CustomerPicker title={tOrder('askCustomer')} onSelect={handleSelectCustomer} onClose={closeDialog} />
-      )}
+      {dialogKind === 'customer' && <AddForCustomerSheet itemCode={itemCode} qty={firstQty} onClose={closeDialog} />}
       {dialogKind === 'price' && target && <PriceEdit target={target} onClose={closeDialog} />}
       {dialogKind === 'quantity' && target && !!qty && (
         <QuantitySheet target={target} item={item} initialQty={qty} onClose={closeDialog} />

@@ -1,7 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native/pure';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native/pure';
 import { CameraView } from 'expo-camera';
-import { Linking, Platform } from 'react-native';
+import { Linking, Modal, Platform } from 'react-native';
 import { fakeCameraModule } from '../support/fake-camera-module';
 import { fakeDatePickerModule } from '../support/fake-date-picker-module';
 import { setNetworkType } from '../support/fake-network-module';
@@ -51,6 +51,28 @@ test('an order taken offline survives a restart and reaches the ERP', async () =
       lines: [{ item_code: 'VT-120', qty: 3, unit_price: '8.00' }],
     },
   ]);
+});
+
+describe('Add before a customer is chosen', () => {
+  beforeEach(() => signInAs('agent'));
+
+  test("adds an item that only the customer's list prices", async () => {
+    await pressButton('Gasket');
+    await fillField('Quantity', '4');
+    await pressButton('Add to order');
+    await pressButton(/Rossi Srl/);
+
+    expect(await screen.findByText('4 × €1.50')).toBeTruthy();
+  });
+
+  test("asks for a missing price inside the customer picker's modal", async () => {
+    await pressButton('Add: Custom pump');
+    await pressButton(/Rossi Srl/);
+    await screen.findByLabelText('Unit price');
+
+    const [outerModal] = screen.UNSAFE_getAllByType(Modal);
+    expect(within(outerModal).getAllByLabelText(/^(Search customers|Unit price)$/)).toHaveLength(2);
+  });
 });
 
 test('a barcode seen by the camera adds its item', async () => {

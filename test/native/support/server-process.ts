@@ -5,9 +5,14 @@ import { startTestEnvironment } from '../../support/test-environment';
 
 const invoiceDay = getRelativeDay(0);
 
-/** With one invoice, so that charts and history lists render their rows instead of an empty state. */
+/** With an item that has only a list price, and one invoice, so that charts and history lists render their rows. */
 const feeds = {
   ...sampleFeeds,
+  items: [...sampleFeeds.items, { code: 'GA-010', name: 'Gasket', unit: 'pcs', vat_rate: '22' }],
+  price_list_rows: [
+    ...sampleFeeds.price_list_rows,
+    { price_list: 'L1', item_code: 'GA-010', price: '1.50', min_qty: '1' },
+  ],
   documents: parseRows(`
     type,number,date,customer_code,total
     invoice,FT-3,${invoiceDay},C0042,97.60`),

@@ -9,14 +9,13 @@ import type { CustomerRef } from '../../../core/customers/find-customer';
 import { setQuantity } from '../../../core/drafts/change-quantity';
 import type { DraftLine } from '../../../core/drafts/tables';
 import { useAccount, useProfile, useReadOnly } from '../../../hooks/account';
-import { useChooseCustomer } from '../../../hooks/active-customer';
 import type { ActiveSale } from '../../../hooks/use-sale';
 import { useStaffView } from '../../../widgets/ordering/use-staff-view';
 import { useFormats, useTexts } from '../../../i18n';
 import { Button, Column, Row, Text } from '../../../ui';
-import { CustomerPicker } from '../../../widgets/customer-picker';
 import { DecimalField } from '../../../widgets/decimal-field';
 import { ItemStepper } from '../../../widgets/item-stepper';
+import { AddForCustomerSheet } from '../../../widgets/ordering/add-for-customer-sheet';
 import { formatLinePrice } from '../../../widgets/ordering/format-line-price';
 import { orderTexts } from '../../../widgets/ordering/order-texts';
 import { PackCaption } from '../../../widgets/ordering/pack-caption';
@@ -45,7 +44,6 @@ function AddForm({
   const tOrder = useTexts(orderTexts);
   const account = useAccount();
   const getPackText = usePackText();
-  const chooseCustomer = useChooseCustomer();
   const isStaffView = useStaffView();
   const isReadOnly = useReadOnly();
   const [openSheet, setOpenSheet] = useState<'customer' | 'price' | null>(null);
@@ -67,10 +65,8 @@ function AddForm({
     else setOpenSheet('customer');
   }
 
-  function handleSelectCustomer(customerRef: CustomerRef) {
-    chooseCustomer(customerRef);
-    addLine(customerRef);
-  }
+  // The customer of a presentation may leave the device, and the buyer must not be offered the others.
+  if (!sale.customer && !isStaffView) return null;
 
   const note = add.errorText ?? getPackText(item, qty);
   return (
@@ -101,7 +97,7 @@ function AddForm({
           {note}
         </Text>
       )}
-      {openSheet === 'customer' && <CustomerPicker onSelect={handleSelectCustomer} onClose={closeSheet} />}
+      {openSheet === 'customer' && <AddForCustomerSheet itemCode={item.code} qty={qty} onClose={closeSheet} />}
       {openSheet === 'price' && sale.customer && (
         <PriceEdit
           target={{ customerRef: sale.customer.ref, itemCode: item.code, newLineQty: qty }}
