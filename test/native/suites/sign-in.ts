@@ -31,6 +31,15 @@ test('a first download that fails shows its progress and the reason', async () =
   expect(screen.getByRole('progressbar', { name: 'Downloading your data' })).toBeTruthy();
 });
 
+test('an admin is told to sign in to the office', async () => {
+  const admin = await callServer('createUser', 'admin');
+  launchApp();
+
+  await submitSignInForm(admin);
+
+  expect(await screen.findByText(`Admins work in the back office. Sign in at ${admin.serverUrl}/office`)).toBeTruthy();
+});
+
 test('a pasted password link sets the password and signs in', async () => {
   const { email } = await callServer('createUser', 'agent');
   launchApp();

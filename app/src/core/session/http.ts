@@ -13,7 +13,10 @@ import type { Network } from '../device';
 export type Trouble = 'offline' | 'unreachable' | 'signed-out' | 'update-needed' | 'too-many-tries';
 
 export type Answer<T> =
-  { ok: true; value: T } | { ok: false; why: Trouble } | { ok: false; why: 'refused'; refusal: Refusal };
+  | { ok: true; value: T }
+  /** `errorCode` is the `error` of the server's response, if there was one. */
+  | { ok: false; why: Trouble; errorCode?: string }
+  | { ok: false; why: 'refused'; refusal: Refusal };
 
 /** For a call that our server never refuses, where a refusal means that something else has answered. */
 export const getTrouble = <Why extends Trouble>(why: Why | 'refused'): Why | 'unreachable' =>
@@ -66,7 +69,7 @@ export async function send<T>(network: Network, serverUrl: string, request: Requ
 
     const refused = refusal.parse(await response.json());
     const why = response.status >= 500 ? 'unreachable' : troubleByStatus[response.status];
-    return why ? { ok: false, why } : { ok: false, why: 'refused', refusal: refused };
+    return why ? { ok: false, why, errorCode: refused.error } : { ok: false, why: 'refused', refusal: refused };
   } catch {
     return { ok: false, why: (await network.isOnline()) ? 'unreachable' : 'offline' };
   } finally {

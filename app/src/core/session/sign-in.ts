@@ -17,7 +17,7 @@ export interface Credentials {
   password: string;
 }
 
-export type SignInFailure = 'wrong-credentials' | Exclude<Trouble, 'signed-out'>;
+export type SignInFailure = 'wrong-credentials' | 'office-only' | Exclude<Trouble, 'signed-out'>;
 type SignInResult = { ok: true; account: Account } | { ok: false; why: SignInFailure };
 
 /** With `open`, the account whose session has ended, the same user carries on in it without closing anything. */
@@ -32,8 +32,8 @@ export async function signIn(
     jsonRequest(login, { email, password, deviceName: device.name }),
   );
   if (!answer.ok) {
-    if (answer.why === 'signed-out') return { ok: false, why: 'wrong-credentials' };
-    return { ok: false, why: getTrouble(answer.why) };
+    if (answer.why !== 'signed-out') return { ok: false, why: getTrouble(answer.why) };
+    return { ok: false, why: answer.errorCode === 'office-only' ? 'office-only' : 'wrong-credentials' };
   }
 
   const { user, orderSeries, ...tokens } = answer.value;

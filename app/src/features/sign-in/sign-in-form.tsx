@@ -3,7 +3,7 @@ import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { z } from 'zod';
-import type { SignInFailure } from '../../core/session/sign-in';
+import type { Credentials, SignInFailure } from '../../core/session/sign-in';
 import { accountAtom } from '../../hooks/account';
 import { useSignIn } from '../../hooks/session';
 import { useAction } from '../../hooks/use-action';
@@ -22,8 +22,14 @@ export function SignInForm({ onSignedIn }: { onSignedIn?: () => void }) {
   const openAccount = useAtomValue(accountAtom);
   const lastValues = useLastAccountValues();
   const { serverUrl, email } = openAccount ?? lastValues;
-  const [failure, setFailure] = useState<SignInFailure | null>(null);
+  const [errorMessage, setErrorMessage] = useState('');
   const [isResetOpen, setResetOpen] = useState(false);
+
+  function describeFailure(failure: SignInFailure, credentials: Credentials): string {
+    if (failure === 'wrong-credentials') return t('wrongCredentials');
+    if (failure === 'office-only') return t('officeOnly', { url: `${credentials.serverUrl}/office` });
+    return tTrouble(failure);
+  }
 
   const form = useForm({
     resolver: zodResolver(createAccountSchema(t).extend({ password: z.string().min(1, t('passwordMissing')) })),
@@ -31,9 +37,9 @@ export function SignInForm({ onSignedIn }: { onSignedIn?: () => void }) {
   });
   const submit = useAction(
     form.handleSubmit(async (credentials) => {
-      setFailure(null);
+      setErrorMessage('');
       const signInFailure = await signIn(credentials);
-      if (signInFailure) setFailure(signInFailure);
+      if (signInFailure) setErrorMessage(describeFailure(signInFailure, credentials));
       else onSignedIn?.();
     }),
   );
@@ -50,9 +56,7 @@ export function SignInForm({ onSignedIn }: { onSignedIn?: () => void }) {
         enterKeyHint="go"
         onSubmitEditing={() => submit.run()}
       />
-      {failure && (
-        <Banner tone="bad" message={failure === 'wrong-credentials' ? t('wrongCredentials') : tTrouble(failure)} />
-      )}
+      {!!errorMessage && <Banner tone="bad" message={errorMessage} />}
       <Button variant="primary" label={t('signIn')} loading={submit.isRunning} onPress={submit.run} />
       <Button variant="plain" label={t('forgotPassword')} onPress={() => setResetOpen(true)} />
       {isResetOpen && <RequestResetSheet defaultValues={form.getValues()} onClose={() => setResetOpen(false)} />}
