@@ -51,6 +51,7 @@ export interface Platform {
   /** Opens the app's page in the system settings, the only place to undo a denied permission. Null in a browser. */
   openSettings: (() => void) | null;
   biometrics: {
+    /** True if the device has any screen lock, even only a passcode. */
     isAvailable(): Promise<boolean>;
     /** Falls back on the device's passcode. */
     unlock(prompt: string): Promise<boolean>;

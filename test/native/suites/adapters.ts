@@ -1,10 +1,13 @@
+import { SecurityLevel } from 'expo-local-authentication';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { biometrics } from '../../../app/src/adapters/native/biometrics';
 import { openDatabase } from '../../../app/src/adapters/native/database';
 import { files } from '../../../app/src/adapters/native/files';
 import { network } from '../../../app/src/adapters/native/network';
 import { secrets } from '../../../app/src/adapters/native/secrets';
 import { shareFile } from '../../../app/src/adapters/native/share-file';
+import { fakeLocalAuthenticationModule } from '../support/fake-local-authentication-module';
 import { setNetworkType } from '../support/fake-network-module';
 import { keychain } from '../support/fake-secure-store-module';
 import { fakeSharingModule } from '../support/fake-sharing-module';
@@ -112,6 +115,20 @@ describe('network', () => {
     unsubscribe();
 
     expect(listener.mock.calls).toEqual([[false], [true]]);
+  });
+});
+
+describe('unlock', () => {
+  test('is available with only a passcode', async () => {
+    fakeLocalAuthenticationModule.getEnrolledLevelAsync.mockResolvedValueOnce(SecurityLevel.SECRET);
+
+    expect(await biometrics.isAvailable()).toBe(true);
+  });
+
+  test('is unavailable without a screen lock', async () => {
+    fakeLocalAuthenticationModule.getEnrolledLevelAsync.mockResolvedValueOnce(SecurityLevel.NONE);
+
+    expect(await biometrics.isAvailable()).toBe(false);
   });
 });
 

@@ -3,6 +3,7 @@ import { NativeModules } from 'react-native';
 import { fakeCameraModule } from './fake-camera-module';
 import { fakeDatePickerModule } from './fake-date-picker-module';
 import { fakeFetchModule } from './fake-fetch-module';
+import { fakeLocalAuthenticationModule } from './fake-local-authentication-module';
 import { fakeMapLibreModules } from './fake-maplibre-modules';
 import { fakeNetworkModule } from './fake-network-module';
 import { fakeSecureStoreModule } from './fake-secure-store-module';
@@ -12,6 +13,7 @@ import { fakeSqliteModule } from './fake-sqlite-module';
 Object.assign(globalThis.expo.modules, {
   ExpoCamera: fakeCameraModule,
   ExpoFetchModule: fakeFetchModule,
+  ExpoLocalAuthentication: fakeLocalAuthenticationModule,
   ExpoNetwork: fakeNetworkModule,
   ExpoSecureStore: fakeSecureStoreModule,
   ExpoSharing: fakeSharingModule,
