@@ -1,5 +1,6 @@
 import { createStore } from 'jotai';
 import { expect, test } from 'vitest';
+import { SHARE_DIRECTORY } from '../../app/src/core/device';
 import { accountAtom } from '../../app/src/hooks/account';
 import { signOutAtom } from '../../app/src/hooks/sign-out';
 import { updateRows } from '../support/feed-files';
@@ -19,6 +20,14 @@ test('signing out removes the downloaded data', async () => {
   await agent.signIn(agent.user);
 
   expect(Object.values(await agent.dumpMirror()).flat()).toEqual([]);
+});
+
+test('signing out removes the last shared file', async () => {
+  const agent = await (await useTestEnvironment()).signIn('agent');
+  await agent.device.files.write(`${SHARE_DIRECTORY}/invoice.pdf`, Uint8Array.of(1));
+  await agent.signOut();
+
+  expect(await agent.device.files.list(SHARE_DIRECTORY)).toEqual([]);
 });
 
 test('a queued order is sent when the same user signs in again', async () => {

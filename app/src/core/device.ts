@@ -20,6 +20,9 @@ export interface Files {
   remove(path: string): Promise<void>;
 }
 
+/** The directory in `Files` from which other apps read the last file that was shared or opened. Signing out removes it. */
+export const SHARE_DIRECTORY = 'shared';
+
 /** Small values kept outside any database: tokens, the last account, preferences. */
 export interface Secrets {
   get(key: string): Promise<string | null>;

@@ -46,6 +46,8 @@ export interface Platform {
   readAsset(assetModule: number): Promise<Uint8Array>;
   /** Opens the share sheet, or downloads the file in a browser that has none. */
   share(file: SharedFile): Promise<void>;
+  /** On Android, shows the file in a viewer app. Without one, and on other platforms, it is `share`. */
+  openFile(file: SharedFile): Promise<void>;
   /** Asks for permission if need be. Null if it is denied or there is no fix. */
   locate(): Promise<DevicePosition | null>;
   /** Opens the app's page in the system settings, the only place to undo a denied permission. Null in a browser. */

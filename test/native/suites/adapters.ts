@@ -1,12 +1,16 @@
+import { File } from 'expo-file-system';
 import { SecurityLevel } from 'expo-local-authentication';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { Platform } from 'react-native';
 import { biometrics } from '../../../app/src/adapters/native/biometrics';
 import { openDatabase } from '../../../app/src/adapters/native/database';
 import { files } from '../../../app/src/adapters/native/files';
 import { network } from '../../../app/src/adapters/native/network';
 import { secrets } from '../../../app/src/adapters/native/secrets';
-import { shareFile } from '../../../app/src/adapters/native/share-file';
+import { openFile, shareFile } from '../../../app/src/adapters/native/share-file';
+import { SHARE_DIRECTORY } from '../../../app/src/core/device';
+import { fakeIntentLauncherModule } from '../support/fake-intent-launcher-module';
 import { fakeLocalAuthenticationModule } from '../support/fake-local-authentication-module';
 import { setNetworkType } from '../support/fake-network-module';
 import { keychain } from '../support/fake-secure-store-module';
@@ -145,4 +149,43 @@ test('a shared file name cannot leave the share directory', async () => {
     expect.stringMatching(/\/shared\/\.\.-FT-12\.pdf$/),
     expect.anything(),
   );
+});
+
+test('a shared file is in the directory that signing out removes', async () => {
+  await shareFile({ name: 'FT-12.pdf', mimeType: 'application/pdf', bytes: Uint8Array.of(1) });
+
+  expect(await files.list(SHARE_DIRECTORY)).toEqual([{ name: 'FT-12.pdf', size: 1 }]);
+});
+
+describe('openFile', () => {
+  const invoice = { name: 'FT-3.pdf', mimeType: 'application/pdf', bytes: Uint8Array.of(1) };
+
+  beforeEach(() => fakeSharingModule.shareAsync.mockClear());
+
+  if (Platform.OS === 'android') {
+    test('starts a viewer with read access to the content URI', async () => {
+      jest.spyOn(File.prototype, 'contentUri', 'get').mockReturnValueOnce('content://provider/FT-3.pdf');
+      await openFile(invoice);
+
+      expect(fakeIntentLauncherModule.startActivity).toHaveBeenCalledWith('android.intent.action.VIEW', {
+        data: 'content://provider/FT-3.pdf',
+        type: 'application/pdf',
+        flags: 1,
+      });
+    });
+
+    test('opens the share sheet when no viewer is installed', async () => {
+      const error = new Error('android.content.ActivityNotFoundException: No Activity found to handle Intent');
+      fakeIntentLauncherModule.startActivity.mockRejectedValueOnce(error);
+      await openFile(invoice);
+
+      expect(fakeSharingModule.shareAsync).toHaveBeenCalled();
+    });
+  } else {
+    test('opens the share sheet', async () => {
+      await openFile(invoice);
+
+      expect(fakeSharingModule.shareAsync).toHaveBeenCalled();
+    });
+  }
 });

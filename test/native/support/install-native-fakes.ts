@@ -3,6 +3,7 @@ import { NativeModules } from 'react-native';
 import { fakeCameraModule } from './fake-camera-module';
 import { fakeDatePickerModule } from './fake-date-picker-module';
 import { fakeFetchModule } from './fake-fetch-module';
+import { fakeIntentLauncherModule } from './fake-intent-launcher-module';
 import { fakeLocalAuthenticationModule } from './fake-local-authentication-module';
 import { fakeMapLibreModules } from './fake-maplibre-modules';
 import { fakeNetworkModule } from './fake-network-module';
@@ -13,6 +14,7 @@ import { fakeSqliteModule } from './fake-sqlite-module';
 Object.assign(globalThis.expo.modules, {
   ExpoCamera: fakeCameraModule,
   ExpoFetchModule: fakeFetchModule,
+  ExpoIntentLauncher: fakeIntentLauncherModule,
   ExpoLocalAuthentication: fakeLocalAuthenticationModule,
   ExpoNetwork: fakeNetworkModule,
   ExpoSecureStore: fakeSecureStoreModule,

@@ -34,6 +34,7 @@ export const browserPlatform: Platform = {
   locales: () => [...navigator.languages],
   readAsset,
   share: shareFile,
+  openFile: shareFile,
   locate: getPosition,
   openSettings: null,
   biometrics: { isAvailable: () => Promise.resolve(false), unlock: () => Promise.resolve(false) },

@@ -16,7 +16,7 @@ import { network } from './network';
 import { readAsset } from './read-asset';
 import { Scanner } from './scanner';
 import { secrets } from './secrets';
-import { shareFile } from './share-file';
+import { openFile, shareFile } from './share-file';
 
 const feedbackTypes = { success: NotificationFeedbackType.Success, error: NotificationFeedbackType.Error };
 
@@ -40,6 +40,7 @@ export const nativePlatform: Platform = {
   locales: () => getLocales().map((locale) => locale.languageTag),
   readAsset,
   share: shareFile,
+  openFile,
   locate: getPosition,
   openSettings: () => void Linking.openSettings().catch(console.warn),
   biometrics,

@@ -1,7 +1,7 @@
 import { dayIn } from '@aco/domain/days';
 import { login } from '@aco/domain/protocol/auth';
 import { pullLine } from '@aco/domain/protocol/pull';
-import type { Device } from '../device';
+import { SHARE_DIRECTORY, type Device } from '../device';
 import { applyStagedSteps } from '../sync/apply';
 import { forgetCursor, stagePage } from '../sync/staging';
 import { readSavedStatus } from '../sync/status';
@@ -73,5 +73,6 @@ export async function signOut({ store, api, device, directory }: Account): Promi
       await writeFact(db, fact, null);
   });
   await device.files.remove(directory);
+  await device.files.remove(SHARE_DIRECTORY);
   await api.endSession();
 }

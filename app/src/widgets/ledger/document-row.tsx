@@ -10,7 +10,7 @@ import { ledgerTexts } from './ledger-texts';
 
 const iconByType = { invoice: 'file-text', delivery_note: 'truck', credit_note: 'undo-2' } as const;
 
-/** A press opens the document's PDF in the share sheet. */
+/** A press opens the document's PDF. */
 export function DocumentRow({ document }: { document: ListedDocument }) {
   const t = useTexts(ledgerTexts);
   const translateTrouble = useTexts(troubleTexts);
@@ -23,7 +23,7 @@ export function DocumentRow({ document }: { document: ListedDocument }) {
 
   const openPdf = useAction(async () => {
     const response = await loadDocumentPdf(account, document);
-    if (response.ok) await platform.share({ name, mimeType: 'application/pdf', bytes: response.value });
+    if (response.ok) await platform.openFile({ name, mimeType: 'application/pdf', bytes: response.value });
     else if (response.why === 'refused') showToast({ message: t('noPdf') });
     else if (response.why === 'offline') showToast({ message: t('needsConnection') });
     else showToast({ message: translateTrouble(response.why) });

@@ -32,7 +32,8 @@ function AttachmentRow({ attachment: { name, hash, bytes } }: { attachment: Atta
       return showToast({ message: response.why === 'refused' ? t('attachmentMissing') : tTrouble(response.why) });
     }
     setCached(true);
-    await platform.share({ name, mimeType: mime.getType(name) ?? 'application/octet-stream', bytes: response.value });
+    const mimeType = mime.getType(name) ?? 'application/octet-stream';
+    await platform.openFile({ name, mimeType, bytes: response.value });
   });
 
   const details = [formats.fileSize(bytes), isCached && t('savedOnDevice')].filter(Boolean).join(' · ');

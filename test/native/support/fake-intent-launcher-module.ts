@@ -1,0 +1,2 @@
+/** The native half of expo-intent-launcher. */
+export const fakeIntentLauncherModule = { startActivity: jest.fn() };
