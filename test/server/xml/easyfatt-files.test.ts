@@ -1,10 +1,12 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { documents } from '@aco/server/db/tables';
 import { saveSettings } from '@aco/server/erp/easyfatt/settings';
 import { getErpDirectory } from '@aco/server/erp/erp-directories';
 import { confirmHeldBatch, importBatch, redactBatchDirectory } from '@aco/server/erp/import/import-batch';
 import { runErpExchange } from '@aco/server/erp/run-erp-exchange';
-import { describe, expect, test } from 'vitest';
+import { eq } from 'drizzle-orm';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { writeFeedFiles } from '../../support/feed-files';
 import { createZip, listProblemLocations, useImportCompanies } from '../../support/import-fixtures';
 import { createOfficeClient } from '../../support/office-client';
@@ -186,6 +188,53 @@ describe('a documents file', () => {
     await importFeeds(buildFiles({ SalesAgent: 'ANNA FERRI', Rows: { Row: buildRow({ CommissionPerc: '5' }) } }));
 
     expect(await readColumns('commissions', 'agent_code', 'base', 'amount')).toEqual(['A1 75.60 3.78']);
+  });
+
+  describe.each([
+    ['date', { Date: '2027-01-07' }, '2027-01-07 0007'],
+    ['customer', { CustomerCode: '0008' }, '2027-01-05 0008'],
+    ['date and customer', { Date: '2027-01-07', CustomerCode: '0008' }, '2027-01-07 0008'],
+  ])('that corrects the %s of an invoice', (_name, correction, expectedRow) => {
+    let tenant: Awaited<ReturnType<typeof createCompany>>;
+    beforeAll(async () => {
+      const commissionFields = { SalesAgent: 'A1', Rows: { Row: buildRow({ CommissionPerc: '5' }) } };
+      const invoice = { ...buildPayments('2027-02-28'), ...commissionFields };
+      tenant = await createCompany({ agents: [{ code: 'A1', name: 'Anna Ferri' }] });
+      await tenant.importFeeds(buildFiles(invoice));
+      await tenant.importFeeds(buildFiles({ ...invoice, ...correction }));
+    });
+
+    test.each([
+      ['receivables', 'doc_date'],
+      ['commissions', 'doc_date'],
+      ['sales_lines', 'date'],
+    ] as const)('replaces its %s', async (feed, dayColumn) => {
+      expect(await tenant.readColumns(feed, dayColumn, 'customer_code')).toEqual([expectedRow]);
+    });
+  });
+
+  describe('without the PDF of a stored invoice', () => {
+    const Pdf = btoa('%PDF-original');
+    const storedName = expect.stringMatching(/^embedded\//);
+
+    test.each([
+      ['keeps it after a payment', buildPayments('2027-02-28', 'true'), storedName],
+      ['drops it if the customer differs', { CustomerCode: '0008' }, ''],
+      ['drops it if the total differs', { Total: '50' }, ''],
+    ])('%s', async (_name, changes, expectedName) => {
+      const { importFeeds, readColumns } = await createCompany(buildFiles({ Pdf }));
+      await importFeeds(buildFiles(changes));
+
+      expect(await readColumns('documents', 'pdf')).toEqual([expectedName]);
+    });
+
+    test('keeps one that only the details name, as after an e-invoice', async () => {
+      const { context, company, importFeeds, readColumns } = await createCompany(buildFiles({ Pdf }));
+      await context.db.update(documents).set({ pdf: '' }).where(eq(documents.companyId, company.id));
+      await importFeeds(buildFiles({}));
+
+      expect(await readColumns('documents', 'pdf')).toEqual([storedName]);
+    });
   });
 
   test('changes nothing the second time', async () => {

@@ -1,8 +1,7 @@
-import { and, eq, inArray } from 'drizzle-orm';
 import type { Db } from '../../db/connect';
-import { documents } from '../../db/tables';
 import { PROVISIONAL_SOURCE } from '../import/connector';
 import { getDocumentKey, type SalesDocument } from '../sales-documents/sales-document';
+import { readStoredDocuments } from '../sales-documents/stored-documents';
 
 interface MatchedInvoices {
   /** No stored document has their type, year and number. */
@@ -19,13 +18,7 @@ export async function matchStoredDocuments(
   companyId: number,
   invoices: SalesDocument[],
 ): Promise<MatchedInvoices> {
-  const numbers = invoices.map((invoice) => invoice.number);
-  const rows = await db
-    .select()
-    .from(documents)
-    .where(and(eq(documents.companyId, companyId), inArray(documents.number, numbers)));
-  const storedByKey = new Map(rows.map((row) => [getDocumentKey(row), row]));
-
+  const storedByKey = await readStoredDocuments(db, companyId, invoices);
   const matched: MatchedInvoices = { added: [], supplied: [], conflicting: [] };
   for (const invoice of invoices) {
     const stored = storedByKey.get(getDocumentKey(invoice));

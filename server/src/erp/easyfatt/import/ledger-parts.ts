@@ -1,5 +1,8 @@
 import { canonical, sum } from '@aco/domain/decimal';
+import type { ErpDocument } from '@aco/domain/records/ledger';
 import { createFeedPart, type FeedPart, type FeedRecord } from '../../import/connector';
+import { getDocumentKey } from '../../sales-documents/sales-document';
+import type { StoredDocuments } from '../../sales-documents/stored-documents';
 import { EASYFATT } from '../settings';
 import type { EasyfattDocument } from './parse-document';
 
@@ -27,23 +30,49 @@ function listCommissions({ agentCode, content, commissionRates }: EasyfattDocume
   });
 }
 
-const getDocumentColumns = ({ customerCode, number, date }: EasyfattDocument): FeedRecord => ({
+const getDocumentColumns = ({ customerCode, number, date }: ErpDocument): FeedRecord => ({
   customer_code: customerCode,
   doc_no: number,
   doc_date: date,
 });
 
-/** Replaces the receivables and commissions of the invoices and credit notes among `documents`. */
-export function createLedgerParts(documents: EasyfattDocument[], file: string): FeedPart[] {
+/** The stored versions of the `invoices` whose date or customer has been corrected. */
+function listOutdatedVersions(invoices: EasyfattDocument[], storedByKey: StoredDocuments): ErpDocument[] {
+  return invoices.flatMap((invoice) => {
+    const stored = storedByKey.get(getDocumentKey(invoice));
+    return stored && (stored.date !== invoice.date || stored.customerCode !== invoice.customerCode) ? stored : [];
+  });
+}
+
+/** Partial sales lines replace an earlier version only if it has the same date or the same customer. */
+function createSalesDeletion(outdatedVersions: ErpDocument[], file: string): FeedPart {
+  const records = outdatedVersions.map(({ customerCode, number, date }) => ({
+    customer_code: customerCode,
+    doc_no: number,
+    date,
+  }));
+  return createFeedPart({ feed: 'sales_lines', file, source: EASYFATT, mode: 'delete' }, records);
+}
+
+/** Replaces the receivables and commissions of the invoices and credit notes among `documents`, and their outdated sales lines. */
+export function createLedgerParts(
+  documents: EasyfattDocument[],
+  storedByKey: StoredDocuments,
+  file: string,
+): FeedPart[] {
   const invoices = documents.filter(({ type }) => type !== 'delivery_note');
+  const outdatedVersions = listOutdatedVersions(invoices, storedByKey);
+  const deletions = [...invoices, ...outdatedVersions].map(getDocumentColumns);
   function createParts(feed: 'receivables' | 'commissions', listRecords: (document: EasyfattDocument) => FeedRecord[]) {
     const records = invoices.flatMap((invoice) =>
       listRecords(invoice).map((record) => ({ ...getDocumentColumns(invoice), ...record })),
     );
     return [
       createFeedPart({ feed, file, source: EASYFATT, mode: 'partial' }, records),
-      createFeedPart({ feed, file, source: EASYFATT, mode: 'delete' }, invoices.map(getDocumentColumns)),
+      createFeedPart({ feed, file, source: EASYFATT, mode: 'delete' }, deletions),
     ];
   }
-  return [...createParts('receivables', listReceivables), ...createParts('commissions', listCommissions)];
+  const parts = [...createParts('receivables', listReceivables), ...createParts('commissions', listCommissions)];
+  if (outdatedVersions.length > 0) parts.push(createSalesDeletion(outdatedVersions, file));
+  return parts;
 }

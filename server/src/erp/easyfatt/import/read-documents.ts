@@ -9,6 +9,8 @@ import { createCustomerResolver, type CustomerResolver } from '../../sales-docum
 import { convertDocumentGroups, createDocumentEntries } from '../../sales-documents/document-entries';
 import { reportInvalidDocument } from '../../sales-documents/document-problems';
 import { findEmbeddedPdf } from '../../sales-documents/embedded-pdf';
+import { getDocumentKey } from '../../sales-documents/sales-document';
+import { readStoredDocuments, type StoredDocuments } from '../../sales-documents/stored-documents';
 import { readXmlRecords, type XmlRecord } from '../../xml/read-xml-records';
 import { getText } from '../../xml/xml-element';
 import { createFileSource } from '../../xml/xml-source';
@@ -87,6 +89,13 @@ async function readDocument(file: string, { element, root }: XmlRecord, state: B
   }
 }
 
+/** An export may omit the PDFs. A stored PDF applies while the document's customer and total are unchanged. */
+function keepStoredPdf(document: EasyfattDocument, storedByKey: StoredDocuments): EasyfattDocument {
+  const stored = storedByKey.get(getDocumentKey(document));
+  const isUnchanged = stored?.customerCode === document.customerCode && stored.total === document.total;
+  return isUnchanged && !document.pdf ? { ...document, pdf: stored.pdf } : document;
+}
+
 /** An export is a selection of documents, so it replaces those that it has and withdraws no others. */
 export async function* readDocuments(files: BatchFile[], db: Db, company: StoredCompany): AsyncGenerator<BatchEntry> {
   const state = await createBatchState(db, company);
@@ -103,8 +112,10 @@ export async function* readDocuments(files: BatchFile[], db: Db, company: Stored
       );
     }
   }
-  yield* convertDocumentGroups<EasyfattDocument>(readFiles(), (documents, file) => [
-    ...createDocumentEntries({ source: EASYFATT, mode: 'partial', file }, documents),
-    ...createLedgerParts(documents, file),
-  ]);
+  yield* convertDocumentGroups<EasyfattDocument>(readFiles(), async function* (group, file) {
+    const storedByKey = await readStoredDocuments(db, company.id, group);
+    const documents = group.map((document) => keepStoredPdf(document, storedByKey));
+    yield* createDocumentEntries({ source: EASYFATT, mode: 'partial', file }, documents);
+    yield* createLedgerParts(documents, storedByKey, file);
+  });
 }
