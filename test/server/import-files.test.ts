@@ -2,7 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { listBatchFiles } from '@aco/server/erp/import/list-batch-files';
 import { BrokenFileError } from '@aco/server/erp/import/problems';
-import { guessTargets, openUnmappedSheet } from '@aco/server/erp/sheets/guess-mapping';
+import { guessTarget, guessTargets, openUnmappedSheet } from '@aco/server/erp/sheets/guess-mapping';
 import { getMappingKey } from '@aco/server/erp/sheets/mapping';
 import { readCsvRows } from '@aco/server/erp/sheets/read-csv';
 import { readXlsxRows } from '@aco/server/erp/sheets/read-xlsx';
@@ -279,5 +279,54 @@ describe('a mapping', () => {
     const file = writeBatchFile((await createCompany()).createDirectory(), 'export.csv', content);
     const columns = Object.fromEntries(Object.entries(headers).map(([column, header]) => [column, { header }]));
     expect(guessTargets(await openUnmappedSheet(file, {}))).toMatchObject([{ feed, columns }]);
+  });
+});
+
+describe('a customer sheet', () => {
+  const HEADER = 'Cod.;Denominazione;Categoria;Sconti\n';
+
+  async function openCustomerSheet(rows: string) {
+    const tenant = await createCompany();
+    const sheet = await openUnmappedSheet(writeBatchFile(tenant.createDirectory(), 'clienti.csv', HEADER + rows), {});
+    const targets = guessTargets(sheet);
+    await saveMapping(tenant.context, tenant.company.id, 'clienti', { targets });
+    return { ...tenant, sheet, targets, importSheet: () => tenant.importFeeds({ 'clienti.csv': HEADER + rows }) };
+  }
+
+  test('gives a standing discount to each customer that has one', async () => {
+    const { importSheet, readColumns } = await openCustomerSheet('1;Rossi;Bar;10+5%\n2;Neri;Bar;\n3;Bruni;Bar;0,00\n');
+    await importSheet();
+    expect(await readColumns('discounts', 'customer_code', 'discount')).toEqual(['1 10+5']);
+  });
+
+  const discountTarget = {
+    feed: 'discounts',
+    columns: { customer_code: { header: 'Cod.' }, discount: { header: 'Sconti' } },
+  };
+
+  test('has its discount column mapped even if the sampled rows leave it empty', async () => {
+    expect((await openCustomerSheet('1;Rossi;Bar;\n')).targets).toContainEqual(discountTarget);
+  });
+
+  test('has a discount column of other text left unmapped', async () => {
+    expect((await openCustomerSheet('1;Rossi;Bar;Gold\n')).targets).toMatchObject([{ feed: 'customers' }]);
+  });
+
+  test('maps only the customer and the discount when the discounts feed is added', async () => {
+    const { sheet, targets } = await openCustomerSheet('1;Rossi;Bar;10+5%\n');
+    expect(guessTarget(sheet, 'discounts', targets[0])).toEqual(discountTarget);
+  });
+
+  test.each([
+    ['customer_prices', 'item_code'],
+    ['agents', 'code'],
+  ] as const)('does not offer its code to %s as %s', async (feed, column) => {
+    const { sheet, targets } = await openCustomerSheet('1;Rossi;Bar;\n');
+    expect(guessTarget(sheet, feed, targets[0]).columns).not.toHaveProperty(column);
+  });
+
+  test('without discounts is not refused for one misaligned row', async () => {
+    const { importSheet } = await openCustomerSheet('1;Rossi\n2;Neri;Bar;\n3;Bruni;Bar;\n');
+    expect(await importSheet()).toMatchObject({ status: 'published', problems: [{ row: 2 }] });
   });
 });

@@ -43,6 +43,8 @@ export interface FeedPart {
   fileIndex?: number;
   columns: Record<string, ColumnSource>;
   chunks: AsyncIterable<FeedRow[]> | Iterable<FeedRow[]>;
+  /** Selects this feed's rows in a file that fills several feeds. The others count as good rows for `isWholeFile`. */
+  rowFilter?: (row: FeedRow) => boolean;
   /** Called at the first ambiguous cell, such as `1.234`. Returns the format of each feed column. */
   resolveFormats: () => Promise<Record<string, CellFormat>>;
   /** Whether a majority of bad rows refuses the batch. */

@@ -48,7 +48,8 @@ export async function copyPart(
   async function* encodeChunks() {
     for await (const rows of part.chunks) {
       let text = '';
-      for (const row of rows) {
+      const feedRows = part.rowFilter ? rows.filter(part.rowFilter) : rows;
+      for (const row of feedRows) {
         let parsed = readRow(row, formats);
         if (parsed.isAmbiguous && !formats) {
           formats = await part.resolveFormats();

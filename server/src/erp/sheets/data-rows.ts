@@ -51,15 +51,8 @@ function getRowShape(
   return { minimum, maximum: headers.length + (hasTrailingSeparator ? 1 : 0), hasUnnamedData };
 }
 
-/**
- * Streams the rows that hold data: no titles, repeated headers, empty rows or totals. If there are
- * `contentIndexes`, a row with nothing in those columns counts as empty.
- */
-export async function* readDataRows(
-  sheet: Sheet,
-  columnIndexes: ColumnIndexes,
-  contentIndexes: number[],
-): AsyncGenerator<FeedRow[]> {
+/** Streams the rows that hold data: no titles, repeated headers, empty rows or totals. */
+export async function* readDataRows(sheet: Sheet, columnIndexes: ColumnIndexes): AsyncGenerator<FeedRow[]> {
   const { file, headerRow, delimiter } = sheet;
   const { minimum, maximum, hasUnnamedData } = getRowShape(sheet, columnIndexes);
   const headerCells = headerRow.cells.map(trimCell);
@@ -80,12 +73,8 @@ export async function* readDataRows(
     return { number, cells: cells.slice(0, 1), defect: describeCellCount(cells.length, minimum) };
   }
 
-  const hasContent = ({ cells, defect }: FeedRow) =>
-    defect ?? contentIndexes.some((index) => trimCell(cells[index]) !== '');
-
   for await (const chunk of sheet.readRows()) {
     const rows = chunk.filter(isDataRow);
-    const checkedRows: FeedRow[] = delimiter ? rows.map(checkAlignment) : rows;
-    yield contentIndexes.length > 0 ? checkedRows.filter(hasContent) : checkedRows;
+    yield delimiter ? rows.map(checkAlignment) : rows;
   }
 }

@@ -8,7 +8,14 @@ import { foldName } from './sheet-row';
 
 const DEFAULT_WAREHOUSE_CODE = 'MAIN';
 
-const REFERENCE_COLUMNS: Partial<Record<SheetFeedName, string>> = { items: 'item_code', customers: 'customer_code' };
+/** The column by which other feeds refer to a feed's `code`. */
+const REFERENCE_COLUMNS: Partial<Record<SheetFeedName, string>> = {
+  items: 'item_code',
+  customers: 'customer_code',
+  agents: 'agent_code',
+  warehouses: 'warehouse_code',
+  price_lists: 'price_list',
+};
 
 /** Feeds that these columns identify, besides their required ones. The most specific comes first. */
 const SIGNATURES: [SheetFeedName, ...string[]][] = [
@@ -63,13 +70,33 @@ function rateSamples(sheet: Sheet, header: string, column: FeedColumn): number {
   return column.name === 'code' && new Set(values).size >= values.length * 0.95 ? 4 : 3;
 }
 
-function matchHeaders(sheet: Sheet, feed: SheetFeedName): Record<string, MappedColumn> {
+/** The `code` of items and every `item_code` are of one kind. Undefined for a column that holds no code. */
+function getCodeKind(feed: SheetFeedName, columnName: string): string | undefined {
+  if (columnName === 'code') return REFERENCE_COLUMNS[feed] ?? feed;
+  return Object.values(REFERENCE_COLUMNS).find((name) => name === columnName);
+}
+
+/** The headers that `main` reads as a code of another kind than `codeKind`. */
+function listOtherCodeHeaders(main: MappingTarget, codeKind: string | undefined): string[] {
+  return Object.entries(main.columns).flatMap(([name, column]) => {
+    const mainKind = getCodeKind(main.feed, name);
+    return mainKind && mainKind !== codeKind && 'header' in column ? column.header : [];
+  });
+}
+
+function matchHeaders(
+  sheet: Sheet,
+  feed: SheetFeedName,
+  { main, feedColumns = feeds[feed].columns }: { main?: MappingTarget; feedColumns?: FeedColumn[] } = {},
+): Record<string, MappedColumn> {
   const unusedHeaders = new Map(sheet.headers.map((header) => [foldName(header), header]));
   const columns: Record<string, MappedColumn> = {};
-  for (const column of feeds[feed].columns) {
+  for (const column of feedColumns) {
     const antonyms = listAntonyms(column.name);
+    const excludedHeaders = main ? listOtherCodeHeaders(main, getCodeKind(feed, column.name)) : [];
     const [best] = [...listSynonyms(feed, column.name), ...antonyms]
       .flatMap((name) => unusedHeaders.get(name) ?? [])
+      .filter((header) => !excludedHeaders.includes(header))
       .map((header) => ({ header, rating: rateSamples(sheet, header, column) }))
       .sort((a, b) => b.rating - a.rating);
     if (!best?.rating) continue;
@@ -81,11 +108,24 @@ function matchHeaders(sheet: Sheet, feed: SheetFeedName): Record<string, MappedC
 }
 
 /**
- * Guesses the columns of `feed`, with a fixed warehouse or price list if the file names none. If the file's `main`
- * target is items or customers, its code is this feed's item or customer.
+ * In a customer sheet, a category or class describes the customer, so only the discount is mapped. It is rated as
+ * optional, because no sampled customer may have one.
+ */
+function guessCustomerDiscount(sheet: Sheet, customerCode: MappedColumn): MappingTarget {
+  const optionalColumns = feeds.discounts.columns.map((column) => ({ ...column, required: false }));
+  const { discount } = matchHeaders(sheet, 'discounts', { feedColumns: optionalColumns });
+  return { feed: 'discounts', columns: { customer_code: customerCode, ...(discount && { discount }) } };
+}
+
+/**
+ * Guesses the columns of `feed`, with a fixed warehouse or price list if the file names none. The code of the file's
+ * `main` target fills the column that refers to it.
  */
 export function guessTarget(sheet: Sheet, feed: SheetFeedName, main?: MappingTarget): MappingTarget {
-  const columns = matchHeaders(sheet, feed);
+  if (feed === 'discounts' && main?.feed === 'customers' && main.columns.code) {
+    return guessCustomerDiscount(sheet, main.columns.code);
+  }
+  const columns = matchHeaders(sheet, feed, { main });
   const reference = feeds[feed].columns.find(({ name }) => name === (main && REFERENCE_COLUMNS[main.feed]));
   if (reference && main?.columns.code) columns[reference.name] = main.columns.code;
   if (feed === 'stock') columns.warehouse_code ??= { value: DEFAULT_WAREHOUSE_CODE };
@@ -110,7 +150,7 @@ function guessMainFeed(sheet: Sheet): SheetFeedName {
   return findNamedFeed(sheet.file.name) ?? signedFeed ?? best?.feed ?? 'items';
 }
 
-/** Guesses which feeds a file fills: an item sheet may also hold stock and price columns, a customer sheet a contact. */
+/** Guesses which feeds a file fills: an item sheet may also hold stock and prices, a customer sheet a contact and a discount. */
 export function guessTargets(sheet: Sheet): MappingTarget[] {
   const main = guessTarget(sheet, guessMainFeed(sheet));
   const { code } = main.columns;
@@ -119,6 +159,8 @@ export function guessTargets(sheet: Sheet): MappingTarget[] {
     const { name, role } = matchHeaders(sheet, 'contacts');
     const hasContact = name && 'header' in name && foldName(name.header) !== 'name';
     if (hasContact) targets.push({ feed: 'contacts', columns: { customer_code: code, name, ...(role && { role }) } });
+    const discounts = guessTarget(sheet, 'discounts', main);
+    if (discounts.columns.discount) targets.push(discounts);
   }
   if (main.feed === 'items' && code) {
     const stock = guessTarget(sheet, 'stock', main);

@@ -1,3 +1,5 @@
+import type { Cell } from '../cells/cell';
+import { trimCell } from '../cells/cell-readers';
 import type { BatchFile, ColumnSource, FeedPart } from '../import/connector';
 import { feeds, type SheetFeedName } from '../import/feeds';
 import { BrokenFileError, quoteValue } from '../import/problems';
@@ -55,6 +57,17 @@ function listExclusiveIndexes(sheet: Sheet, { targets }: SheetMapping, target: M
     .map((header) => findHeaderIndex(sheet, header));
 }
 
+const ZERO_DISCOUNT = /^0+([.,]0+)? ?%?$/;
+
+/** A customer's discount of 0 counts as empty, since a stored 0 would override the discount of the customer's class. */
+function createRowFilter(sheet: Sheet, mapping: SheetMapping, target: MappingTarget): FeedPart['rowFilter'] {
+  const indexes = listExclusiveIndexes(sheet, mapping, target);
+  if (indexes.length === 0) return undefined;
+  const isZeroEmpty = target.feed === 'discounts' && mapping.targets.some(({ feed }) => feed === 'customers');
+  const isEmpty = (cell: Cell) => cell === '' || (isZeroEmpty && ZERO_DISCOUNT.test(String(cell)));
+  return ({ cells, defect }) => defect !== undefined || indexes.some((index) => !isEmpty(trimCell(cells[index])));
+}
+
 function createSheetPart(sheet: Sheet, mapping: SheetMapping, target: MappingTarget): FeedPart {
   const { feed } = target;
   const columns: Record<string, ColumnSource> = {};
@@ -73,7 +86,7 @@ function createSheetPart(sheet: Sheet, mapping: SheetMapping, target: MappingTar
   if (feed === 'sales_lines' && mapping.partial && !columns.doc_no) throw createMissingColumnError(sheet, 'doc_no');
 
   const columnIndexes = groupColumnIndexes({ feed, columns });
-  const readRows = () => readDataRows(sheet, columnIndexes, listExclusiveIndexes(sheet, mapping, target));
+  const readRows = () => readDataRows(sheet, columnIndexes);
   return {
     kind: 'rows',
     feed,
@@ -82,6 +95,7 @@ function createSheetPart(sheet: Sheet, mapping: SheetMapping, target: MappingTar
     file: sheet.file.name,
     columns,
     chunks: readRows(),
+    rowFilter: createRowFilter(sheet, mapping, target),
     resolveFormats: () => resolveFormats({ feed, columns, chunks: readRows() }, mapping),
     isWholeFile: true,
   };
