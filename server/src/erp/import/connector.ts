@@ -25,6 +25,8 @@ export interface FeedRow {
   cells: Cell[];
   /** Sets the row aside. `cells` then holds only those that are certainly in the right column. */
   defect?: Message;
+  /** How many bad rows this one counts as, if its `defect` spans several lines of the file. */
+  badLineCount?: number;
 }
 
 /** Where a feed's column comes from: a cell of each row, or one fixed value. `negate` swaps yes and no. */

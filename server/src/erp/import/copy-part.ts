@@ -57,7 +57,9 @@ export async function copyPart(
         }
         let matchIndex = COPY_NULL;
         if (parsed.problems.length > 0) {
-          badRowCount += 1;
+          const { badLineCount = 1 } = row;
+          badRowCount += badLineCount;
+          rowCount += badLineCount - 1;
           matchIndex = String(registerMatchColumns(stage, getMatchColumns(part.feed, parsed.values)));
           for (const { column, message } of parsed.problems) {
             options.problems.add({ file, row: row.number, column: getHeader(part, column), message });

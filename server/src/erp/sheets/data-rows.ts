@@ -1,6 +1,6 @@
 import { trimCell } from '../cells/cell-readers';
 import type { FeedRow } from '../import/connector';
-import { BrokenFileError } from '../import/problems';
+import { BrokenFileError, type Message } from '../import/problems';
 import type { ColumnIndexes } from './column-indexes';
 import type { Sheet } from './open-sheet';
 import { isBlank, type SheetRow } from './sheet-row';
@@ -10,6 +10,15 @@ const badQuotesMessage = {
   en: 'A quote is misplaced. Inside a quoted text, a quote must be written twice.',
   it: 'Ci sono virgolette fuori posto. In un testo tra virgolette vanno scritte due volte.',
 };
+
+function describeBadQuotes(firstNumber: number, lineCount: number): Message {
+  if (lineCount === 1) return badQuotesMessage;
+  const lastNumber = firstNumber + lineCount - 1;
+  return {
+    en: `${badQuotesMessage.en} Rows ${firstNumber} to ${lastNumber} were skipped.`,
+    it: `${badQuotesMessage.it} Le righe da ${firstNumber} a ${lastNumber} sono state escluse.`,
+  };
+}
 
 const truncatedMessage = {
   en: 'The file is cut off in the middle of this row.',
@@ -57,14 +66,16 @@ export async function* readDataRows(sheet: Sheet, columnIndexes: ColumnIndexes):
   const { minimum, maximum, hasUnnamedData } = getRowShape(sheet, columnIndexes);
   const headerCells = headerRow.cells.map(trimCell);
 
-  function isDataRow({ number, cells }: SheetRow): boolean {
+  function isDataRow({ number, cells, badLineCount = 0 }: SheetRow): boolean {
+    // A header or totals row with a misplaced quote may contain data rows too.
+    if (badLineCount > 1) return number >= headerRow.number;
     const isHeader = headerCells.every((header, index) => trimCell(cells[index]) === header);
     return number > headerRow.number && !isHeader && !cells.every(isBlank) && !isTotalsRow(cells, columnIndexes);
   }
 
   function checkAlignment(row: SheetRow): FeedRow {
-    const { number, cells } = row;
-    if (row.hasBadQuotes) return { number, cells: [], defect: badQuotesMessage };
+    const { number, cells, badLineCount } = row;
+    if (badLineCount) return { number, cells: [], badLineCount, defect: describeBadQuotes(number, badLineCount) };
     if (row.isUnterminated && (cells.length < minimum || isShorterThanOthers(row, sheet.sampleRows))) {
       throw new BrokenFileError(file.name, truncatedMessage, { row: number });
     }

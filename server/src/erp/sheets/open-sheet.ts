@@ -4,7 +4,7 @@ import type { BatchFile } from '../import/connector';
 import { BrokenFileError } from '../import/problems';
 import { findCsvHeader, findWorkbookHeader, type ExpectedHeaders, type Sample } from './find-header';
 import type { SheetFormat } from './mapping';
-import { createEncodingError, readCsvRows, readText, type Encoding } from './read-csv';
+import { createEncodingError, numberRows, readCsvRows, readText, type Encoding } from './read-csv';
 import { readXlsxRows, readXlsxSamples } from './read-xlsx';
 import { foldName, isBlank, type SheetRow } from './sheet-row';
 
@@ -40,8 +40,8 @@ async function readCsvSamples(file: BatchFile, encoding: Encoding): Promise<Samp
   // UTF-16 text in ASCII letters is also valid UTF-8, with a NUL in every other position.
   if (sample.slice(0, 4).includes('\0')) throw createEncodingError(file, encoding);
   return DELIMITERS.map((delimiter) => {
-    const { data } = Papa.parse<string[]>(sample, { delimiter, newline: '\n', preview: SAMPLE_ROW_COUNT });
-    return { delimiter, rows: data.map((cells, index) => ({ number: index + 1, cells })) };
+    const result = Papa.parse<string[]>(sample, { delimiter, newline: '\n', preview: SAMPLE_ROW_COUNT });
+    return { delimiter, rows: numberRows(result, 1) };
   });
 }
 

@@ -59,32 +59,44 @@ export async function* readText(file: BatchFile, encoding: Encoding): AsyncGener
   decodeChunk();
 }
 
+/** Numbers parsed rows from `firstNumber`. Each line of a row with a misplaced quote takes a number. */
+export function numberRows({ data, errors }: Papa.ParseResult<string[]>, firstNumber: number): SheetRow[] {
+  const badIndexes = new Set(errors.map((error) => error.row));
+  let nextNumber = firstNumber;
+  return data.map((cells, index) => {
+    const row: SheetRow = { number: nextNumber, cells };
+    if (badIndexes.size > 0 && badIndexes.has(index)) row.badLineCount = cells.join('').split('\n').length;
+    nextNumber += row.badLineCount ?? 1;
+    return row;
+  });
+}
+
 /** Streams a CSV file in chunks of rows. */
 export function readCsvRows(file: BatchFile, encoding: Encoding, delimiter: string): AsyncIterable<SheetRow[]> {
   const input = Readable.from(readText(file, encoding), { highWaterMark: 1 });
   const output = new Readable({ objectMode: true, highWaterMark: 1, read: () => input.resume() });
   let readLength = 0;
-  let rowCount = 0;
+  let nextNumber = 1;
   input.on('data', (text: string) => (readLength += text.length));
   output.on('close', () => input.destroy());
 
   Papa.parse<string[]>(input, {
     delimiter,
     newline: '\n',
-    chunk({ data, errors, meta }) {
-      const rows = data.map((cells): SheetRow => ({ number: (rowCount += 1), cells }));
+    chunk(result) {
+      const rows = numberRows(result, nextNumber);
+      const lastRow = rows.at(-1);
+      if (lastRow) nextNumber = lastRow.number + (lastRow.badLineCount ?? 1);
       // Until the input ends, papaparse holds back the last line; errors past `data` concern that incomplete line.
-      for (const error of errors) {
+      for (const error of result.errors) {
         const row = rows[error.row ?? -1];
         if (row && error.code === 'MissingQuotes') {
           output.destroy(new BrokenFileError(file.name, unclosedQuoteMessage, { row: row.number }));
         }
-        if (row) row.hasBadQuotes = true;
       }
-      if (readLength - meta.cursor > MAX_ROW_LENGTH) {
-        output.destroy(new BrokenFileError(file.name, unclosedQuoteMessage, { row: rowCount + 1 }));
+      if (readLength - result.meta.cursor > MAX_ROW_LENGTH) {
+        output.destroy(new BrokenFileError(file.name, unclosedQuoteMessage, { row: nextNumber }));
       }
-      const lastRow = rows.at(-1);
       if (lastRow && input.readableEnded) lastRow.isUnterminated = true;
       if (!output.push(rows)) input.pause();
     },

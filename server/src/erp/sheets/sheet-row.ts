@@ -4,8 +4,8 @@ import type { Cell } from '../cells/cell';
 export interface SheetRow {
   number: number;
   cells: Cell[];
-  /** A CSV row with a misplaced quote, whose cell may contain the following rows. */
-  hasBadQuotes?: boolean;
+  /** Set for a CSV row with a misplaced quote: the number of lines that were parsed as this one row. */
+  badLineCount?: number;
   /** A CSV row that ends with the file instead of a line end. */
   isUnterminated?: boolean;
 }
