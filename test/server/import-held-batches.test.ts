@@ -143,3 +143,13 @@ test.each([
   await importFeeds({ [`listino_${priceList}`]: createPrices(priceList, '1.00', 30) });
   expect(await findRun(runId)).toMatchObject({ status });
 });
+
+test.each([
+  ['superseded', 'the same', '100.00'],
+  ['held', 'other', '200.00'],
+])('a held partial file is %s after one with %s rows is sent with `confirm`', async (status, _name, base_price) => {
+  const { importFeeds, findRun } = await createCompany({ items: createItems(30) });
+  const { runId } = await importFeeds({ 'items.partial': createItems(30, { base_price: '100.00' }) });
+  await importFeeds({ 'items.partial': createItems(30, { base_price }) }, { confirm: true });
+  expect(await findRun(runId)).toMatchObject({ status });
+});

@@ -11,7 +11,7 @@ import { listColumns } from './stage-sql';
 const MAX_UNCHECKED_ROWS = 20;
 const PRICE_FACTOR = 5;
 
-export type Violation = Omit<BatchHold, 'feed' | 'source' | 'file'>;
+export type Violation = Pick<BatchHold, 'rule' | 'rowCount' | 'totalCount'>;
 
 function checkShare(hold: Violation, maxPercent: number): Violation[] {
   return hold.rowCount > MAX_UNCHECKED_ROWS && hold.rowCount * 100 > hold.totalCount * maxPercent ? [hold] : [];

@@ -28,6 +28,8 @@ export interface BatchHold {
   rule: 'withdrawals' | 'history' | 'prices';
   rowCount: number;
   totalCount: number;
+  /** Of the batch's rows for this feed and source, in any order. */
+  checksum: string;
 }
 
 /** For a held batch or a dry run, the counts are what publishing would do. */

@@ -32,8 +32,19 @@ function countStoredRows(db: Db, companyId: number, { feed, source }: Stage, rec
   );
 }
 
-const createHolds = ({ feed, source, parts }: Stage, violations: Violation[]): BatchHold[] =>
-  violations.map((violation) => ({ feed, source, file: parts[0]?.file ?? '', ...violation }));
+async function createHolds(
+  db: Db,
+  { feed, source, parts, table }: Stage,
+  violations: Violation[],
+): Promise<BatchHold[]> {
+  if (violations.length === 0) return [];
+  const columns = listColumns(feeds[feed].columns.map(({ name }) => name));
+  const { rows } = await db.execute<{ checksum: string | null }>(
+    sql`select sum(hash_record_extended(row(${columns}), 0)) as checksum from ${table}`,
+  );
+  const origin = { feed, source, file: parts[0]?.file ?? '', checksum: rows[0]?.checksum ?? '' };
+  return violations.map((violation) => ({ ...origin, ...violation }));
+}
 
 /** Writes the differences between a stage and its record's table. The caller rolls back if the holds stand. */
 export async function publishStage(
@@ -48,7 +59,8 @@ export async function publishStage(
   if (mode === 'delete') {
     const writtenStages = batchStages.filter((other) => other.feed === feed && other.mode !== 'delete');
     const removed = await withdrawListedRows(db, companyId, stage, record, writtenStages);
-    return { added: 0, changed: 0, removed, holds: createHolds(stage, checkWithdrawals(feed, removed, before.owned)) };
+    const holds = await createHolds(db, stage, checkWithdrawals(feed, removed, before.owned));
+    return { added: 0, changed: 0, removed, holds };
   }
   await completeRows(db, companyId, stage, record);
 
@@ -95,5 +107,5 @@ export async function publishStage(
   const violations = checkPriceMoves(matched.repriced, before.priced);
   if (!feeds[feed].dayColumn) violations.push(...checkWithdrawals(feed, removed, before.owned));
   if (daysBefore) violations.push(...checkHistory(daysBefore, await countRowsByDay(db, companyId, stage, record)));
-  return { added, changed: matched.changed, removed, holds: createHolds(stage, violations) };
+  return { added, changed: matched.changed, removed, holds: await createHolds(db, stage, violations) };
 }

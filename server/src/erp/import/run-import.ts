@@ -91,7 +91,7 @@ export function runImport(
 
     if (outcome.status !== 'refused') {
       if (confirmedRunId) await closeHeldRun(context, company, confirmedRunId, 'confirmed');
-      await supersedeHeldRuns(context, company, batch);
+      await supersedeHeldRuns(context, company, batch, outcome.holds);
     }
     const files = [...new Set([...batch.files, ...report.problems.map(({ file }) => file)])].slice(0, MAX_LOGGED_FILES);
     await connection.insert(importRuns).values({

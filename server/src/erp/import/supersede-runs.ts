@@ -21,12 +21,22 @@ async function listOlderHeldRuns(db: Db, companyId: number, { confirmedRun }: Ba
   return confirmedRun ? heldRuns.filter((run) => run.sequence < confirmedRun.sequence) : heldRuns;
 }
 
-/** Closes each older held run for which `batch` has a full part of the feed and source of every hold. */
-export async function supersedeHeldRuns(context: Context, company: StoredCompany, batch: BatchOrigins): Promise<void> {
+/** Closes each older held run if, for the feed and source of every hold, `batch` has a full part or the same rows. */
+export async function supersedeHeldRuns(
+  context: Context,
+  company: StoredCompany,
+  batch: BatchOrigins,
+  batchHolds: BatchHold[],
+): Promise<void> {
   const hasFullPart = (hold: BatchHold) =>
     batch.origins.some(({ feed, source, mode }) => mode === 'full' && feed === hold.feed && source === hold.source);
+  const hasSameRows = (hold: BatchHold) =>
+    batchHolds.some(
+      ({ feed, source, checksum }) => feed === hold.feed && source === hold.source && checksum === hold.checksum,
+    );
   for (const run of await listOlderHeldRuns(context.db, company.id, batch)) {
-    if (run.holds.every(hasFullPart)) await closeHeldRun(context, company, run.id, 'superseded');
+    const isReplaced = run.holds.every((hold) => hasFullPart(hold) || hasSameRows(hold));
+    if (isReplaced) await closeHeldRun(context, company, run.id, 'superseded');
   }
 }
 
