@@ -3,10 +3,10 @@ import * as tables from '@aco/server/db/tables';
 import { checkConnection } from '@aco/server/erp/tryton/office/check-connection';
 import { PAGE_SIZE } from '@aco/server/erp/tryton/rpc/client';
 import { encodeDay, encodeDecimal } from '@aco/server/erp/tryton/rpc/values';
-import { eq, like } from 'drizzle-orm';
+import { eq, inArray, like } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { startConnectedEnvironment, type ConnectedEnvironment } from './support/connected-environment';
-import { payCommission, postInvoice } from './support/seed-transactions';
+import { creditWithRefund, payCommission, postInvoice } from './support/seed-transactions';
 
 let environment: ConnectedEnvironment;
 beforeAll(async () => {
@@ -195,6 +195,41 @@ describe('ledger', () => {
     await admin.call('account.invoice.cancel', [invoice]);
     await runExchange();
     expect(await countRows()).toEqual([0, 0, 0]);
+  });
+});
+
+describe('an invoice that is credited with refund', () => {
+  let numbers: string[];
+  beforeAll(async () => {
+    const { admin, seed, runExchange } = environment;
+    const invoice = await postInvoice(admin, seed, { customerCode: 'BASE', quantity: 100, day: getRelativeDay(-90) });
+    await runExchange();
+    const creditNote = await creditWithRefund(admin, seed, invoice);
+    await runExchange();
+    numbers = (await admin.call('account.invoice.read', [invoice, creditNote], ['number'])).map((row) => row.number);
+  });
+
+  async function listAmounts(table) {
+    const rows = await environment.selectRows(table, inArray(table.docNo, numbers)).orderBy(table.amount);
+    return rows.map((row) => row.amount);
+  }
+
+  test('stays a document beside its credit note', async () => {
+    const { documents } = tables;
+    const rows = await environment.selectRows(documents, inArray(documents.number, numbers)).orderBy(documents.total);
+    expect(rows.map((row) => row.type)).toEqual(['credit_note', 'invoice']);
+  });
+
+  test('leaves no turnover', async () => {
+    expect(await listAmounts(tables.salesLines)).toEqual(['-1000.00', '1000.00']);
+  });
+
+  test('leaves no commission', async () => {
+    expect(await listAmounts(tables.commissions)).toEqual(['-50.00', '50.00']);
+  });
+
+  test('leaves no receivable', async () => {
+    expect(await listAmounts(tables.receivables)).toEqual([]);
   });
 });
 

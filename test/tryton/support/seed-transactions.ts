@@ -32,6 +32,16 @@ export async function postInvoice(admin: AdminClient, seed, { customerCode, quan
   return invoice;
 }
 
+/** Runs the Credit wizard on `invoice` with its option "With Refund", and returns the id of the credit note. */
+export async function creditWithRefund(admin: AdminClient, { today }, invoice: number): Promise<number> {
+  const context = { active_model: 'account.invoice', active_id: invoice, active_ids: [invoice] };
+  const form = { start: { with_refund: true, with_agent: true, invoice_date: encodeDay(today) } };
+  const [sessionId] = await admin.callWizard('account.invoice.credit.create', [], context);
+  const { actions } = await admin.callWizard('account.invoice.credit.execute', [sessionId, form, 'credit'], context);
+  const [[, { res_id: creditNoteIds }]] = actions;
+  return creditNoteIds[0];
+}
+
 /** Books a payment by LEDGER, and returns the id of its receivable line. */
 async function bookPayment(admin: AdminClient, { accounts, parties, today }, amount: string) {
   const lines = [

@@ -15,6 +15,11 @@ import { createFullEntry, type SnapshotEntry } from './snapshot';
 
 const PREVIOUS_YEAR_COUNT = 2;
 
+const IS_CANCELLED = ['state', '=', 'cancelled'];
+/** Crediting an invoice "With Refund" cancels it by the move of a credit note, so both count and their sum is 0. */
+const IS_REFUNDED = [IS_CANCELLED, ['cancel_move.origin', 'like', 'account.invoice,%']];
+const IS_TURNOVER = ['OR', ['state', 'in', ['posted', 'paid']], IS_REFUNDED];
+
 /** Narrows `domain` to whole days, because a history feed replaces every day that it has rows for. */
 async function restrictToChangedDays({ client }: TrytonSession, domain: Domain, changedSince: Date): Promise<Domain> {
   // The overlap of at least a day covers clock skew and transactions that commit late.
@@ -65,14 +70,14 @@ export async function* readHistory(
     ['invoice_date', '>=', encodeDay(`${yearOf(today) - PREVIOUS_YEAR_COUNT}-01-01`)],
   ];
   const domain = changedSince ? await restrictToChangedDays(session, historyDomain, changedSince) : historyDomain;
-  const searchByState = (states: string[]) =>
-    session.client.searchPages('account.invoice', [domain, ['state', 'in', states]], invoiceSchema);
+  const searchInvoices = (condition: Domain) =>
+    session.client.searchPages('account.invoice', [domain, condition], invoiceSchema);
 
-  // Deletions come first, so that they cannot remove a credit note that has the number of a cancelled invoice.
-  for await (const invoices of searchByState(['cancelled'])) {
+  // A deletion skips the rows that the batch lists: a refunded invoice, or a credit note with a cancelled one's number.
+  for await (const invoices of searchInvoices(IS_CANCELLED)) {
     if (invoices.length > 0) yield* buildDeletions(invoices);
   }
-  for await (const invoices of searchByState(['posted', 'paid'])) {
+  for await (const invoices of searchInvoices(IS_TURNOVER)) {
     yield createFullEntry('documents', invoices.map(buildDocumentRecord));
     yield createFullEntry('sales_lines', invoices.flatMap(buildSalesLineRecords));
     yield createFullEntry('commissions', invoices.flatMap(buildCommissionRecords));
