@@ -1,10 +1,18 @@
 import { truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { getCompany } from '@aco/server/companies/get-company';
+import { addMilliseconds, HOUR_MS } from '@aco/server/durations';
 import { confirmHeldBatch, importBatch } from '@aco/server/erp/import/import-batch';
 import { findImportRun } from '@aco/server/erp/import/run-log';
+import { listImportAlerts } from '@aco/server/erp/list-import-alerts';
 import { describe, expect, test } from 'vitest';
-import { createItems, createRows, listProblemLocations, useImportCompanies } from '../support/import-fixtures';
+import {
+  createItems,
+  createRows,
+  createZip,
+  listProblemLocations,
+  useImportCompanies,
+} from '../support/import-fixtures';
 
 const createCompany = useImportCompanies();
 
@@ -39,9 +47,30 @@ describe('a bad row', () => {
   test('with a misplaced quote does not withdraw the rows that it swallowed', async () => {
     const { importFeeds } = await createCompany(storedItems);
     const result = await importFeeds({
-      'items.csv': `${HEADER}A,"Big" anchor,1.00\nB,Bolt,2.00\nC,"Cap",3.00\nD,Disc,4.00\n`,
+      'items.csv': `${HEADER}A,"Big" anchor,1.00\nB,Bolt,2.00\nC,"Cap",3.00\nD,Disc,4\nE,Eye,5\nF,File,6\n`,
     });
-    expect(result).toMatchObject({ status: 'published', added: 1, removed: 0, problems: [{ row: 2 }] });
+    expect(result).toMatchObject({ status: 'published', added: 3, removed: 0, problems: [{ row: 2 }] });
+  });
+
+  describe('with a misplaced quote that spans the next line', () => {
+    async function importWithLaterRows(laterRows: string) {
+      const { importFeeds } = await createCompany();
+      return importFeeds({ 'items.csv': `${HEADER}"P","Pipe 1/2"",1\n"T","Tee",2\n${laterRows}` });
+    }
+
+    test('names the skipped rows', async () => {
+      expect((await importWithLaterRows(GOOD_ROWS)).problems[0].message.en).toContain('Rows 2 to 3 were skipped');
+    });
+
+    test.each([1, 1_000])('does not shift the number of a row after %i pairs of good rows', async (pairCount) => {
+      const { problems } = await importWithLaterRows(`${GOOD_ROWS.repeat(pairCount)}D,Disc,4\nE,Eye,n/a\n`);
+      expect(problems.map((problem) => problem.row)).toEqual([2, 5 + 2 * pairCount]);
+    });
+
+    test('counts each skipped line as a bad row', async () => {
+      const { status, problems } = await importWithLaterRows('D,Disc,4\n');
+      expect([status, problems[0].message.en]).toEqual(['refused', expect.stringContaining('(2 of 3)')]);
+    });
   });
 
   test('with an unreadable part of its key keeps the rows that match the rest', async () => {
@@ -210,5 +239,47 @@ describe('a batch', () => {
       { change: 'removed', values: ['B', 'Gone'] },
     ]);
     expect(await readColumns('warehouses', 'name')).toEqual(['Old', 'Gone']);
+  });
+});
+
+describe('the alert of a refused run', () => {
+  const stock = 'item_code,warehouse_code,on_hand\nA,W,1\n';
+
+  async function createRefusedRun(feeds) {
+    const { context, company, importFeeds } = await createCompany();
+    const { runId } = await importFeeds(feeds);
+    async function hasAlert(elapsedHours = 0) {
+      const now = () => addMilliseconds(context.now(), elapsedHours * HOUR_MS);
+      return (await listImportAlerts({ ...context, now }, company)).some(({ officePath }) =>
+        officePath.endsWith(runId),
+      );
+    }
+    return { importFeeds, hasAlert };
+  }
+
+  test('stays after another file is published', async () => {
+    const { importFeeds, hasAlert } = await createRefusedRun({ 'order_replies.csv': '' });
+    await importFeeds({ 'stock.csv': stock });
+    expect(await hasAlert()).toBe(true);
+  });
+
+  test('ends after 24 hours if there is a later run', async () => {
+    const { importFeeds, hasAlert } = await createRefusedRun({ 'order_replies.csv': '' });
+    await importFeeds({ 'stock.csv': stock });
+    expect(await hasAlert(25)).toBe(false);
+  });
+
+  test('stays after 24 hours if there is no later run', async () => {
+    const { hasAlert } = await createRefusedRun({ 'order_replies.csv': '' });
+    expect(await hasAlert(25)).toBe(true);
+  });
+
+  test.each([
+    ['file under a later date', { 'Stock_2027-01-04.csv': '' }, { 'stock_2027-01-05.csv': stock }],
+    ['ZIP', { 'export.zip': 'cut off' }, { 'export.zip': createZip({ 'stock.csv': stock }) }],
+  ])('ends when the same %s is published', async (_name, refusedFiles, publishedFiles) => {
+    const { importFeeds, hasAlert } = await createRefusedRun(refusedFiles);
+    await importFeeds(publishedFiles);
+    expect(await hasAlert()).toBe(false);
   });
 });

@@ -68,6 +68,14 @@ describe('import', () => {
     expect(await listAlertKinds()).toEqual(['importRefused']);
   });
 
+  test('the alert ends with the next successful exchange', async () => {
+    const { tryton, runExchange, listAlertKinds } = await createConnectedCompany();
+    tryton.interceptOnce('model.party.party.search_read', () => null);
+    await runExchange();
+    await runExchange();
+    expect(await listAlertKinds()).toEqual([]);
+  });
+
   test('a mass withdrawal is held until it is confirmed', async () => {
     const { context, company, tryton, runExchange, countItems } = await createConnectedCompany();
     tryton.records['product.product'] = buildProducts(30);

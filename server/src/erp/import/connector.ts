@@ -71,14 +71,22 @@ export interface DocumentDetailsEntry {
   details: DocumentDetail[];
 }
 
+/** Names in the log a ZIP or live ERP that the files came from, which ends the alert of a run that could not read it. */
+interface ContainerEntry {
+  kind: 'container';
+  name: string;
+}
+
 /** A `problem` is reported and the batch goes on; a `refusal` keeps the whole batch from being published. */
 export type BatchEntry =
-  FeedPart | MediaEntry | DocumentDetailsEntry | { kind: 'problem' | 'refusal'; problem: Problem };
+  FeedPart | MediaEntry | DocumentDetailsEntry | ContainerEntry | { kind: 'problem' | 'refusal'; problem: Problem };
 
 export interface BatchFile {
   /** Relative to the directory or ZIP that it came in, with forward slashes. */
   name: string;
   path: string;
+  /** The ZIP that it came in, if any. */
+  archiveName?: string;
 }
 
 /** Translates one file format. A live connector has no files, and hands its entries straight to `runImport`. */

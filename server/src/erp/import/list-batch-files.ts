@@ -36,7 +36,7 @@ async function unpackZip(file: BatchFile, outputDirectory: string): Promise<Batc
     for (const name of archive.names.filter((each) => !isIgnored(each))) {
       const path = join(outputDirectory, randomUUID());
       await archive.extractEntry(name, path);
-      files.push({ name: name.normalize().replace(/\p{Cc}/gu, ''), path });
+      files.push({ name: name.normalize().replace(/\p{Cc}/gu, ''), path, archiveName: file.name });
     }
     return files;
   } finally {

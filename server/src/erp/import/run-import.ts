@@ -93,14 +93,14 @@ export function runImport(
       if (confirmedRunId) await closeHeldRun(context, company, confirmedRunId, 'confirmed');
       await supersedeHeldRuns(context, company, batch, outcome.holds);
     }
-    const files = [...new Set([...batch.files, ...report.problems.map(({ file }) => file)])].slice(0, MAX_LOGGED_FILES);
+    const fileNames = new Set([...batch.containerNames, ...batch.files, ...report.problems.map(({ file }) => file)]);
     await connection.insert(importRuns).values({
       ...report,
       id: result.runId,
       companyId: company.id,
       channel,
       actor,
-      files,
+      files: [...fileNames].slice(0, MAX_LOGGED_FILES),
       startedAt,
       finishedAt: context.now(),
     });

@@ -18,6 +18,7 @@ export interface StagedBatch extends BatchOrigins {
   fingerprints: Map<FeedName, string | undefined>;
   /** The feeds with a part that was skipped because a newer batch had superseded it. */
   supersededFeeds: Set<FeedName>;
+  containerNames: Set<string>;
   files: Set<string>;
   pdfHashesByName: Map<string, string>;
   hasDocumentDetails: boolean;
@@ -44,6 +45,7 @@ export async function stageBatch(
     stages: [],
     fingerprints: new Map(),
     supersededFeeds: new Set(),
+    containerNames: new Set(),
     files: new Set(),
     pdfHashesByName: new Map(),
     hasDocumentDetails: false,
@@ -100,6 +102,7 @@ export async function stageBatch(
       // After a broken file the others are still read, so that one run reports every problem.
       if (entry.kind === 'rows') await stagePart(entry).catch(refuseBrokenFile);
       else if (entry.kind === 'document-details') await stageDetails(entry);
+      else if (entry.kind === 'container') batch.containerNames.add(entry.name);
       else if (entry.kind === 'refusal') problems.addRefusal(entry.problem);
       else problems.add(entry.problem);
     }

@@ -7,6 +7,7 @@ import { readAgentIndex, type AgentIndex } from './agents';
 import { findTrytonConnection, TRYTON } from './connections';
 import { exportToTryton } from './export/export-to-tryton';
 import { importFromTryton } from './import/import-from-tryton';
+import { TRYTON_LABEL } from './import/snapshot';
 import { withTrytonSession, type TrytonSession } from './session';
 import type { TrytonConnection } from './tables';
 import { createTaxResolver, type TaxResolver } from './taxes';
@@ -36,7 +37,7 @@ export async function runTrytonExchange(context: Context, company: StoredCompany
     });
   } catch (error) {
     if (!(error instanceof TrytonError)) throw error;
-    const problem = { file: 'Tryton', row: null, column: null, message: error.description };
+    const problem = { file: TRYTON_LABEL, row: null, column: null, message: error.description };
     return [await runImport(context, company, [{ kind: 'refusal', problem }], { channel: TRYTON })];
   }
 }

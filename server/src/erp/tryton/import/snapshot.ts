@@ -14,6 +14,9 @@ import { TRYTON } from '../connections';
 
 export const SNAPSHOT_FILE_NAME = 'tryton-snapshot.jsonl';
 
+/** Names Tryton in problems and in the log. */
+export const TRYTON_LABEL = 'Tryton';
+
 const messageText = f.storableText(limits.noteLength);
 
 const entrySchema = z.union([
@@ -54,7 +57,7 @@ async function* readSnapshot(path: string): AsyncGenerator<BatchEntry> {
   try {
     for await (const line of handle.readLines()) {
       const entry = parseEntry(line);
-      const file = `Tryton ${entry.feed}`;
+      const file = `${TRYTON_LABEL} ${entry.feed}`;
       if ('problem' in entry) {
         yield { kind: 'problem', problem: { file, row: null, column: null, message: entry.problem } };
       } else {
@@ -71,6 +74,7 @@ async function* readSnapshot(path: string): AsyncGenerator<BatchEntry> {
 export const trytonSnapshotConnector: FileConnector = {
   acceptsFile: (file) => file.name === SNAPSHOT_FILE_NAME,
   async *readEntries(files) {
+    yield { kind: 'container', name: TRYTON_LABEL };
     for (const file of files) yield* readSnapshot(file.path);
   },
 };
