@@ -1,9 +1,10 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { createReadStream, existsSync } from 'node:fs';
-import { copyFile, mkdir, rename, rm, utimes, writeFile } from 'node:fs/promises';
-import { dirname, resolve } from 'node:path';
+import { open } from 'node:fs/promises';
+import { resolve } from 'node:path';
 import type { StoredCompany } from '../companies/tables';
 import type { Context } from '../context';
+import { writeFileAtomically } from '../restore/durable-files';
 
 export const mediaKinds = ['thumbnails', 'pictures', 'attachments', 'documents'] as const;
 export type MediaKind = (typeof mediaKinds)[number];
@@ -27,19 +28,12 @@ export async function hashContent(content: MediaContent): Promise<string> {
   return hash.digest('hex').slice(0, 32);
 }
 
-/** A file under its hash is always complete, so its existence means that the work was done. */
-export async function writeAtomically(path: string, content: MediaContent): Promise<void> {
-  const temporaryPath = `${path}.${randomUUID()}.tmp`;
-  await mkdir(dirname(path), { recursive: true });
+async function copyFileAtomically(sourcePath: string, path: string): Promise<void> {
+  const source = await open(sourcePath);
   try {
-    await (typeof content === 'string' ? copyFile(content, temporaryPath) : writeFile(temporaryPath, content));
-    // Newer versions of libuv copy the source's modification time, by which `deleteUnusedMedia` measures a file's age.
-    const storedAt = new Date();
-    await utimes(temporaryPath, storedAt, storedAt);
-    await rename(temporaryPath, path);
-  } catch (error) {
-    await rm(temporaryPath, { force: true });
-    throw error;
+    await writeFileAtomically(path, source.createReadStream());
+  } finally {
+    await source.close();
   }
 }
 
@@ -52,6 +46,8 @@ export async function storeFile(
 ): Promise<string> {
   const hash = await hashContent(content);
   const path = getMediaPath(context, company, kind, hash);
-  if (!existsSync(path)) await writeAtomically(path, content);
+  // A file under its hash is always complete, because it was written atomically.
+  if (existsSync(path)) return hash;
+  await (typeof content === 'string' ? copyFileAtomically(content, path) : writeFileAtomically(path, content));
   return hash;
 }

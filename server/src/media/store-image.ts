@@ -2,7 +2,8 @@ import { existsSync } from 'node:fs';
 import sharp from 'sharp';
 import type { StoredCompany } from '../companies/tables';
 import type { Context } from '../context';
-import { getMediaPath, hashContent, writeAtomically, type MediaContent } from './media-store';
+import { writeFileAtomically } from '../restore/durable-files';
+import { getMediaPath, hashContent, type MediaContent } from './media-store';
 
 const MAX_PIXEL_COUNT = 50_000_000;
 const PICTURE_SIZE = 1280;
@@ -46,7 +47,7 @@ export async function storeImage(
 
   const picture = await renderPicture(content);
   if (typeof picture === 'string') return { ok: false, problem: picture };
-  await writeAtomically(getMediaPath(context, company, 'pictures', hash), picture);
-  await writeAtomically(thumbnailPath, await renderJpeg(picture, THUMBNAIL_SIZE));
+  await writeFileAtomically(getMediaPath(context, company, 'pictures', hash), picture);
+  await writeFileAtomically(thumbnailPath, await renderJpeg(picture, THUMBNAIL_SIZE));
   return { ok: true, hash };
 }
