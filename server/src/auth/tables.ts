@@ -16,7 +16,7 @@ export const users = pgTable('users', {
   role: text({ enum: accountRoles }).notNull(),
   agentCode: text().notNull(),
   customerCode: text().notNull(),
-  /** The language of mail and of the office. */
+  /** The language of mail and of courtesy copies. */
   language: text({ enum: languages }).notNull(),
   /** Null until the invitation is accepted. */
   passwordHash: text(),

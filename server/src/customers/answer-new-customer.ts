@@ -1,10 +1,10 @@
-import { and, eq } from 'drizzle-orm';
 import type { StoredCompany } from '../companies/tables';
 import type { Db } from '../db/connect';
 import { customers, newCustomers, orders } from '../db/tables';
 import { transferPin } from '../geo/save-pin';
 import { recheckWaitingOrders } from '../orders/recheck-waiting-orders';
 import { noteCustomerMoves } from '../pull/customer-moves';
+import { findCodedCustomer } from './find-coded-customer';
 import { lockNewCustomer, matchNewCustomer, matchWaitingOrders, type StoredNewCustomer } from './find-new-customer';
 
 /** No import has this `source`, so none withdraws the customer until a file has listed it and taken the row over. */
@@ -66,8 +66,7 @@ export function answerNewCustomer(
 
     const { erpCode } = answer;
     if (!erpCode) return { ok: false, error: 'erp-code-missing' };
-    const hasCode = and(eq(customers.companyId, company.id), eq(customers.code, erpCode));
-    if ((await transaction.$count(customers, hasCode)) === 0) {
+    if (!(await findCodedCustomer(transaction, company.id, erpCode))) {
       if (answer.status === 'linked') return { ok: false, error: 'erp-code-unknown' };
       await insertCodedCustomer(transaction, submission, erpCode);
     }

@@ -7,13 +7,13 @@ import { drawFooters, drawInfoBlocks, drawLetterhead, joinParts, type PageFrame 
 import { contentArea, PdfWriter, textStyles } from '@aco/domain/pdf/pdf-writer';
 import { COURTESY_COPY_KEYWORD } from '@aco/domain/protocol/documents';
 import type { ErpDocument } from '@aco/domain/records/ledger';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Caller } from '../auth/caller';
 import { users } from '../auth/tables';
 import type { StoredCompany } from '../companies/tables';
 import type { Context } from '../context';
+import { findCodedCustomer } from '../customers/find-coded-customer';
 import type { Db } from '../db/connect';
-import { customers } from '../db/tables';
 import { getFormats } from '../i18n/formats';
 import { getMediaPath } from '../media/media-store';
 import { appendCourtesyCopyBody } from './courtesy-copy-body';
@@ -34,10 +34,7 @@ async function describeCustomer(
   code: string,
   texts: CourtesyCopyTexts,
 ): Promise<string[]> {
-  const [customer] = await db
-    .select()
-    .from(customers)
-    .where(and(eq(customers.companyId, company.id), eq(customers.code, code)));
+  const customer = await findCodedCustomer(db, company.id, code);
   if (!customer) return [code];
   const { name, vatNumber, taxCode } = customer;
   const identifiers = joinParts([vatNumber && texts.vatNumber(vatNumber), taxCode && texts.taxCode(taxCode)]);

@@ -1,12 +1,13 @@
 import type { SubmittedPin } from '@aco/domain/protocol/map';
 import type { Caller } from '../auth/caller';
 import type { Context } from '../context';
+import { findCodedCustomer } from '../customers/find-coded-customer';
 import { matchNewCustomer, resolveNewCustomer, type StoredNewCustomer } from '../customers/find-new-customer';
 import type { Db } from '../db/connect';
 import { newCustomers } from '../db/tables';
 import { mayOrderForNewCustomer } from '../orders/may-order-for';
 import { getAddressKey } from './match-keys';
-import { findCodedCustomer, saveManualPin, type ManualPin } from './save-pin';
+import { saveManualPin, type ManualPin } from './save-pin';
 
 async function saveSubmissionPin(db: Db, submission: StoredNewCustomer, pin: ManualPin): Promise<boolean> {
   const hasNewerPin = submission.pinPlacedAt !== null && submission.pinPlacedAt > pin.placedAt;

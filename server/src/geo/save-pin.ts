@@ -1,23 +1,14 @@
 import type { Position } from '@aco/domain/contact-links';
-import { and, eq, isNull, lte, or } from 'drizzle-orm';
+import { isNull, lte, or } from 'drizzle-orm';
+import { findCodedCustomer, type StoredCustomer } from '../customers/find-coded-customer';
 import type { StoredNewCustomer } from '../customers/find-new-customer';
 import type { Db } from '../db/connect';
-import { customers, pins } from '../db/tables';
+import { pins } from '../db/tables';
 import { getAddressKey } from './match-keys';
-
-type StoredCustomer = typeof customers.$inferSelect;
 
 export interface ManualPin extends Position {
   placedFor: string;
   placedAt: Date;
-}
-
-export async function findCodedCustomer(db: Db, companyId: number, code: string): Promise<StoredCustomer | undefined> {
-  const [customer] = await db
-    .select()
-    .from(customers)
-    .where(and(eq(customers.companyId, companyId), eq(customers.code, code)));
-  return customer;
 }
 
 /** Returns false, and changes nothing, if `pin` was placed for another address or before the stored pin. */

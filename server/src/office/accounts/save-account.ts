@@ -5,9 +5,9 @@ import { describeChanges, recordAudit } from '../../audit/record-audit';
 import { addUser, userInput } from '../../auth/add-user';
 import { accountRoles, passwordTokens, users, type StoredUser } from '../../auth/tables';
 import type { Context } from '../../context';
+import { findCodedCustomer } from '../../customers/find-coded-customer';
 import type { Db } from '../../db/connect';
 import { languages } from '../../i18n/languages';
-import { hasCustomer } from '../customers/customer-code-field';
 import type { Admin } from '../session';
 
 export const accountForm = z.object({
@@ -33,7 +33,8 @@ async function validateAccount(db: Db, admin: Admin, values: AccountValues, curr
   const errors: AccountError[] = [];
   if (data.email !== current?.email && (await db.$count(users, eq(users.email, data.email)))) errors.push('emailTaken');
   const hasNewCustomerCode = data.customerCode !== '' && data.customerCode !== current?.customerCode;
-  if (hasNewCustomerCode && !(await hasCustomer(db, admin.company.id, data.customerCode))) errors.push('customerCode');
+  if (hasNewCustomerCode && !(await findCodedCustomer(db, admin.company.id, data.customerCode)))
+    errors.push('customerCode');
   // This keeps at least one admin in the company.
   if (current?.id === admin.user.id && data.role !== 'admin') errors.push('ownRole');
   return errors;

@@ -1,6 +1,5 @@
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
-import type { Db } from '../../db/connect';
 import { customers } from '../../db/tables';
 import type { Server } from '../../http/server-type';
 import { InputField } from '../kit/form';
@@ -10,9 +9,6 @@ import { getAdmin } from '../session';
 import { customerTexts } from './texts';
 
 const MAX_SUGGESTION_COUNT = 20;
-
-export const hasCustomer = async (db: Db, companyId: number, code: string): Promise<boolean> =>
-  (await db.$count(customers, and(eq(customers.companyId, companyId), eq(customers.code, code)))) > 0;
 
 /** `office.js` fills the suggestions while the admin types, since a company may have thousands of customers. */
 export function CustomerCodeField(props: { label: string; name: string; value?: string; error?: string }) {

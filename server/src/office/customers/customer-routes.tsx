@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { recordAudit } from '../../audit/record-audit';
 import type { Context } from '../../context';
 import { answerNewCustomer, type NewCustomerAnswer } from '../../customers/answer-new-customer';
+import { findCodedCustomer } from '../../customers/find-coded-customer';
 import { lockNewCustomer, matchNewCustomer } from '../../customers/find-new-customer';
 import { newCustomers, orders } from '../../db/tables';
 import type { Server } from '../../http/server-type';
@@ -15,7 +16,6 @@ import { idParams } from '../id-params';
 import { orderFilters } from '../orders/order-state';
 import { getTexts, redirectWithNotice, sendPage } from '../send-page';
 import { getAdmin, type Admin } from '../session';
-import { hasCustomer } from './customer-code-field';
 import { CustomerPage, type CodeErrors } from './customer-page';
 import { customerTexts } from './texts';
 
@@ -34,7 +34,7 @@ function answerByHand({ db, now }: Context, admin: Admin, id: string, answer: Ne
     if (
       answer.status === 'accepted' &&
       !customer.erpCode &&
-      (await hasCustomer(transaction, company.id, answer.erpCode))
+      (await findCodedCustomer(transaction, company.id, answer.erpCode))
     ) {
       return { ok: false, error: 'erp-code-taken' } as const;
     }
