@@ -540,6 +540,9 @@ CREATE TABLE "document_pdfs" (
 	"company_id" integer NOT NULL,
 	"name" text NOT NULL,
 	"hash" text NOT NULL,
+	"customer_code" text,
+	"is_shared" boolean DEFAULT false NOT NULL,
+	"awaits_documents" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "document_pdfs_company_id_name_pk" PRIMARY KEY("company_id","name")
 );
 --> statement-breakpoint

@@ -4,7 +4,7 @@ import { rejectDuplicateCustomers } from '../../customers/reject-duplicate-custo
 import type { Db } from '../../db/connect';
 import type { Geocoder } from '../../geo/geocoder';
 import { refreshPins } from '../../geo/refresh-pins';
-import { saveDocumentPdfs } from '../../media/document-pdfs';
+import { refreshPdfOwners, saveDocumentPdfs } from '../../media/document-pdfs';
 import { applyReplies } from './apply-replies';
 import { withdrawProvisionalSales } from './counted-sales';
 import { refreshDerivedRows } from './derived-rows';
@@ -68,6 +68,8 @@ export async function publishBatch(
   await refreshDerivedRows(db, company.id, changedFeeds);
   if (changedFeeds.has('customers')) await refreshPins(db, transaction.geocoder, company);
   await saveDocumentPdfs(db, company.id, batch.pdfHashesByName, { keepStored: batch.supersededFeeds.has('documents') });
+  const documentsChanged = changedFeeds.has('documents');
+  if (documentsChanged || batch.pdfHashesByName.size > 0) await refreshPdfOwners(db, company.id, { documentsChanged });
   await db.execute(sql`set local enable_nestloop = on`);
 
   // Replies lock orders, so they come after the slow work.
