@@ -1,3 +1,5 @@
+import type { Order } from './records/orders';
+
 export type OrderStatus = 'draft' | 'queued' | 'sent' | 'accepted' | 'rejected' | 'cancelled';
 
 const moves: Record<OrderStatus, readonly OrderStatus[]> = {
@@ -11,3 +13,7 @@ const moves: Record<OrderStatus, readonly OrderStatus[]> = {
 };
 
 export const canMove = (from: OrderStatus, to: OrderStatus): boolean => moves[from].includes(to);
+
+/** The ERP may already have such an order. Only the office can look there, so a manager may not decide it. */
+export const isOrderHeldByRestore = ({ held, holds }: Pick<Order, 'held' | 'holds'>): boolean =>
+  held && holds.some((hold) => hold.code === 'server-restored');

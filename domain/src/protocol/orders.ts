@@ -71,7 +71,10 @@ export const takeBackOrder = {
 } satisfies Endpoint;
 export type TakeBackRequest = z.output<typeof takeBackOrder.body>;
 
-/** Repeating a decision is safe. Refused with `order-not-held` if another decision or a take-back came first. */
+/**
+ * Repeating a decision is safe. Refused with `order-not-held` if another decision or a take-back came first, and with
+ * `order-held-for-office` if a restore holds the order.
+ */
 export const decideOrder = {
   path: '/orders/decide',
   summary: 'Approve or reject a held order',

@@ -1,4 +1,4 @@
-import { canMove } from '@aco/domain/order-status';
+import { canMove, isOrderHeldByRestore } from '@aco/domain/order-status';
 import type { StoredCompany } from '../companies/tables';
 import type { Db } from '../db/connect';
 import { lockOrder, updateOrder, type StoredOrder } from './find-order';
@@ -16,8 +16,7 @@ const isRepeatedAnswer = (order: StoredOrder, answer: OrderAnswer) =>
     : order.status === answer.status;
 
 /** The ERP can have a held order only if it was exported before a restore. */
-const isAwaitingApproval = ({ held, holds }: StoredOrder) =>
-  held && !holds.some((hold) => hold.code === 'server-restored');
+const isAwaitingApproval = (order: StoredOrder) => order.held && !isOrderHeldByRestore(order);
 
 /** Records the answer of the ERP or the office to the order `id`. `db` may be a transaction. */
 export function answerOrder(

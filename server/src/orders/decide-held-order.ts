@@ -1,4 +1,6 @@
+import { isOrderHeldByRestore } from '@aco/domain/order-status';
 import { recordAudit, type Actor } from '../audit/record-audit';
+import type { StoredUser } from '../auth/tables';
 import type { Context } from '../context';
 import { answerOrder } from './answer-order';
 import { lockOrder, updateOrder, type StoredOrder } from './find-order';
@@ -10,7 +12,8 @@ interface HoldDecision {
 }
 
 type HoldDecisionResult =
-  { ok: true; status: StoredOrder['status'] } | { ok: false; error: 'order-not-found' | 'order-not-held' };
+  | { ok: true; status: StoredOrder['status'] }
+  | { ok: false; error: 'order-not-found' | 'order-not-held' | 'order-held-for-office' };
 
 function isRepeatedDecision({ status, holds }: StoredOrder, decision: HoldDecision['decision']): boolean {
   if (holds.length === 0) return false;
@@ -20,7 +23,7 @@ function isRepeatedDecision({ status, holds }: StoredOrder, decision: HoldDecisi
 /** An approved order keeps its `holds`, as the record of what was approved. */
 export function decideHeldOrder(
   { db, now }: Context,
-  actor: Actor,
+  actor: Actor & { user: Pick<StoredUser, 'role'> },
   { id, decision, reason }: HoldDecision,
 ): Promise<HoldDecisionResult> {
   return db.transaction(async (transaction): Promise<HoldDecisionResult> => {
@@ -30,6 +33,8 @@ export function decideHeldOrder(
       const isRepeated = isRepeatedDecision(order, decision);
       return isRepeated ? { ok: true, status: order.status } : { ok: false, error: 'order-not-held' };
     }
+    if (isOrderHeldByRestore(order) && actor.user.role !== 'admin')
+      return { ok: false, error: 'order-held-for-office' };
 
     const subject = { subjectId: id, subjectName: order.number, details: reason };
     if (decision === 'approve') {

@@ -18,6 +18,7 @@ const refusals = {
   'total-too-large': [422, 'lines: the order total has more than 13 integer digits'],
   'order-not-found': [404, 'id: no order has this id'],
   'order-not-held': [409, 'id: the order is not waiting for approval'],
+  'order-held-for-office': [409, 'id: the order is held after a restore, and only the office may decide it'],
 } as const;
 
 function createRefusal(error: keyof typeof refusals, options?: HttpRefusal['options']): HttpRefusal {

@@ -55,7 +55,7 @@ export const orders = sqliteTable('orders', mirrored('orders'), (table) => [
   index('orders_date').on(table.date, table.receivedAt),
   index('orders_customer').on(table.customerCode, table.date, table.receivedAt),
   index('orders_new_customer').on(table.newCustomerId),
-  // Covers the count of held orders and the total of unanswered ones: an ERP that sends no replies leaves all orders sent.
+  // Finds held orders and covers the total of unanswered ones: an ERP that sends no replies leaves all orders sent.
   index('orders_status').on(
     table.status,
     table.date,

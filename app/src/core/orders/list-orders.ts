@@ -115,8 +115,11 @@ export async function listOrders(
     .slice(0, limit);
 }
 
+/** The held orders that a manager may decide: those that a restore holds are the office's. */
 export async function countHeldOrders(db: Db): Promise<number> {
-  return db.$count(orders, and(matchStatus('held'), isNotTakenBack));
+  const isHeldByRestore = sql`exists (
+    select 1 from json_each(${orders.holds}) where json_extract(value, '$.code') = 'server-restored')`;
+  return db.$count(orders, and(matchStatus('held'), not(isHeldByRestore), isNotTakenBack));
 }
 
 /** The orders whose upload or take-back needs attention. */

@@ -34,7 +34,7 @@ export function DecisionButtons({ orderId }: { orderId: string }) {
       const outcome = await sendDecision(account, { id: orderId, decision: 'reject', reason });
       if (outcome === 'unreachable' || outcome === 'read-only') return setError('reason', { message: t(outcome) });
       setRejecting(false);
-      if (outcome === 'already-decided') showToast({ message: t(outcome), tone: 'bad' });
+      if (outcome !== 'decided') showToast({ message: t(outcome), tone: 'bad' });
     }),
   );
 

@@ -1,4 +1,5 @@
 import { formatAddress } from '@aco/domain/contact-links';
+import { isOrderHeldByRestore } from '@aco/domain/order-status';
 import { orderTotals } from '@aco/domain/order-totals';
 import { StyleSheet } from 'react-native';
 import type { OrderDetail } from '../../core/orders/find-order';
@@ -57,7 +58,7 @@ export function SubmittedOrder({ order, ...handlers }: OrderActionsProps) {
   const t = useTexts(detailTexts);
   const formats = useFormats();
   const { user } = useProfile();
-  const canDecide = user.role === 'manager' && getDisplayStatus(order) === 'held';
+  const canDecide = user.role === 'manager' && getDisplayStatus(order) === 'held' && !isOrderHeldByRestore(order);
 
   const listHeader = (
     <>
