@@ -2,6 +2,7 @@ import { isOrderHeldByRestore } from '@aco/domain/order-status';
 import { recordAudit, type Actor } from '../audit/record-audit';
 import type { StoredUser } from '../auth/tables';
 import type { Context } from '../context';
+import { journalRejection } from '../restore/journal';
 import { answerOrder } from './answer-order';
 import { lockOrder, updateOrder, type StoredOrder } from './find-order';
 
@@ -22,10 +23,11 @@ function isRepeatedDecision({ status, holds }: StoredOrder, decision: HoldDecisi
 
 /** An approved order keeps its `holds`, as the record of what was approved. */
 export function decideHeldOrder(
-  { db, now }: Context,
+  context: Context,
   actor: Actor & { user: Pick<StoredUser, 'role'> },
   { id, decision, reason }: HoldDecision,
 ): Promise<HoldDecisionResult> {
+  const { db, now } = context;
   return db.transaction(async (transaction): Promise<HoldDecisionResult> => {
     const order = await lockOrder(transaction, actor.company.id, id);
     if (!order) return { ok: false, error: 'order-not-found' };
@@ -44,6 +46,7 @@ export function decideHeldOrder(
     }
     await answerOrder({ db: transaction, now }, actor.company, id, { status: 'rejected', reason });
     await recordAudit(transaction, actor, { action: 'order-rejected', ...subject });
+    await journalRejection(context, actor.company, 'orders', order, reason);
     return { ok: true, status: 'rejected' };
   });
 }

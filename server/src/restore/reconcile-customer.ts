@@ -4,23 +4,28 @@ import type { Context } from '../context';
 import { lockNewCustomer, matchNewCustomer, type StoredNewCustomer } from '../customers/find-new-customer';
 import type { Db } from '../db/connect';
 import { newCustomers } from '../db/tables';
-import { readJournalEntry } from './journal';
+import { readJournalEntry, type JournalEntry } from './journal';
 
 export const isHeldByRestore = ({ status, restoreState }: StoredNewCustomer): boolean =>
   status === 'pending' && restoreState === 'held';
 
-/** Holds a new customer that predates a restore, unless the database or the journal records its export. */
+function deriveChanges(customer: StoredNewCustomer, entry: JournalEntry | null): Partial<StoredNewCustomer> {
+  if (entry?.outcome === 'rejected') {
+    return { status: 'rejected', reason: entry.reason, answeredAt: new Date(entry.answeredAt) };
+  }
+  return entry || customer.exportState === 'done'
+    ? { exportState: 'done', restoreState: 'released' }
+    : { exportState: 'waiting', restoreState: 'held' };
+}
+
+/** Holds a new customer that predates a restore, unless the database or the journal records its export or rejection. */
 export async function reconcileCustomer(
   context: Context,
   db: Db,
   company: StoredCompany,
   customer: StoredNewCustomer,
 ): Promise<StoredNewCustomer> {
-  const journalEntry = await readJournalEntry(context, company, 'customers', customer.id);
-  const changes: Partial<StoredNewCustomer> =
-    journalEntry || customer.exportState === 'done'
-      ? { exportState: 'done', restoreState: 'released' }
-      : { exportState: 'waiting', restoreState: 'held' };
+  const changes = deriveChanges(customer, await readJournalEntry(context, company, 'customers', customer.id));
   await db.update(newCustomers).set(changes).where(matchNewCustomer(company.id, customer.id));
   return { ...customer, ...changes };
 }

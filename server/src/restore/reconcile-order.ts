@@ -12,6 +12,9 @@ function deriveChanges(order: Order, entry: JournalEntry | null): Partial<Stored
     return { held: true, holds: [{ code: 'server-restored' }, ...otherHolds], exported: true, exportState: 'waiting' };
   }
   if (entry.outcome === 'cancelled') return { status: 'cancelled', held: false };
+  if (entry.outcome === 'rejected') {
+    return { status: 'rejected', held: false, error: entry.reason, answeredAt: new Date(entry.answeredAt) };
+  }
   const { exportNumber, exportedAt } = entry;
   return {
     held: false,

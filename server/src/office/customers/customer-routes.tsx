@@ -9,6 +9,7 @@ import { findCodedCustomer } from '../../customers/find-coded-customer';
 import { lockNewCustomer, matchNewCustomer } from '../../customers/find-new-customer';
 import { newCustomers, orders } from '../../db/tables';
 import type { Server } from '../../http/server-type';
+import { journalRejection } from '../../restore/journal';
 import { releaseCustomer } from '../../restore/reconcile-customer';
 import { listAuditRows } from '../activity/history';
 import { sendNotFound } from '../error-page';
@@ -25,7 +26,8 @@ const answerForm = z.discriminatedUnion('status', [
   z.object({ status: z.literal('released') }),
 ]);
 
-function answerByHand({ db, now }: Context, admin: Admin, id: string, answer: NewCustomerAnswer) {
+function answerByHand(context: Context, admin: Admin, id: string, answer: NewCustomerAnswer) {
+  const { db, now } = context;
   const { company } = admin;
   return db.transaction(async (transaction) => {
     const customer = await lockNewCustomer(transaction, company.id, id);
@@ -48,6 +50,7 @@ function answerByHand({ db, now }: Context, admin: Admin, id: string, answer: Ne
         subjectName: customer.name,
         details,
       });
+      if (answer.status === 'rejected') await journalRejection(context, company, 'customers', customer, answer.reason);
     }
     return result;
   });

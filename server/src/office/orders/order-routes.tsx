@@ -7,6 +7,7 @@ import type { Server } from '../../http/server-type';
 import { answerOrder } from '../../orders/answer-order';
 import { decideHeldOrder } from '../../orders/decide-held-order';
 import { lockOrder, matchOrder } from '../../orders/find-order';
+import { journalRejection } from '../../restore/journal';
 import { listAuditRows } from '../activity/history';
 import { sendNotFound } from '../error-page';
 import { idParams } from '../id-params';
@@ -21,7 +22,8 @@ const answerForm = z.discriminatedUnion('status', [
 ]);
 
 /** Returns false if the order has changed since the admin loaded its page. */
-function answerByHand({ db, now }: Context, admin: Admin, id: string, answer: z.infer<typeof answerForm>) {
+function answerByHand(context: Context, admin: Admin, id: string, answer: z.infer<typeof answerForm>) {
+  const { db, now } = context;
   return db.transaction(async (transaction) => {
     const order = await lockOrder(transaction, admin.company.id, id);
     const expectsExported = answer.status === 'accepted' || answer.wasExported;
@@ -36,6 +38,7 @@ function answerByHand({ db, now }: Context, admin: Admin, id: string, answer: z.
         subjectName: order.number,
         details,
       });
+      if (answer.status === 'rejected') await journalRejection(context, admin.company, 'orders', order, answer.reason);
     }
     return result.ok;
   });
