@@ -72,7 +72,7 @@ export function listAdminRoutes(targets: Partial<RouteTargets>): Record<string, 
     'GET /office/customers': { query: { ...listQuery, filter: 'all' } },
     'GET /office/customer-suggestions': { query: { search: 'C' } },
     'GET /office/customers/:id': customer,
-    'POST /office/customers/:id': { ...customer, form: { status: 'accepted', erpCode: 'C9' } },
+    'POST /office/customers/:id': { ...customer, form: { status: 'accepted', erpCode: 'C9', repeatedErpCode: 'C9' } },
 
     'GET /office/accounts': { query: listQuery },
     'GET /office/accounts/new': {},

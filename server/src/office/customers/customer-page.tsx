@@ -31,7 +31,8 @@ function AnswerForms({ customer, codeErrors }: { customer: StoredNewCustomer; co
       )}
       <Section title={texts.acceptTitle} intro={texts.acceptIntro}>
         <Form action={action}>
-          <InputField label={texts.erpCode} name="erpCode" required {...codeErrors.accepted} />
+          <InputField label={texts.erpCode} name="erpCode" required autocomplete="off" {...codeErrors.accepted} />
+          <InputField label={texts.repeatedErpCode} name="repeatedErpCode" required autocomplete="off" />
           <Button variant="primary" name="status" value="accepted">
             {texts.accept}
           </Button>

@@ -20,8 +20,10 @@ import { getAdmin, type Admin } from '../session';
 import { CustomerPage, type CodeErrors } from './customer-page';
 import { customerTexts } from './texts';
 
+const erpCodeField = z.string().trim().pipe(f.code.schema);
 const answerForm = z.discriminatedUnion('status', [
-  z.object({ status: z.enum(['accepted', 'linked']), erpCode: z.string().trim().pipe(f.code.schema) }),
+  z.object({ status: z.literal('accepted'), erpCode: erpCodeField, repeatedErpCode: erpCodeField }),
+  z.object({ status: z.literal('linked'), erpCode: erpCodeField }),
   z.object({ status: z.literal('rejected'), reason: f.note.schema }),
   z.object({ status: z.literal('released') }),
 ]);
@@ -98,6 +100,9 @@ export function registerCustomerPage(server: Server, context: Context): void {
     if (answer.status === 'released') {
       const isFound = await releaseCustomer(context.db, getAdmin(request), id);
       return isFound ? redirectWithNotice(reply, `/office/customers/${id}`, texts.released) : sendNotFound(reply);
+    }
+    if (answer.status === 'accepted' && answer.erpCode !== answer.repeatedErpCode) {
+      return sendCustomerPage(context, reply, id, { accepted: { value: answer.erpCode, error: texts.codesDiffer } });
     }
 
     const result = await answerByHand(context, getAdmin(request), id, answer);
