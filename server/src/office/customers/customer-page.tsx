@@ -1,3 +1,4 @@
+import { rejectionReasons } from '@aco/domain/protocol/customers';
 import type { NewCustomerAnswer } from '../../customers/answer-new-customer';
 import type { StoredNewCustomer } from '../../customers/find-new-customer';
 import type { StoredOrder } from '../../orders/find-order';
@@ -60,6 +61,13 @@ function AnswerForms({ customer, codeErrors }: { customer: StoredNewCustomer; co
   );
 }
 
+/** Translates the server's own reasons. Those of the ERP or of an admin stay as written. */
+function useReasonText(reason: string): string {
+  const texts = useTexts(customerTexts).rejectionReasons;
+  if (reason === rejectionReasons.duplicateVat) return texts.duplicateVat;
+  return reason === rejectionReasons.priceListNotAllowed ? texts.priceListNotAllowed : reason;
+}
+
 interface CustomerPageProps {
   customer: StoredNewCustomer;
   orders: StoredOrder[];
@@ -70,6 +78,7 @@ interface CustomerPageProps {
 
 export function CustomerPage({ customer, orders, auditRows, codeErrors, now }: CustomerPageProps) {
   const texts = useTexts(customerTexts);
+  const reasonText = useReasonText(customer.reason);
   const locality = [customer.postcode, customer.city, customer.province, customer.country].filter(Boolean).join(' ');
   return (
     <Page title={customer.name} parent={{ href: '/office/customers', label: texts.title }}>
@@ -78,7 +87,7 @@ export function CustomerPage({ customer, orders, auditRows, codeErrors, now }: C
           entries={[
             [texts.status, <CustomerBadge customer={customer} now={now} />],
             [texts.erpCode, customer.erpCode],
-            [texts.reason, customer.status === 'rejected' && customer.reason],
+            [texts.reason, customer.status === 'rejected' && reasonText],
             [texts.vatNumber, customer.vatNumber],
             [texts.address, `${customer.address}\n${locality}`.trim()],
             [texts.email, customer.email],

@@ -1,3 +1,4 @@
+import { rejectionReasons } from '@aco/domain/protocol/customers';
 import { defineTexts } from '../../i18n/languages';
 
 export const customerTexts = defineTexts({
@@ -32,6 +33,7 @@ export const customerTexts = defineTexts({
     status: 'Status',
     erpCode: 'ERP code',
     reason: 'Reason for rejection',
+    rejectionReasons: rejectionReasons as Record<keyof typeof rejectionReasons, string>,
     reasonHint: 'The agent sees it and can correct the customer. Its orders are kept.',
     orders: 'Orders',
     releaseIntro: 'The ERP may already have received this customer. Send it only if it has not.',
@@ -89,6 +91,10 @@ export const customerTexts = defineTexts({
     status: 'Stato',
     erpCode: 'Codice nel gestionale',
     reason: 'Motivo del rifiuto',
+    rejectionReasons: {
+      duplicateVat: 'Esiste già un cliente con questa partita IVA',
+      priceListNotAllowed: 'Questo listino non può essere assegnato a un nuovo cliente',
+    },
     reasonHint: 'L’agente lo vede e può correggere il cliente. I suoi ordini vengono conservati.',
     orders: 'Ordini',
     releaseIntro: 'Il gestionale potrebbe aver già ricevuto questo cliente. Invialo solo se non è così.',
