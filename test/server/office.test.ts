@@ -1,8 +1,11 @@
+import { submitCustomer } from '@aco/domain/protocol/customers';
 import { getCompany } from '@aco/server/companies/get-company';
 import { orders } from '@aco/server/db/tables';
+import { setExportChannel } from '@aco/server/erp/connections/export-channel';
+import { EASYFATT } from '@aco/server/erp/easyfatt/settings';
 import { eq, sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
-import { queueCustomer } from '../support/customer-fixtures';
+import { queueCustomer, ROSSI_VAT_NUMBER, sampleCustomerDetails } from '../support/customer-fixtures';
 import { createOfficeClient } from '../support/office-client';
 import { useApiCompanyFactory } from './orders/order-fixtures';
 
@@ -120,8 +123,51 @@ describe('orders and new customers', () => {
     const device = await signIn('agent');
     const customerId = await queueCustomer(device);
     await device.sync();
-    const page = await office.submitForm(`/office/customers/${customerId}`, { status: 'accepted', erpCode: 'C0043' });
+    const form = { status: 'accepted', erpCode: 'C0043', repeatedErpCode: 'C0043' };
+    const page = await office.submitForm(`/office/customers/${customerId}`, form);
     expect(page).toMatchObject({ status: 422, html: expect.stringContaining('Another customer has that code') });
+  });
+});
+
+describe('a pending customer', () => {
+  async function createCompanyWithCustomer(changes = {}) {
+    const fixture = await createCompany();
+    const id = crypto.randomUUID();
+    await fixture.agent.post(submitCustomer.path, { ...sampleCustomerDetails, ...changes, id });
+    const postOrder = (unitPrice: string) =>
+      fixture.agent.postOrder({ unitPrice }, { customerCode: undefined, newCustomerId: id });
+    return { ...fixture, customerPath: `/office/customers/${id}`, postOrder };
+  }
+
+  test.each([
+    ['C0100', 'Has a code'],
+    ['C0010', 'The two codes differ'],
+  ])('given the code C0100 and then %s shows "%s"', async (repeatedErpCode, expectedText) => {
+    const { office, customerPath } = await createCompanyWithCustomer();
+    const page = await office.submitForm(customerPath, { status: 'accepted', erpCode: 'C0100', repeatedErpCode });
+    expect(page.html).toContain(expectedText);
+  });
+
+  test("rejected by the server shows the reason in the page's language", async () => {
+    const { office, customerPath } = await createCompanyWithCustomer({ vatNumber: ROSSI_VAT_NUMBER });
+    const page = await office.submitForm('/office/language', { language: 'it', next: customerPath });
+    expect(page.html).toContain('Esiste già un cliente con questa partita IVA');
+  });
+
+  test.each([
+    ['directory', 0],
+    [EASYFATT, 1],
+  ])('on the channel %s has %i order waiting for export', async (channel, expectedCount) => {
+    const { office, context, company, postOrder } = await createCompanyWithCustomer();
+    await setExportChannel(context.db, company.id, channel);
+    await office.submitForm(`/office/orders/${(await postOrder('7.00')).id}/approve`);
+    expect((await office.getPage('/office')).html).toContain(`Orders waiting for export: ${expectedCount}.`);
+  });
+
+  test('is named as the reason that an approved order waits', async () => {
+    const { office, postOrder } = await createCompanyWithCustomer();
+    const page = await office.submitForm(`/office/orders/${(await postOrder('7.00')).id}/approve`);
+    expect(page.html).toContain('once its customer has a code');
   });
 });
 

@@ -1,4 +1,4 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, type Column, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/connect';
 import { newCustomers, orders } from '../db/tables';
 
@@ -7,7 +7,7 @@ export type StoredNewCustomer = typeof newCustomers.$inferSelect;
 export const matchNewCustomer = (companyId: number, id: string): SQL | undefined =>
   and(eq(newCustomers.companyId, companyId), eq(newCustomers.id, id));
 
-export const matchPendingCustomers = (companyId: number): SQL | undefined =>
+export const matchPendingCustomers = (companyId: number | Column): SQL | undefined =>
   and(eq(newCustomers.companyId, companyId), eq(newCustomers.status, 'pending'));
 
 /** Reads the submission `id` and locks its row for the rest of the transaction. */

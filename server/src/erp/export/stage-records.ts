@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, or, sql, type Column, type SQL } from 'drizzle-orm';
 import type { StoredCompany } from '../../companies/tables';
 import type { Context } from '../../context';
 import { matchNewCustomer, matchPendingCustomers, type StoredNewCustomer } from '../../customers/find-new-customer';
@@ -12,7 +12,7 @@ import { reconcileOrder } from '../../restore/reconcile-order';
 export const BATCH_SIZE = 100;
 
 /** A restore holds a pending customer back until the office releases it. */
-export const matchExportableCustomers = (companyId: number): SQL | undefined =>
+export const matchExportableCustomers = (companyId: number | Column): SQL | undefined =>
   and(
     matchPendingCustomers(companyId),
     or(isNull(newCustomers.restoreState), eq(newCustomers.restoreState, 'released')),

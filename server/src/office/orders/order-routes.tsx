@@ -1,4 +1,5 @@
 import * as f from '@aco/domain/records/fields';
+import { and } from 'drizzle-orm';
 import { z } from 'zod';
 import { recordAudit } from '../../audit/record-audit';
 import type { Context } from '../../context';
@@ -14,6 +15,7 @@ import { idParams } from '../id-params';
 import { getTexts, redirectWithNotice, sendPage } from '../send-page';
 import { getAdmin, type Admin } from '../session';
 import { OrderPage } from './order-page';
+import { isWaitingForCustomer } from './order-state';
 import { orderTexts } from './texts';
 
 const answerForm = z.discriminatedUnion('status', [
@@ -56,9 +58,12 @@ export function registerOrderPage(server: Server, context: Context): void {
   server.post('/orders/:id/approve', { schema: { params: idParams } }, async (request, reply) => {
     const { id } = request.params;
     const texts = getTexts(request, orderTexts);
-    const result = await decideHeldOrder(context, getAdmin(request), { id, decision: 'approve', reason: '' });
+    const admin = getAdmin(request);
+    const result = await decideHeldOrder(context, admin, { id, decision: 'approve', reason: '' });
     if (!result.ok) return redirectWithNotice(reply, `/office/orders/${id}`, texts.alreadyDecided, 'bad');
-    return redirectWithNotice(reply, `/office/orders/${id}`, texts.approved);
+    const waitingCount = await context.db.$count(orders, and(matchOrder(admin.company.id, id), isWaitingForCustomer));
+    const notice = waitingCount > 0 ? texts.approvedWithoutCode : texts.approved;
+    return redirectWithNotice(reply, `/office/orders/${id}`, notice);
   });
 
   server.post('/orders/:id/answer', { schema: { params: idParams, body: answerForm } }, async (request, reply) => {

@@ -1,6 +1,9 @@
-import { and, eq, lt, ne, type SQL } from 'drizzle-orm';
-import { orders } from '../../db/tables';
+import { and, eq, lt, ne, not, sql, type SQL } from 'drizzle-orm';
+import { newCustomers, orders } from '../../db/tables';
 import { addMilliseconds, DAY_MS } from '../../durations';
+import { exportChannels } from '../../erp/connections/tables';
+import { EASYFATT } from '../../erp/easyfatt/settings';
+import { matchExportableCustomers } from '../../erp/export/stage-records';
 import type { StoredOrder } from '../../orders/find-order';
 import { Badge } from '../kit/blocks';
 import { useTexts } from '../page-state';
@@ -9,10 +12,16 @@ import { orderTexts } from './texts';
 const isSent = eq(orders.status, 'sent');
 const isNotHeld = eq(orders.held, false);
 
+/** Only Easyfatt takes an order without a customer code: it creates the pending customer from the order. */
+export const isWaitingForCustomer = sql`(${orders.customerCode} = '' and not exists (
+  select from ${newCustomers} join ${exportChannels} on ${exportChannels.companyId} = ${newCustomers.companyId}
+  where ${exportChannels.channel} = ${EASYFATT} and ${newCustomers.id} = ${orders.newCustomerId}
+    and ${matchExportableCustomers(orders.companyId)}))`;
+
 export const orderFilters = {
   all: ne(orders.status, 'cancelled'),
   held: and(isSent, eq(orders.held, true)),
-  waiting: and(isSent, isNotHeld, eq(orders.exportState, 'waiting')),
+  waiting: and(isSent, isNotHeld, eq(orders.exportState, 'waiting'), not(isWaitingForCustomer)),
   unanswered: and(isSent, isNotHeld, ne(orders.exportState, 'waiting')),
   accepted: eq(orders.status, 'accepted'),
   rejected: eq(orders.status, 'rejected'),
