@@ -2,6 +2,7 @@ import { buildDocumentPdfPath, COURTESY_COPY_KEYWORD } from '@aco/domain/protoco
 import { expect, test } from 'vitest';
 import type { Feeds } from '../support/feed-files';
 import { useImportCompanies } from '../support/import-fixtures';
+import { buildBody, buildInvoice } from './xml/invoice-fixtures';
 
 const createCompany = useImportCompanies();
 
@@ -59,4 +60,15 @@ test('a replaced PDF is served once the documents change', async () => {
   const batches = [batchOfA, { 'documents/FT1.pdf': '%PDF corrected' }, { documents: [{ ...invoiceOfA, total: '2' }] }];
 
   expect(await downloadAfterImports(invoiceOfA, batches)).toBe('%PDF corrected');
+});
+
+test("an e-invoice's embedded PDF is served after its provisional customer gets a code", async () => {
+  const Allegati = [{ Attachment: Buffer.from('%PDF-1.4 embedded').toString('base64') }];
+  const batches = [
+    { 'a.xml': buildInvoice(buildBody({}, {}, { Allegati })) },
+    { customers: [{ code: 'B', name: 'Rossi Srl', vat_number: '12345670017' }] },
+    batchOfA,
+  ];
+
+  expect(await downloadAfterImports({ ...invoiceOfB, number: '12' }, batches)).toBe('%PDF-1.4 embedded');
 });

@@ -134,9 +134,11 @@ describe('a pending customer', () => {
     const fixture = await createCompany();
     const id = crypto.randomUUID();
     await fixture.agent.post(submitCustomer.path, { ...sampleCustomerDetails, ...changes, id });
-    const postOrder = (unitPrice: string) =>
-      fixture.agent.postOrder({ unitPrice }, { customerCode: undefined, newCustomerId: id });
-    return { ...fixture, customerPath: `/office/customers/${id}`, postOrder };
+    async function postAndApproveOrder() {
+      const order = await fixture.agent.postOrder({ unit: 'box' }, { customerCode: undefined, newCustomerId: id });
+      return fixture.office.submitForm(`/office/orders/${order.id}/approve`);
+    }
+    return { ...fixture, customerPath: `/office/customers/${id}`, postAndApproveOrder };
   }
 
   test.each([
@@ -158,16 +160,15 @@ describe('a pending customer', () => {
     ['directory', 0],
     [EASYFATT, 1],
   ])('on the channel %s has %i order waiting for export', async (channel, expectedCount) => {
-    const { office, context, company, postOrder } = await createCompanyWithCustomer();
+    const { office, context, company, postAndApproveOrder } = await createCompanyWithCustomer();
     await setExportChannel(context.db, company.id, channel);
-    await office.submitForm(`/office/orders/${(await postOrder('7.00')).id}/approve`);
+    await postAndApproveOrder();
     expect((await office.getPage('/office')).html).toContain(`Orders waiting for export: ${expectedCount}.`);
   });
 
   test('is named as the reason that an approved order waits', async () => {
-    const { office, postOrder } = await createCompanyWithCustomer();
-    const page = await office.submitForm(`/office/orders/${(await postOrder('7.00')).id}/approve`);
-    expect(page.html).toContain('once its customer has a code');
+    const { postAndApproveOrder } = await createCompanyWithCustomer();
+    expect((await postAndApproveOrder()).html).toContain('once its customer has a code');
   });
 });
 

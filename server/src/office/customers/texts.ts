@@ -1,6 +1,8 @@
 import { rejectionReasons } from '@aco/domain/protocol/customers';
 import { defineTexts } from '../../i18n/languages';
 
+const englishRejectionReasons: Record<keyof typeof rejectionReasons, string> = rejectionReasons;
+
 export const customerTexts = defineTexts({
   en: {
     title: 'New customers',
@@ -33,7 +35,7 @@ export const customerTexts = defineTexts({
     status: 'Status',
     erpCode: 'ERP code',
     reason: 'Reason for rejection',
-    rejectionReasons: rejectionReasons as Record<keyof typeof rejectionReasons, string>,
+    rejectionReasons: englishRejectionReasons,
     reasonHint: 'The agent sees it and can correct the customer. Its orders are kept.',
     orders: 'Orders',
     releaseIntro: 'The ERP may already have received this customer. Send it only if it has not.',
