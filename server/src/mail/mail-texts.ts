@@ -41,7 +41,7 @@ export const mailTexts = defineTexts({
     importRefused: (link: string) =>
       createContent(
         'An import from your ERP failed',
-        'The last files from your ERP could not be read. Nothing was changed, and the app shows the previous data.',
+        'Some files from your ERP could not be read. Nothing was changed, and the app shows the previous data.',
         link,
       ),
     importHeld: (link: string) =>
@@ -98,7 +98,7 @@ export const mailTexts = defineTexts({
     importRefused: (link) =>
       createContent(
         'Un’importazione dal gestionale non è riuscita',
-        'Non è stato possibile leggere gli ultimi file del gestionale. Nulla è cambiato e l’app mostra i dati precedenti.',
+        'Non è stato possibile leggere alcuni file del gestionale. Nulla è cambiato e l’app mostra i dati precedenti.',
         link,
       ),
     importHeld: (link) =>

@@ -19,7 +19,7 @@ export const overviewTexts = defineTexts({
     decisions: 'Needs your attention',
     nothingToDecide: 'Nothing needs your attention.',
     alerts: {
-      importRefused: 'The last import failed',
+      importRefused: 'An import failed',
       exportUnconfirmed: 'Orders or customers from an earlier connection are not confirmed',
       exportBlocked: 'Orders or customers need a person in the ERP',
       importHeld: 'An import is waiting for your decision',
@@ -63,7 +63,7 @@ export const overviewTexts = defineTexts({
     decisions: 'Richiede la tua attenzione',
     nothingToDecide: 'Nulla richiede la tua attenzione.',
     alerts: {
-      importRefused: 'L’ultima importazione non è riuscita',
+      importRefused: 'Un’importazione non è riuscita',
       exportUnconfirmed: 'Ordini o clienti di un collegamento precedente non sono confermati',
       exportBlocked: 'Ordini o clienti richiedono una persona nel gestionale',
       importHeld: 'Un’importazione attende la tua decisione',
