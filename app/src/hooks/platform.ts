@@ -17,7 +17,7 @@ export interface DevicePosition extends Position {
 }
 
 export interface ScannerProps {
-  /** Called for every frame in which the camera sees a code. */
+  /** Called for every frame in which the preview shows a code. */
   onCode: (code: string) => void;
   onUnavailable: (why: 'denied' | 'no-camera') => void;
 }

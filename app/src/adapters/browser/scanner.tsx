@@ -12,6 +12,15 @@ async function createDetector() {
   });
 }
 
+/** Draws the part of the current frame that `object-fit: cover` shows, at the camera's resolution. */
+function drawVisibleFrame(video: HTMLVideoElement, canvas: HTMLCanvasElement): void {
+  const scale = Math.max(video.clientWidth / video.videoWidth, video.clientHeight / video.videoHeight);
+  canvas.width = Math.round(video.clientWidth / scale);
+  canvas.height = Math.round(video.clientHeight / scale);
+  const context = canvas.getContext('2d', { willReadFrequently: true });
+  context?.drawImage(video, (canvas.width - video.videoWidth) / 2, (canvas.height - video.videoHeight) / 2);
+}
+
 /** Plays the camera in `video` and reports barcodes until `signal` aborts. */
 async function scanBarcodes(video: HTMLVideoElement, signal: AbortSignal, onCode: (code: string) => void) {
   const stream = await navigator.mediaDevices.getUserMedia({ video: { facingMode: 'environment', width: 1280 } });
@@ -19,8 +28,10 @@ async function scanBarcodes(video: HTMLVideoElement, signal: AbortSignal, onCode
     if (signal.aborted) return;
     video.srcObject = stream;
     const [detector] = await Promise.all([createDetector(), video.play()]);
+    const canvas = document.createElement('canvas');
     while (!signal.aborted) {
-      const [barcode] = await detector.detect(video);
+      drawVisibleFrame(video, canvas);
+      const [barcode] = await detector.detect(canvas);
       if (barcode && !signal.aborted) onCode(barcode.rawValue);
       await new Promise((resolve) => setTimeout(resolve, SCAN_INTERVAL_MS));
     }
