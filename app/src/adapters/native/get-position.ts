@@ -1,7 +1,8 @@
 import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
 import type { Platform } from '../../hooks/platform';
 
-const FIX_TIMEOUT_MS = 10_000;
+/** When iOS cannot reach the requested accuracy, it returns its best position after about 10 seconds. */
+const FIX_TIMEOUT_MS = 15_000;
 
 export const getPosition: Platform['locate'] = async () => {
   const { granted } = await requestForegroundPermissionsAsync();
