@@ -12,6 +12,8 @@ export interface RoutableStop {
 export const isOnRoute = <Stop extends RoutableStop>(stop: Stop): stop is Stop & { pin: Position } =>
   stop.pin !== null && stop.state !== 'skipped';
 
+const isPlanned = (stop: RoutableStop) => stop.state === 'planned';
+
 export const getRouteLengthKm = (stops: readonly RoutableStop[]): number =>
   getPathLengthKm(stops.filter(isOnRoute).map(({ pin }) => pin));
 
@@ -30,19 +32,28 @@ export function orderByNearestNeighbour<Stop extends RoutableStop>(
   return [...ordered, ...stops.filter((stop) => !isOnRoute(stop))];
 }
 
+function countLeadingCompletedStops(stops: readonly RoutableStop[]): number {
+  const firstPlannedIndex = stops.findIndex(isPlanned);
+  return firstPlannedIndex < 0 ? stops.length : firstPlannedIndex;
+}
+
+/** Returns the planned stops that have a pin, after the last visited stop that precedes them, if there is one. */
+function listRemainingPath<Stop extends RoutableStop>(stops: readonly Stop[]) {
+  const origin = stops.slice(0, countLeadingCompletedStops(stops)).filter(isOnRoute).slice(-1);
+  return [...origin, ...stops.filter(isOnRoute).filter(isPlanned)];
+}
+
+export const getRemainingLengthKm = (stops: readonly RoutableStop[]): number =>
+  getRouteLengthKm(listRemainingPath(stops));
+
 /**
- * Shortens the part of the route that is still ahead. The stops before the first planned one keep their indexes,
- * and so does the start of the route. Later stops that are not on the route go last.
+ * Reorders the planned stops. The stops before the first planned one keep their indexes, and so does the start of the
+ * route. Later stops that are visited, skipped or without a pin go last.
  */
 export function shortenRemainingRoute<Stop extends RoutableStop>(stops: readonly Stop[]): Stop[] {
-  const nextIndex = stops.findIndex(({ state }) => state === 'planned');
-  if (nextIndex < 0) return [...stops];
-  const completed = stops.slice(0, nextIndex);
-  const remaining = stops.slice(nextIndex);
-
-  const origin = completed.filter(isOnRoute).slice(-1);
-  const path = [...origin, ...remaining.filter(isOnRoute)];
+  const path = listRemainingPath(stops);
   const distances = path.map((from) => path.map((to) => getDistanceKm(from.pin, to.pin)));
   const shortened = shortenRoute(distances, [...path.keys()]).flatMap((index) => path.slice(index, index + 1));
-  return [...completed, ...shortened.slice(origin.length), ...remaining.filter((stop) => !isOnRoute(stop))];
+  const ordered = [...stops.slice(0, countLeadingCompletedStops(stops)), ...shortened.filter(isPlanned)];
+  return [...ordered, ...stops.filter((stop) => !ordered.includes(stop))];
 }

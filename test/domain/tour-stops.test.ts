@@ -1,5 +1,6 @@
 import { getDistanceKm } from '@aco/domain/geo';
 import {
+  getRemainingLengthKm,
   getRouteLengthKm,
   orderByNearestNeighbour,
   shortenRemainingRoute,
@@ -38,4 +39,22 @@ test('shortening continues from the last visited stop', () => {
   const stops = [createStop(1, 'visited'), createStop(9, 'visited'), ...createStops([2, null, 8, 5])];
 
   expect(listLongitudes(shortenRemainingRoute(stops))).toEqual([1, 9, 8, 5, 2, null]);
+});
+
+test('shortening does not route through a stop that was visited out of order', () => {
+  const stops = [createStop(0, 'visited'), ...createStops([4, 3]), createStop(1, 'visited')];
+
+  expect(listLongitudes(shortenRemainingRoute(stops))).toEqual([0, 3, 4, 1]);
+});
+
+test('the remaining length leaves out a stop that was visited out of order', () => {
+  const stops = [createStop(0, 'visited'), createStop(1), createStop(9, 'visited')];
+
+  expect(getRemainingLengthKm(stops)).toBeCloseTo(111.2, 1);
+});
+
+test('shortening leaves a tour without planned stops unchanged', () => {
+  const stops = [createStop(9, 'skipped'), createStop(1, 'skipped')];
+
+  expect(shortenRemainingRoute(stops)).toEqual(stops);
 });

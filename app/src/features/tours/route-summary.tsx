@@ -1,4 +1,4 @@
-import { getRouteLengthKm, isOnRoute, shortenRemainingRoute } from '@aco/domain/tour-stops';
+import { getRemainingLengthKm, getRouteLengthKm, isOnRoute, shortenRemainingRoute } from '@aco/domain/tour-stops';
 import type { CustomerRef } from '../../core/customers/find-customer';
 import { reorderStops } from '../../core/tours/edit-tour';
 import type { StopDetail, TourDetail } from '../../core/tours/tour-detail';
@@ -20,19 +20,20 @@ export function RouteSummary({ tour: { id, stops }, canEdit }: { tour: TourDetai
   const account = useAccount();
   const showToast = useToast();
   const lengthKm = getRouteLengthKm(stops);
+  const getSavingKm = (shortened: StopDetail[]) => getRemainingLengthKm(stops) - getRemainingLengthKm(shortened);
 
   const restoreOrder = useTourAction((refs: CustomerRef[]) => reorderStops(account, id, refs));
   const applyShorterOrder = useTourAction(
     (shortened: StopDetail[]) => reorderStops(account, id, listRefs(shortened)),
     (_id, [shortened]) => {
-      const distance = formats.number(lengthKm - getRouteLengthKm(shortened), 1);
+      const distance = formats.number(getSavingKm(shortened), 1);
       showToast({ message: t('shortened', { distance }), onUndo: () => restoreOrder.run(listRefs(stops)) });
     },
   );
 
   function handleShorten() {
     const shortened = shortenRemainingRoute(stops);
-    if (lengthKm - getRouteLengthKm(shortened) < MIN_SAVING_KM) showToast({ message: t('alreadyShort') });
+    if (getSavingKm(shortened) < MIN_SAVING_KM) showToast({ message: t('alreadyShort') });
     else applyShorterOrder.run(shortened);
   }
 
