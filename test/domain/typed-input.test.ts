@@ -1,5 +1,5 @@
 import { chainPercent, readChain } from '@aco/domain/discount-chain';
-import { foldText } from '@aco/domain/fold-text';
+import { foldText, splitSearchWords } from '@aco/domain/fold-text';
 import { chain, price } from '@aco/domain/records/fields';
 import { readTypedNumber } from '@aco/domain/typed-number';
 import fc from 'fast-check';
@@ -80,5 +80,18 @@ describe('search text', () => {
     ['  Łódź   Straße ', 'lodz strasse'],
   ])('"%s" is folded to "%s"', (text, expectedText) => {
     expect(foldText(text)).toBe(expectedText);
+  });
+
+  test.each([
+    ['coca-cola 33', ['coca', 'cola', '33']],
+    ['S.Giovanni', ['s', 'giovanni']],
+    ["sant'angelo", ['sant', 'angelo']],
+    ['post-it', ['post', 'it']],
+  ])('the query "%s" is split into %j', (text, expectedWords) => {
+    expect(splitSearchWords(text)).toEqual(expectedWords);
+  });
+
+  test.each(['VT-120', 'AB-CD1', 'ABC-D1', 'C.M.B.'])('the code or acronym "%s" stays one word', (text) => {
+    expect(splitSearchWords(text)).toEqual([foldText(text)]);
   });
 });

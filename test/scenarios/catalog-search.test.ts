@@ -1,4 +1,4 @@
-import { foldText } from '@aco/domain/fold-text';
+import { foldText, splitSearchWords } from '@aco/domain/fold-text';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { catalogSorts, type CatalogFilter, type CatalogSort } from '../../app/src/core/catalog/catalog-filter';
@@ -17,6 +17,7 @@ const items = [
 describe('text search', () => {
   test.each([
     ['inox vite', ['VI-008']],
+    ['vite-inox', ['VI-008']],
     ['caffe', ['CF-250']],
     ['CAFFÉ', ['CF-250']],
     ['lodz ελλας strasse', ['PL-001']],
@@ -177,7 +178,7 @@ describe('incremental updates', () => {
         }
       }
       for (const query of [searchText, ...namesByCode.values()]) {
-        const words = foldText(query).split(' ');
+        const words = splitSearchWords(query);
         const expected = [...namesByCode].filter(([, name]) => words.every((word) => name.includes(word)));
         expect((await catalog.findCodes({ searchText: query })).sort()).toEqual(expected.map(([code]) => code).sort());
       }

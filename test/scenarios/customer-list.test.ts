@@ -40,6 +40,7 @@ describe('reading customers', () => {
 
   test.each([
     ['CAFFE lodz', ['C0060']],
+    ['elite-caffe', ['C0060']],
     ['0043', ['C0043']],
     ['12345670017', ['C0042']],
     ['rossi modena', []],

@@ -1,4 +1,4 @@
-import { foldText } from '@aco/domain/fold-text';
+import { splitSearchWords } from '@aco/domain/fold-text';
 import type { Sale } from '@aco/domain/pricing';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/store';
@@ -73,7 +73,7 @@ export async function searchCatalog(
   const exactCodesInPage = exactCodes.slice(offset, offset + limit);
   const otherCodes = await findMatchingCodes(db, {
     ...criteria,
-    words: foldText(filter.searchText.slice(0, MAX_SEARCH_LENGTH)).split(' ').filter(Boolean),
+    words: splitSearchWords(filter.searchText.slice(0, MAX_SEARCH_LENGTH)),
     excludedCodes: exactCodes,
     offset: Math.max(offset - exactCodes.length, 0),
     limit: limit - exactCodesInPage.length,

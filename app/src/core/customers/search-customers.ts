@@ -1,6 +1,6 @@
 import type { Day } from '@aco/domain/days';
 import type { Decimal } from '@aco/domain/decimal';
-import { foldText } from '@aco/domain/fold-text';
+import { splitSearchWords } from '@aco/domain/fold-text';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Db } from '../db/store';
 import { customers } from '../db/tables';
@@ -60,7 +60,7 @@ async function searchCodedCustomers(db: Db, words: string[], query: CustomerQuer
 
 /** Pending and rejected customers first, then coded ones, each group by name. */
 export async function searchCustomers(db: Db, query: CustomerQuery): Promise<CustomerListRow[]> {
-  const words = foldText(query.text).split(' ', MAX_WORD_COUNT).filter(Boolean);
+  const words = splitSearchWords(query.text).slice(0, MAX_WORD_COUNT);
   const uncodedRows = query.overdueOnly ? [] : await searchUncodedCustomers(db, words);
   return [...uncodedRows, ...(await searchCodedCustomers(db, words, query))];
 }
