@@ -12,13 +12,28 @@ export function formatAddress({ address, postcode, city, province, country }: Ad
   return [address, locality, country === homeCountry ? '' : country].filter(Boolean).join(', ');
 }
 
+const MAX_AREA_CODE_LENGTH = 6;
+const MIN_LOCAL_NUMBER_LENGTH = 6;
+const COMPLETE_NUMBER_LENGTH = 9;
+
+/** A slash, a spaced hyphen, or a hyphen before a local number. Other hyphens group digits or mark an extension. */
+const PHONE_SEPARATOR = new RegExp(String.raw`/| - |-(?=(?:[\s().]*\d){${MIN_LOCAL_NUMBER_LENGTH}})`);
+
+/** A separator follows an area code in `02/123456`, and a whole number in `02 123456 / 333 1234567`. */
+function startsAnotherNumber(dialed: string, nextDigits: string): boolean {
+  const nationalLength = dialed.replace(/^(\+|00)\d\d/, '').length;
+  if (nationalLength >= COMPLETE_NUMBER_LENGTH) return true;
+  return nationalLength > MAX_AREA_CODE_LENGTH && nextDigits.length >= MIN_LOCAL_NUMBER_LENGTH;
+}
+
 /** Dials the first number in `phone`, since ERPs often keep several in one field. Null if it has none. */
 export function buildPhoneUrl(phone: string): string | null {
   const [firstNumber = ''] = /\+?[\d(][\d\s()./-]*/.exec(phone.replace('(0)', '')) ?? [];
   let dialed = '';
-  for (const part of firstNumber.split(/\/| - /)) {
-    // A separator follows an area code in `051/123456`, and a whole number in `051 123456 / 333 1234567`.
-    if (dialed.length < 9) dialed += part.replace(/[^\d+]/g, '');
+  for (const part of firstNumber.split(PHONE_SEPARATOR)) {
+    const digits = part.replace(/[^\d+]/g, '');
+    if (startsAnotherNumber(dialed, digits)) break;
+    dialed += digits;
   }
   return /\d{3}/.test(dialed) ? `tel:${dialed}` : null;
 }
