@@ -45,7 +45,7 @@ function LoadedItem({ detail, sale, onClose }: { detail: ItemDetail; sale: Activ
   return (
     <Screen
       title={item.code}
-      actions={!isPresenting && <ItemSheetButton itemCode={item.code} />}
+      actions={item.active && !isPresenting && <ItemSheetButton itemCode={item.code} />}
       footer={footer}
       scroll={false}
       onClose={onClose}
