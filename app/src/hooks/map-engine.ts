@@ -43,6 +43,8 @@ export interface MapViewProps {
   /** The view moves each time this is a new object. */
   camera: MapCamera;
   onMove?: (center: Position) => void;
+  /** Called when the user starts to pan or zoom, but not when `camera` moves the view. */
+  onUserMoveStart?: () => void;
   /** Called if no map can be drawn, as in a browser without WebGL. */
   onUnavailable: () => void;
 }

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native/p
 import { getCurrentPositionAsync } from 'expo-location';
 import { Linking, View } from 'react-native';
 import { mapEngine } from '../../../app/src/adapters/native/map-engine';
+import { fakeMapLibreModules } from '../support/fake-maplibre-modules';
 import { launchApp, openLink, pressButton, resetPhone, signInAs } from '../support/phone';
 
 beforeAll(() => signInAs('agent'));
@@ -43,6 +44,31 @@ test.each([
   await pressButton('Set pin here');
 
   expect(await screen.findByText(expectedHint)).toBeTruthy();
+});
+
+describe('the first position', () => {
+  const { setStop } = fakeMapLibreModules.MLRNCameraModule;
+
+  /** Starts a camera move, then delivers the position. Returns the camera's last stop. */
+  async function locateAfterMove({ userInteraction }: { userInteraction: boolean }) {
+    let resolvePosition;
+    await launchAt('map', { locate: () => new Promise((resolve) => (resolvePosition = resolve)) });
+    await findSource('pins');
+    const map = screen.UNSAFE_getByType(NativeMap.type);
+    fireEvent(map, 'didFinishLoadingStyle');
+    fireEvent(map, 'regionWillChange', { nativeEvent: { userInteraction } });
+    await act(async () => resolvePosition({ lat: 44.5, lng: 11.3, accuracyMeters: 10 }));
+    const [, stop] = setStop.mock.lastCall;
+    return stop;
+  }
+
+  test('centres a map that only the app has moved', async () => {
+    expect(await locateAfterMove({ userInteraction: false })).toHaveProperty('center', [11.3, 44.5]);
+  });
+
+  test('does not centre a map that the user has moved', async () => {
+    expect(await locateAfterMove({ userInteraction: true })).not.toHaveProperty('center');
+  });
 });
 
 describe('a rejected link', () => {

@@ -82,12 +82,13 @@ async function createMap(container: HTMLElement, signal: AbortSignal): Promise<B
   return map;
 }
 
-function MapView({ label, baseStyle, overlays, camera, onMove, onUnavailable }: MapViewProps) {
+function MapView({ label, baseStyle, overlays, camera, onMove, onUserMoveStart, onUnavailable }: MapViewProps) {
   const containerRef = useRef<HTMLDivElement>(null);
   const contentRef = useRef<MapContent>(null);
   const [map, setMap] = useState<BrowserMap | null>(null);
   const handleClick = useEffectEvent((event: MapMouseEvent) => dispatchPress(event, overlays));
   const handleMove = useEffectEvent((movedMap: BrowserMap) => onMove?.(movedMap.getCenter().wrap()));
+  const handleUserMoveStart = useEffectEvent(() => onUserMoveStart?.());
   const handleFailure = useEffectEvent(onUnavailable);
 
   useEffect(() => {
@@ -96,6 +97,7 @@ function MapView({ label, baseStyle, overlays, camera, onMove, onUnavailable }: 
     createMap(containerRef.current, abortController.signal).then(
       (createdMap) => {
         createdMap.on('click', (event) => handleClick(event));
+        createdMap.on('movestart', (event) => event.originalEvent && handleUserMoveStart());
         createdMap.on('moveend', () => handleMove(createdMap));
         setMap(createdMap);
       },

@@ -49,7 +49,7 @@ function Overlay({ id, geoJson, options, layers, onPress }: MapOverlay) {
   );
 }
 
-function MapView({ label, baseStyle, overlays, camera, onMove, onUnavailable }: MapViewProps) {
+function MapView({ label, baseStyle, overlays, camera, onMove, onUserMoveStart, onUnavailable }: MapViewProps) {
   const cameraRef = useRef<CameraRef>(null);
   const [initialViewState] = useState(() => toViewState(camera));
   const [isLoaded, setLoaded] = useState(false);
@@ -78,6 +78,7 @@ function MapView({ label, baseStyle, overlays, camera, onMove, onUnavailable }: 
       touchPitch={false}
       onDidFinishLoadingStyle={() => setLoaded(true)}
       onDidFailLoadingMap={onUnavailable}
+      onRegionWillChange={({ nativeEvent }) => nativeEvent.userInteraction && onUserMoveStart?.()}
       onRegionDidChange={({ nativeEvent }) => onMove?.(toPosition(nativeEvent.center))}
     >
       <Camera ref={cameraRef} initialViewState={initialViewState} maxZoom={MAX_MAP_ZOOM} />

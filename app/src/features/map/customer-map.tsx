@@ -34,7 +34,7 @@ interface CustomerMapProps {
 
 export function CustomerMap(props: CustomerMapProps) {
   const { pinGeoJson, selectedPin, isPlacing, onSelect, onOpenStack } = props;
-  const { camera, setCamera, showAllPins, userPosition, locateUser } = props.cameraState;
+  const { camera, setCamera, showAllPins, markMovedByUser, userPosition, locateUser } = props.cameraState;
   const t = useTexts(mapTexts);
   const colors = useColors();
   const showToast = useToast();
@@ -62,7 +62,14 @@ export function CustomerMap(props: CustomerMapProps) {
   });
 
   return (
-    <MapCanvas label={t('mapLabel')} baseMap={props.baseMap} overlays={overlays} camera={camera} onMove={props.onMove}>
+    <MapCanvas
+      label={t('mapLabel')}
+      baseMap={props.baseMap}
+      overlays={overlays}
+      camera={camera}
+      onMove={props.onMove}
+      onUserMoveStart={markMovedByUser}
+    >
       {props.baseMap.hasStreets && (
         <Column style={styles.download}>
           <DownloadAreaButton />

@@ -15,7 +15,7 @@ export type MapCameraState = ReturnType<typeof useMapCamera>;
 
 /**
  * Starts on `initialPin`, or else on all of `pinBounds`. In the latter case it then moves to the user's position,
- * if that is known and near the pins.
+ * if that is known and near the pins, and the map has not been moved yet.
  */
 export function useMapCamera(pinBounds: Bounds | null, initialPin: Position | null) {
   const platform = usePlatform();
@@ -23,10 +23,11 @@ export function useMapCamera(pinBounds: Bounds | null, initialPin: Position | nu
   const [initialCamera] = useState(() => (initialPin ? { center: initialPin, zoom: TOWN_ZOOM } : createOverview()));
   const [camera, setCamera] = useState<MapCamera>(initialCamera);
   const [userPosition, setUserPosition] = useState<Position | null>(null);
+  const [isMovedByUser, setMovedByUser] = useState(false);
 
   const handleFirstPosition = useEffectEvent((position: Position | null) => {
     setUserPosition(position);
-    if (!position || initialPin || camera !== initialCamera) return;
+    if (!position || initialPin || isMovedByUser || camera !== initialCamera) return;
     if (pinBounds && !containsPosition(expandBounds(pinBounds, NEARBY_DEGREES), position)) return;
     setCamera({ center: position, zoom: REGION_ZOOM, durationMs: CAMERA_DURATION_MS });
   });
@@ -45,5 +46,6 @@ export function useMapCamera(pinBounds: Bounds | null, initialPin: Position | nu
   }
 
   const showAllPins = () => setCamera({ ...createOverview(), durationMs: CAMERA_DURATION_MS });
-  return { camera, setCamera, showAllPins, userPosition, locateUser };
+  const markMovedByUser = () => setMovedByUser(true);
+  return { camera, setCamera, showAllPins, markMovedByUser, userPosition, locateUser };
 }
