@@ -1,4 +1,4 @@
-import { createContext, use, useLayoutEffect, type Context, type ReactNode } from 'react';
+import { createContext, use, useLayoutEffect, useState, type Context, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -17,6 +17,9 @@ const ScrollViewContext = (ScrollView as typeof ScrollView & { Context: Context<
 /** Shows `children` over the whole app, and over any sheet that it is rendered in. */
 export function SheetWindow({ label, onRequestClose, children }: SheetWindowProps) {
   const isInsideModal = use(IsInsideModalContext);
+  const isNestedInBrowser = Platform.OS === 'web' && isInsideModal;
+  // In a browser the outer modal traps the focus until this one is shown, and would take it from an `autoFocus` field.
+  const [isContentDeferred, setContentDeferred] = useState(isNestedInBrowser);
 
   // KeyboardAvoidingView ignores a keyboard that was open before it mounted. A browser moves the focus itself.
   useLayoutEffect(() => {
@@ -38,12 +41,13 @@ export function SheetWindow({ label, onRequestClose, children }: SheetWindowProp
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={isNestedInBrowser ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={label}
+      onShow={() => setContentDeferred(false)}
       onRequestClose={onRequestClose}
     >
-      <IsInsideModalContext value>{children}</IsInsideModalContext>
+      <IsInsideModalContext value>{!isContentDeferred && children}</IsInsideModalContext>
     </Modal>
   );
 }
