@@ -93,6 +93,10 @@ select {
 input::placeholder {
   color: var(--muted);
 }
+/* It names the searched fields, so it must fit a phone, also with large text. */
+[type='search']::placeholder {
+  font-size: min(0.875rem, 5.5vw);
+}
 input[readonly] {
   background: var(--sunken);
 }
