@@ -1,5 +1,6 @@
 import { submitCustomer } from '@aco/domain/protocol/customers';
 import { getCompany } from '@aco/server/companies/get-company';
+import { withLock } from '@aco/server/db/connect';
 import { orders } from '@aco/server/db/tables';
 import { setExportChannel } from '@aco/server/erp/connections/export-channel';
 import { EASYFATT } from '@aco/server/erp/easyfatt/settings';
@@ -231,4 +232,17 @@ describe('company', () => {
     const { html } = await office.uploadFile('/office/company/logo', new File([Buffer.alloc(byteCount)], 'logo.png'));
     expect(html).toContain('The logo was not changed');
   });
+});
+
+test('the overview says that the exchange is running until it ends', async () => {
+  const { office, context, company } = await createCompany();
+  const readOverview = async () => (await office.getPage('/office')).html;
+  let finalPage;
+
+  await withLock(context.db, `exchange:${company.id}`, async () => {
+    finalPage = office.submitForm('/office/run-now');
+    await expect.poll(readOverview, { timeout: 15_000 }).toContain('still running');
+  });
+
+  expect((await finalPage).html).not.toContain('still running');
 });

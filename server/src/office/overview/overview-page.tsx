@@ -88,7 +88,7 @@ function Feeds({ feeds, counts, now }: Overview) {
   );
 }
 
-export function OverviewPage({ overview }: { overview: Overview }) {
+export function OverviewPage({ overview, isExchangeRunning }: { overview: Overview; isExchangeRunning: boolean }) {
   const texts = useTexts(overviewTexts);
   const hasFeeds = overview.feeds.length > 0;
   const runNowForm = (
@@ -98,6 +98,7 @@ export function OverviewPage({ overview }: { overview: Overview }) {
   );
   return (
     <Page title={texts.title} actions={runNowForm}>
+      {isExchangeRunning && <Notice tone="info">{texts.exchangeRunning}</Notice>}
       {!overview.completedSteps.connections && <FirstSteps {...overview} />}
       {(hasFeeds || overview.alerts.length > 0) && <Decisions {...overview} />}
       {hasFeeds && <Feeds {...overview} />}

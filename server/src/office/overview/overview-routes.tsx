@@ -16,7 +16,6 @@ const RESPONSE_TIMEOUT_MS = 20_000;
 const outcomeTones = {
   exchangeFinished: 'good',
   exchangeIncomplete: 'warn',
-  exchangeRunning: 'info',
   exchangeFailed: 'bad',
 } as const;
 type ExchangeOutcome = keyof typeof outcomeTones;
@@ -38,9 +37,12 @@ export function registerOverviewPage(server: Server, context: Context): void {
     }
   }
 
-  server.get('/', async (request, reply) =>
-    sendPage(reply, <OverviewPage overview={await readOverview(context, getAdmin(request).company)} />),
-  );
+  server.get('/', async (request, reply) => {
+    const { company } = getAdmin(request);
+    const isExchangeRunning = runningExchanges.has(company.id);
+    const overview = await readOverview(context, company);
+    return sendPage(reply, <OverviewPage overview={overview} isExchangeRunning={isExchangeRunning} />);
+  });
 
   server.post('/run-now', async (request, reply) => {
     const admin = getAdmin(request);
@@ -48,8 +50,9 @@ export function registerOverviewPage(server: Server, context: Context): void {
     const exchange = runningExchanges.get(admin.company.id) ?? runExchange(admin.company);
     runningExchanges.set(admin.company.id, exchange);
 
-    const timeout = setTimeout(RESPONSE_TIMEOUT_MS, 'exchangeRunning' as const, { ref: false });
+    const timeout = setTimeout(RESPONSE_TIMEOUT_MS, 'timeout' as const, { ref: false });
     const outcome = await Promise.race([exchange, timeout]);
+    if (outcome === 'timeout') return reply.redirect('/office', 303);
     return redirectWithNotice(reply, '/office', getTexts(request, overviewTexts)[outcome], outcomeTones[outcome]);
   });
 }
