@@ -52,7 +52,8 @@ export function Startup() {
   }, [isLoading]);
 
   if (isLoading) return null;
-  if (state === 'blocked') return <EmptyState icon="copy" title={t('otherTabTitle')} message={t('otherTabMessage')} />;
+  if (state === 'blocked')
+    return <EmptyState icon="copy" title={t('otherTabTitle')} headingLevel={1} message={t('otherTabMessage')} />;
   if (state === 'failed') {
     const retry = { label: translateCommon('retry'), onPress: () => void runStartup(platform) };
     return (
@@ -61,6 +62,7 @@ export function Startup() {
           scroll
           icon="triangle-alert"
           title={t('startFailedTitle')}
+          headingLevel={1}
           message={t('startFailedMessage')}
           action={retry}
         />

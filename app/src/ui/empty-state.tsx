@@ -11,6 +11,8 @@ import { createStyles, radius, space, useColors } from './theme';
 interface EmptyStateProps {
   icon: IconName;
   title: string;
+  /** Makes `title` a heading, where no `Screen` supplies one. */
+  headingLevel?: 1;
   message?: string;
   action?: Action;
   /** Set where no parent scrolls, so that `action` is reachable in landscape and with large text. */
@@ -19,14 +21,20 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, action, scroll, children }: EmptyStateProps) {
+export function EmptyState({ icon, title, headingLevel, message, action, scroll, children }: EmptyStateProps) {
   const styles = useStyles();
   const content = (
     <View style={styles.container}>
       <View style={styles.icon}>
         <Icon name={icon} color="muted" size={28} />
       </View>
-      <Text variant="heading" align="center" style={styles.text}>
+      <Text
+        variant="heading"
+        role={headingLevel && 'heading'}
+        aria-level={headingLevel}
+        align="center"
+        style={styles.text}
+      >
         {title}
       </Text>
       {!!message && (
