@@ -110,10 +110,10 @@ test('a device that cannot save says so until a sync succeeds', async ({ page, s
 
   await getButton(page, 'Sync now').click();
   const banner = page.getByRole('alert');
-  await expect(banner).toContainText('This device cannot save data');
+  await expect(banner).toContainText('Cannot save data');
   await expectAccessible(page);
   await restoreStorage();
-  await banner.getByRole('button', { name: 'Sync now' }).click();
+  await banner.getByRole('button', { name: 'Try again' }).click();
 
   await expect(banner).toBeHidden();
   expect(consoleErrors.splice(0)).toContainEqual(expect.stringContaining('Disk I/O error'));

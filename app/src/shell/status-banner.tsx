@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { isStale } from '../core/sync/status';
 import { useAccount, useReadOnly, useStatus } from '../hooks/account';
-import { useFormats, useTexts } from '../i18n';
+import { commonTexts, useFormats, useTexts } from '../i18n';
 import { Banner } from '../ui';
 import { shellTexts } from './texts';
 
 /** The most severe condition that affects every screen, if there is one. */
 export function StatusBanner() {
   const t = useTexts(shellTexts);
+  const translateCommon = useTexts(commonTexts);
   const formats = useFormats();
   const navigation = useNavigation();
   const { device, sync } = useAccount();
@@ -16,7 +17,7 @@ export function StatusBanner() {
   const staleSince = useStatus((status) => (isStale(status, device.now()) ? status.dataAsOf : null));
 
   if (trouble === 'storage-failed') {
-    const action = { label: t('syncNow'), onPress: () => void sync() };
+    const action = { label: translateCommon('retry'), onPress: () => void sync() };
     return <Banner fullWidth tone="bad" message={t('storageFailed')} action={action} />;
   }
   if (trouble === 'update-needed') return <Banner fullWidth tone="bad" icon="download" message={t('updateNeeded')} />;
