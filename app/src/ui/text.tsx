@@ -1,7 +1,11 @@
 import { use } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { MaxFontScaleContext } from './appearance';
+import { MaxFontScaleContext, useFontScale } from './appearance';
+import { insertEmailBreaks } from './insert-email-breaks';
 import { fontFamilies, getMaxFontScale, typography, useColors, type ColorName } from './theme';
+
+/** From this text size, most email addresses are wider than a phone. */
+const MIN_EMAIL_BREAK_FONT_SCALE = 1.5;
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -16,17 +20,25 @@ export function Text({
   strong,
   align,
   maxFontSizeMultiplier,
+  selectable,
   style,
+  children,
   ...props
 }: TextProps) {
   const colors = useColors();
   const defaultMaxScale = Math.min(use(MaxFontScaleContext), getMaxFontScale(variant));
+  const isLarge = useFontScale() >= MIN_EMAIL_BREAK_FONT_SCALE;
+  const content = isLarge && typeof children === 'string' ? insertEmailBreaks(children) : children;
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontSizeMultiplier ?? defaultMaxScale}
+      // A copied address would keep the invisible breaks, and be invalid.
+      selectable={content === children && selectable}
       style={[styles[variant], strong && styles.strong, { color: colors[color], textAlign: align }, style]}
       {...props}
-    />
+    >
+      {content}
+    </NativeText>
   );
 }
 
