@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { findCustomer } from '../core/customers/find-customer';
 import { readCreditStatus } from '../core/orders/credit-status';
 import { useActiveCustomerRef, useChooseCustomer } from '../hooks/active-customer';
@@ -30,9 +30,10 @@ export function CustomerBar({ trailing }: { trailing?: ReactNode }) {
   const customerRef = useActiveCustomerRef();
   const account = useDatedAccount();
   // One query, so that a warning is never shown beside another customer's name.
-  const { customer, credit } =
+  const { queriedRef, customer, credit } =
     useQuery(
       async (db) => ({
+        queriedRef: customerRef,
         customer: customerRef ? await findCustomer(db, customerRef) : null,
         credit: await readCreditStatus(db, account, customerRef),
       }),
@@ -41,6 +42,13 @@ export function CustomerBar({ trailing }: { trailing?: ReactNode }) {
   const chooseCustomer = useChooseCustomer();
   const isStaffView = useStaffView();
   const [isPickerOpen, setPickerOpen] = useState(false);
+
+  // Otherwise the catalog would show base prices, yet still add to the draft of a customer who has left this device.
+  const isCustomerMissing = customerRef !== null && queriedRef === customerRef && customer === null;
+  useEffect(() => {
+    // Not in a presentation, where Add would then offer the buyer the list of customers.
+    if (isCustomerMissing && isStaffView) chooseCustomer(null);
+  }, [isCustomerMissing, isStaffView, chooseCustomer]);
 
   const content = customer !== undefined && (
     <>
