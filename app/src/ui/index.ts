@@ -20,6 +20,7 @@ export { Section } from './section';
 export { SegmentedControl, type Option } from './segmented-control';
 export { OptionSheet, Select } from './select';
 export { ConfirmSheet, Sheet } from './sheet';
+export { SheetTrackerContext, useSheetTracker } from './sheet-tracker';
 export { Stepper } from './stepper';
 export { Figure, Text } from './text';
 export * from './theme';

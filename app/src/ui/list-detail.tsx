@@ -1,15 +1,8 @@
-import { createContext, use, useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { use, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NO_CHROME, ScreenChromeContext } from './screen';
+import { SheetTrackerContext, useSheetTracker } from './sheet-tracker';
 import { createStyles, useBreakpoint } from './theme';
-
-const RetainDetailContext = createContext<(() => () => void) | null>(null);
-
-/** Keeps the enclosing detail pane, if any, mounted until the caller unmounts. Below `wide` it covers the list. */
-export function useRetainDetailPane() {
-  const retainDetail = use(RetainDetailContext);
-  useEffect(() => retainDetail?.(), [retainDetail]);
-}
 
 interface ListDetailProps {
   list: ReactNode;
@@ -23,15 +16,12 @@ interface ListDetailProps {
 
 export function ListDetail({ list, detail, selectedKey, narrowPane = 'list' }: ListDetailProps) {
   const styles = useStyles();
-  const [retainCount, setRetainCount] = useState(0);
+  // `detail` stays mounted while it has a sheet open. Below `wide` it then covers the list.
+  const { hasOpenSheet, registerSheet } = useSheetTracker();
   const isSplit = useBreakpoint() === 'wide' && Boolean(detail);
   const splitStyle = [styles.besideList, narrowPane === 'detail' ? styles.narrow : styles.fill];
   const { hasBackButton } = use(ScreenChromeContext);
   const detailRef = useRef<View>(null);
-  const retainDetail = useCallback(() => {
-    setRetainCount((count) => count + 1);
-    return () => setRetainCount((count) => count - 1);
-  }, []);
 
   useEffect(() => {
     if (selectedKey) detailRef.current?.focus();
@@ -40,11 +30,11 @@ export function ListDetail({ list, detail, selectedKey, narrowPane = 'list' }: L
   return (
     <View style={styles.panes}>
       <View style={isSplit && narrowPane === 'list' ? styles.narrow : styles.fill}>{list}</View>
-      {(isSplit || retainCount > 0) && (
+      {(isSplit || hasOpenSheet) && (
         <View ref={detailRef} tabIndex={-1} style={[styles.detail, isSplit ? splitStyle : StyleSheet.absoluteFill]}>
-          <RetainDetailContext value={retainDetail}>
+          <SheetTrackerContext value={registerSheet}>
             <ScreenChromeContext value={isSplit ? NO_CHROME : { hasBackButton }}>{detail}</ScreenChromeContext>
-          </RetainDetailContext>
+          </SheetTrackerContext>
         </View>
       )}
     </View>

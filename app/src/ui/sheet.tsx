@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE, MaxFontScaleContext } from './appearance';
 import { Button, IconButton } from './button';
 import { useKitLabels } from './kit-labels';
-import { useRetainDetailPane } from './list-detail';
+import { useRegisterSheet } from './sheet-tracker';
 import { SheetWindow } from './sheet-window';
 import { Text } from './text';
 import { createStyles, radius, space, useBreakpoint, useIsShortWindow } from './theme';
@@ -33,8 +33,8 @@ export function Sheet({ title, onClose, footer, scroll = true, fullHeight, child
   const margin = isShort ? space.sm : space.xl;
   // Above a landscape keyboard, a fixed header and footer would leave no room for the field.
   const scrollsBars = scroll && isShort;
-  // A rotation would otherwise unmount the pane that opened the sheet, and discard the typed text.
-  useRetainDetailPane();
+  // A rotation would otherwise unmount the pane or list that opened the sheet, and discard the typed text.
+  useRegisterSheet();
 
   const headerBar = (
     <View style={styles.header}>

@@ -9,18 +9,16 @@ import {
   Column,
   LoadingState,
   searchListProps,
+  SheetTrackerContext,
   space,
-  useBreakpoint,
-  useFontScale,
-  useIsShortWindow,
+  useSheetTracker,
   VirtualList,
 } from '../../../ui';
 import { ItemCard } from './item-card';
 import { ItemRow } from './item-row';
 import { useCatalogRows } from './use-catalog-rows';
+import { useListLayout } from './use-list-layout';
 import { useListViewport } from './use-list-viewport';
-
-const MIN_CARD_WIDTH = 184;
 
 export interface ItemListProps {
   sale: Sale;
@@ -36,51 +34,52 @@ export function ItemList({ sale, filter, header, renderEmptyState, selectedCode,
   const listRef = useRef<FlashListRef<CatalogRow>>(null);
   const { result, loadNextPage } = useCatalogRows(sale, filter);
   const draftQuantities = useDraftQuantities(result?.rows.map(({ item }) => item.code) ?? []);
-  const isShort = useIsShortWindow();
-  const isGrid = useBreakpoint() !== 'compact' && !isShort;
-  const fontScale = useFontScale();
   const { width, firstVisibleIndex, handleLayout, handleScroll } = useListViewport(listRef);
+  const { hasOpenSheet, registerSheet } = useSheetTracker();
+  // A new layout remounts the list, which would close a sheet that `header` or a cell has open.
+  const { isGrid, columnCount } = useListLayout(width, hasOpenSheet);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [result?.filter]);
 
-  const columnCount = isGrid ? Math.max(Math.floor(width / (MIN_CARD_WIDTH * fontScale)), 1) : 1;
   const Cell = isGrid ? ItemCard : ItemRow;
   return (
-    <Column fill onLayout={handleLayout}>
-      {result && width > 0 ? (
-        <VirtualList
-          // FlashList keeps stale row heights when the column count changes.
-          key={columnCount}
-          ref={listRef}
-          data={result.rows}
-          initialScrollIndex={
-            firstVisibleIndex > 0 && firstVisibleIndex < result.rows.length ? firstVisibleIndex : undefined
-          }
-          numColumns={columnCount}
-          keyExtractor={({ item }) => item.code}
-          {...searchListProps}
-          contentContainerStyle={isGrid ? styles.grid : undefined}
-          ListHeaderComponent={header}
-          ListHeaderComponentStyle={isGrid && styles.gridHeader}
-          ListEmptyComponent={renderEmptyState(result.filter)}
-          onEndReached={loadNextPage}
-          onEndReachedThreshold={1.5}
-          onScroll={handleScroll}
-          renderItem={({ item: row }) => (
-            <Cell
-              row={row}
-              draftQty={draftQuantities.get(row.item.code)}
-              isSelected={row.item.code === selectedCode}
-              onOpen={onOpenItem}
-            />
-          )}
-        />
-      ) : (
-        <LoadingState />
-      )}
-    </Column>
+    <SheetTrackerContext value={registerSheet}>
+      <Column fill onLayout={handleLayout}>
+        {result && width > 0 ? (
+          <VirtualList
+            // FlashList keeps stale row heights when the column count changes.
+            key={columnCount}
+            ref={listRef}
+            data={result.rows}
+            initialScrollIndex={
+              firstVisibleIndex > 0 && firstVisibleIndex < result.rows.length ? firstVisibleIndex : undefined
+            }
+            numColumns={columnCount}
+            keyExtractor={({ item }) => item.code}
+            {...searchListProps}
+            contentContainerStyle={isGrid ? styles.grid : undefined}
+            ListHeaderComponent={header}
+            ListHeaderComponentStyle={isGrid && styles.gridHeader}
+            ListEmptyComponent={renderEmptyState(result.filter)}
+            onEndReached={loadNextPage}
+            onEndReachedThreshold={1.5}
+            onScroll={handleScroll}
+            renderItem={({ item: row }) => (
+              <Cell
+                row={row}
+                draftQty={draftQuantities.get(row.item.code)}
+                isSelected={row.item.code === selectedCode}
+                onOpen={onOpenItem}
+              />
+            )}
+          />
+        ) : (
+          <LoadingState />
+        )}
+      </Column>
+    </SheetTrackerContext>
   );
 }
 
