@@ -14,23 +14,24 @@ function recordFocus({ target }: FocusEvent): void {
   focusHistory = [target, ...earlierElements].slice(0, MAX_FOCUS_HISTORY_LENGTH);
 }
 
-/** After a navigation by keyboard, focuses the control last used on the current screen, or else its title. */
-function focusCurrentScreen(): void {
+/** True if the focused control was removed, as Approve is after it succeeds. */
+const isFocusLost = () => document.activeElement === document.body && focusHistory[0]?.isConnected === false;
+
+/** After a navigation or a lost focus, focuses the control last used on the current screen, or else its title. */
+function restoreKeyboardFocus(): void {
   const previousTitle = screenTitle;
   screenTitle = document.querySelector<HTMLElement>(`[role=main] [role=heading]${VISIBLE_SELECTOR}`);
-  if (!isUsingKeyboard || !screenTitle || screenTitle === previousTitle) return;
+  if (!isUsingKeyboard || !screenTitle) return;
+  if (screenTitle === previousTitle && !isFocusLost()) return;
 
   screenTitle.tabIndex = -1;
   screenTitle.style.outline = 'none';
-  const lastUsedControl = focusHistory.find((element) => element.isConnected && element.matches(VISIBLE_SELECTOR));
-  (lastUsedControl ?? screenTitle).focus({ preventScroll: true });
-}
-
-/** When an action removes the focused control, Tab continues from the previously focused one. */
-function restoreLostFocus(): void {
-  if (focusHistory[0]?.isConnected) return;
-  // `focus` has no effect on an element that is hidden or removed.
-  for (const element of focusHistory) if (document.activeElement === document.body) element.focus();
+  const usedControls = focusHistory.filter((element) => element.matches(VISIBLE_SELECTOR));
+  for (const element of [...usedControls, screenTitle]) {
+    // `focus` has no effect on an element that is hidden, disabled or removed.
+    element.focus({ preventScroll: true });
+    if (document.activeElement === element) return;
+  }
 }
 
 /** FlashList keeps its cells in recycling order, so Tab would skip rows and leave a list before its end. */
@@ -57,7 +58,7 @@ function pressOnSpace(event: KeyboardEvent): void {
 export function enableKeyboardSupport(): void {
   document.addEventListener('focusin', recordFocus);
   document.addEventListener('pointerdown', () => (isUsingKeyboard = false), { capture: true });
-  new MutationObserver(focusCurrentScreen).observe(document.body, {
+  new MutationObserver(restoreKeyboardFocus).observe(document.body, {
     subtree: true,
     childList: true,
     attributeFilter: ['aria-hidden'],
@@ -69,7 +70,7 @@ export function enableKeyboardSupport(): void {
       isUsingKeyboard = true;
       if (event.key === ' ') pressOnSpace(event);
       if (event.key !== 'Tab') return;
-      restoreLostFocus();
+      restoreKeyboardFocus();
       sortListCells();
     },
     { capture: true },
