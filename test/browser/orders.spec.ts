@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { wholesaleFeeds } from '../support/wholesale-feeds';
-import { chooseCustomer, expectAccessibleSheets } from './support/catalog-page';
+import { chooseCustomer, expectAccessibleSheets, getItemCells } from './support/catalog-page';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { getButton, getField, getVisibleText } from './support/locators';
 
@@ -208,6 +208,13 @@ test.describe('on a wide screen', () => {
     const customerRow = page.getByRole('dialog').getByRole('button', { name: 'Rossi Srl' });
     await expect(customerRow).toBeVisible();
     await expectAccessible(page);
+
+    // Only two columns fit at this width, but the grid keeps its four while a card has a sheet open.
+    await page.setViewportSize({ width: 1024, height: 800 });
+    await expect.poll(async () => (await getItemCells(page).first().boundingBox()).width).toBeLessThan(150);
+    await expect(customerRow).toBeVisible();
+    await page.setViewportSize({ width: 1280, height: 800 });
+
     await customerRow.click();
     await expect(page.getByRole('heading', { name: 'Draft · 1 line' })).toBeVisible();
     await expectAccessible(page);
@@ -236,9 +243,12 @@ test.describe('on a wide screen', () => {
     await expect(reasonField).toHaveValue('Unpaid invoices');
     await page.setViewportSize({ width: 1280, height: 800 });
     await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+    await expect(getButton(page, 'Reject')).toBeFocused();
 
-    await getButton(page, 'Approve').click();
+    await getButton(page, 'Approve').press('Enter');
     await expect(getVisibleText(page, 'Approved')).toBeVisible();
+    // Approve and Reject are gone, so the focus returns to the control used before them.
+    await expect(getButton(page, 'Date')).toBeFocused();
     expect(await environment.erp.receiveOrderIds()).toEqual([orderId]);
   });
 });
