@@ -23,39 +23,27 @@ import { StaffSection } from './staff-section';
 import { StockSection } from './stock-section';
 import { itemTexts } from './texts';
 
-function LoadedItem({ detail, sale, onClose }: { detail: ItemDetail; sale: ActiveSale; onClose?: () => void }) {
+interface ItemContentProps {
+  detail: ItemDetail;
+  sale: ActiveSale;
+  /** The quantity to price. Defaults to the smallest. */
+  qty?: Decimal | null;
+  isPane: boolean;
+}
+
+function ItemContent({ detail, sale, qty, isPane }: ItemContentProps) {
   const styles = useStyles();
   const t = useTexts(itemTexts);
   const isStaffView = useStaffView();
-  const isPresenting = useIsPresenting();
   const { item } = detail;
-  const customerRef = sale.customer?.ref ?? null;
-  const [typedQty, setTypedQty] = useState<Decimal | null>(getSmallestQty(item));
-  const line = useQuery(
-    async (db) => {
-      const draftId = await findCurrentDraftId(db, customerRef);
-      return draftId ? findSaleLine(db, draftId, item.code) : null;
-    },
-    [customerRef, item.code],
-  );
-
-  const footer = item.active && line !== undefined && (line || detail.priceTiers.length > 0 || isStaffView) && (
-    <OrderFooter detail={detail} sale={sale} line={line} typedQty={typedQty} onChangeQty={setTypedQty} />
-  );
   return (
-    <Screen
-      title={item.code}
-      actions={item.active && !isPresenting && <ItemSheetButton itemCode={item.code} />}
-      footer={footer}
-      scroll={false}
-      onClose={onClose}
-    >
+    <>
       {/* As a pane, the item stands beside the catalog's own bar. */}
-      {!onClose && <CustomerBar />}
+      {!isPane && <CustomerBar />}
       <ScrollView keyboardShouldPersistTaps="handled" style={styles.page} contentContainerStyle={styles.content}>
         {!item.active && <Banner tone="warn" message={t('withdrawn')} />}
-        <ItemHeading detail={detail} isPane={Boolean(onClose)}>
-          <PriceSummary detail={detail} sale={sale} qty={line?.qty ?? typedQty ?? getSmallestQty(item)} />
+        <ItemHeading detail={detail} isPane={isPane}>
+          <PriceSummary detail={detail} sale={sale} qty={qty ?? getSmallestQty(item)} />
         </ItemHeading>
         <PriceTierSection detail={detail} />
         {isStaffView && <StockSection detail={detail} />}
@@ -63,7 +51,7 @@ function LoadedItem({ detail, sale, onClose }: { detail: ItemDetail; sale: Activ
         <AttachmentSection attachments={detail.attachments} />
         {isStaffView && <StaffSection item={item} />}
       </ScrollView>
-    </Screen>
+    </>
   );
 }
 
@@ -71,24 +59,50 @@ function LoadedItem({ detail, sale, onClose }: { detail: ItemDetail; sale: Activ
 export function ItemPane({ itemCode, onClose }: { itemCode: string; onClose?: () => void }) {
   const t = useTexts(itemTexts);
   const goBack = useGoBack();
+  const isStaffView = useStaffView();
+  const isPresenting = useIsPresenting();
   const activeSale = useSale();
-  const result = useQuery(
-    async (db) => activeSale && { sale: activeSale, detail: await readItemDetail(db, activeSale, itemCode) },
-    [activeSale, itemCode],
+  // Undefined until the user types.
+  const [typedQty, setTypedQty] = useState<Decimal | null>();
+  const { sale, detail } =
+    useQuery(
+      async (db) => activeSale && { sale: activeSale, detail: await readItemDetail(db, activeSale, itemCode) },
+      [activeSale, itemCode],
+    ) ?? {};
+  const line = useQuery(
+    async (db) => {
+      if (!sale) return undefined;
+      const draftId = await findCurrentDraftId(db, sale.customer?.ref ?? null);
+      return draftId ? findSaleLine(db, draftId, itemCode) : null;
+    },
+    [sale, itemCode],
   );
 
-  if (result?.detail) return <LoadedItem detail={result.detail} sale={result.sale} onClose={onClose} />;
+  function renderFooter() {
+    if (!sale || !detail?.item.active || line === undefined) return null;
+    if (!line && detail.priceTiers.length === 0 && !isStaffView) return null;
+    const qty = typedQty === undefined ? getSmallestQty(detail.item) : typedQty;
+    return <OrderFooter detail={detail} sale={sale} line={line} typedQty={qty} onChangeQty={setTypedQty} />;
+  }
+
+  function renderContent() {
+    if (!sale) return <LoadingState />;
+    if (detail)
+      return <ItemContent detail={detail} sale={sale} qty={line?.qty ?? typedQty} isPane={Boolean(onClose)} />;
+    const action = { label: t('backToCatalog'), onPress: onClose ?? goBack };
+    return <EmptyState icon="package" title={t('notFound')} action={action} />;
+  }
+
+  // One `Screen` for every state: a remount would drop a press on Close that began while the item was loading.
   return (
-    <Screen title={itemCode} onClose={onClose}>
-      {result ? (
-        <EmptyState
-          icon="package"
-          title={t('notFound')}
-          action={{ label: t('backToCatalog'), onPress: onClose ?? goBack }}
-        />
-      ) : (
-        <LoadingState />
-      )}
+    <Screen
+      title={itemCode}
+      actions={detail?.item.active && !isPresenting && <ItemSheetButton itemCode={itemCode} />}
+      footer={renderFooter()}
+      scroll={false}
+      onClose={onClose}
+    >
+      {renderContent()}
     </Screen>
   );
 }
