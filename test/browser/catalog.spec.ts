@@ -70,6 +70,19 @@ test('an item with more backorders than stock reads as out of stock', async ({ p
   await expect(getItemCells(page).filter({ hasText: 'TE-100' })).toContainText('Out of stock');
 });
 
+test('Add asks for a customer after the chosen one moves to another agent', async ({ page, signIn, environment }) => {
+  await signIn('agent');
+  await chooseCustomer(page, 'Rossi Srl');
+  const customers = sampleFeeds.customers.map((row) => (row.code === 'C0042' ? { ...row, agent_code: 'A2' } : row));
+  await environment.importFeeds({ customers });
+  await page.reload();
+  await expect(getButton(page, /Choose a customer/)).toBeVisible();
+
+  await getButton(page, 'Add: Ball valve').click();
+
+  await expect(page.getByRole('dialog').getByText('Bianchi Snc')).toBeVisible();
+});
+
 test('a customer user’s item has no stock quantity, price edit or purchase history', async ({ page, signIn }) => {
   await signIn('customer');
   await openItem(page, 'Ball valve');

@@ -48,16 +48,17 @@ test('reload keeps the open screen, and Back leaves it', async ({ page, signIn }
 
 test('Back works when the screen finishes loading during the press', async ({ page, signIn }) => {
   await signIn('agent');
-  const resumeStatements = await delayStatements(page, 'item_specs');
-  await page.getByRole('button', { name: /^Ball valve/ }).click();
+  const resumeStatements = await delayStatements(page, 'customer_forms');
+  await page.getByRole('tab', { name: 'Customers' }).click();
+  await page.getByRole('button', { name: 'New customer' }).click();
 
   await page.getByRole('button', { name: 'Back' }).focus();
   await page.keyboard.down('Space');
   await resumeStatements();
-  await expect(page.getByText('Brass body')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'VAT number' })).toBeVisible();
   await page.keyboard.up('Space');
 
-  await expect(getCatalogItem(page, 'VT-120')).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Customers', selected: true })).toBeVisible();
 });
 
 test('an error on a screen shows a way back and keeps the draft', async ({ page, signIn, consoleErrors }) => {

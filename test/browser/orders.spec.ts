@@ -211,7 +211,7 @@ test.describe('on a wide screen', () => {
 
     // Only two columns fit at this width, but the grid keeps its four while a card has a sheet open.
     await page.setViewportSize({ width: 1024, height: 800 });
-    await expect.poll(async () => (await getItemCells(page).first().boundingBox()).width).toBeLessThan(150);
+    await expect.poll(async () => (await getItemCells(page).first().boundingBox())?.width).toBeLessThan(150);
     await expect(customerRow).toBeVisible();
     await page.setViewportSize({ width: 1280, height: 800 });
 

@@ -72,6 +72,19 @@ test('an invalid reset link says so and leads to requesting another', async ({ p
   await expect(page.getByText('Ask your office for a reset link')).toBeVisible();
 });
 
+test('Try again starts the app after its database worker failed to load', async ({ page, consoleErrors }) => {
+  await page.route('**/sqlite-worker.js', (route) => route.abort(), { times: 1 });
+  await page.goto('/');
+  const retryButton = page.getByRole('button', { name: 'Try again' });
+  await expect(retryButton).toBeVisible({ timeout: 60_000 });
+  await expectAccessible(page);
+
+  await retryButton.click();
+
+  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+  expect(consoleErrors.splice(0)).toContainEqual(expect.stringContaining('Failed to start /vendor/sqlite-worker.js'));
+});
+
 test('a second tab waits until the first one closes', async ({ page, context, signIn }) => {
   await signIn('agent');
   const secondPage = await context.newPage();

@@ -90,7 +90,7 @@ export function ItemPane({ itemCode, onClose }: { itemCode: string; onClose?: ()
     if (detail)
       return <ItemContent detail={detail} sale={sale} qty={line?.qty ?? typedQty} isPane={Boolean(onClose)} />;
     const action = { label: t('backToCatalog'), onPress: onClose ?? goBack };
-    return <EmptyState icon="package" title={t('notFound')} action={action} />;
+    return <EmptyState scroll icon="package" title={t('notFound')} action={action} />;
   }
 
   // One `Screen` for every state: a remount would drop a press on Close that began while the item was loading.
