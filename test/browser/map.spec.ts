@@ -54,15 +54,18 @@ test('Set pin here places a customer that is not on the map', async ({ page, con
     .toContainEqual(expect.objectContaining({ customerCode: 'C0046', lat: 44.5011, lng: 11.3522 }));
 });
 
-test('without WebGL the list replaces the map', async ({ page, signIn }) => {
-  await page.addInitScript('HTMLCanvasElement.prototype.getContext = () => null');
-  await signIn('agent');
-  await openMapTab(page);
+test.describe('without WebGL', () => {
+  test.use({ hasWebGl: false });
 
-  await expect(page.getByText('The map cannot be shown')).toBeVisible();
-  await clickButton(page, /Rossi Srl/);
-  await expect(page.getByRole('button', { name: 'Start order' })).toBeVisible();
-  await expectAccessible(page);
+  test('the list replaces the map', async ({ page, signIn }) => {
+    await signIn('agent');
+    await openMapTab(page);
+
+    await expect(page.getByText('The map cannot be shown')).toBeVisible();
+    await clickButton(page, /Rossi Srl/);
+    await expect(page.getByRole('button', { name: 'Start order' })).toBeVisible();
+    await expectAccessible(page);
+  });
 });
 
 test.describe('with street tiles', () => {

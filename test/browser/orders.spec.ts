@@ -162,6 +162,7 @@ test('adding an item priced on request asks for the customer and then for the pr
   await signIn('agent');
   await getButton(page, 'Add: Custom pump').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Rossi Srl' }).click();
+  await expect(getField(page, 'Unit price')).toBeFocused();
   await getField(page, 'Unit price').fill('250');
   await getButton(page, 'Apply').click();
   await expect(getButton(page, /^1 line · €250\.00/)).toBeVisible();

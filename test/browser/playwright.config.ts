@@ -1,6 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './support/find-chromium';
+import { cameraVideoPath } from './support/set-up-camera';
 
 // Chromium reads only the last --disable-features switch, so this list replaces Playwright's own.
 const disabledFeatures = [
@@ -26,7 +27,7 @@ const v8Flags = ['--max-opt=1', '--no-wasm-tier-up', '--no-wasm-dynamic-tiering'
 export default defineConfig({
   testDir: '.',
   outputDir: '../../test-results',
-  globalSetup: ['../support/global-setup.ts', './support/build-app.ts'],
+  globalSetup: ['../support/global-setup.ts', './support/build-app.ts', './support/set-up-camera.ts'],
   fullyParallel: true,
   workers: Math.min(availableParallelism(), 3),
   forbidOnly: true,
@@ -36,7 +37,12 @@ export default defineConfig({
   use: {
     launchOptions: {
       executablePath: findChromium(),
-      args: [`--disable-features=${disabledFeatures.join()}`, `--js-flags=${v8Flags.join(' ')}`],
+      args: [
+        `--disable-features=${disabledFeatures.join()}`,
+        `--js-flags=${v8Flags.join(' ')}`,
+        '--use-fake-device-for-media-stream',
+        `--use-file-for-fake-video-capture=${cameraVideoPath}`,
+      ],
     },
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',

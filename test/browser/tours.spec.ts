@@ -4,7 +4,7 @@ import { expect, expectAccessible, test } from './support/fixtures';
 import { clickButton } from './support/locators';
 
 // Playwright denies the location permission unless a test grants it.
-test.use({ environmentOptions: { feeds: mapFeeds } });
+test.use({ environmentOptions: { feeds: mapFeeds }, hasWebGl: false });
 
 const getStops = (page: Page) => page.getByRole('button', { name: /^\d\. / });
 
@@ -34,19 +34,39 @@ test('Back asks before discarding the customers of a new tour', async ({ page })
 test.describe('a created tour', () => {
   test.beforeEach(({ page }) => clickButton(page, 'Create tour'));
 
-  test('acceptance 9: without location a tour starts at the first chosen stop, and a visit survives a restart', async ({
-    page,
-  }) => {
-    await expectStopOrder(page, ['Bianchi', 'Rossi', 'Neri', 'Gialli']);
-    await expectAccessible(page);
-    const firstStop = page.getByRole('button', { name: '1. Bianchi' });
+  test.describe('with its map', () => {
+    test.use({ hasWebGl: true });
 
-    await clickButton(page, 'Mark visited');
-    await expect(firstStop).toContainText('Visited');
-    await page.reload();
+    test('acceptance 9: without location a tour starts at the first chosen stop, and a visit survives a restart', async ({
+      page,
+    }) => {
+      await expectStopOrder(page, ['Bianchi', 'Rossi', 'Neri', 'Gialli']);
+      await expectAccessible(page);
+      const firstStop = page.getByRole('button', { name: '1. Bianchi' });
 
-    await expect(firstStop).toContainText('Visited');
-    await expect(page.getByText('Next: Rossi Srl')).toBeVisible();
+      await clickButton(page, 'Mark visited');
+      await expect(firstStop).toContainText('Visited');
+      await page.reload();
+
+      await expect(firstStop).toContainText('Visited');
+      await expect(page.getByText('Next: Rossi Srl')).toBeVisible();
+    });
+
+    test('stops are reordered by dragging or by button', async ({ page }) => {
+      const handle = page.getByLabel('Drag to reorder: Bianchi');
+      await handle.hover();
+      const { x, y } = await handle.boundingBox();
+      await page.mouse.down();
+      await page.mouse.move(x + 20, y + 110, { steps: 20 });
+      await page.mouse.up();
+      await expectStopOrder(page, ['Rossi', 'Bianchi', 'Neri', 'Gialli']);
+
+      await clickButton(page, 'Move down: Bianchi Snc');
+      await expectStopOrder(page, ['Rossi', 'Neri', 'Bianchi', 'Gialli']);
+
+      await page.keyboard.press('Enter');
+      await expectStopOrder(page, ['Rossi', 'Neri', 'Gialli', 'Bianchi']);
+    });
   });
 
   test('Shorten route says how many kilometres it saves', async ({ page }) => {
@@ -54,22 +74,6 @@ test.describe('a created tour', () => {
 
     await expect(page.getByText(/^Saves 73\.\d km/)).toBeVisible();
     await expectStopOrder(page, ['Bianchi', 'Neri', 'Rossi', 'Gialli']);
-  });
-
-  test('stops are reordered by dragging or by button', async ({ page }) => {
-    const handle = page.getByLabel('Drag to reorder: Bianchi');
-    await handle.hover();
-    const { x, y } = await handle.boundingBox();
-    await page.mouse.down();
-    await page.mouse.move(x + 20, y + 110, { steps: 20 });
-    await page.mouse.up();
-    await expectStopOrder(page, ['Rossi', 'Bianchi', 'Neri', 'Gialli']);
-
-    await clickButton(page, 'Move down: Bianchi Snc');
-    await expectStopOrder(page, ['Rossi', 'Neri', 'Bianchi', 'Gialli']);
-
-    await page.keyboard.press('Enter');
-    await expectStopOrder(page, ['Rossi', 'Neri', 'Gialli', 'Bianchi']);
   });
 
   test('a visit note written offline shows on the customer’s card', async ({ page, goOffline }) => {

@@ -3,7 +3,19 @@ import './support/phone';
 import { Platform } from 'react-native';
 import { startServer, stopServer } from './support/test-server';
 
-const suiteNames = ['adapters', 'scanner', 'sign-in', 'biometric-lock', 'screens', 'order', 'sheets', 'exports', 'map'];
+const suiteNames = [
+  'adapters',
+  'scanner',
+  'sign-in',
+  'biometric-lock',
+  'screens',
+  'catalog',
+  'forms',
+  'order',
+  'sheets',
+  'exports',
+  'map',
+];
 
 beforeAll(startServer);
 afterAll(stopServer);

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { findCustomer } from '../core/customers/find-customer';
 import { readCreditStatus } from '../core/orders/credit-status';
 import { useActiveCustomerRef, useChooseCustomer } from '../hooks/active-customer';
@@ -45,7 +45,7 @@ export function CustomerBar({ trailing }: { trailing?: ReactNode }) {
 
   // Otherwise the catalog would show base prices, yet still add to the draft of a customer who has left this device.
   const isCustomerMissing = customerRef !== null && queriedRef === customerRef && customer === null;
-  useEffect(() => {
+  useLayoutEffect(() => {
     // Not in a presentation, where Add would then offer the buyer the list of customers.
     if (isCustomerMissing && isStaffView) chooseCustomer(null);
   }, [isCustomerMissing, isStaffView, chooseCustomer]);

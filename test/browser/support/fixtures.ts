@@ -15,6 +15,8 @@ type TestUser = Awaited<ReturnType<TestEnvironment['createUser']>>;
 interface Fixtures {
   /** Set with `test.use`, for other feeds or context fields. */
   environmentOptions: TestEnvironmentOptions;
+  /** Set to false with `test.use` where a test does not need the map, which is slow to draw in software. */
+  hasWebGl: boolean;
   /** This test's own server, database and company. */
   environment: TestEnvironment;
   /** Adds a user, signs in through the form and waits for the first download. `fields` overrides the user's links. */
@@ -27,6 +29,15 @@ interface Fixtures {
 
 /** Chromium itself logs these for a request that fails offline or that the API refuses. */
 const handledRequestFailure = /^Failed to load resource: (net::ERR_|.* status of 4(?!04))/;
+
+/** Runs in the page. axe needs 2D contexts, so those remain. */
+function disableWebGl() {
+  const { prototype } = globalThis.HTMLCanvasElement;
+  const { getContext } = prototype;
+  prototype.getContext = function (type, options) {
+    return type.startsWith('webgl') ? null : getContext.call(this, type, options);
+  };
+}
 
 export async function submitSignInForm(page: Page, { email, password }: { email: string; password: string }) {
   await page.getByLabel('Email', { exact: true }).fill(email, { timeout: 60_000 });
@@ -44,6 +55,7 @@ export async function expectAccessible(page: Page) {
 
 export const test = base.extend<Fixtures>({
   environmentOptions: [{}, { option: true }],
+  hasWebGl: [true, { option: true }],
 
   async environment({ environmentOptions }, use) {
     const { APP_DIRECTORY, METRO_URL } = process.env;
@@ -58,7 +70,8 @@ export const test = base.extend<Fixtures>({
 
   baseURL: ({ environment }, use) => use(environment.serverUrl),
 
-  async context({ context }, use) {
+  async context({ context, hasWebGl }, use) {
+    if (!hasWebGl) await context.addInitScript(disableWebGl);
     // Disconnects Fast Refresh, so that saving a file does not reload a running test.
     if (process.env.METRO_URL) await context.routeWebSocket(/\/(hot|message)/, () => {});
     await use(context);

@@ -5,7 +5,7 @@ import { startTestEnvironment } from '../../support/test-environment';
 
 const invoiceDay = getRelativeDay(0);
 
-/** With an item that has only a list price, and one invoice, so that charts and history lists render their rows. */
+/** With an item that has only a list price, a backordered one, and an invoice for the charts and history lists. */
 const feeds = {
   ...sampleFeeds,
   items: [...sampleFeeds.items, { code: 'GA-010', name: 'Gasket', unit: 'pcs', vat_rate: '22' }],
@@ -13,6 +13,7 @@ const feeds = {
     ...sampleFeeds.price_list_rows,
     { price_list: 'L1', item_code: 'GA-010', price: '1.50', min_qty: '1' },
   ],
+  stock: [...sampleFeeds.stock, { item_code: 'TE-100', warehouse_code: 'A', on_hand: '0', backordered: '24' }],
   documents: parseRows(`
     type,number,date,customer_code,total
     invoice,FT-3,${invoiceDay},C0042,97.60`),
@@ -27,7 +28,8 @@ const feeds = {
 const environment = await startTestEnvironment({ feeds });
 const createPasswordLink = (email: string) =>
   createPasswordLinkByEmail({ ...environment.context, publicUrl: environment.serverUrl }, email);
-const methods = { createUser: environment.createUser, createPasswordLink, ...environment.erp };
+const { createUser, importFeeds } = environment;
+const methods = { createUser, importFeeds, createPasswordLink, ...environment.erp };
 
 process.on('message', async ({ method, args }) => process.send(await methods[method](...args)));
 process.once('disconnect', environment.stop);
