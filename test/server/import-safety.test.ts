@@ -8,11 +8,13 @@ import { listImportAlerts } from '@aco/server/erp/list-import-alerts';
 import { describe, expect, test } from 'vitest';
 import {
   createItems,
+  createPng,
   createRows,
   createZip,
   listProblemLocations,
   useImportCompanies,
 } from '../support/import-fixtures';
+import { buildDocument, buildDocuments } from './xml/easyfatt-fixtures';
 
 const createCompany = useImportCompanies();
 
@@ -281,5 +283,37 @@ describe('the alert of a refused run', () => {
     const { importFeeds, hasAlert } = await createRefusedRun(refusedFiles);
     await importFeeds(publishedFiles);
     expect(await hasAlert()).toBe(false);
+  });
+
+  const createInvoiceFiles = (fileCount: number) =>
+    Object.fromEntries(
+      Array.from({ length: fileCount }, (_, index) => [
+        `${100 + index}.DefXml`,
+        buildDocuments(buildDocument({ Number: String(100 + index) })),
+      ]),
+    );
+
+  test('ends when the file is published among more documents than the log names', async () => {
+    const { importFeeds, hasAlert } = await createRefusedRun({ '155.DefXml': '<EasyfattDocuments>' });
+    await importFeeds(createInvoiceFiles(60));
+    expect(await hasAlert()).toBe(false);
+  });
+
+  test('ends when its documents are published in a larger group', async () => {
+    const { importFeeds, hasAlert } = await createRefusedRun({ ...createInvoiceFiles(2), 'stock.csv': '' });
+    await importFeeds({ ...createInvoiceFiles(3), 'stock.csv': stock });
+    expect(await hasAlert()).toBe(false);
+  });
+
+  test('ends when the same image is published', async () => {
+    const { importFeeds, hasAlert } = await createRefusedRun({ 'images/A1.png': 'cut off' });
+    await importFeeds({ 'images/A1.png': await createPng(8, 8) });
+    expect(await hasAlert()).toBe(false);
+  });
+
+  test('stays after an attachment of the same name is published', async () => {
+    const { importFeeds, hasAlert } = await createRefusedRun({ 'stock.csv': '' });
+    await importFeeds({ 'attachments/A/stock.csv': stock });
+    expect(await hasAlert()).toBe(true);
   });
 });

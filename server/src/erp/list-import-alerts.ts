@@ -1,44 +1,19 @@
 import { dayIn } from '@aco/domain/days';
 import { limits } from '@aco/domain/limits';
-import { and, desc, eq, gt, type SQL } from 'drizzle-orm';
+import { and, desc, eq, type SQL } from 'drizzle-orm';
 import type { StoredCompany } from '../companies/tables';
 import type { Context } from '../context';
 import { addMilliseconds, HOUR_MS } from '../durations';
 import { liveConnectors } from './connections/live-connectors';
 import { listUnconfirmedExports } from './connections/unconfirmed-exports';
+import { findUnresolvedRefusal } from './import/refused-runs';
 import { importRuns } from './import/tables';
-import { findNamedFeed, getMappingKey } from './sheets/mapping';
 
 export interface ImportAlert {
   kind: 'importRefused' | 'importHeld' | 'importStopped' | 'exportBlocked' | 'exportUnconfirmed';
   /** The same for repeats of one problem, such as a broken file that arrives every 15 minutes of one day. */
   incidentId: string;
   officePath: string;
-}
-
-const REFUSAL_ALERT_HOURS = 24;
-
-/** The same for each export of one file, whatever date its name has. */
-const getFileKey = (fileName: string) => findNamedFeed(fileName) ?? getMappingKey(fileName);
-
-/** Finds the latest run that was refused within `REFUSAL_ALERT_HOURS` and has a file that no later run has published. */
-async function findUnresolvedRefusal({ db, now }: Context, companyId: number) {
-  const since = addMilliseconds(now(), -REFUSAL_ALERT_HOURS * HOUR_MS);
-  const { id, status, finishedAt, files } = importRuns;
-  const recentRuns = await db
-    .select({ id, status, finishedAt, files })
-    .from(importRuns)
-    .where(and(eq(importRuns.companyId, companyId), gt(finishedAt, since)))
-    .orderBy(desc(importRuns.sequence));
-
-  const publishedKeys = new Set<string>();
-  for (const run of recentRuns) {
-    // An empty batch is logged with an empty file name.
-    const keys = run.files.filter(Boolean).map(getFileKey);
-    if (run.status === 'refused' && keys.some((key) => !publishedKeys.has(key))) return run;
-    if (run.status === 'published') for (const key of keys) publishedKeys.add(key);
-  }
-  return undefined;
 }
 
 /** Lists what is currently wrong with the company's imports and live connectors. */

@@ -20,6 +20,9 @@ export type WriteMode = 'full' | 'partial' | 'add-only' | 'delete';
  */
 export const PROVISIONAL_SOURCE = 'provisional';
 
+/** Joins the names of the first and the last file in the `file` of a part that has several. */
+export const FILE_RANGE_SEPARATOR = ' … ';
+
 export interface FeedRow {
   number: number;
   cells: Cell[];
@@ -77,9 +80,20 @@ interface ContainerEntry {
   name: string;
 }
 
+/** Names every file of the batch, whereas the `file` of a part may stand for many. */
+interface InputFilesEntry {
+  kind: 'input-files';
+  names: string[];
+}
+
 /** A `problem` is reported and the batch goes on; a `refusal` keeps the whole batch from being published. */
 export type BatchEntry =
-  FeedPart | MediaEntry | DocumentDetailsEntry | ContainerEntry | { kind: 'problem' | 'refusal'; problem: Problem };
+  | FeedPart
+  | MediaEntry
+  | DocumentDetailsEntry
+  | ContainerEntry
+  | InputFilesEntry
+  | { kind: 'problem' | 'refusal'; problem: Problem };
 
 export interface BatchFile {
   /** Relative to the directory or ZIP that it came in, with forward slashes. */

@@ -52,6 +52,7 @@ async function* readBatchEntries(
   const unclaimed = new Set(await listFiles());
   const location = { row: null, column: null };
   if (unclaimed.size === 0) yield { kind: 'refusal', problem: { file: '', ...location, message: messages.noFiles } };
+  yield { kind: 'input-files', names: [...unclaimed].map((file) => file.name) };
   const archiveNames = new Set([...unclaimed].flatMap((file) => file.archiveName ?? []));
   for (const name of archiveNames) yield { kind: 'container', name };
   for (const connector of listFileConnectors(options)) {

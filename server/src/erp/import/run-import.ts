@@ -10,6 +10,7 @@ import { feeds } from './feeds';
 import { withImportLock } from './import-lock';
 import { sumCounts, type ImportResult } from './import-result';
 import { publishBatch } from './publish-batch';
+import { filterRefusedFiles } from './refused-runs';
 import { closeHeldRun, findImportRun } from './run-log';
 import { stageBatch, type ImportProgress, type StagedBatch } from './stage-batch';
 import { supersedeHeldRuns } from './supersede-runs';
@@ -93,14 +94,19 @@ export function runImport(
       if (confirmedRunId) await closeHeldRun(context, company, confirmedRunId, 'confirmed');
       await supersedeHeldRuns(context, company, batch, outcome.holds);
     }
-    const fileNames = new Set([...batch.containerNames, ...batch.files, ...report.problems.map(({ file }) => file)]);
+    const labels = new Set([...batch.containerNames, ...batch.files, ...report.problems.map(({ file }) => file)]);
+    // These names end the alert of an earlier refusal, so `MAX_LOGGED_FILES` does not apply to them.
+    const repairedFiles =
+      outcome.status === 'published'
+        ? await filterRefusedFiles(connection, company.id, startedAt, batch.inputFileNames)
+        : [];
     await connection.insert(importRuns).values({
       ...report,
       id: result.runId,
       companyId: company.id,
       channel,
       actor,
-      files: [...fileNames].slice(0, MAX_LOGGED_FILES),
+      files: [...new Set([...labels].slice(0, MAX_LOGGED_FILES).concat(repairedFiles))],
       startedAt,
       finishedAt: context.now(),
     });

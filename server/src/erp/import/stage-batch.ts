@@ -19,6 +19,7 @@ export interface StagedBatch extends BatchOrigins {
   /** The feeds with a part that was skipped because a newer batch had superseded it. */
   supersededFeeds: Set<FeedName>;
   containerNames: Set<string>;
+  inputFileNames: string[];
   files: Set<string>;
   pdfHashesByName: Map<string, string>;
   hasDocumentDetails: boolean;
@@ -46,6 +47,7 @@ export async function stageBatch(
     fingerprints: new Map(),
     supersededFeeds: new Set(),
     containerNames: new Set(),
+    inputFileNames: [],
     files: new Set(),
     pdfHashesByName: new Map(),
     hasDocumentDetails: false,
@@ -103,6 +105,7 @@ export async function stageBatch(
       if (entry.kind === 'rows') await stagePart(entry).catch(refuseBrokenFile);
       else if (entry.kind === 'document-details') await stageDetails(entry);
       else if (entry.kind === 'container') batch.containerNames.add(entry.name);
+      else if (entry.kind === 'input-files') batch.inputFileNames = entry.names;
       else if (entry.kind === 'refusal') problems.addRefusal(entry.problem);
       else problems.add(entry.problem);
     }

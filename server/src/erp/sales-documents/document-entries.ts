@@ -1,4 +1,10 @@
-import { createFeedPart, type BatchEntry, type FeedPart, type FeedRecord } from '../import/connector';
+import {
+  createFeedPart,
+  FILE_RANGE_SEPARATOR,
+  type BatchEntry,
+  type FeedPart,
+  type FeedRecord,
+} from '../import/connector';
 import { createDocumentProblem, createDuplicateDetector, numberConflict } from './document-problems';
 import type { SalesDocument } from './sales-document';
 
@@ -14,7 +20,7 @@ export async function* convertDocumentGroups<Document extends SalesDocument>(
   const group: Document[] = [];
   let rowCount = 0;
   function flushGroup() {
-    const file = [...new Set([group[0]?.file, group.at(-1)?.file])].join(' … ');
+    const file = [...new Set([group[0]?.file, group.at(-1)?.file])].join(FILE_RANGE_SEPARATOR);
     rowCount = 0;
     return createEntries(group.splice(0), file);
   }
