@@ -14,26 +14,34 @@ export function formatAddress({ address, postcode, city, province, country }: Ad
 
 const MAX_AREA_CODE_LENGTH = 6;
 const MIN_LOCAL_NUMBER_LENGTH = 6;
+const MIN_NUMBER_LENGTH = 8;
 const COMPLETE_NUMBER_LENGTH = 9;
 
-/** A slash, a spaced hyphen, or a hyphen before a local number. Other hyphens group digits or mark an extension. */
-const PHONE_SEPARATOR = new RegExp(String.raw`/| - |-(?=(?:[\s().]*\d){${MIN_LOCAL_NUMBER_LENGTH}})`);
+/** A slash, a spaced hyphen, or a hyphen between two numbers. Other hyphens group digits or mark an extension. */
+const PHONE_SEPARATOR = new RegExp(
+  String.raw`/| - |-(?=(?:[\s().]*\d){${MIN_LOCAL_NUMBER_LENGTH}})(?<=(?:\d\D*){${MIN_NUMBER_LENGTH}})`,
+);
 
-/** A separator follows an area code in `02/123456`, and a whole number in `02 123456 / 333 1234567`. */
-function startsAnotherNumber(dialed: string, nextDigits: string): boolean {
+const TRAILING_LOCAL_NUMBER = new RegExp(String.raw`\d{${MIN_LOCAL_NUMBER_LENGTH}}\s*$`);
+
+/** A separator follows an area code in `02/123456`, and a whole number in `02 123456/7` or `02 123456 / 333 1234567`. */
+function startsAnotherNumber(dialed: string, previousPart: string, nextDigits: string): boolean {
   const nationalLength = dialed.replace(/^(\+|00)\d\d/, '').length;
   if (nationalLength >= COMPLETE_NUMBER_LENGTH) return true;
-  return nationalLength > MAX_AREA_CODE_LENGTH && nextDigits.length >= MIN_LOCAL_NUMBER_LENGTH;
+  if (nationalLength <= MAX_AREA_CODE_LENGTH) return false;
+  return TRAILING_LOCAL_NUMBER.test(previousPart) || nextDigits.length >= MIN_LOCAL_NUMBER_LENGTH;
 }
 
 /** Dials the first number in `phone`, since ERPs often keep several in one field. Null if it has none. */
 export function buildPhoneUrl(phone: string): string | null {
   const [firstNumber = ''] = /\+?[\d(][\d\s()./-]*/.exec(phone.replace('(0)', '')) ?? [];
   let dialed = '';
+  let previousPart = '';
   for (const part of firstNumber.split(PHONE_SEPARATOR)) {
     const digits = part.replace(/[^\d+]/g, '');
-    if (startsAnotherNumber(dialed, digits)) break;
+    if (startsAnotherNumber(dialed, previousPart, digits)) break;
     dialed += digits;
+    previousPart = part;
   }
   return /\d{3}/.test(dialed) ? `tel:${dialed}` : null;
 }
