@@ -13,9 +13,9 @@ export const beforeApply: Refresh[] = [subtractChangedSales];
 /** Everything that is worked out from the mirror so that screens stay fast, in the order in which it is refreshed. */
 export const derived: Refresh[] = [
   refreshTurnover,
+  refreshMediaRevision,
   refreshCatalog,
   refreshMirrorRevision,
-  refreshMediaRevision,
   refreshCachedDocuments,
   refreshCustomerSearch,
   refreshTourCustomers,
