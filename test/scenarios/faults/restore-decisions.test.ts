@@ -1,4 +1,6 @@
+import { newCustomers } from '@aco/server/db/tables';
 import { declareRestore } from '@aco/server/restore/detect-restore';
+import { eq } from 'drizzle-orm';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { findUncodedCustomer } from '../../../app/src/core/customers/uncoded-customers';
 import { sendDecision } from '../../../app/src/core/orders/decide-order';
@@ -84,4 +86,18 @@ describe('after a restore of the database to before a rejection', () => {
   test('a rejection in a dry run has no effect', async () => {
     expect(await readOrder(fixture.agent, ids.inDryRun)).toMatchObject({ status: 'sent' });
   });
+});
+
+test('the export restores the rejection of a new customer after an undetected restore', async () => {
+  const { agent, office, erp, context } = await createCompany();
+  const id = await queueCustomer(agent);
+  await agent.sync();
+  const selectCustomer = () => context.db.select().from(newCustomers).where(eq(newCustomers.id, id));
+  const [rowInSnapshot] = await selectCustomer();
+  const rejection = { status: 'rejected', reason: 'Entered twice' };
+  await office.submitForm(`/office/customers/${id}`, rejection);
+  await context.db.update(newCustomers).set(rowInSnapshot).where(eq(newCustomers.id, id));
+
+  expect(await erp.receiveCustomers()).toEqual([]);
+  expect(await selectCustomer()).toMatchObject([rejection]);
 });

@@ -7,6 +7,7 @@ import { newCustomers, orders } from '../../db/tables';
 import type { StoredOrder } from '../../orders/find-order';
 import { allocateNumbers } from '../../restore/allocate-numbers';
 import { readJournalEntry } from '../../restore/journal';
+import { reconcileCustomer } from '../../restore/reconcile-customer';
 import { reconcileOrder } from '../../restore/reconcile-order';
 
 export const BATCH_SIZE = 100;
@@ -37,10 +38,12 @@ export async function stageCustomers(
 
   const stagedCustomers: StoredNewCustomer[] = [];
   for (const customer of waitingCustomers) {
-    const wasExported = (await readJournalEntry(context, company, 'customers', customer.id)) !== null;
-    const changes: StagedFields = wasExported ? { ...fields, exportState: 'done' } : fields;
-    await transaction.update(newCustomers).set(changes).where(matchNewCustomer(company.id, customer.id));
-    if (!wasExported) stagedCustomers.push({ ...customer, ...changes });
+    if (await readJournalEntry(context, company, 'customers', customer.id)) {
+      await reconcileCustomer(context, transaction, company, customer);
+      continue;
+    }
+    await transaction.update(newCustomers).set(fields).where(matchNewCustomer(company.id, customer.id));
+    stagedCustomers.push({ ...customer, ...fields });
   }
   return stagedCustomers;
 }
