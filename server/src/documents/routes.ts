@@ -23,7 +23,7 @@ export function registerDocumentRoutes(server: Server, context: Context): void {
     if (!document)
       return sendRefusal(reply, new HttpRefusal(404, 'document-not-found', 'No visible document has this key'));
 
-    reply.type('application/pdf').header('cache-control', 'no-store');
+    reply.type('application/pdf');
     const detail = await findDocumentDetail(context.db, caller.company.id, document);
     for (const pdfName of [document.pdf, detail?.pdf]) {
       const path = pdfName && (await findDocumentPdfPath(context, caller.company, pdfName));

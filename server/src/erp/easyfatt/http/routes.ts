@@ -103,7 +103,6 @@ export async function registerEasyfattRoutes(server: Server, context: Context): 
     await stageRequestedOrders(context, company, range);
     return reply
       .type('application/xml; charset=utf-8')
-      .header('cache-control', 'no-store')
       .send(Readable.from(serializeOrders(context, company, range), { objectMode: false }));
   });
 }
