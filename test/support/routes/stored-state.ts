@@ -13,20 +13,25 @@ export async function createStateReader({ db, dataDir }: Context) {
      where table_schema = 'public' and table_name <> all($1) group by table_name`,
     [LOG_TABLES],
   );
-  function getCompanyFilter({ name, columns }) {
-    if (name === 'companies') return 'id = $1';
-    if (name === 'mail_queue') return `key like 'order/' || $1::int || '/%'`;
-    if (columns.includes('company_id')) return 'company_id = $1';
-    return columns.includes('user_id') ? 'user_id in (select id from users where company_id = $1)' : 'true';
+  function getCompanyFilter({ name, columns }, companyId: number) {
+    if (name === 'companies') return `id = ${companyId}`;
+    if (name === 'mail_queue') return `key like 'order/${companyId}/%'`;
+    if (columns.includes('company_id')) return `company_id = ${companyId}`;
+    return columns.includes('user_id') ? `user_id in (select id from users where company_id = ${companyId})` : 'true';
   }
-  const digests = tables.map(
-    (table) => `(select sum(hashtext((to_jsonb(stored) - 'last_used_at')::text)) from "${table.name}" stored
-      where ${getCompanyFilter(table)}) as "${table.name}"`,
-  );
-  const query = { name: 'read_stored_state', text: `select ${digests.join()}` };
+  function selectDigest(table, companyId: number) {
+    const columns = table.columns.filter((name) => name !== 'last_used_at').map((name) => `"${name}"`);
+    return `(select sum(hashtext(row(${columns.join()})::text)) from "${table.name}"
+      where ${getCompanyFilter(table, companyId)}) as "${table.name}"`;
+  }
+  // PostgreSQL plans a named statement without parameters only once for each connection.
+  const buildQuery = (companyId: number) => ({
+    name: `read_stored_state_${companyId}`,
+    text: `select ${tables.map((table) => selectDigest(table, companyId)).join()}`,
+  });
 
   return async (company: StoredCompany) => ({
-    ...(await db.$client.query({ ...query, values: [company.id] })).rows[0],
+    ...(await db.$client.query(buildQuery(company.id))).rows[0],
     filePaths: readdirSync(join(dataDir, company.code), { recursive: true, withFileTypes: true })
       .filter((entry) => entry.isFile())
       .map((entry) => join(entry.parentPath, entry.name)),
