@@ -1,9 +1,11 @@
 import { foldText, splitSearchWords } from '@aco/domain/fold-text';
+import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { catalogSorts, type CatalogFilter, type CatalogSort } from '../../app/src/core/catalog/catalog-filter';
 import { listCategories } from '../../app/src/core/catalog/filter-options';
-import { createTestItem, openTestCatalog } from '../support/catalog-fixtures';
+import { rebuildCatalog } from '../../app/src/core/catalog/refresh-catalog';
+import { createTestItem, openTestCatalog, useSharedCatalog } from '../support/catalog-fixtures';
 
 const items = [
   createTestItem('VT-120', { name: 'Valvola 1/2"', category: 'Valves', barcode: '036000291452' }),
@@ -13,6 +15,7 @@ const items = [
   createTestItem('PL-001', { name: 'Łódź ΕΛΛΆΣ Straße' }),
   createTestItem('XX-999', { name: 'Vite fuori catalogo', category: 'Obsolete', active: false }),
 ];
+const getCatalog = useSharedCatalog({ items });
 
 describe('text search', () => {
   test.each([
@@ -32,18 +35,15 @@ describe('text search', () => {
     ['vite OR caffe', []],
     ["'; drop table items; --", []],
   ])('%s finds %j', async (searchText, expectedCodes) => {
-    const catalog = await openTestCatalog({ items });
-    expect(await catalog.findCodes({ searchText })).toEqual(expectedCodes);
+    expect(await getCatalog().findCodes({ searchText })).toEqual(expectedCodes);
   });
 
   test.each(['', '"', '%', '*'])('%j lists every active item by name', async (searchText) => {
-    const catalog = await openTestCatalog({ items });
-    expect(await catalog.findCodes({ searchText })).toEqual(['AD-001', 'CF-250', 'PL-001', 'VT-120', 'VI-008']);
+    expect(await getCatalog().findCodes({ searchText })).toEqual(['AD-001', 'CF-250', 'PL-001', 'VT-120', 'VI-008']);
   });
 
   test.each(['VT-120', 'vt120', 'vt 120'])('the exact code %s comes first', async (searchText) => {
-    const catalog = await openTestCatalog({ items });
-    expect(await catalog.findCodes({ searchText })).toEqual(['VT-120', 'AD-001']);
+    expect(await getCatalog().findCodes({ searchText })).toEqual(['VT-120', 'AD-001']);
   });
 
   test.each([
@@ -51,31 +51,26 @@ describe('text search', () => {
     ['0036000291452', 'VT-120'],
     ['18001234567894', 'VI-008'],
   ])('the barcode %s finds %s', async (searchText, expectedCode) => {
-    const catalog = await openTestCatalog({ items });
-    expect(await catalog.findCodes({ searchText })).toEqual([expectedCode]);
+    expect(await getCatalog().findCodes({ searchText })).toEqual([expectedCode]);
   });
 
   test('an exact match is subject to the filters', async () => {
-    const catalog = await openTestCatalog({ items });
-    expect(await catalog.findCodes({ searchText: 'VT-120', category: 'Fittings' })).toEqual(['AD-001']);
+    expect(await getCatalog().findCodes({ searchText: 'VT-120', category: 'Fittings' })).toEqual(['AD-001']);
   });
 
   test.each(catalogSorts)('an exact match comes first and only once when sorted by %s', async (sort) => {
-    const catalog = await openTestCatalog({ items });
-    expect(await catalog.findCodes({ searchText: 'VT-120', sort })).toEqual(['VT-120', 'AD-001']);
+    expect(await getCatalog().findCodes({ searchText: 'VT-120', sort })).toEqual(['VT-120', 'AD-001']);
   });
 
   test('pages neither repeat nor skip a row after an exact match', async () => {
-    const catalog = await openTestCatalog({ items });
-    const findPage = (offset: number) => catalog.findCodes({ searchText: 'vt120' }, {}, { offset, limit: 1 });
+    const findPage = (offset: number) => getCatalog().findCodes({ searchText: 'vt120' }, {}, { offset, limit: 1 });
     expect([await findPage(0), await findPage(1), await findPage(2)]).toEqual([['VT-120'], ['AD-001'], []]);
   });
 });
 
 describe('filters', () => {
   test('categories are those of the active items', async () => {
-    const catalog = await openTestCatalog({ items });
-    expect(await catalog.store.read(listCategories)).toEqual(['Fittings', 'Screws', 'Valves']);
+    expect(await getCatalog().store.read(listCategories)).toEqual(['Fittings', 'Screws', 'Valves']);
   });
 
   test('in stock means a positive signed sum over warehouses', async () => {
@@ -95,13 +90,12 @@ describe('filters', () => {
   });
 
   test('sorts by code', async () => {
-    const catalog = await openTestCatalog({ items });
-    expect(await catalog.findCodes({ searchText: 'v', sort: 'code' })).toEqual(['AD-001', 'VI-008', 'VT-120']);
+    expect(await getCatalog().findCodes({ searchText: 'v', sort: 'code' })).toEqual(['AD-001', 'VI-008', 'VT-120']);
   });
 });
 
 // "bolt" and "washer" have more hits than a search's first round sorts, and one of them is beyond its first scan.
-describe.each(catalogSorts)('common and rare words among 12,500 items, sorted by %s', (sort) => {
+describe('common and rare words among 12,500 items', () => {
   const items = Array.from({ length: 12_500 }, (_, index) => {
     const name = `${index < 4_200 ? 'bolt' : 'washer'} ${index % 200 === 0 ? 'zinc' : 'steel'} ${10_000 + index}`;
     const basePrice = index % 1_000 === 0 ? null : String(1 + Math.floor(index / 3));
@@ -115,29 +109,32 @@ describe.each(catalogSorts)('common and rare words among 12,500 items, sorted by
     priceAscending: (a, b) => comparePresenceOfPrice(a, b) || Number(a.basePrice) - Number(b.basePrice),
     priceDescending: (a, b) => comparePresenceOfPrice(a, b) || Number(b.basePrice) - Number(a.basePrice),
   };
-  const sortedItems = items.toSorted((a, b) => comparators[sort](a, b) || a.name.localeCompare(b.name));
-  const searchTexts = ['steel', 'washer', 'bolt', 'zinc', 'washer z', 'wa', 'zi bo', 'z', 'qq', 'wa qq', '77', '7 z'];
+  const getCatalog = useSharedCatalog({ items });
 
-  async function expectPages(filter: Partial<CatalogFilter>, filteredItems: TestItem[]) {
-    const catalog = await openTestCatalog({ items });
-    for (const searchText of searchTexts) {
-      const expected = filteredItems
-        .filter(({ name, code }) => searchText.split(' ').every((word) => `${name} ${code}`.includes(word)))
-        .map(({ code }) => code);
-      const actual = await catalog.findCodes({ ...filter, searchText, sort }, {}, { offset: 20, limit: 40 });
-      expect(actual, searchText).toEqual(expected.slice(20, 60));
+  describe.each(catalogSorts)('sorted by %s', (sort) => {
+    const sortedItems = items.toSorted((a, b) => comparators[sort](a, b) || a.name.localeCompare(b.name));
+    const searchTexts = ['steel', 'washer', 'bolt', 'zinc', 'washer z', 'wa', 'zi bo', 'z', 'qq', 'wa qq', '77', '7 z'];
+
+    async function expectPages(filter: Partial<CatalogFilter>, filteredItems: TestItem[]) {
+      for (const searchText of searchTexts) {
+        const expected = filteredItems
+          .filter(({ name, code }) => searchText.split(' ').every((word) => `${name} ${code}`.includes(word)))
+          .map(({ code }) => code);
+        const actual = await getCatalog().findCodes({ ...filter, searchText, sort }, {}, { offset: 20, limit: 40 });
+        expect(actual, searchText).toEqual(expected.slice(20, 60));
+      }
     }
-  }
 
-  test('a page equals that of a scan of the items', () => expectPages({}, sortedItems));
+    test('a page equals that of a scan of the items', () => expectPages({}, sortedItems));
 
-  test('a page within a category and a price range equals that of a scan of the items', () =>
-    expectPages(
-      { category: 'Boxed', minPrice: '10', maxPrice: '4000' },
-      sortedItems.filter(
-        ({ category, basePrice }) => category === 'Boxed' && Number(basePrice) >= 10 && Number(basePrice) <= 4000,
-      ),
-    ));
+    test('a page within a category and a price range equals that of a scan of the items', () =>
+      expectPages(
+        { category: 'Boxed', minPrice: '10', maxPrice: '4000' },
+        sortedItems.filter(
+          ({ category, basePrice }) => category === 'Boxed' && Number(basePrice) >= 10 && Number(basePrice) <= 4000,
+        ),
+      ));
+  });
 });
 
 describe('incremental updates', () => {
@@ -167,7 +164,8 @@ describe('incremental updates', () => {
     const catalog = await openTestCatalog();
 
     const property = fc.asyncProperty(fc.array(pull, { maxLength: 6 }), generateText(5), async (pulls, searchText) => {
-      await catalog.replaceRows({});
+      await catalog.store.write((db) => db.run(sql`delete from items`));
+      await catalog.store.write(rebuildCatalog);
       const namesByCode = new Map<string, string>();
       for (const { isDeletion, rows } of pulls) {
         const changes = { items: rows.map((row) => createTestItem(row.code, row)) };

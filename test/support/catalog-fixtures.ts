@@ -2,8 +2,9 @@ import type { Sale } from '@aco/domain/pricing';
 import { pullLine } from '@aco/domain/protocol/pull';
 import type { RecordName } from '@aco/domain/records/all';
 import type { Item } from '@aco/domain/records/catalog';
-import { onTestFinished } from 'vitest';
+import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
 import { defaultCatalogFilter, type CatalogFilter } from '../../app/src/core/catalog/catalog-filter';
+import { clearPriceCache } from '../../app/src/core/catalog/price-cache';
 import { searchCatalog } from '../../app/src/core/catalog/search-catalog';
 import type { PageRange } from '../../app/src/core/catalog/search-query';
 import { openStore } from '../../app/src/core/db/open-store';
@@ -40,10 +41,9 @@ type RowsByRecord = Partial<Record<RecordName, readonly object[]>>;
 const encodeRecords = (step: 'put' | 'delete', rowsByRecord: RowsByRecord) =>
   Object.entries(rowsByRecord).map(([record, rows]) => encodePullLine(step, record as RecordName, rows));
 
-/** Opens an in-memory store that holds `initialRows`, and closes it when the test ends. */
-export async function openTestCatalog(initialRows: RowsByRecord = {}) {
+/** Opens an in-memory store that holds `initialRows`. */
+async function createCatalog(initialRows: RowsByRecord) {
   const store = await openStore(openSqlite(':memory:'));
-  onTestFinished(() => store.close());
   const catalog = {
     store,
     replaceRows: (rows: RowsByRecord) => applyPullLines(store, [pullLine('reset'), ...encodeRecords('put', rows)]),
@@ -54,4 +54,22 @@ export async function openTestCatalog(initialRows: RowsByRecord = {}) {
   };
   await catalog.replaceRows(initialRows);
   return catalog;
+}
+
+/** Opens a catalog that is closed when the test ends. */
+export async function openTestCatalog(initialRows: RowsByRecord = {}) {
+  const catalog = await createCatalog(initialRows);
+  onTestFinished(() => catalog.store.close());
+  return catalog;
+}
+
+/** Shares one catalog among tests that only read it, and returns its getter. Each test starts with no cached prices. */
+export function useSharedCatalog(rows: RowsByRecord) {
+  let catalog: Awaited<ReturnType<typeof createCatalog>>;
+  beforeAll(async () => {
+    catalog = await createCatalog(rows);
+  });
+  beforeEach(() => catalog.store.write(clearPriceCache));
+  afterAll(() => catalog.store.close());
+  return () => catalog;
 }
