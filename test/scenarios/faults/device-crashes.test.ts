@@ -35,6 +35,20 @@ async function crashAtEachStatement(
   }
 }
 
+/** Sends each distinct request to the server once, and replays its response. The server's data must not change. */
+function cacheResponses(device: TestDevice) {
+  const responsesByRequest = new Map<string, { body: string; init: ResponseInit }>();
+  device.controls.interceptor = async (path, forward, request) => {
+    const key = JSON.stringify([path, request?.body]);
+    if (!responsesByRequest.has(key)) {
+      const response = await forward();
+      responsesByRequest.set(key, { body: await response.text(), init: response });
+    }
+    const { body, init } = responsesByRequest.get(key);
+    return new Response(body, init);
+  };
+}
+
 const readStatuses = async (device: TestDevice) => (await readOrderList(device)).map((order) => order.status);
 
 const pullKinds = [
@@ -74,6 +88,7 @@ describe('a crash at any SQL statement', () => {
       customers: updateRows(sampleFeeds.customers, { code: 'C0042' }, { agent_code: 'A2' }),
     });
     const newMirror = await (await signIn('agent')).dumpMirror();
+    cacheResponses(agent);
 
     await crashAtEachStatement(agent, agent.sync, async () =>
       expect([oldMirror, newMirror]).toContainEqual(await agent.dumpMirror()),
