@@ -135,6 +135,21 @@ describe('an order for a pending customer', () => {
     expect(await erp.receiveOrders()).toMatchObject([{ order_id: orderId, customer_erp_code: 'C0100' }]);
   });
 
+  test('follows a correction made offline while another device deleted the customer', async () => {
+    const { agent, erp, id, signIn } = await createPendingCustomer();
+    const manager = await signIn('manager');
+    await deleteNewCustomer(manager.account, id);
+    await manager.sync();
+    const orderId = await agent.submitOrder(id, [['VT-120', '3']]);
+    const correctionId = await queueCustomer(agent, { address: 'Via Nuova 3' }, id);
+
+    await agent.sync();
+    await erp.receiveCustomers();
+    await erp.acceptCustomer(correctionId, 'C0100');
+
+    expect(await erp.receiveOrders()).toMatchObject([{ order_id: orderId, customer_erp_code: 'C0100' }]);
+  });
+
   test('is held when a correction changes its prices', async () => {
     const { agent, id, orderId } = await createPendingCustomerWithOrder();
 

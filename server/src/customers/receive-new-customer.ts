@@ -18,6 +18,7 @@ import {
   matchNewCustomer,
   matchPendingCustomers,
   matchWaitingOrders,
+  resolveNewCustomer,
   type StoredNewCustomer,
 } from './find-new-customer';
 import { linkRestoredCustomer } from './link-restored-customer';
@@ -40,11 +41,13 @@ async function findRejectionReason(db: Db, { user, company }: Caller, submitted:
   return canAssignPriceList(user.role, company, submitted.priceList) ? '' : rejectionReasons.priceListNotAllowed;
 }
 
-/** Cancels and returns the submission `id`, if it is the caller's and can still be corrected. */
+/** Cancels and returns the submission `id`, if it is the caller's and has neither a code nor a correction. */
 async function cancelReplacedCustomer(db: Db, caller: Caller, id: string): Promise<StoredNewCustomer | undefined> {
   const customer = await lockNewCustomer(db, caller.company.id, id);
-  const isCorrectable = customer?.status === 'pending' || customer?.status === 'rejected';
-  if (!isCorrectable || !mayOrderForNewCustomer(caller, customer)) return undefined;
+  if (!customer || customer.status === 'synced' || !mayOrderForNewCustomer(caller, customer)) return undefined;
+  // One that another device has deleted is replaced too, because the caller's offline orders may wait for it.
+  const latestSubmission = await resolveNewCustomer(db, customer.companyId, id);
+  if (latestSubmission?.id !== id) return undefined;
   await db.update(newCustomers).set({ status: 'cancelled' }).where(matchNewCustomer(customer.companyId, id));
   return customer;
 }
