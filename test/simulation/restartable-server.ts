@@ -9,16 +9,20 @@ const APPLICATION_NAME = 'restartable-server';
 
 /** Starts a second server on the database and data directory of `environment`, with a connection pool of its own. */
 export async function startRestartableServer(environment: TestEnvironment) {
-  /** The errors logged outside a crash. */
+  /** The errors that an instance logged before its crash. */
   const loggedErrors: string[] = [];
   const databaseUrl = new URL(environment.databaseUrl);
   databaseUrl.searchParams.set('application_name', APPLICATION_NAME);
 
   async function startInstance() {
-    const log = pino({ level: 'error' }, { write: (line) => loggedErrors.push(line) });
+    const state = { hasCrashed: false };
+    function recordError(line: string) {
+      if (!state.hasCrashed) loggedErrors.push(line);
+    }
+    const log = pino({ level: 'error' }, { write: recordError });
     const context: Context = { ...environment.context, log, db: await openDatabase(databaseUrl.href, log) };
     const server = await createServer(context);
-    return { context, server, url: await server.listen({ host: '127.0.0.1', port: 0 }) };
+    return { context, server, state, url: await server.listen({ host: '127.0.0.1', port: 0 }) };
   }
 
   let instance = await startInstance();
@@ -26,7 +30,7 @@ export async function startRestartableServer(environment: TestEnvironment) {
   /** Cuts every HTTP and database connection, which aborts `runningJob` and the requests in progress. */
   async function crash(runningJob?: Promise<unknown>) {
     const { context, server } = instance;
-    const errorCount = loggedErrors.length;
+    instance.state.hasCrashed = true;
     instance.url = '';
     server.server.close().closeAllConnections();
     await environment.context.db.execute(sql`
@@ -35,7 +39,6 @@ export async function startRestartableServer(environment: TestEnvironment) {
     await runningJob;
     await server.close();
     await context.db.$client.end();
-    loggedErrors.length = errorCount;
   }
 
   return {
