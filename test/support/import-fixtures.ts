@@ -1,3 +1,5 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { crc32, deflateRawSync } from 'node:zlib';
 import { dumpFeed, type DumpName } from '@aco/server/erp/dump-feed';
 import type { ImportResult } from '@aco/server/erp/import/import-result';
@@ -34,6 +36,12 @@ export function useImportCompanies() {
 
     return { ...environment, ...tenant, dumpText, readRows, readColumns };
   };
+}
+
+export function writeBatchFile(directory: string, name: string, content: string | Buffer) {
+  const path = join(directory, name);
+  writeFileSync(path, content);
+  return { name, path };
 }
 
 export const listProblemLocations = ({ problems }: ImportResult) =>
