@@ -60,16 +60,23 @@ export function registerBatchRoutes(server: Server, context: Context): void {
       actor: keyName,
     };
     const directory = join(getErpDirectory(context, company, 'tmp'), randomUUID());
+
+    async function importUpload() {
+      try {
+        await saveUploadedFiles(request, directory);
+        return await importBatch(context, company, [directory], options);
+      } finally {
+        await rm(directory, { recursive: true, force: true });
+      }
+    }
+
     try {
-      await saveUploadedFiles(request, directory);
-      const result = await importBatch(context, company, [directory], options);
+      const result = await importUpload();
       reply.code(STATUS_CODES[result.status]);
       return buildImportReport(result);
     } catch (error) {
       if (!(error instanceof BrokenFileError)) throw error;
       return sendRefusal(reply, new HttpRefusal(400, 'invalid-request', error.message));
-    } finally {
-      await rm(directory, { recursive: true, force: true });
     }
   });
 }
